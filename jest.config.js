@@ -1,0 +1,22 @@
+const appProjects = require('./app/jest.projects');
+
+const nodeProject = {
+    testEnvironment: 'node',
+    transform: { '\\.tsx?$': '@swc/jest' },
+    modulePathIgnorePatterns: ['/dist/'],
+};
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        {
+            ...nodeProject,
+            displayName: 'node',
+            testMatch: ['<rootDir>/{domain,backend,dev,tools}/**/*.test.ts'],
+            testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.ts$'],
+        },
+        { ...nodeProject, displayName: 'emulator', testMatch: ['<rootDir>/**/*.emulator.test.ts'] },
+        { ...nodeProject, displayName: 'e2e', testMatch: ['<rootDir>/e2e/**/*.test.ts'] },
+        ...appProjects,
+    ],
+};
