@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { MAX_PHOTOS_PER_GARMENT } from '../core/limits';
+import { idSchema } from '../core/primitives';
+import { garmentSchema } from '../garments/garment';
+import { garmentTypeSchema } from '../garments/garmentTypes';
+import { defineContract } from './contract';
+
+export const cutoutSchema = z.object({
+    photoKey: idSchema,
+    cutoutKey: idSchema,
+    /** The mask may be wrong: keep showing the original until the user accepts the cut-out. */
+    isDoubtful: z.boolean(),
+});
+export type Cutout = z.infer<typeof cutoutSchema>;
+
+export const removeBackgroundContract = defineContract({
+    name: 'removeBackground',
+    input: z.object({ photoKey: idSchema }),
+    output: cutoutSchema,
+    requiresSignIn: true,
+    consents: ['photoConsent'],
+    counter: null,
+});
+
+export const garmentAnalysisSchema = garmentSchema
+    .pick({
+        type: true,
+        category: true,
+        colours: true,
+        material: true,
+        care: true,
+        fit: true,
+        pattern: true,
+        occasions: true,
+        estimatedFields: true,
+    })
+    .extend({
+        /** The three likeliest types where the classifier is not sure, else empty. */
+        typeCandidates: z.array(garmentTypeSchema).max(3),
+        /** One for each photo that shows the garment; a care label gets none. */
+        cutouts: z.array(cutoutSchema),
+    });
+export type GarmentAnalysis = z.infer<typeof garmentAnalysisSchema>;
+
+export const analyseGarmentContract = defineContract({
+    name: 'analyseGarment',
+    input: z.object({
+        garmentId: idSchema,
+        /** The cover comes first. */
+        photoKeys: z.array(idSchema).min(1).max(MAX_PHOTOS_PER_GARMENT),
+    }),
+    output: garmentAnalysisSchema,
+    requiresSignIn: true,
+    consents: ['aiConsent', 'photoConsent'],
+    counter: 'lifetimeGarmentPhotosAnalysed',
+});

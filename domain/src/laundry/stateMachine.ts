@@ -1,0 +1,87 @@
+import type { LaundryState } from '../garments/attributes';
+import type { Garment } from '../garments/garment';
+import { updateDocument, type Change } from '../sync/change';
+
+export type LaundryEvent =
+    | { type: 'wear'; timestamp: number }
+    | { type: 'startWash'; loadId: string }
+    | { type: 'finishWash'; loadId: string }
+    | { type: 'cancelWash'; loadId: string }
+    /** Back in the wardrobe unwashed, so the wear count is kept. */
+    | { type: 'putBack' }
+    /** A correction by hand, allowed from every other state. */
+    | { type: 'setState'; state: LaundryState; timestamp: number };
+
+const WASHED = { laundryState: 'clean', laundryLoadId: null, wearCountSinceWash: 0 } as const;
+
+function getWornFields(garment: Garment, timestamp: number): Partial<Garment> {
+    return {
+        laundryState: 'worn',
+        laundryLoadId: null,
+        wearCountSinceWash: garment.wearCountSinceWash + 1,
+        lastWornAt: timestamp,
+    };
+}
+
+function getCorrectedFields(
+    garment: Garment,
+    state: LaundryState,
+    timestamp: number,
+): Partial<Garment> {
+    if (state === 'worn') {
+        return getWornFields(garment, timestamp);
+    }
+    if (state === 'clean' && garment.laundryState !== 'worn') {
+        return WASHED;
+    }
+    return { laundryState: state, laundryLoadId: null };
+}
+
+/** Returns the fields that `event` changes, or null where it does not apply to the garment. */
+function getTransitionFields(garment: Garment, event: LaundryEvent): Partial<Garment> | null {
+    const state = garment.laundryState;
+    switch (event.type) {
+        case 'wear':
+            return state === 'clean'
+                ? {
+                      ...getWornFields(garment, event.timestamp),
+                      laundryState: garment.isBasic ? 'dirty' : 'worn',
+                  }
+                : null;
+        case 'startWash':
+            return state === 'dirty'
+                ? { laundryState: 'washing', laundryLoadId: event.loadId }
+                : null;
+        case 'finishWash':
+            return garment.laundryLoadId === event.loadId ? WASHED : null;
+        case 'cancelWash':
+            return garment.laundryLoadId === event.loadId
+                ? { laundryState: 'dirty', laundryLoadId: null }
+                : null;
+        case 'putBack':
+            return state === 'worn' ? { laundryState: 'clean' } : null;
+        case 'setState':
+            return state === event.state
+                ? null
+                : getCorrectedFields(garment, event.state, event.timestamp);
+    }
+}
+
+/**
+ * Returns one change for each garment that `event` applies to. A change carries the state that it
+ * expects, so it is skipped if another phone has moved or deleted the garment in the meantime.
+ */
+export function createLaundryChanges(garments: readonly Garment[], event: LaundryEvent): Change[] {
+    return garments.flatMap((garment) => {
+        const fields = garment.deletedAt === null ? getTransitionFields(garment, event) : null;
+        if (fields === null) {
+            return [];
+        }
+        const { laundryState, laundryLoadId } = garment;
+        return updateDocument('garments', garment.id, fields, {
+            laundryState,
+            laundryLoadId,
+            deletedAt: null,
+        });
+    });
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { addDaysToDate, getLocalDate, getLocalTimestamp } from '../core/dates';
+import { dateSchema, timeZoneSchema } from '../core/primitives';
+import { PLAN_LIMITS, type Plan } from './plans';
+
+const countSchema = z.number().int().nonnegative();
+
+/** The server-written document at `accounts/{uid}/usage/counters`. */
+export const usageSchema = z.object({
+    date: dateSchema,
+    timeZone: timeZoneSchema,
+    outfitRequests: countSchema,
+    laundryScans: countSchema,
+    lifetimeGarmentPhotosAnalysed: countSchema,
+});
+export type Usage = z.infer<typeof usageSchema>;
+export type Counter = Exclude<keyof Usage, 'date' | 'timeZone'>;
+
+/**
+ * Returns when the daily counters reset: once the date has advanced in both the stored zone and
+ * `timeZone`, so that changing the phone's zone cannot bring the reset forward.
+ */
+export function getResetTimestamp(usage: Usage, timeZone: string): number {
+    const nextDate = addDaysToDate(usage.date, 1);
+    return Math.max(
+        getLocalTimestamp(nextDate, 0, usage.timeZone),
+        getLocalTimestamp(nextDate, 0, timeZone),
+    );
+}
+
+/** Applies the daily reset to `storedUsage`, which is null for a new account. */
+export function getCurrentUsage(storedUsage: Usage | null, now: number, timeZone: string): Usage {
+    if (storedUsage !== null && now < getResetTimestamp(storedUsage, timeZone)) {
+        return storedUsage;
+    }
+    return {
+        date: getLocalDate(now, timeZone),
+        timeZone,
+        outfitRequests: 0,
+        laundryScans: 0,
+        lifetimeGarmentPhotosAnalysed: storedUsage?.lifetimeGarmentPhotosAnalysed ?? 0,
+    };
+}
+
+export function getRemainingCount(plan: Plan, usage: Usage, counter: Counter): number {
+    return Math.max(0, PLAN_LIMITS[plan][counter] - usage[counter]);
+}
