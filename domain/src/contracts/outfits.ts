@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { MAX_REQUEST_LENGTH } from '../core/limits';
+import { idSchema } from '../core/primitives';
+import { outfitInputSchema, suggestionInputSchema } from '../stylist/inputs';
+import {
+    noOutfitSchema,
+    outfitAnalysisSchema,
+    styledOutfitSchema,
+    suggestionSchema,
+} from '../stylist/results';
+import { defineContract } from './contract';
+
+/** The server-written document at `accounts/{uid}/stylingNotes/{outfitId}`. */
+export const stylingNoteSchema = z.object({ text: z.string(), createdAt: z.number() });
+export type StylingNote = z.infer<typeof stylingNoteSchema>;
+
+export const suggestedOutfitSchema = styledOutfitSchema.extend({
+    id: idSchema,
+    /** Null below the Stylist plan. */
+    stylingNote: z.string().nullable(),
+});
+export type SuggestedOutfit = z.infer<typeof suggestedOutfitSchema>;
+
+const MAX_REQUEST_ID_PREFIX_LENGTH = 120;
+
+/** A retried request yields the same ids, online and offline. */
+export function getSuggestedOutfitId(requestId: string, outfitIndex: number): string {
+    return `${requestId.slice(0, MAX_REQUEST_ID_PREFIX_LENGTH)}-${outfitIndex}`;
+}
+
+export const suggestOutfitsOutputSchema = z.discriminatedUnion('kind', [
+    suggestionSchema.extend({ outfits: z.array(suggestedOutfitSchema).min(1).max(3) }),
+    noOutfitSchema,
+]);
+export type SuggestOutfitsOutput = z.infer<typeof suggestOutfitsOutputSchema>;
+
+export const suggestOutfitsContract = defineContract({
+    name: 'suggestOutfits',
+    /** `request` is `text` after the user's corrections, so the engine follows `request`. */
+    input: suggestionInputSchema.extend({ text: z.string().max(MAX_REQUEST_LENGTH) }),
+    output: suggestOutfitsOutputSchema,
+    requiresSignIn: true,
+    consents: ['aiConsent'],
+    counter: 'outfitRequests',
+});
+
+export const rateOutfitContract = defineContract({
+    name: 'rateOutfit',
+    input: outfitInputSchema,
+    output: outfitAnalysisSchema,
+    requiresSignIn: true,
+    consents: ['aiConsent'],
+    counter: null,
+});
