@@ -1,0 +1,71 @@
+import convert from 'color-convert';
+
+import { getColourHex, getColourLab, type Colour } from '../garments/colours';
+
+export const SHADOW_HEX = '#171222';
+export const LIGHT_HEX = '#FFFFFF';
+
+const DEFAULT_COLOUR: Colour = 'lightGrey';
+const MAX_DARK_LIGHTNESS = 30;
+const MIN_PALE_LIGHTNESS = 70;
+
+export interface Tones {
+    main: string;
+    /** The pattern colours: the garment's second and third, or ones that contrast with `main`. */
+    second: string;
+    third: string;
+    hasThirdColour: boolean;
+    foliage: string;
+    trim: string;
+    button: string;
+    flap: string;
+    lit: string;
+    shaded: string;
+    lining: string;
+    outline: string;
+    seam: string;
+    shadowOpacity: number;
+    lightOpacity: number;
+}
+
+export function mixColours(fromHex: string, toHex: string, ratio: number): string {
+    const from = convert.hex.rgb(fromHex);
+    const to = convert.hex.rgb(toHex);
+    const mixChannel = (index: 0 | 1 | 2): number =>
+        from[index] + (to[index] - from[index]) * ratio;
+    return `#${convert.rgb.hex([mixChannel(0), mixChannel(1), mixChannel(2)])}`;
+}
+
+/** Dark colours get light seams and deep shadows, so that black keeps its details. */
+export function createTones(colours: readonly Colour[], isPatterned: boolean): Tones {
+    const [mainColour = DEFAULT_COLOUR, secondColour, thirdColour] = colours;
+    const main = getColourHex(mainColour);
+    const [lightness] = getColourLab(mainColour);
+    const darkness = 1 - lightness / 100;
+    const isDark = lightness < MAX_DARK_LIGHTNESS;
+    const second = getColourHex(
+        secondColour ?? (lightness > MIN_PALE_LIGHTNESS ? 'denim' : 'cream'),
+    );
+    const darken = (ratio: number): string => mixColours(main, SHADOW_HEX, ratio);
+    return {
+        main,
+        second,
+        third: thirdColour ? getColourHex(thirdColour) : mixColours(main, second, 0.55),
+        hasThirdColour: thirdColour !== undefined,
+        foliage: mixColours(main, getColourHex(isDark ? 'sage' : 'green'), 0.6),
+        trim: secondColour && !isPatterned ? second : darken(0.1 + 0.3 * darkness),
+        button: mixColours(
+            main,
+            isDark || lightness > 85 ? '#E9E2D4' : '#3A2A20',
+            isDark ? 0.45 : 0.6,
+        ),
+        flap: mixColours(main, LIGHT_HEX, 0.06),
+        lit: mixColours(main, LIGHT_HEX, 0.08),
+        shaded: darken(0.07 + 0.2 * darkness),
+        lining: darken(0.16 + 0.5 * darkness),
+        outline: isDark ? mixColours(main, '#000000', 0.6) : darken(0.32 + 0.35 * darkness),
+        seam: isDark ? mixColours(main, LIGHT_HEX, 0.22) : darken(0.26 + 0.3 * darkness),
+        shadowOpacity: 0.035 + 0.13 * darkness ** 2,
+        lightOpacity: 0.035 + 0.14 * (1 - darkness) ** 2,
+    };
+}
