@@ -80,7 +80,7 @@ const GARMENT_ROWS: GarmentRow[] = [
     ['Tan leather bag', 'bag', ['tan'], 'leather', null, 'solid', ['work', 'everyday', 'dinner'], 210],
     ['Black leather belt', 'belt', ['black'], 'leather', null, 'solid', ['work', 'everyday'], 45],
     ['Gold pendant', 'jewellery', ['mustard'], 'metal', null, 'solid', ['dinner', 'date', 'wedding', 'party'], 90],
-    ['Tortoiseshell sunglasses', 'sunglasses', ['brown', 'camel'], null, null, 'other', ['beach', 'travel', 'everyday'], 95],
+    ['Brown sunglasses', 'sunglasses', ['brown'], null, null, 'solid', ['beach', 'travel', 'everyday'], 95],
     ['Striped pyjamas', 'pyjamas', ['lightBlue', 'white'], 'cotton', 'relaxed', 'striped', ['lounge'], 50],
     ['Coral swimsuit', 'swimwear', ['coral'], 'nylon', 'slim', 'solid', ['beach'], 48],
 ];

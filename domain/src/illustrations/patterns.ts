@@ -10,7 +10,8 @@ import { SHADOW_HEX, LIGHT_HEX, type Tones } from './tones';
 
 export type StripeDirection = 'horizontal' | 'vertical' | 'diagonal';
 
-const FLOWER_PATH = 'c-5-7 5-9 3-2c6-6 9 4 2 4c8 3 0 9-3 3c-1 8-9 2-5-2c-8 1-5-8 3-3Z';
+const FLOWER_PATH =
+    'm-1-2a2.6 3 0 1 1 4 0a2.8 2.8 0 1 1 1.2 3.8a2.8 2.8 0 1 1-3.2 2.4a2.8 2.8 0 1 1-3.2-2.4a2.8 2.8 0 1 1 1.2-3.8Z';
 const LEAF_PATH = 'q1-7 8-7q-1 7-8 7q6-2 9 3q-6 2-9-3Z';
 
 /** Lines lie on multiples of `step`, so that they continue from one panel to the next. */
@@ -131,12 +132,12 @@ export function renderPattern(
         case 'other':
             return (
                 renderFill(
-                    scatterMotif(bounds, 18, 7, (x, y) => `M${x} ${y}q4-6 9-2q2 4-3 5q-3 4-6-3Z`),
+                    scatterMotif(bounds, 14, 0, (x, y) => `M${x} ${y - 5}l4 5l-4 5l-4-5Z`),
                     tones.second,
-                    0.85,
+                    0.9,
                 ) +
                 renderStroke(
-                    scatterMotif(bounds, 18, 9, (x, y) => `M${x + 7} ${y + 8}q2 3 5 2`),
+                    scatterMotif(bounds, 14, 0, (x, y) => `M${x + 7} ${y}h.1`),
                     tones.third,
                     2.2,
                 )

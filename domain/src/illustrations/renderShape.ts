@@ -64,10 +64,10 @@ function renderPanel(path: string, decoration: string, finish: Finish, clipId: s
     if (decoration === '') {
         return panel;
     }
-    const clipShape = renderElement('path', { d: path, 'clip-rule': 'evenodd' });
+    const clipShape = renderElement('path', { d: path });
     return (
         panel +
-        renderElement('clipPath', { id: clipId }, clipShape) +
+        renderElement('defs', {}, renderElement('clipPath', { id: clipId }, clipShape)) +
         renderElement('g', { 'clip-path': `url(#${clipId})` }, decoration) +
         renderStroke(path, tones.outline, lineWidth)
     );

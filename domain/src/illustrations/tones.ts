@@ -36,6 +36,12 @@ export function mixColours(fromHex: string, toHex: string, ratio: number): strin
     return `#${convert.rgb.hex([mixChannel(0), mixChannel(1), mixChannel(2)])}`;
 }
 
+/** Multiplies a colour by itself. Shadows mixed with the result stay rich instead of grey. */
+function deepenColour(hex: string): string {
+    const [red, green, blue] = convert.hex.rgb(hex);
+    return `#${convert.rgb.hex([red ** 2 / 255, green ** 2 / 255, blue ** 2 / 255])}`;
+}
+
 /** Dark colours get light seams and deep shadows, so that black keeps its details. */
 export function createTones(colours: readonly Colour[], isPatterned: boolean): Tones {
     const [mainColour = DEFAULT_COLOUR, secondColour, thirdColour] = colours;
@@ -46,7 +52,8 @@ export function createTones(colours: readonly Colour[], isPatterned: boolean): T
     const second = getColourHex(
         secondColour ?? (lightness > MIN_PALE_LIGHTNESS ? 'denim' : 'cream'),
     );
-    const darken = (ratio: number): string => mixColours(main, SHADOW_HEX, ratio);
+    const darken = (ratio: number): string =>
+        mixColours(mixColours(main, deepenColour(main), ratio), SHADOW_HEX, 0.8 * ratio);
     return {
         main,
         second,
@@ -61,11 +68,11 @@ export function createTones(colours: readonly Colour[], isPatterned: boolean): T
         ),
         flap: mixColours(main, LIGHT_HEX, 0.06),
         lit: mixColours(main, LIGHT_HEX, 0.08),
-        shaded: darken(0.07 + 0.2 * darkness),
-        lining: darken(0.16 + 0.5 * darkness),
-        outline: isDark ? mixColours(main, '#000000', 0.6) : darken(0.32 + 0.35 * darkness),
-        seam: isDark ? mixColours(main, LIGHT_HEX, 0.22) : darken(0.26 + 0.3 * darkness),
-        shadowOpacity: 0.035 + 0.13 * darkness ** 2,
+        shaded: darken(0.1 + 0.12 * darkness),
+        lining: darken(0.2 + 0.36 * darkness),
+        outline: isDark ? mixColours(main, '#000000', 0.6) : darken(0.52 + 0.12 * darkness),
+        seam: isDark ? mixColours(main, LIGHT_HEX, 0.22) : darken(0.38 + 0.15 * darkness),
+        shadowOpacity: 0.042 + 0.13 * darkness ** 2,
         lightOpacity: 0.035 + 0.14 * (1 - darkness) ** 2,
     };
 }

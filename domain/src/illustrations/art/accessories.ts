@@ -1,9 +1,22 @@
-import type { Drawing } from '../layer';
+import type { Drawing, Layer } from '../layer';
 import { createCirclePath, repeatPath } from '../paths';
 
 // prettier-ignore
+const BASEBALL_CAP: Layer[] = [
+    ['lining', 'single', 'M-100 92Q-50 104 0 96L40 82L-60 70Z'],
+    ['plain', 'single', 'M-42 6Q-42-1-33-1Q-24-1-24 6Z'],
+    ['fabric', 'single', 'M-102 92C-108 40-78 4-33 4C12 4 40 32 46 76L-14 96Q-60 100-102 92Z'],
+    ['seam', 'single', 'M-33 4C-62 18-74 54-70 96M-33 4C-12 24-6 58-8 90M-33 4C4 12 26 40 29 76'],
+    ['stitch', 'single', 'M-102 85Q-60 93-24 89M-36 9C-15 28-9 58-11 88'],
+    ['fold', 'single', 'M-92 44Q-98 64-95 84M-56 70Q-44 78-28 78'],
+    ['button', 'single', 'M-42 38h.1M4 34h.1'],
+    ['flap', 'single', 'M-30 96C-8 80 22 72 46 74C72 80 98 94 108 110C88 100 62 104 42 119C22 122-2 104-30 96Z'],
+    ['stitch', 'single', 'M-14 95C6 101 24 115 40 114C58 101 78 97 96 100M0 92C14 97 28 108 39 108C52 98 68 93 85 93'],
+];
+
+// prettier-ignore
 export const ACCESSORIES = {
-    hat: { layers: [
+    hat: { variants: { cotton: BASEBALL_CAP, canvas: BASEBALL_CAP, polyester: BASEBALL_CAP }, layers: [
         ['fabric', 'half', 'M0 52C50 52 108 62 108 84C108 106 56 122 0 122'],
         ['stitch', 'pair', 'M56 62C84 66 102 73 102 84C102 102 54 117 0 117'],
         ['shadow', 'half', 'M0 60H56Q66 74 60 84Q40 102 0 102'],
@@ -76,13 +89,13 @@ export const ACCESSORIES = {
         ['flap', 'half', 'M0 33Q8 33 14 30Q13 46 6 57Q3 58 0 58'],
     ] },
     jewellery: { layers: [
-        ['chain', 'pair', 'M0 0C34 0 58 14 58 46C58 84 22 112 0 130'],
+        ['chain', 'pair', 'M0 0C34 0 58 14 58 46C58 84 22 112 0 130M40 8C60 36 40 80 0 84'],
+        ['lightSole', 'pair', createCirclePath(11, 82, 4.5) + createCirclePath(21, 78, 4) + createCirclePath(29.5, 72, 3.5)],
+        ['lightSole', 'single', createCirclePath(0, 84, 5.5)],
         ['plain', 'half', 'M0 125Q4 125 4 131Q4 138 0 138M0-4H6V4H0'],
         ['fabric', 'half', 'M0 136C8 148 20 158 20 171C20 183 10 190 0 190'],
         ['lightSole', 'half', 'M0 147C6 155 14 162 14 171C14 179 7 184 0 184'],
         ['shine', 'single', 'M-4 158Q-10 168-6 178'],
-        ['plain', 'pair', createCirclePath(22, 62, 12) + createCirclePath(22, 62, 8.5)],
-        ['lightSole', 'pair', createCirclePath(22, 46, 4.5)],
     ] },
     sunglasses: { layers: [
         ['lining', 'pair', 'M100 8L66-38Q60-44 50-38L38-26Q37-21 42-22L57-33L92 14Z'],

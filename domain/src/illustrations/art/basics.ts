@@ -52,9 +52,9 @@ export const BASICS = {
         ['rib', 'half', 'M0 34Q14 19 18-.5L23 1.3Q18 24 0 41'],
     ] },
     pyjamas: { layers: [
-        ['fabric', 'pair', 'M0 140H46C49 180 50 220 51 258Q30 262 9 259C7 230 4 204 0 184Z'],
-        ['fold', 'pair', 'M26 168Q29 210 30 246'],
-        ['cord', 'pair', 'M10 248Q30 251 50 247'],
+        ['fabric', 'pair', 'M0 140H46C49 190 50 250 51 318Q30 322 10 319C8 270 4 214 0 182Z'],
+        ['fold', 'pair', 'M26 168Q29 240 30 304'],
+        ['cord', 'pair', 'M11 308Q30 311 50 307'],
         ['shadow', 'half', 'M0 150H47L48 164Q24 169 0 169'],
         ['fabric', 'pair', CUFFS], ...LONG_SLEEVES, NECK_LINING,
         ['fabric', 'half', `M0 44Q15 22 19 0${SHOULDER}${STRAIGHT_HEM}`],
@@ -66,7 +66,7 @@ export const BASICS = {
         ['button', 'single', createButtonRow(4, 64, 27, 4)],
     ] },
     swimwear: { layers: [
-        ['lining', 'half', 'M0 60Q22 58 26 30L38 56L42 122C42 150 24 170 10 178H0'],
+        ['lining', 'half', 'M0 40Q20 40 25 10L30 56L28 96L40 122C38 148 22 168 9 178H0'],
         ['body', 'half', 'M0 48C14 44 23 30 24 0L31 1C31 26 34 42 42 52C42 70 33 82 33 96C33 106 39 114 41 122C24 132 13 156 10 180Q5 182 0 182'],
         ['stitch', 'pair', 'M0 51.5C16 47 25 34 27 10M40 118C22 128 10 154 7 180'],
         ['fold', 'pair', 'M2 70Q20 78 38 66M31 96Q20 102 6 100M32 105Q22 112 10 112'],

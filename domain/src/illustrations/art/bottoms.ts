@@ -1,5 +1,16 @@
-import type { Drawing } from '../layer';
+import type { Drawing, Layer } from '../layer';
+import { createButtonRow } from '../paths';
 import { BELT_LOOPS, ELASTIC_WAISTBAND, FLY, HIP, HIP_FOLDS, WAISTBAND } from './parts';
+
+// prettier-ignore
+const BUTTONED_SKIRT: Layer[] = [
+    ['fabric', 'half', 'M0 12L42 9C52 44 62 116 70 170Q36 180 0 180'],
+    ['fold', 'pair', 'M36 70Q44 124 47 172M18 108Q21 144 21 175'],
+    ['seam', 'pair', 'M22 14C24 30 34 38 49 37M5 15V180'],
+    ['stitch', 'pair', 'M19 15C21 33 33 41 49.5 40M7.5 16V175Q38 174 69 165'],
+    ...WAISTBAND, BELT_LOOPS,
+    ['rivet', 'single', createButtonRow(0, 10, 23, 7)],
+];
 
 // prettier-ignore
 export const BOTTOMS = {
@@ -58,7 +69,7 @@ export const BOTTOMS = {
         FLY, ...WAISTBAND, BELT_LOOPS,
         ['button', 'single', 'M0 10h.1'],
     ] },
-    skirt: { layers: [
+    skirt: { variants: { denim: BUTTONED_SKIRT, corduroy: BUTTONED_SKIRT, leather: BUTTONED_SKIRT }, layers: [
         ['lining', 'half', 'M0-2Q20-2 33 0L70 166Q40 178 0 178'],
         ['fabric', 'half', 'M0 12L34 10C48 44 62 110 76 164Q68 171 58 169Q50 177 37 174Q26 181 13 177Q6 180 0 180'],
         ['fold', 'pair', 'M28 16Q46 90 58 169M18 18Q30 96 37 174M6 20Q11 100 13 177M45 96Q48 130 54 168M23 100Q27 140 33 174'],

@@ -1,6 +1,15 @@
 import type { Drawing, Layer } from '../layer';
 import { createButtonRow, repeatPath } from '../paths';
-import { CUFFS, LONG_SLEEVES, NECK_LINING, SHOULDER } from './parts';
+import {
+    BLOUSON_HEM,
+    BODY_FOLDS,
+    CUFFS,
+    LONG_SLEEVES,
+    NECK_LINING,
+    RIB_CUFFS,
+    RIB_HEM,
+    SHOULDER,
+} from './parts';
 
 // prettier-ignore
 const TAILORED_SLEEVES: Layer[] = [
@@ -18,7 +27,7 @@ const BACK_COLLAR: Layer[] = [
 // prettier-ignore
 const WIDE_LAPELS: Layer[] = [
     ['flap', 'pair', 'M17-8Q24-3 28 4L39 25L25 30L13 22Q17 8 17-8Z'],
-    ['flap', 'single', 'M-14 20L-25 30L-40 35Q-24 62 4 82L0 52Q-10 36-14 20Z'],
+    ['flap', 'single', 'M-14 20L-25 30L-40 35Q-28 56-6 72L2 54Q-10 36-14 20Z'],
     ['flap', 'single', 'M14 20L25 30L40 35Q20 68-20 92Q4 56 14 20Z'],
 ];
 
@@ -30,6 +39,18 @@ const JACKET_SHELL: Layer[] = [
     ['plain', 'half', 'M0-7Q10-7 17-9L17 1Q8 3 0 3'],
 ];
 
+// prettier-ignore
+const BOMBER: Layer[] = [
+    RIB_CUFFS, ...LONG_SLEEVES, RIB_HEM, NECK_LINING,
+    ['fabric', 'half', `M0 26Q16 16 20 0${SHOULDER}${BLOUSON_HEM}`],
+    BODY_FOLDS,
+    ['shine', 'pair', 'M30 30Q26 62 27 94M62 28Q68 54 69 82'],
+    ['flap', 'pair', 'M27 102L32 100L40 130L35 132Z'],
+    ['plain', 'half', 'M0-7Q10-7 17-9L17 1Q8 3 0 3'],
+    ['rib', 'pair', 'M17-9Q23-5 25 2C22 16 12 25 0 29C6 18 16 10 17-9Z'],
+    ['zip', 'single', 'M0 29V163'],
+];
+
 const QUILTED_SIDE = 'Q57 74 53 84Q58 96 53 108Q58 120 53 132Q57 144 50 156Q26 162 0 162';
 
 // prettier-ignore
@@ -39,7 +60,7 @@ const QUILTED_FRONT: Layer[] = [
     ['seam', 'pair', repeatPath(36, 24, 5, (y, index) => `M0 ${y + 3}Q28 ${y + 5} ${index === 0 ? 45 : 52} ${y}`)],
     ['lining', 'half', 'M0-18Q14-18 22-14V0H0'],
     ['flap', 'half', 'M0-4Q14-6 22-14Q28-6 27 5Q16 18 0 19'],
-    ['zip', 'single', 'M0-3V161M36 113L39 130M-36 113L-39 130'],
+    ['zip', 'single', 'M0-3V160M36 113L39 130M-36 113L-39 130'],
 ];
 
 // prettier-ignore
@@ -68,13 +89,13 @@ export const OUTERWEAR = {
             ['flap', 'pair', 'M17-9Q24-4 28 4Q30 20 26 34Q12 30 1 22C9 14 16 4 17-9Z'],
             ['rivet', 'single', `${createButtonRow(0, 34, 22.4, 6)}M27.5 52h.1M-27.5 52h.1M75 165h.1M-75 165h.1`],
         ],
-        variants: { leather: [
+        variants: { nylon: BOMBER, polyester: BOMBER, fleece: BOMBER, suede: BOMBER, leather: [
             ...JACKET_SHELL,
             ['shine', 'pair', 'M62 26Q68 54 70 84M70 112Q75 130 74 148M40 56Q34 90 35 130'],
             ['lining', 'half', 'M0 4H16L0 48'],
             ['zip', 'single', 'M-16 76L-14 151M20 78L41 68M31 100L35 128M-31 100L-35 128M76 138V168M-76 138V168'],
             ['flap', 'pair', 'M17-9Q25-4 29 4L41 22L24 28L13 19Q17 6 17-9Z'],
-            ['flap', 'single', 'M-13 19L-24 28L-39 36Q-22 56 2 66L0 44Z'],
+            ['flap', 'single', 'M-13 19L-24 28L-39 36Q-26 52-6 62L2 44Z'],
             ['flap', 'single', 'M13 19L24 28L40 37Q16 62-16 76Q3 48 13 19Z'],
             ['rivet', 'pair', 'M32 37h.1M34 20h.1M38 144h.1'],
         ] },

@@ -12,7 +12,7 @@ const WELTED_EDGE = 'C190 92 150 94 116 91C80 85 50 83 7 81Z';
 // prettier-ignore
 export const SHOES = {
     sneakers: { rearOffset: REAR_SHOE_OFFSET, layers: [
-        ['lining', 'single', 'M14 23Q46 28 82 20L74 50H20Z'],
+        ['lining', 'single', 'M14 22Q48 31 80 24L74 50H20Z'],
         ['plain', 'single', 'M72 36C74 24 80 12 88 11C95 12 100 20 108 27L150 52H90Z'],
         ['fabric', 'single', 'M6 82C2 62 6 40 12 22C16 19 21 21 26 26C40 41 62 43 74 31C78 26 83 22 88 23C108 35 132 47 156 53C180 57 208 58 215 72L216 82C150 90 70 88 6 82Z'],
         ['trim', 'single', 'M12 22C16 19 21 21 26 26L33 32Q20 41 6 44Q8 32 12 22Z'],
@@ -21,10 +21,11 @@ export const SHOES = {
         ['stitch', 'single', 'M68 38C88 53 112 63 135 67Q125 73 120 84M5 57.5Q33 57 44 81'],
         ['cord', 'single', 'M87 37L96 26M99 44L108 33M111 50L120 39M123 55L132 44M135 59L143 49'],
         ['lightSole', 'single', 'M4 78C70 84 160 86 217 74C221 78 221 88 217 92C196 100 160 101 120 101L12 100C4 100 2 90 4 78Z'],
+        ['insole', 'single', 'M6 95C70 97 170 99 219 87L217 92C196 100 160 101 120 101L12 100Q8 100 6 95Z'],
         ['stitch', 'single', 'M5 83C70 89 160 91 218 79'],
     ] },
     runningShoes: { rearOffset: REAR_SHOE_OFFSET, layers: [
-        ['lining', 'single', 'M18 14Q48 24 82 14L74 44H24Z'],
+        ['lining', 'single', 'M18 12Q48 26 78 18L74 44H24Z'],
         ['trim', 'single', 'M70 30C72 18 78 5 86 4C94 6 100 16 108 23L146 46H90Z'],
         ['fabric', 'single', 'M11 72C6 52 14 32 14 12C20 8 25 13 30 20C42 36 62 36 72 25C77 20 82 16 88 17C108 30 132 43 156 50C180 55 208 54 216 66L212 78C150 94 70 82 11 72Z'],
         ['trim', 'single', 'M12 40C30 44 46 56 56 76L10 70Q8 54 12 40ZM70 76Q84 56 104 50L112 54Q94 62 84 78ZM94 80Q106 63 122 59L130 62Q116 68 108 82Z'],

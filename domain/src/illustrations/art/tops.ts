@@ -32,19 +32,18 @@ const KNIT_BODY: Layer[] = [
 ];
 
 function createCable(x: number, top: number, twistCount: number): string {
-    const twists = repeatPath(
-        top,
-        13,
-        twistCount,
-        (y) => `M${x + 4} ${y}c3 7-11 8-8 16M${x - 4} ${y + 3}q1 3 3 4`,
-    );
-    return `${twists}M${x - 8} ${top}V147M${x + 8} ${top}V147`;
+    return repeatPath(top, 10, twistCount, (y) => `M${x + 4} ${y}c3 7-4 10-8 14c-3-7 4-10 8-14Z`);
 }
 
 // prettier-ignore
 export const TOPS = {
     tShirt: { layers: [...SHORT_SLEEVES, ...JERSEY_BODY, ...CREW_COLLAR] },
-    longSleeve: { layers: [['plain', 'pair', CUFFS], ...LONG_SLEEVES, ...JERSEY_BODY, ...CREW_COLLAR] },
+    longSleeve: { layers: [
+        ['fabric', 'pair', 'M55 14C68 21 71 48 75 78C79 106 81 140 81 170Q73 173 65 172C62 144 57 116 53 92L45 56Z'],
+        ['fold', 'pair', 'M52 74Q57 54 57 28M57 98Q65 98 72 89M60 109Q67 108 74 103M64 150Q72 152 79 146'],
+        ['stitch', 'pair', 'M64.5 167Q73 168 81 165'],
+        ...JERSEY_BODY, ...CREW_COLLAR,
+    ] },
     shirt: { layers: [
         ['fabric', 'pair', CUFFS], ...LONG_SLEEVES,
         ['lining', 'half', 'M0 0H16L46 150Q30 172 0 172'],
@@ -80,22 +79,22 @@ export const TOPS = {
         ['button', 'single', createButtonRow(0, 26, 11, 3)],
     ] },
     tankTop: { layers: [
-        ['lining', 'half', 'M0 14Q16 14 22 1L32 3L38 60H0'],
+        ['lining', 'half', 'M0 14Q16 14 22 1H28L30 60H0'],
         ['body', 'half', 'M0 40C16 40 22 22 22 0L34 3C32 30 35 52 46 60C42 92 42 122 48 156Q26 162 0 162'],
         ['seam', 'pair', 'M0 44C19 44 25.5 24 25.5 1M30.5 2.5C28.5 32 32 55 45.5 64'],
         ['stitch', 'pair', 'M47 151Q26 157 0 157'],
         ['fold', 'single', 'M41 92Q33 116 18 130M-41 100Q-36 120-27 134M42 124Q36 138 26 146M-42 68Q-36 78-29 82'],
     ] },
     camisole: { layers: [
-        ['strap', 'pair', 'M28 42L26 0Q30 20 35 54'],
-        ['lining', 'half', 'M0 54Q24 55 42 52L40 80H0'],
+        ['strap', 'pair', 'M28 40C26 20 24 4 26 4C29 4 33 30 35 52'],
+        ['lining', 'half', 'M0 57Q18 57 30 54V80H0'],
         ['fabric', 'half', 'M0 66C10 58 21 49 28 38C32 49 38 55 44 59C41 88 44 120 51 150Q28 160 0 160'],
         ['seam', 'pair', 'M0 71C11 63 21 55 27.5 45C32 54 37 59 43.5 63M43 84L29 77'],
         ['fold', 'pair', 'M29 84Q30 120 36 153M12 108Q12 134 15 157'],
         ['shine', 'pair', 'M23 62Q20 104 25 150'],
     ] },
     bodysuit: { layers: [
-        ['lining', 'half', 'M0 9Q16 9 24 0L34 40L44 134C40 160 24 176 11 184H0'],
+        ['lining', 'half', 'M0 9Q16 9 24 0L34 40L30 100L43 134C38 156 22 172 10 184H0'],
         ['fabric', 'pair', 'M44 8C55 13 60 28 65 43Q56 50 45 51L38 40Z'],
         ['body', 'half', 'M0 36C18 36 25 26 24 0L44 8C41 24 41 38 43 52C42 72 35 84 35 98C35 112 42 122 44 134C26 142 14 162 11 186Q5 188 0 188'],
         ['stitch', 'pair', 'M0 39.5C21 39.5 28 28 27.5 2M43 130C24 138 11 160 8 186'],
@@ -122,7 +121,8 @@ export const TOPS = {
         layers: [...KNIT_BODY, ['stitch', 'pair', 'M51 13C48 30 46 46 46 62'], ...CREW_COLLAR],
         variants: { wool: [
             ...KNIT_BODY,
-            ['seam', 'single', createCable(0, 28, 9) + createCable(-24, 15, 10) + createCable(24, 15, 10)],
+            ['flap', 'single', createCable(0, 24, 12) + createCable(-24, 14, 13) + createCable(24, 14, 13)],
+            ['seam', 'pair', 'M10 20V150M14 16V150M34 7V148M38 9V148'],
             ...CREW_COLLAR,
         ] },
     },
