@@ -1,0 +1,14 @@
+import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
+
+import { createCallable, type Callables } from '../../core/callable';
+import type { CoreDependencies } from '../../core/dependencies';
+
+export function createUsageFunctions(dependencies: CoreDependencies): Callables {
+    return {
+        // The phone has already done the work, so the wrapper's count is the whole effect.
+        recordOfflineRequest: createCallable(dependencies, recordOfflineRequestContract, {
+            handle: () => ({}),
+            isAcceptedAtLimit: true,
+        }),
+    };
+}
