@@ -2,6 +2,9 @@ import svgpath from 'svgpath';
 
 export type Bounds = [left: number, top: number, right: number, bottom: number];
 
+/** Recycled grid tiles redraw the same folds while scrolling. The drawings bound its size. */
+const taperCache = new Map<string, string>();
+
 export function mirrorPath(path: string): string {
     return svgpath(path).scale(-1, 1).round(1).toString();
 }
@@ -39,6 +42,11 @@ export function joinHalves(halfPath: string): string {
 
 /** Turns every quadratic curve of `path` into a shape of `width` that tapers to both ends. */
 export function taperCurves(path: string, width: number, offsetX = 0): string {
+    const cacheKey = `${width} ${offsetX} ${path}`;
+    const cachedShapes = taperCache.get(cacheKey);
+    if (cachedShapes !== undefined) {
+        return cachedShapes;
+    }
     let shapes = '';
     svgpath(path)
         .abs()
@@ -54,7 +62,9 @@ export function taperCurves(path: string, width: number, offsetX = 0): string {
             shapes += `M${startX} ${startY}Q${controlX + normalX} ${controlY + normalY} ${endX} ${endY}`;
             shapes += `Q${controlX - normalX} ${controlY - normalY} ${startX} ${startY}Z`;
         });
-    return translatePath(shapes, offsetX, 0);
+    shapes = translatePath(shapes, offsetX, 0);
+    taperCache.set(cacheKey, shapes);
+    return shapes;
 }
 
 /** Concatenates `createPath(position)` for `count` positions that are `step` apart. */
