@@ -16,7 +16,12 @@ module.exports = {
             testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.ts$'],
         },
         { ...nodeProject, displayName: 'emulator', testMatch: ['<rootDir>/**/*.emulator.test.ts'] },
-        { ...nodeProject, displayName: 'e2e', testMatch: ['<rootDir>/e2e/**/*.test.ts'] },
+        {
+            ...nodeProject,
+            displayName: 'e2e',
+            testMatch: ['<rootDir>/e2e/**/*.test.ts'],
+            setupFilesAfterEnv: ['<rootDir>/e2e/support/setup.ts'],
+        },
         ...appProjects,
     ],
 };

@@ -1,6 +1,9 @@
 /** The `demo-` prefix keeps the Firebase tools from reaching any hosted project. */
 export const PROJECT_ID = 'demo-lapel';
 
+/** The Auth emulator accepts any key. A persisted session is stored under it. */
+export const API_KEY = 'demo-key';
+
 /** `npm test` shifts every port, so that it can run beside `npm run dev`. */
 export const PORT_OFFSET = Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0);
 

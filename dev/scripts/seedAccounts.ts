@@ -1,0 +1,35 @@
+import { ignoreAuthError } from '@lapel/backend/src/infrastructure/authErrors';
+
+import { createDemoWardrobe } from '../demo/demoWardrobe';
+import { adminAuth } from '../testing/emulatorAdmin';
+import { createTestUser, type TestUserOptions } from '../testing/emulatorUsers';
+import { TEST_LOGINS } from '../testLogins';
+
+/** Creates the test logins that do not exist, so that a developer's changes to them stay. */
+export async function seedAccounts(): Promise<void> {
+    const now = Date.now();
+    const profile = { createdAt: now, onboardedAt: now };
+    const accounts: (TestUserOptions & { email: string })[] = [
+        { ...TEST_LOGINS.empty, profile },
+        {
+            ...TEST_LOGINS.demo,
+            profile: {
+                ...profile,
+                styleTags: ['classic', 'minimal'],
+                aiConsent: true,
+                photoConsent: true,
+                homeLocation: { name: 'London', lat: 51.51, lon: -0.13 },
+            },
+            documents: { garments: createDemoWardrobe(now) },
+            plan: 'stylist',
+        },
+    ];
+    for (const account of accounts) {
+        const user = await adminAuth
+            .getUserByEmail(account.email)
+            .catch(ignoreAuthError('auth/user-not-found'));
+        if (user === null) {
+            await createTestUser(account);
+        }
+    }
+}

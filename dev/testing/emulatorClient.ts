@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import type { CallRequest, CallResponse, Contract } from '@lapel/domain/contracts/contract';
+import { AppError, errorDetailsSchema } from '@lapel/domain/core/errors';
+import { initializeApp, type FirebaseApp } from 'firebase/app';
+import { connectAuthEmulator, getAuth, signInWithEmailAndPassword, type Auth } from 'firebase/auth';
+import {
+    connectFirestoreEmulator,
+    getFirestore,
+    setLogLevel,
+    type Firestore,
+} from 'firebase/firestore/lite';
+import {
+    connectFunctionsEmulator,
+    FunctionsError,
+    getFunctions,
+    httpsCallable,
+    type Functions,
+} from 'firebase/functions';
+
+import { API_KEY, EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../emulatorSettings';
+import { TEST_TIME_ZONE, type TestUser } from './emulatorUsers';
+
+// The SDK warns about every denied request, and tests expect many.
+setLogLevel('error');
+
+/** The client SDK of one phone. The rules apply to it. */
+export interface TestClient {
+    app: FirebaseApp;
+    auth: Auth;
+    firestore: Firestore;
+    functions: Functions;
+}
+
+export type CallOptions = Partial<Omit<CallRequest, 'input'>>;
+
+export function createTestClient(): TestClient {
+    const app = initializeApp({ projectId: PROJECT_ID, apiKey: API_KEY }, randomUUID());
+    const auth = getAuth(app);
+    const firestore = getFirestore(app);
+    const functions = getFunctions(app);
+    connectAuthEmulator(auth, `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`, {
+        disableWarnings: true,
+    });
+    connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore);
+    connectFunctionsEmulator(functions, LOOPBACK_HOST, EMULATOR_PORTS.functions);
+    return { app, auth, firestore, functions };
+}
+
+export async function createSignedInClient({ email, password }: TestUser): Promise<TestClient> {
+    const client = createTestClient();
+    await signInWithEmailAndPassword(client.auth, email, password);
+    return client;
+}
+
+export function createCallRequest(input: unknown, options: CallOptions = {}): CallRequest {
+    return { requestId: randomUUID(), timeZone: TEST_TIME_ZONE, input, ...options };
+}
+
+/** Sends `input` unvalidated. A refusal rejects with an `AppError`. */
+export async function callContract<Input, Output>(
+    client: TestClient,
+    contract: Contract<Input, Output>,
+    input: NoInfer<Input>,
+    options?: CallOptions,
+): Promise<CallResponse<Output>> {
+    const call = httpsCallable<CallRequest, CallResponse<Output>>(client.functions, contract.name);
+    try {
+        return (await call(createCallRequest(input, options))).data;
+    } catch (error) {
+        if (error instanceof FunctionsError && error.details !== undefined) {
+            const details = errorDetailsSchema.parse(error.details);
+            throw new AppError(details.reason, `${contract.name}: ${details.reason}`, details);
+        }
+        throw error;
+    }
+}
