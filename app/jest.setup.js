@@ -1,0 +1,34 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+    require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('expo-localization', () => ({
+    getLocales: () => [
+        { languageCode: 'en', regionCode: 'GB', temperatureUnit: 'celsius', currencyCode: 'GBP' },
+    ],
+    getCalendars: () => [{ timeZone: 'Europe/London', firstWeekday: 2 }],
+}));
+
+// FlashList draws nothing until its native views report a size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+    const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 2000 });
+    return {
+        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+        measureParentSize: measureViewport,
+        measureFirstChildLayout: measureViewport,
+        measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+    };
+});
+
+require('react-native-reanimated').setUpTests();
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });

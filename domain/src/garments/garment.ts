@@ -90,6 +90,8 @@ export function createGarment(fields: NewGarment): Garment {
 }
 
 /** Whether the garment may be suggested or chosen in the builder. */
-export function isAvailable(garment: Garment): boolean {
+export function isAvailable(
+    garment: Pick<Garment, 'laundryState' | 'deletedAt' | 'isDraft'>,
+): boolean {
     return garment.laundryState === 'clean' && garment.deletedAt === null && !garment.isDraft;
 }

@@ -1,0 +1,87 @@
+const path = require('node:path');
+
+const permissionTexts = require('./locales/en.json').ios;
+
+const BRAND_COLOUR = '#6A0DAD';
+const APPLICATION_ID = 'app.lapel';
+const LANGUAGES = ['en', 'fr', 'es', 'de', 'it'];
+
+/** Paths are relative to `projectRoot`, so that another Expo project can extend this one. */
+module.exports = ({ projectRoot }) => {
+    const resolvePath = (file) => `./${path.relative(projectRoot, path.join(__dirname, file))}`;
+    return {
+        name: 'Lapel',
+        slug: 'lapel',
+        scheme: 'lapel',
+        version: '1.0.0',
+        platforms: ['ios', 'android'],
+        orientation: 'portrait',
+        userInterfaceStyle: 'automatic',
+        icon: resolvePath('assets/icon.png'),
+        locales: Object.fromEntries(
+            LANGUAGES.map((language) => [language, resolvePath(`locales/${language}.json`)]),
+        ),
+        ios: {
+            bundleIdentifier: APPLICATION_ID,
+            config: { usesNonExemptEncryption: false },
+            infoPlist: { CFBundleAllowMixedLocalizations: true },
+        },
+        android: {
+            package: APPLICATION_ID,
+            adaptiveIcon: {
+                foregroundImage: resolvePath('assets/adaptive-icon.png'),
+                monochromeImage: resolvePath('assets/adaptive-icon-monochrome.png'),
+                backgroundColor: BRAND_COLOUR,
+            },
+            blockedPermissions: [
+                'android.permission.ACCESS_FINE_LOCATION',
+                'android.permission.READ_EXTERNAL_STORAGE',
+                'android.permission.RECORD_AUDIO',
+                'android.permission.SYSTEM_ALERT_WINDOW',
+                'android.permission.WRITE_EXTERNAL_STORAGE',
+            ],
+        },
+        plugins: [
+            [
+                'expo-splash-screen',
+                {
+                    image: resolvePath('assets/splash-icon.png'),
+                    imageWidth: 160,
+                    backgroundColor: BRAND_COLOUR,
+                },
+            ],
+            ['expo-localization', { supportedLocales: LANGUAGES }],
+            [
+                'expo-camera',
+                {
+                    cameraPermission: permissionTexts.NSCameraUsageDescription,
+                    microphonePermission: false,
+                    recordAudioAndroid: false,
+                    barcodeScannerEnabled: false,
+                },
+            ],
+            [
+                'expo-image-picker',
+                {
+                    photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+                    cameraPermission: permissionTexts.NSCameraUsageDescription,
+                    microphonePermission: false,
+                },
+            ],
+            [
+                'expo-location',
+                {
+                    locationWhenInUsePermission:
+                        permissionTexts.NSLocationWhenInUseUsageDescription,
+                    locationAlwaysPermission: false,
+                    locationAlwaysAndWhenInUsePermission: false,
+                    motionUsagePermission: false,
+                },
+            ],
+            [
+                'expo-notifications',
+                { icon: resolvePath('assets/notification-icon.png'), color: BRAND_COLOUR },
+            ],
+        ],
+    };
+};

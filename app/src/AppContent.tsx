@@ -1,0 +1,52 @@
+import { NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
+import { useEffect, type ReactElement, type Ref } from 'react';
+import { Provider } from 'react-redux';
+
+import { ConfirmProvider } from './components/core/ConfirmProvider';
+import { ToastHost } from './components/core/ToastHost';
+import { useAuthTasks } from './features/auth/useAuthTasks';
+import { i18n } from './i18n/i18n';
+import { useLanguage } from './i18n/useLanguage';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { RootParams } from './navigation/routes';
+import type { Services } from './services/Services';
+import { ServicesContext } from './services/ServicesContext';
+import type { AppStore } from './store/createStore';
+import { useTheme } from './styles/theme';
+
+/** Effects that run in every stage, signed in or not. */
+function SessionTasks(): null {
+    const language = useLanguage();
+    useEffect(() => {
+        void i18n.changeLanguage(language);
+    }, [language]);
+    useAuthTasks();
+    return null;
+}
+
+interface AppContentProps {
+    store: AppStore;
+    services: Services;
+    navigationRef?: Ref<NavigationContainerRef<RootParams>>;
+}
+
+export function AppContent({ store, services, navigationRef }: AppContentProps): ReactElement {
+    const theme = useTheme();
+    return (
+        <ServicesContext value={services}>
+            <Provider store={store}>
+                <ConfirmProvider>
+                    <NavigationContainer
+                        ref={navigationRef}
+                        theme={theme.navigation}
+                        documentTitle={{ enabled: false }}
+                    >
+                        <SessionTasks />
+                        <RootNavigator />
+                    </NavigationContainer>
+                    <ToastHost />
+                </ConfirmProvider>
+            </Provider>
+        </ServicesContext>
+    );
+}

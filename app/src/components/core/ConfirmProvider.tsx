@@ -1,0 +1,89 @@
+import {
+    createContext,
+    useCallback,
+    useContext,
+    useState,
+    type ReactElement,
+    type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '../../styles/metrics';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface Question {
+    title: string;
+    message?: string;
+    confirmLabel: string;
+    cancelLabel?: string;
+    isDestructive?: boolean;
+}
+
+type Confirm = (question: Question) => Promise<boolean>;
+
+const ConfirmContext = createContext<Confirm | null>(null);
+
+/** Returns a function that asks a question in a dialog and resolves with the answer. */
+export function useConfirm(): Confirm {
+    const confirm = useContext(ConfirmContext);
+    if (confirm === null) {
+        throw new Error('useConfirm was called outside ConfirmProvider');
+    }
+    return confirm;
+}
+
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
+    const { t } = useTranslation();
+    const [request, setRequest] = useState<
+        (Question & { resolve(isConfirmed: boolean): void }) | null
+    >(null);
+    const confirm = useCallback<Confirm>((question) => {
+        Keyboard.dismiss();
+        return new Promise((resolve) => setRequest({ ...question, resolve }));
+    }, []);
+
+    function submitAnswer(isConfirmed: boolean): void {
+        request?.resolve(isConfirmed);
+        setRequest(null);
+    }
+
+    return (
+        <ConfirmContext value={confirm}>
+            {children}
+            {request && (
+                <Portal>
+                    <Dialog visible onDismiss={() => submitAnswer(false)} style={styles.dialog}>
+                        <View role="alertdialog" style={styles.content}>
+                            <Text role="heading" variant="heading">
+                                {request.title}
+                            </Text>
+                            {request.message ? (
+                                <Text colour="textSecondary">{request.message}</Text>
+                            ) : null}
+                            <Button
+                                variant={request.isDestructive ? 'danger' : 'primary'}
+                                label={request.confirmLabel}
+                                onPress={() => submitAnswer(true)}
+                                style={styles.confirmButton}
+                            />
+                            <Button
+                                variant="text"
+                                label={request.cancelLabel ?? t('cancel')}
+                                onPress={() => submitAnswer(false)}
+                            />
+                        </View>
+                    </Dialog>
+                </Portal>
+            )}
+        </ConfirmContext>
+    );
+}
+
+const styles = StyleSheet.create({
+    dialog: { borderRadius: RADIUS.sheet },
+    content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+    confirmButton: { marginTop: SPACING.md },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../styles/metrics';
+import { Button } from './Button';
+import type { Action } from './action';
+import { Text } from './Text';
+
+interface SectionHeaderProps {
+    title: string;
+    action?: Action;
+    /** The small grey label of a settings group. */
+    isSubtle?: boolean;
+}
+
+export function SectionHeader({ title, action, isSubtle }: SectionHeaderProps): ReactElement {
+    return (
+        <View style={styles.header}>
+            <Text
+                role="heading"
+                variant={isSubtle ? 'label' : 'heading'}
+                weight={isSubtle ? 'medium' : 'semiBold'}
+                colour={isSubtle ? 'textSecondary' : 'text'}
+                style={styles.title}
+            >
+                {title}
+            </Text>
+            {action && <Button variant="text" {...action} style={styles.action} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    title: { flex: 1 },
+    // The touch target overlaps the gaps above and below, so that the header stays one line high.
+    action: { marginVertical: -SPACING.sm, maxWidth: '50%' },
+});

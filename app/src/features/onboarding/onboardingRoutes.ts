@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/routes';
+
+export type OnboardingParams = Record<never, never>;
+
+export const onboardingRoutes: Routes<OnboardingParams> = {};

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const onboardingSlice = createSlice({ name: 'onboarding', initialState: {}, reducers: {} });

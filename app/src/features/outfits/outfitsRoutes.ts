@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/routes';
+
+export type OutfitsParams = Record<never, never>;
+
+export const outfitsRoutes: Routes<OutfitsParams> = {};

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const outfitsSlice = createSlice({ name: 'outfits', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const photosSlice = createSlice({ name: 'photos', initialState: {}, reducers: {} });

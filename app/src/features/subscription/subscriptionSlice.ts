@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const subscriptionSlice = createSlice({
+    name: 'subscription',
+    initialState: {},
+    reducers: {},
+});

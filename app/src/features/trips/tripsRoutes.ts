@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/routes';
+
+export type TripsParams = Record<never, never>;
+
+export const tripsRoutes: Routes<TripsParams> = {};

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const tripsSlice = createSlice({ name: 'trips', initialState: {}, reducers: {} });

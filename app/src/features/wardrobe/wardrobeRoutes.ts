@@ -1,0 +1,5 @@
+import type { Routes } from '../../navigation/routes';
+
+export type WardrobeParams = Record<never, never>;
+
+export const wardrobeRoutes: Routes<WardrobeParams> = {};

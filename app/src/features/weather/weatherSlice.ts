@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const weatherSlice = createSlice({ name: 'weather', initialState: {}, reducers: {} });

@@ -1,0 +1,69 @@
+import type { Language } from '@lapel/domain/core/language';
+import type { IsoDate } from '@lapel/domain/core/primitives';
+import { getLocales } from 'expo-localization';
+
+import { useLanguage } from './useLanguage';
+
+const DATE_STYLES = {
+    /** Tuesday 12 January */
+    full: { weekday: 'long', day: 'numeric', month: 'long' },
+    /** Tue 12 Jan */
+    short: { weekday: 'short', day: 'numeric', month: 'short' },
+    /** 12 Jan */
+    dayMonth: { day: 'numeric', month: 'short' },
+    /** 12 Jan 2027 */
+    dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+    /** January 2027 */
+    monthYear: { month: 'long', year: 'numeric' },
+    weekday: { weekday: 'long' },
+    shortWeekday: { weekday: 'short' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export interface Formatters {
+    formatDate(date: IsoDate, style: keyof typeof DATE_STYLES): string;
+    /** 24-hour time, as the stylist's sentences write it. */
+    formatTime(timestamp: number, timeZone: string): string;
+    formatNumber(value: number, fractionDigitCount: number): string;
+}
+
+/** Uses the phone's region (en-GB, en-US) where the phone lists the language. */
+function getLocaleTag(language: Language): string {
+    const regionCode = getLocales().find(
+        ({ languageCode }) => languageCode === language,
+    )?.regionCode;
+    return regionCode ? `${language}-${regionCode}` : language;
+}
+
+function createFormatters(language: Language): Formatters {
+    const localeTag = getLocaleTag(language);
+    return {
+        // A calendar date has no zone, so it is read and written in UTC.
+        formatDate: (date, style) =>
+            new Date(date).toLocaleDateString(localeTag, {
+                ...DATE_STYLES[style],
+                timeZone: 'UTC',
+            }),
+        formatTime: (timestamp, timeZone) =>
+            new Date(timestamp).toLocaleTimeString(localeTag, {
+                hour: '2-digit',
+                minute: '2-digit',
+                hourCycle: 'h23',
+                timeZone,
+            }),
+        formatNumber: (value, fractionDigitCount) =>
+            value.toLocaleString(localeTag, {
+                minimumFractionDigits: fractionDigitCount,
+                maximumFractionDigits: fractionDigitCount,
+            }),
+    };
+}
+
+const formattersByLanguage: Partial<Record<Language, Formatters>> = {};
+
+export function getFormatters(language: Language): Formatters {
+    return (formattersByLanguage[language] ??= createFormatters(language));
+}
+
+export function useFormatters(): Formatters {
+    return getFormatters(useLanguage());
+}

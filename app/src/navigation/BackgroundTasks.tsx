@@ -1,0 +1,21 @@
+import { useLaundryTasks } from '../features/laundry/useLaundryTasks';
+import { useNotificationsTasks } from '../features/notifications/useNotificationsTasks';
+import { useOutfitsTasks } from '../features/outfits/useOutfitsTasks';
+import { usePhotosTasks } from '../features/photos/usePhotosTasks';
+import { useSubscriptionTasks } from '../features/subscription/useSubscriptionTasks';
+import { useSyncTasks } from '../features/sync/useSyncTasks';
+import { useTripsTasks } from '../features/trips/useTripsTasks';
+import { useWeatherTasks } from '../features/weather/useWeatherTasks';
+
+/** Runs each feature's effects while a user is in the app. It renders nothing, so they cost no redraw. */
+export function BackgroundTasks(): null {
+    useLaundryTasks();
+    useNotificationsTasks();
+    useOutfitsTasks();
+    usePhotosTasks();
+    useSubscriptionTasks();
+    useSyncTasks();
+    useTripsTasks();
+    useWeatherTasks();
+    return null;
+}

@@ -1,0 +1,35 @@
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { getFunctions, type Functions } from 'firebase/functions';
+
+import type { FirebaseServices } from '../Services';
+import { createFirebaseAuthService } from './firebaseAuthService';
+import { createFirebaseCallableClient } from './firebaseCallableClient';
+import { createFirestoreSyncServer } from './firestoreSyncServer';
+
+export interface FirebaseClients {
+    auth: Auth;
+    firestore: Firestore;
+    functions: Functions;
+}
+
+export function createFirebaseClients(
+    options: FirebaseOptions,
+    persistence: Persistence,
+): FirebaseClients {
+    const app = initializeApp(options);
+    return {
+        auth: initializeAuth(app, { persistence }),
+        firestore: getFirestore(app),
+        functions: getFunctions(app),
+    };
+}
+
+export function createFirebaseServices(clients: FirebaseClients): FirebaseServices {
+    return {
+        auth: createFirebaseAuthService(clients.auth),
+        callableClient: createFirebaseCallableClient(clients.functions),
+        syncServer: createFirestoreSyncServer(clients.firestore),
+    };
+}

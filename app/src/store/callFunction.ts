@@ -1,0 +1,50 @@
+import type { Consent, Contract } from '@lapel/domain/contracts/contract';
+import { AppError, getErrorReason, type ErrorReason } from '@lapel/domain/core/errors';
+
+import { selectProfile } from '../features/sync/syncSelectors';
+import { requestSync, syncConsent } from '../features/sync/syncThunks';
+import type { RootState } from './rootReducer';
+import { sendCall } from './sendCall';
+import type { AppThunk } from './types';
+
+const CONSENT_REASONS: Record<Consent, ErrorReason> = {
+    aiConsent: 'aiConsentRequired',
+    photoConsent: 'photoConsentRequired',
+};
+
+/** Throws the reason that opens the explanation of the first missing consent. */
+export function assertConsents(state: RootState, consents: readonly Consent[]): void {
+    const missingConsent = consents.find((consent) => !selectProfile(state)[consent]);
+    if (missingConsent !== undefined) {
+        throw new AppError(CONSENT_REASONS[missingConsent], `${missingConsent} is false`);
+    }
+}
+
+/**
+ * Calls a Cloud Function. Nothing leaves the phone without the contract's consents. Pass the same
+ * `requestId` for "Try again", so that a call that had succeeded is not counted twice.
+ */
+export function callFunction<Input, Output>(
+    contract: Contract<Input, Output>,
+    input: Input,
+    requestId?: string,
+): AppThunk<Promise<Output>> {
+    return async (dispatch, getState) => {
+        assertConsents(getState(), contract.consents);
+        if (!getState().device.isOnline) {
+            throw new AppError('offline', `No network for ${contract.name}`);
+        }
+        if (contract.consents.length > 0) {
+            await dispatch(syncConsent());
+        }
+        try {
+            return await dispatch(sendCall(contract, input, requestId));
+        } catch (error) {
+            if (Object.values(CONSENT_REASONS).includes(getErrorReason(error))) {
+                // Another phone withdrew the consent, so this phone's profile is stale.
+                dispatch(requestSync());
+            }
+            throw error;
+        }
+    };
+}

@@ -1,0 +1,15 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+
+import type { SyncScheduler } from '../features/sync/syncScheduler';
+import type { Services } from '../services/Services';
+import type { RootState } from './rootReducer';
+
+export interface ThunkContext {
+    services: Services;
+    syncScheduler: SyncScheduler;
+    /** Resolves once the current state is in the phone's storage; rejects with `storageFailed`. */
+    persistState(): Promise<void>;
+}
+
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
