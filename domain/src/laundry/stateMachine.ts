@@ -1,9 +1,13 @@
+import { getLocalDate, getLocalTimestamp } from '../core/dates';
 import type { LaundryState } from '../garments/attributes';
 import type { Garment } from '../garments/garment';
 import { updateDocument, type Change } from '../sync/change';
 
 export type LaundryEvent =
+    /** Applies to a clean piece, and to one that is still being worn. */
     | { type: 'wear'; timestamp: number }
+    /** A wear that is logged too late to say anything about the piece's present state. */
+    | { type: 'logPastWear'; timestamp: number }
     | { type: 'startWash'; loadId: string }
     | { type: 'finishWash'; loadId: string }
     | { type: 'cancelWash'; loadId: string }
@@ -19,7 +23,7 @@ function getWornFields(garment: Garment, timestamp: number): Partial<Garment> {
         laundryState: 'worn',
         laundryLoadId: null,
         wearCountSinceWash: garment.wearCountSinceWash + 1,
-        lastWornAt: timestamp,
+        lastWornAt: Math.max(timestamp, garment.lastWornAt ?? 0),
     };
 }
 
@@ -42,11 +46,15 @@ function getTransitionFields(garment: Garment, event: LaundryEvent): Partial<Gar
     const state = garment.laundryState;
     switch (event.type) {
         case 'wear':
-            return state === 'clean'
+            return state === 'clean' || state === 'worn'
                 ? {
                       ...getWornFields(garment, event.timestamp),
                       laundryState: garment.isBasic ? 'dirty' : 'worn',
                   }
+                : null;
+        case 'logPastWear':
+            return event.timestamp > (garment.lastWornAt ?? 0)
+                ? { lastWornAt: event.timestamp }
                 : null;
         case 'startWash':
             return state === 'dirty'
@@ -84,4 +92,44 @@ export function createLaundryChanges(garments: readonly Garment[], event: Laundr
             deletedAt: null,
         });
     });
+}
+
+/** A basic that was marked worn by hand becomes dirty at the next midnight in `timeZone`. */
+export function createMidnightChanges(
+    garments: readonly Garment[],
+    now: number,
+    timeZone: string,
+): Change[] {
+    const midnight = getLocalTimestamp(getLocalDate(now, timeZone), 0, timeZone);
+    const overdueBasics = garments.filter(
+        ({ isBasic, laundryState, lastWornAt }) =>
+            isBasic && laundryState === 'worn' && (lastWornAt ?? 0) < midnight,
+    );
+    return createLaundryChanges(overdueBasics, {
+        type: 'setState',
+        state: 'dirty',
+        timestamp: now,
+    });
+}
+
+export function isDueForWash({ wearsPerWash, wearCountSinceWash }: Garment): boolean {
+    return wearsPerWash !== null && wearCountSinceWash >= wearsPerWash;
+}
+
+/** Sends the worn pieces in `washIds` to Dirty and puts the other worn pieces back. */
+export function createSortingChanges(
+    garments: readonly Garment[],
+    washIds: readonly string[],
+    timestamp: number,
+): Change[] {
+    return garments
+        .filter(({ laundryState }) => laundryState === 'worn')
+        .flatMap((garment) =>
+            createLaundryChanges(
+                [garment],
+                washIds.includes(garment.id)
+                    ? { type: 'setState', state: 'dirty', timestamp }
+                    : { type: 'putBack' },
+            ),
+        );
 }
