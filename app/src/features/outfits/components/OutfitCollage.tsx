@@ -1,0 +1,130 @@
+import type { Garment } from '@lapel/domain/garments/garment';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from '../../../components/core/Icon';
+import { Touchable } from '../../../components/core/Touchable';
+import { useLabels } from '../../../i18n/useLanguage';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { useColours } from '../../../styles/theme';
+import {
+    GarmentImage,
+    useImageShapes,
+    type DrawableGarment,
+} from '../../wardrobe/components/GarmentImage';
+import { layOutCollage, type CollageFrame } from '../collageLayout';
+
+/** A garment, its tombstone, or a swipe card's piece, which has no id or name. */
+type CollagePiece = DrawableGarment & Partial<Pick<Garment, 'name' | 'deletedAt'>>;
+
+interface OutfitCollageProps<Piece> {
+    garments: readonly Piece[];
+    aspectRatio?: number;
+    /** Draws full-size photos instead of thumbnails. */
+    isLarge?: boolean;
+    /** Makes each piece that still exists a button. */
+    onPressGarment?(garment: Piece): void;
+    /** A mark on the piece, such as a lock. The screen also says it in words. */
+    getBadgeIcon?(garment: Piece): IconName | undefined;
+    style?: StyleProp<ViewStyle>;
+}
+
+export const COLLAGE_ASPECT_RATIO = 1.12;
+
+function toFrameStyle({ left, top, width, height, zIndex }: CollageFrame): ViewStyle {
+    return {
+        position: 'absolute',
+        left: `${left}%`,
+        top: `${top}%`,
+        width: `${width}%`,
+        height: `${height}%`,
+        zIndex,
+    };
+}
+
+/** A head-to-toe flat lay, as wide as its parent. */
+export function OutfitCollage<Piece extends CollagePiece>({
+    garments,
+    aspectRatio = COLLAGE_ASPECT_RATIO,
+    isLarge,
+    onPressGarment,
+    getBadgeIcon,
+    style,
+}: OutfitCollageProps<Piece>): ReactElement {
+    const { t } = useTranslation('outfits');
+    const colours = useColours();
+    const labels = useLabels();
+    const shapes = useImageShapes(garments);
+    const frames = layOutCollage(
+        garments.map(({ type }, index) => ({ type, aspectRatio: shapes[index]?.aspectRatio ?? 1 })),
+        aspectRatio,
+    );
+
+    function getName({ name, type, deletedAt }: Piece): string {
+        return deletedAt ? t('itemRemoved') : name || labels.types[type];
+    }
+
+    function renderPiece(garment: Piece, index: number): ReactElement {
+        const frame = frames[index];
+        const frameStyle = frame && toFrameStyle(frame);
+        const isRemoved = Boolean(garment.deletedAt);
+        const badgeIcon = isRemoved ? 'close' : getBadgeIcon?.(garment);
+        const content = (
+            <>
+                <View
+                    style={[
+                        StyleSheet.absoluteFill,
+                        shapes[index]?.isCutout === false && styles.photo,
+                        isRemoved && styles.removed,
+                    ]}
+                >
+                    <GarmentImage garment={garment} isLarge={isLarge} />
+                </View>
+                {badgeIcon && (
+                    <View style={[styles.badge, { backgroundColor: colours.overlaySurface }]}>
+                        <Icon name={badgeIcon} size={isLarge ? 18 : 10} colour="onOverlaySurface" />
+                    </View>
+                )}
+            </>
+        );
+        return onPressGarment && !isRemoved ? (
+            <Touchable
+                key={index}
+                aria-label={getName(garment)}
+                onPress={() => onPressGarment(garment)}
+                style={[frameStyle, styles.piece]}
+            >
+                {content}
+            </Touchable>
+        ) : (
+            <View key={index} style={[frameStyle, styles.piece]}>
+                {content}
+            </View>
+        );
+    }
+
+    const imageProps = onPressGarment
+        ? {}
+        : ({
+              accessible: true,
+              role: 'img',
+              'aria-label': garments.map(getName).join(', '),
+          } as const);
+    return (
+        <View
+            {...imageProps}
+            style={[styles.collage, { aspectRatio, backgroundColor: colours.garmentTile }, style]}
+        >
+            {garments.map(renderPiece)}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    collage: { width: '100%', overflow: 'hidden', borderRadius: RADIUS.card },
+    piece: { alignItems: 'center', justifyContent: 'center' },
+    photo: { overflow: 'hidden', borderRadius: SPACING.sm },
+    removed: { opacity: 0.2 },
+    badge: { padding: SPACING.xs, borderRadius: RADIUS.full },
+});

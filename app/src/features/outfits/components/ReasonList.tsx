@@ -1,0 +1,40 @@
+import type { Factor, Reason } from '@lapel/domain/outfits/outfit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '../../../components/core/Icon';
+import { Text } from '../../../components/core/Text';
+import { SPACING } from '../../../styles/metrics';
+
+const FACTOR_ICONS: Record<Factor, IconName> = {
+    weather: 'thermometer',
+    colour: 'palette-outline',
+    proportion: 'human',
+    layers: 'layers-outline',
+    texture: 'texture-box',
+    plan: 'calendar-check-outline',
+    affinity: 'link-variant',
+    taste: 'heart-outline',
+    rotation: 'history',
+};
+
+export function ReasonList({ reasons }: { reasons: readonly Reason[] }): ReactElement {
+    return (
+        <View role="list" style={styles.list}>
+            {reasons.map(({ factor, text }) => (
+                <View key={text} role="listitem" style={styles.reason}>
+                    <Icon name={FACTOR_ICONS[factor]} size={20} colour="primary" />
+                    <Text variant="label" style={styles.text}>
+                        {text}
+                    </Text>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { gap: SPACING.md },
+    reason: { flexDirection: 'row', gap: SPACING.md },
+    text: { flex: 1 },
+});
