@@ -1,0 +1,85 @@
+import { getColourFamily } from '../garments/colours';
+import { isAvailable } from '../garments/garment';
+import type { OutfitRequest } from '../requests/outfitRequest';
+import { isWhiteDress } from './factors/plan';
+import type { StylistInput } from './inputs';
+import { canWearTogether, createLayout } from './layout';
+import { preparePieces, type Piece } from './piece';
+import { canFillSlot, listMissingSlots } from './slots';
+
+/** The wardrobe, divided by the hard constraints. */
+export interface Candidates {
+    /** Every piece that is neither deleted nor a draft. */
+    piecesById: ReadonlyMap<string, Piece>;
+    /** Clean, in the pinned set and not excluded. */
+    usablePieces: Piece[];
+    /** Would be usable if they were clean. */
+    unavailablePieces: Piece[];
+}
+
+function isExcluded({ garment }: Piece, request: OutfitRequest): boolean {
+    const isWhiteRequested = request.includeColours.includes('white');
+    return (
+        request.excludeTypes.includes(garment.type) ||
+        request.excludeGarmentIds.includes(garment.id) ||
+        garment.colours.some((colour) =>
+            request.excludeColours.includes(getColourFamily(colour)),
+        ) ||
+        (request.occasion === 'wedding' && !isWhiteRequested && isWhiteDress(garment))
+    );
+}
+
+function selectPinnedPieces(pieces: Piece[], input: StylistInput): Piece[] {
+    const pinnedIds = new Set(input.pinnedIds);
+    if (pinnedIds.size === 0) {
+        return pieces;
+    }
+    const isPinned = ({ garment }: Piece): boolean => pinnedIds.has(garment.id);
+    if (!input.isFilledFromWardrobe) {
+        return pieces.filter(isPinned);
+    }
+    const cleanPinnedPieces = pieces.filter(
+        (piece) => isPinned(piece) && isAvailable(piece.garment),
+    );
+    if (cleanPinnedPieces.length === 0) {
+        return pieces;
+    }
+    const openSlots = listMissingSlots(cleanPinnedPieces);
+    if (!cleanPinnedPieces.some((piece) => canFillSlot(piece, 'outer'))) {
+        openSlots.push('outer');
+    }
+    return pieces.filter(
+        (piece) => isPinned(piece) || openSlots.some((slot) => canFillSlot(piece, slot)),
+    );
+}
+
+export function filterCandidates(input: StylistInput): Candidates {
+    const ownedPieces = preparePieces(
+        input.garments.filter((garment) => garment.deletedAt === null && !garment.isDraft),
+    );
+    const allowedPieces = selectPinnedPieces(
+        ownedPieces.filter((piece) => !isExcluded(piece, input.request)),
+        input,
+    );
+    return {
+        piecesById: new Map(ownedPieces.map((piece) => [piece.garment.id, piece])),
+        usablePieces: allowedPieces.filter(({ garment }) => isAvailable(garment)),
+        unavailablePieces: allowedPieces.filter(({ garment }) => !isAvailable(garment)),
+    };
+}
+
+/** Skips unknown and repeated ids. */
+export function findPieces({ piecesById }: Candidates, ids: readonly string[]): Piece[] {
+    return [...new Set(ids)].flatMap((id) => piecesById.get(id) ?? []);
+}
+
+/** Keeps each clean piece that can be worn with those before it. */
+export function selectLockablePieces(pieces: readonly Piece[]): Piece[] {
+    return pieces.reduce<Piece[]>((lockedPieces, piece) => {
+        const isLockable =
+            isAvailable(piece.garment) &&
+            lockedPieces.every(({ position }) => position !== piece.position) &&
+            canWearTogether(createLayout([...lockedPieces, piece]));
+        return isLockable ? [...lockedPieces, piece] : lockedPieces;
+    }, []);
+}

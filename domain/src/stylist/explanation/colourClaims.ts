@@ -1,0 +1,138 @@
+import type { Colour } from '../../garments/colours';
+import { CLEAR_LIGHTNESS_CONTRAST, COMPLEMENTARY_HUE_DISTANCE } from '../factors/colour';
+import { getVisibleTop } from '../layout';
+import { getHueDistance } from '../shades';
+import type { AddClaim, Subject } from './claim';
+import { getPalette, hasShade, type Palette, type ShadedPiece } from './palette';
+
+// prettier-ignore
+const CLASSIC_COLOUR_PAIRS: readonly (readonly Colour[])[] = [
+    ['navy', 'camel'], ['navy', 'white'], ['navy', 'cream'], ['navy', 'beige'], ['navy', 'grey'],
+    ['navy', 'burgundy'], ['black', 'white'], ['black', 'camel'], ['black', 'cream'],
+    ['charcoal', 'camel'], ['charcoal', 'burgundy'], ['charcoal', 'lightBlue'], ['denim', 'white'],
+    ['denim', 'camel'], ['olive', 'cream'], ['olive', 'navy'], ['brown', 'lightBlue'],
+    ['brown', 'cream'], ['grey', 'blush'], ['forest', 'camel'],
+];
+
+function listPairs<Item>(items: readonly Item[]): [Item, Item][] {
+    return items.flatMap((first, index) =>
+        items.slice(index + 1).map((second): [Item, Item] => [first, second]),
+    );
+}
+
+function findHarmonyClaims(
+    { writer }: Subject,
+    [first, second]: [ShadedPiece, ShadedPiece],
+    addClaim: AddClaim,
+): void {
+    const { shade: firstShade } = first;
+    const { shade: secondShade } = second;
+    const parameters = {
+        colour: writer.nameColour(firstShade.colour),
+        otherColour: writer.nameColour(secondShade.colour),
+    };
+    const visibility =
+        Math.min(1, first.prominence, second.prominence) - (second.position === 'shoes' ? 0.2 : 0);
+    const addPairClaim = (id: Parameters<AddClaim>[0], salience: number): void =>
+        addClaim(id, salience * (0.5 + visibility / 2), parameters);
+    const isClassic = CLASSIC_COLOUR_PAIRS.some(
+        (pair) => pair.includes(firstShade.colour) && pair.includes(secondShade.colour),
+    );
+    const hasAccent = firstShade.intensity + secondShade.intensity > 0;
+    if (isClassic) {
+        addPairClaim('classicColours', 0.72);
+    } else if (firstShade.family === secondShade.family) {
+        addPairClaim('tonalColours', 0.6);
+    } else if (firstShade.undertone !== null && firstShade.undertone === secondShade.undertone) {
+        const isWarm = firstShade.undertone === 'warm';
+        addPairClaim(isWarm ? 'warmColours' : 'coolColours', hasAccent && isWarm ? 0.78 : 0.55);
+    } else if (
+        firstShade.undertone !== null &&
+        secondShade.undertone !== null &&
+        getHueDistance(firstShade, secondShade) > COMPLEMENTARY_HUE_DISTANCE
+    ) {
+        addPairClaim('warmAgainstCool', hasAccent ? 0.7 : 0.55);
+    } else if (!hasAccent) {
+        addPairClaim('neutralColours', 0.4);
+    }
+}
+
+function findEchoClaims({ layout, writer }: Subject, addClaim: AddClaim): void {
+    const pieces = layout.pieces.filter(hasShade);
+    for (const print of pieces.filter(({ isPatterned }) => isPatterned)) {
+        const echo = pieces.find(
+            ({ isPatterned, shade }) =>
+                !isPatterned && print.garment.colours.includes(shade.colour),
+        );
+        if (echo !== undefined) {
+            addClaim('colourEcho', 0.85, {
+                a: writer.name(echo),
+                b: writer.name(print),
+                colour: writer.nameColour(echo.shade.colour),
+            });
+        }
+    }
+    const { shoes, blazer, bottom } = layout;
+    const leather = pieces.find(
+        ({ type, shade }) => (type === 'belt' || type === 'bag') && shade === shoes?.shade,
+    );
+    if (shoes !== null && leather !== undefined) {
+        addClaim('accessoryEcho', 0.52, { a: writer.name(leather), b: writer.name(shoes) });
+    }
+    const isSuit = hasShade(blazer) && bottom?.type === 'trousers' && bottom.shade === blazer.shade;
+    if (isSuit && !blazer.isPatterned && !bottom.isPatterned) {
+        addClaim('matchingSuit', 0.8, { a: writer.name(blazer), b: writer.name(bottom) });
+    }
+}
+
+function findPaletteClaims(
+    { layout, writer }: Subject,
+    palette: Palette,
+    addClaim: AddClaim,
+): void {
+    const { mainPieces, accentPieces, isComplete, isNeutral } = palette;
+    const [accent] = accentPieces;
+    const otherPieces = layout.pieces.filter((piece) => piece !== accent);
+    if (accent && isComplete && otherPieces.length > 0 && otherPieces.every(isNeutral)) {
+        const salience = 0.55 + 0.35 * accent.shade.intensity;
+        addClaim('singleAccent', salience, { a: writer.nameWithColour(accent) });
+    }
+    const [onlyPiece] = mainPieces;
+    if (onlyPiece && isComplete && isSingleColour(layout.pieces, onlyPiece.shade.colour)) {
+        addClaim('singleColour', 0.7, { colour: writer.nameColour(onlyPiece.shade.colour) });
+    }
+    const top = getVisibleTop(layout);
+    const counterpart = layout.bottom ?? layout.blazer ?? layout.outer;
+    if (hasShade(top) && hasShade(counterpart)) {
+        const contrast = top.shade.lightness - counterpart.shade.lightness;
+        const [light, dark] = contrast > 0 ? [top, counterpart] : [counterpart, top];
+        if (Math.abs(contrast) >= 1.5 * CLEAR_LIGHTNESS_CONTRAST) {
+            addClaim('lightAgainstDark', 0.62, {
+                a: writer.nameWithColour(light),
+                b: writer.nameWithColour(dark),
+            });
+        }
+    }
+}
+
+export function isSingleColour(pieces: Subject['layout']['pieces'], colour: Colour): boolean {
+    const clothes = pieces.filter(({ isAccessory }) => !isAccessory);
+    return (
+        clothes.length > 1 &&
+        clothes.every(
+            ({ garment }) => garment.colours.length === 1 && garment.colours[0] === colour,
+        )
+    );
+}
+
+export function findColourClaims(subject: Subject, addClaim: AddClaim): void {
+    if (subject.hasFlaw('colour') || subject.hasFlaw('colourUnsuitable')) {
+        return;
+    }
+    const palette = getPalette(subject.layout);
+    findEchoClaims(subject, addClaim);
+    findPaletteClaims(subject, palette, addClaim);
+    for (const pair of listPairs(palette.mainPieces.slice(0, 3))) {
+        findHarmonyClaims(subject, pair, addClaim);
+    }
+}

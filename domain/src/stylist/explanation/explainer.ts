@@ -1,0 +1,170 @@
+import { isAvailable } from '../../garments/garment';
+import type { Factor, Reason } from '../../outfits/outfit';
+import { getRatingBand, roundRating } from '../../outfits/rating';
+import type { Candidates } from '../candidates';
+import { createLayout, setPiece } from '../layout';
+import { sortByPosition, type Piece } from '../piece';
+import type { StyledOutfit } from '../results';
+import { convertToRating, sumPenalties, type Finding, type Scorer } from '../scorer';
+import type { Claim, ClaimFinder, Subject } from './claim';
+import { findColourClaims } from './colourClaims';
+import { describeFlaws, MIN_NOTICEABLE_PENALTY } from './flaws';
+import { listGapNotices } from './gapNotices';
+import { writeHeadline } from './headline';
+import type { MessageId } from './messages/en';
+import {
+    findAffinityClaims,
+    findLayerClaims,
+    findPlanClaims,
+    findProportionClaims,
+    findRotationClaims,
+    findTasteClaims,
+    findTextureClaims,
+} from './styleClaims';
+import { findWeatherClaims } from './weatherClaims';
+import { createWriter } from './writer';
+
+const CLAIM_FINDERS: readonly [Factor, ClaimFinder][] = [
+    ['weather', findWeatherClaims],
+    ['colour', findColourClaims],
+    ['proportion', findProportionClaims],
+    ['layers', findLayerClaims],
+    ['texture', findTextureClaims],
+    ['plan', findPlanClaims],
+    ['affinity', findAffinityClaims],
+    ['taste', findTasteClaims],
+    ['rotation', findRotationClaims],
+];
+
+const MIN_REASON_COUNT = 2;
+const MAX_REASON_COUNT = 3;
+const RIVALS_PER_PIECE = 2;
+const MAX_MARGIN_BONUS = 0.2;
+const REPEATED_MESSAGE_DISCOUNT = 0.12;
+
+/**
+ * Measures how much each factor decided: how much worse it gets, on average, when one piece is
+ * replaced by another that the user could have worn.
+ */
+function getFactorMargins(
+    pieces: readonly Piece[],
+    findings: readonly Finding[],
+    scorer: Scorer,
+    { usablePieces }: Candidates,
+): Map<Factor, number> {
+    const rivalOutfits = pieces
+        .filter(({ isAccessory }) => !isAccessory)
+        .flatMap((piece) => {
+            const rivals = usablePieces.filter(
+                (rival) => rival.position === piece.position && rival !== piece,
+            );
+            const step = Math.ceil(rivals.length / RIVALS_PER_PIECE);
+            return rivals
+                .filter((_, index) => index % step === 0)
+                .map((rival) => setPiece(pieces, rival));
+        });
+    const margins = new Map<Factor, number>();
+    const addPenalties = (terms: readonly Finding[], weight: number): void =>
+        terms.forEach(({ factor, penalty }) =>
+            margins.set(factor, (margins.get(factor) ?? 0) + weight * penalty),
+        );
+    addPenalties(findings, -1);
+    rivalOutfits.forEach((outfit) =>
+        addPenalties(scorer.listFindings(outfit), 1 / rivalOutfits.length),
+    );
+    return margins;
+}
+
+function listClaims(subject: Subject): Claim[] {
+    const claims: Claim[] = [];
+    for (const [factor, findClaims] of CLAIM_FINDERS) {
+        findClaims(subject, (id, salience, parameters) =>
+            claims.push({ factor, id, salience, parameters }),
+        );
+    }
+    return claims;
+}
+
+/** Returns the strongest claim of each factor, strongest first. */
+function rankClaims(claims: Claim[], getBonus: (claim: Claim) => number): Claim[] {
+    return claims
+        .map((claim) => ({ ...claim, salience: claim.salience + getBonus(claim) }))
+        .sort((first, second) => second.salience - first.salience)
+        .filter(
+            ({ factor }, index, all) => all.findIndex((other) => other.factor === factor) === index,
+        );
+}
+
+function describeAvailability({ layout, writer }: Subject): Reason[] {
+    const isClean = layout.pieces.every(({ garment }) => isAvailable(garment));
+    return isClean ? [{ factor: 'rotation', text: writer.write('allClean') }] : [];
+}
+
+/**
+ * Returns a function that rates and explains outfits. It remembers what it has written, so that
+ * the outfits of one result do not read alike.
+ */
+export function createExplainer(
+    scorer: Scorer,
+    candidates: Candidates,
+    namedPieces: readonly Piece[] = [],
+): (pieces: readonly Piece[]) => StyledOutfit {
+    const { needs } = scorer;
+    const useCounts = new Map<MessageId, number>();
+    const usedHeadlineFragments = new Set<string>();
+
+    return (unsortedPieces) => {
+        const pieces = sortByPosition(unsortedPieces);
+        const findings = scorer.listFindings(pieces);
+        const rating = convertToRating(sumPenalties(findings));
+        const writer = createWriter(needs.context, pieces);
+        const subject: Subject = {
+            layout: createLayout(pieces),
+            needs,
+            writer,
+            hasFlaw: (key) =>
+                sumPenalties(
+                    findings.filter(
+                        ({ factor, flaw }) => flaw !== null && (factor === key || flaw === key),
+                    ),
+                ) >= MIN_NOTICEABLE_PENALTY,
+        };
+        const margins = getFactorMargins(pieces, findings, scorer, candidates);
+        const claims = rankClaims(
+            listClaims(subject),
+            ({ factor, id }) =>
+                Math.min(MAX_MARGIN_BONUS, Math.max(0, 2 * (margins.get(factor) ?? 0))) -
+                REPEATED_MESSAGE_DISCOUNT * (useCounts.get(id) ?? 0),
+        );
+        const merits = claims
+            .slice(0, MAX_REASON_COUNT)
+            .map(({ factor, id, parameters }): Reason => {
+                const useCount = useCounts.get(id) ?? 0;
+                useCounts.set(id, useCount + 1);
+                return {
+                    factor,
+                    text: writer.write(id, parameters, Math.abs(needs.context.seed) + useCount),
+                };
+            });
+
+        const gaps = listGapNotices(pieces, namedPieces, scorer, candidates);
+        const faults = describeFlaws(findings, needs, writer).filter(
+            ({ text }) => !gaps.some((gap) => gap.text.startsWith(text)),
+        );
+        // A poor outfit is explained by what is wrong with it.
+        const reasons =
+            getRatingBand(rating) === 'red'
+                ? [...faults.slice(0, MIN_REASON_COUNT), ...merits]
+                : merits.length >= MIN_REASON_COUNT
+                  ? merits
+                  : [...merits, ...faults.slice(0, 1)];
+        const fillers = reasons.length < MIN_REASON_COUNT ? describeAvailability(subject) : [];
+        return {
+            itemIds: pieces.map(({ garment }) => garment.id),
+            headline: writeHeadline(subject, rating, usedHeadlineFragments),
+            reasons: [...reasons, ...fillers].slice(0, MAX_REASON_COUNT),
+            rating: roundRating(rating),
+            gaps,
+        };
+    };
+}

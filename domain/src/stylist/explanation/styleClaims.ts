@@ -1,0 +1,161 @@
+import type { Material } from '../../garments/attributes';
+import { getLabels } from '../../labels/labels';
+import { getClassicPairing } from '../factors/affinity';
+import { countIdleDays, findStyleMatch, getLearnedLiking } from '../factors/taste';
+import { getVisibleTop } from '../layout';
+import { getKnownMaterial, type Piece } from '../piece';
+import type { AddClaim, Subject } from './claim';
+
+const SMOOTH_MATERIALS: readonly (Material | null)[] = ['silk', 'leather'];
+const TEXTURED_MATERIALS: readonly (Material | null)[] = [
+    'wool',
+    'cashmere',
+    'denim',
+    'corduroy',
+    'velvet',
+];
+
+const MIN_IDLE_WEEK_COUNT = 3;
+const MAX_IDLE_WEEK_COUNT = 12;
+const MIN_LEARNED_LIKING = 0.9;
+
+function listMainPieces({ layout }: Subject): Piece[] {
+    return layout.pieces.filter(({ isAccessory }) => !isAccessory);
+}
+
+export function findProportionClaims({ layout, writer }: Subject, addClaim: AddClaim): void {
+    const pieces = [getVisibleTop(layout), layout.bottom].filter(
+        (piece): piece is Piece => piece !== null && !piece.garment.estimatedFields.includes('fit'),
+    );
+    const loosePiece = pieces.find(({ volume }) => volume > 0);
+    const slimPiece = pieces.find(({ volume }) => volume < 0);
+    if (loosePiece && slimPiece) {
+        addClaim('volumeBalanced', 0.62, { a: writer.name(slimPiece), b: writer.name(loosePiece) });
+    }
+}
+
+export function findLayerClaims({ layout, writer, hasFlaw }: Subject, addClaim: AddClaim): void {
+    const { knit, top, blazer } = layout;
+    if (hasFlaw('layers')) {
+        return;
+    }
+    if (knit?.type === 'sweater' && top?.type === 'shirt') {
+        addClaim('collarUnderKnit', 0.55, { a: writer.name(top), b: writer.name(knit) });
+    }
+    const softLayer = getVisibleTop(layout);
+    if (blazer && softLayer && softLayer.formality <= 3 && blazer.formality > softLayer.formality) {
+        addClaim('blazerStructure', 0.5, { a: writer.name(blazer), b: writer.name(softLayer) });
+    }
+}
+
+export function findTextureClaims(subject: Subject, addClaim: AddClaim): void {
+    const { layout, writer, needs } = subject;
+    if (subject.hasFlaw('texture')) {
+        return;
+    }
+    const [print, otherPrint] = layout.pieces.filter(({ isPatterned }) => isPatterned);
+    const isPatternKnown = layout.pieces.every(
+        ({ garment, prominence }) => garment.pattern !== null || prominence < 1,
+    );
+    if (print && !otherPrint && isPatternKnown && layout.pieces.length > 2) {
+        addClaim('singlePattern', print.isAccessory ? 0.4 : 0.6, { a: writer.name(print) });
+    }
+
+    const materials = listMainPieces(subject)
+        .filter(({ position }) => position !== 'shoes')
+        .map(getKnownMaterial);
+    const smooth = materials.find((material) => SMOOTH_MATERIALS.includes(material));
+    const textured = materials.find((material) => TEXTURED_MATERIALS.includes(material));
+    if (smooth && textured) {
+        const { language } = needs.context.profile;
+        const nameMaterial = (material: Material): string => {
+            const label = getLabels(language).materials[material];
+            return language === 'de' ? label : label.toLowerCase();
+        };
+        addClaim('textureContrast', 0.6, {
+            smooth: nameMaterial(smooth),
+            textured: nameMaterial(textured),
+        });
+    }
+}
+
+export function findPlanClaims(subject: Subject, addClaim: AddClaim): void {
+    const { layout, writer, needs } = subject;
+    const { blazer, dress, bottom, shoes } = layout;
+    const { occasion } = needs.request;
+    if (subject.hasFlaw('plan')) {
+        return;
+    }
+    const upperPiece = dress ?? blazer ?? getVisibleTop(layout);
+    const [lowerPiece] = [shoes, bottom]
+        .filter((piece) => piece !== null)
+        .sort(
+            (first, second) =>
+                Math.abs(first.formality - needs.formality) -
+                Math.abs(second.formality - needs.formality),
+        );
+    const partner = occasion === 'lounge' ? bottom : occasion === 'travel' ? shoes : lowerPiece;
+    if (occasion !== null && upperPiece && partner) {
+        addClaim(occasion, occasion === 'everyday' ? 0.45 : 0.7, {
+            a: writer.name(upperPiece),
+            b: writer.name(partner),
+        });
+    }
+    const smartPiece = [blazer, shoes].find((piece) => piece !== null && piece.formality >= 3.5);
+    if (smartPiece && bottom?.type === 'jeans') {
+        addClaim('jeansDressedUp', 0.58, { a: writer.name(smartPiece), b: writer.name(bottom) });
+    }
+    const tailoredPiece = [blazer, dress, bottom].find(
+        (piece) => piece !== null && piece.formality >= 3,
+    );
+    if (tailoredPiece && shoes?.type === 'sneakers' && tailoredPiece.type !== 'chinos') {
+        addClaim('dressedDown', 0.55, { a: writer.name(shoes), b: writer.name(tailoredPiece) });
+    }
+}
+
+export function findAffinityClaims(subject: Subject, addClaim: AddClaim): void {
+    const { layout, writer } = subject;
+    const base = layout.dress ?? layout.bottom;
+    const partner = listMainPieces(subject).find(
+        (piece) => base && getClassicPairing(base, piece) > 0,
+    );
+    if (base && partner && !subject.hasFlaw('affinity') && !subject.hasFlaw('colour')) {
+        addClaim('classicPieces', 0.3, { a: writer.name(partner), b: writer.name(base) });
+    }
+}
+
+export function findTasteClaims(subject: Subject, addClaim: AddClaim): void {
+    const { needs, writer } = subject;
+    const { styleTags, language } = needs.context.profile;
+    if (subject.hasFlaw('taste')) {
+        return;
+    }
+    for (const piece of listMainPieces(subject)) {
+        const liking = getLearnedLiking(piece, needs);
+        if (liking >= MIN_LEARNED_LIKING && (needs.taste.traitWeights.get(piece.type) ?? 0) > 0) {
+            addClaim('learnedLiking', 0.55 + 0.1 * Math.tanh(liking), {
+                a: writer.nameWithColour(piece),
+            });
+        }
+        const { styleTag, traitCount } = findStyleMatch(piece, styleTags);
+        if (styleTag !== null && traitCount >= 2) {
+            const style = getLabels(language).styleTags[styleTag];
+            addClaim('styleMatch', 0.4 + 0.03 * piece.prominence, {
+                a: writer.nameWithColour(piece),
+                style: language === 'de' ? style : style.toLowerCase(),
+            });
+        }
+    }
+}
+
+export function findRotationClaims(subject: Subject, addClaim: AddClaim): void {
+    for (const piece of listMainPieces(subject)) {
+        const weekCount = Math.floor(countIdleDays(piece, subject.needs) / 7);
+        if (weekCount >= MIN_IDLE_WEEK_COUNT && Number.isFinite(weekCount)) {
+            const id = weekCount > MAX_IDLE_WEEK_COUNT ? 'idleForMonths' : 'idleForWeeks';
+            const salience =
+                0.3 + 0.1 * Math.min(1, piece.prominence) + 0.025 * Math.min(weekCount, 12);
+            addClaim(id, salience, { a: subject.writer.name(piece), count: `${weekCount}` });
+        }
+    }
+}

@@ -1,0 +1,103 @@
+import type { Layout } from '../layout';
+import type { Needs } from '../needs';
+import type { Piece } from '../piece';
+import type { StylistGarment } from '../stylistGarment';
+import { getClassicPairing } from './affinity';
+import type { FactorRules, Report } from './rules';
+
+const PIECE_FORMALITY_TOLERANCE = 1.2;
+const PAIR_FORMALITY_TOLERANCE = 1.5;
+const TAILORING_FORMALITY = 4;
+
+export function isWhiteDress({ type, colours, pattern }: StylistGarment): boolean {
+    const isOnePiece = type === 'dress' || type === 'eveningDress' || type === 'jumpsuit';
+    const isWhite = colours[0] === 'white' || colours[0] === 'cream';
+    return isWhite && (type === 'jumpsuit' ? pattern === null || pattern === 'solid' : isOnePiece);
+}
+
+function isTaggedForOccasion({ garment }: Piece, { request }: Needs): boolean {
+    return garment.occasions.includes(request.occasion ?? 'everyday');
+}
+
+function checkOccasionColour(piece: Piece, { request }: Needs, report: Report): void {
+    const { shade, prominence, isPatterned } = piece;
+    if (shade === null) {
+        return;
+    }
+    if (request.occasion === 'funeral') {
+        const isWhiteShirt =
+            (piece.type === 'shirt' || piece.type === 'blouse') && shade.family === 'white';
+        const brightness = isWhiteShirt ? 0 : Math.max(0, shade.lightness - 30) / 60;
+        const penalty = 0.35 * shade.intensity + 0.2 * brightness + (isPatterned ? 0.12 : 0);
+        report('colourUnsuitable', Math.max(0.5, prominence) * penalty, piece);
+        report(null, shade.family === 'black' || isWhiteShirt ? 0 : 0.02);
+    } else if (request.occasion === 'wedding') {
+        report('colourUnsuitable', isWhiteDress(piece.garment) ? 0.9 : 0, piece);
+        const isSombre = shade.family === 'black' && ['dress', 'top'].includes(piece.position);
+        report(null, isSombre ? 0.06 : 0);
+    } else if (request.occasion === 'interview') {
+        report('colourUnsuitable', 0.12 * prominence * shade.intensity ** 2, piece);
+        report(null, isPatterned ? 0.02 * prominence : 0);
+    } else if (request.occasion === 'beach') {
+        report(null, shade.lightness < 35 ? 0.02 * prominence : 0);
+    }
+}
+
+function checkPiece(piece: Piece, needs: Needs, report: Report): void {
+    const { dressCode, formality, formalityTolerance } = needs;
+    checkOccasionColour(piece, needs, report);
+    // The user's own tag outranks what the type suggests. An estimated tag only follows the type.
+    if (isTaggedForOccasion(piece, needs) && !piece.garment.estimatedFields.includes('occasions')) {
+        return;
+    }
+    if (dressCode.unsuitableTypes.includes(piece.type)) {
+        report('pieceUnsuitable', piece.isAccessory ? 0.15 : 0.35, piece);
+    } else if (dressCode.discouragedTypes.includes(piece.type)) {
+        report('pieceUnsuitable', piece.isAccessory ? 0.04 : 0.1, piece);
+    }
+    const tolerance = Math.max(PIECE_FORMALITY_TOLERANCE, formalityTolerance);
+    const excess = Math.abs(piece.formality - formality) - tolerance;
+    report(null, 0.05 * (piece.position === 'outer' ? 0.5 : piece.prominence) * excess);
+}
+
+function checkPair(first: Piece, second: Piece, _needs: Needs, report: Report): void {
+    const excess = Math.abs(first.formality - second.formality) - PAIR_FORMALITY_TOLERANCE;
+    if (excess > 0 && getClassicPairing(first, second) === 0) {
+        const weight = Math.min(1, first.prominence * second.prominence);
+        report('formalityClash', 0.07 * weight * excess ** 1.4, first, second);
+    }
+}
+
+function checkOutfit(layout: Layout, needs: Needs, report: Report): void {
+    const deviation = layout.formality - needs.formality;
+    const excess = Math.abs(deviation) - needs.formalityTolerance;
+    report(deviation < 0 ? 'tooCasual' : 'tooFormal', 0.28 * excess);
+    report(null, 0.03 * Math.min(1, Math.abs(deviation) / needs.formalityTolerance) ** 2);
+
+    if (needs.formality >= TAILORING_FORMALITY && layout.pendingClo === null && !layout.dress) {
+        const isTieExpected =
+            layout.top?.type === 'shirt' && layout.shoes?.type === 'dressShoes' && layout.blazer;
+        const hasTie = layout.accessories.some(({ type }) => type === 'tie');
+        report(null, layout.blazer ? 0 : 0.08);
+        report(null, isTieExpected && !hasTie ? 0.012 : 0);
+    }
+}
+
+function getAveragedPenalty(piece: Piece, needs: Needs): number {
+    if (isTaggedForOccasion(piece, needs)) {
+        return 0;
+    }
+    const isFavoured =
+        needs.request.occasion === null
+            ? piece.formality > 1 && piece.formality < 5
+            : needs.dressCode.favouredTypes.includes(piece.type);
+    return (isFavoured ? 0.01 : 0.05) + (piece.garment.occasions.length > 0 ? 0.04 : 0);
+}
+
+export const PLAN_RULES: FactorRules = {
+    factor: 'plan',
+    checkPiece,
+    checkPair,
+    checkOutfit,
+    getAveragedPenalty,
+};

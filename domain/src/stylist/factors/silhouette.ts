@@ -1,0 +1,91 @@
+import { getVisibleTop, hasTop } from '../layout';
+import type { Piece } from '../piece';
+import type { FactorRules } from './rules';
+import { createTypePairLookup } from './typePairs';
+
+export const PROPORTION_RULES: FactorRules = {
+    factor: 'proportion',
+    checkOutfit(layout, { request, context }, report) {
+        const top = getVisibleTop(layout);
+        const { bottom } = layout;
+        if (top === null || bottom === null || request.occasion === 'sport') {
+            return;
+        }
+        const isLooseOnPurpose =
+            request.occasion === 'lounge' || context.profile.styleTags.includes('streetwear');
+        if (top.volume > 0 && bottom.volume > 0 && !isLooseOnPurpose) {
+            report('tooMuchVolume', 0.06 * (top.volume + bottom.volume) - 0.09, top, bottom);
+        } else if (top.volume < 0 && bottom.volume < 0) {
+            report(null, 0.02);
+        } else if (top.volume * bottom.volume === 0) {
+            report(null, 0.006);
+        }
+    },
+};
+
+// prettier-ignore
+const getLayeringPenalty = createTypePairLookup([
+    [['sweater', 'sweatshirt', 'hoodie'], ['eveningDress', 'jumpsuit'], 0.3],
+    [['sweatshirt', 'hoodie'], ['dress', 'blouse', 'turtleneck', 'camisole'], 0.18],
+    [['sweater'], ['dress', 'turtleneck'], 0.09],
+    [['hoodie'], ['shirt', 'polo', 'blazer'], 0.15],
+    [['sweatshirt'], ['shirt', 'polo', 'blazer'], 0.07],
+    [['sweater'], ['polo', 'blouse', 'tankTop', 'camisole'], 0.025],
+    [['cardigan'], ['blazer', 'eveningDress'], 0.08],
+    [['blazer'], ['jacket', 'gilet'], 0.25],
+    [['blazer'], ['pufferJacket', 'raincoat'], 0.06],
+]);
+
+const UPPER_POSITIONS = ['outer', 'blazer', 'knit', 'top', 'dress'];
+
+function isUpperLayer({ position }: Piece): boolean {
+    return UPPER_POSITIONS.includes(position);
+}
+
+export const LAYER_RULES: FactorRules = {
+    factor: 'layers',
+    checkPiece({ position, isAccessory }, _needs, report) {
+        // Every optional piece has to earn its place.
+        if (isAccessory || position === 'blazer' || position === 'outer') {
+            report(null, 0.005);
+        }
+    },
+    checkPair(first, second, _needs, report) {
+        const isDoubled = first.position === second.position && first.position !== 'jewellery';
+        if (isDoubled || (first.position === 'dress' && second.position === 'bottom')) {
+            report('layersConflict', first.isAccessory ? 0.15 : 0.4, first, second);
+        } else if (first.position === 'top' && second.position === 'dress') {
+            report('layersConflict', first.type === 'turtleneck' ? 0.05 : 0.3, first, second);
+        } else if (isUpperLayer(first) && isUpperLayer(second)) {
+            const bulkPenalty = 0.05 * (second.volume - first.volume - 1);
+            const penalty = getLayeringPenalty(first, second) + Math.max(0, bulkPenalty);
+            report('layersConflict', penalty, first, second);
+        }
+    },
+    checkOutfit(layout, _needs, report) {
+        const { bottom, dress, shoes, knit, top, blazer, pendingClo } = layout;
+        report('noTop', hasTop(layout) ? 0 : 0.7);
+        report('noBottom', bottom || dress ? 0 : 0.7);
+        report('noShoes', shoes || pendingClo !== null ? 0 : 0.15);
+        report(null, knit && top && blazer ? 0.02 : 0);
+    },
+};
+
+const STATEMENT_MATERIALS = ['denim', 'leather', 'velvet', 'corduroy'];
+
+export const TEXTURE_RULES: FactorRules = {
+    factor: 'texture',
+    checkPair(first, second, _needs, report) {
+        const weight = Math.min(1, Math.sqrt(first.prominence * second.prominence));
+        if (first.isPatterned && second.isPatterned) {
+            report('patternsCompete', 0.3 * weight ** 2, first, second);
+        }
+        report('seasonsClash', -0.3 * first.season * second.season, first, second);
+
+        const material = first.likelyMaterial;
+        const isClothing = !second.isAccessory && second.position !== 'shoes';
+        if (isClothing && material !== null && material === second.likelyMaterial) {
+            report(null, STATEMENT_MATERIALS.includes(material) ? 0.06 : 0);
+        }
+    },
+};

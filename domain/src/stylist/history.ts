@@ -1,0 +1,87 @@
+import { findPieces, type Candidates } from './candidates';
+import type { StylistContext } from './context';
+import { createLayout, type Layout } from './layout';
+import type { Piece } from './piece';
+
+/** Outfits that the search should move away from. */
+export interface History {
+    /** Bans the outfit, and makes its top and bottom pair and each of its pieces cost more. */
+    addShown(pieces: readonly Piece[], pieceCost: number): void;
+    /** Whether the outfit was dismissed or shown, whatever its accessories. */
+    isBanned(layout: Layout): boolean;
+    getOutfitCost(layout: Layout): number;
+    getPieceCost(piece: Piece): number;
+}
+
+/** Finite, so that the search can still rank banned outfits and step out of them. */
+const BANNED_COST = 100;
+const REPEATED_CORE_COST = 0.6;
+const SECONDARY_PIECE_COST_SHARE = 0.15;
+
+/** A sum does not depend on order, and identical pieces of a batch give the same key. */
+function getOutfitKey({ pieces }: Layout): number {
+    let key = 0;
+    for (const piece of pieces) {
+        key += piece.isAccessory ? 0 : piece.identityHash;
+    }
+    return key;
+}
+
+/** Identifies the dress, or the bottom paired with each top. */
+export function listCoreKeys({ dress, bottom, top, knit }: Layout): number[] {
+    if (dress !== null || bottom === null) {
+        return dress ? [dress.identityHash] : [];
+    }
+    const keys = top ? [bottom.identityHash + top.identityHash] : [];
+    if (knit !== null && knit.type !== 'cardigan') {
+        keys.push(bottom.identityHash + knit.identityHash);
+    }
+    return keys;
+}
+
+export function createHistory(context: StylistContext, candidates: Candidates): History {
+    const bannedKeys = new Set<number>();
+    const coreCosts = new Map<number, number>();
+    const pieceCosts = new Map<number, number>();
+
+    function addCores(layout: Layout, cost: number): void {
+        for (const key of listCoreKeys(layout)) {
+            coreCosts.set(key, Math.max(cost, coreCosts.get(key) ?? 0));
+        }
+    }
+
+    function addShown(pieces: readonly Piece[], pieceCost: number): void {
+        const layout = createLayout(pieces);
+        bannedKeys.add(getOutfitKey(layout));
+        addCores(layout, REPEATED_CORE_COST);
+        for (const { identityHash, prominence, isAccessory, position } of pieces) {
+            const isMain = prominence >= 1 && position !== 'blazer';
+            const cost = isMain ? prominence * pieceCost : SECONDARY_PIECE_COST_SHARE * pieceCost;
+            const totalCost = (pieceCosts.get(identityHash) ?? 0) + (isAccessory ? 0 : cost);
+            pieceCosts.set(identityHash, totalCost);
+        }
+    }
+
+    for (const itemIds of context.dismissedOutfits) {
+        addShown(findPieces(candidates, itemIds), 0);
+    }
+    context.recentOutfits.forEach((itemIds, index) => {
+        // Where a pair must repeat, the one worn longest ago is the cheapest.
+        const cost = REPEATED_CORE_COST * (0.5 + 0.5 / (index + 1));
+        addCores(createLayout(findPieces(candidates, itemIds)), cost);
+    });
+
+    const isBanned = (layout: Layout): boolean => bannedKeys.has(getOutfitKey(layout));
+    return {
+        addShown,
+        isBanned,
+        getPieceCost: (piece) => pieceCosts.get(piece.identityHash) ?? 0,
+        getOutfitCost(layout) {
+            let cost = 0;
+            for (const key of listCoreKeys(layout)) {
+                cost = Math.max(cost, coreCosts.get(key) ?? 0);
+            }
+            return layout.pendingClo === null && isBanned(layout) ? cost + BANNED_COST : cost;
+        },
+    };
+}

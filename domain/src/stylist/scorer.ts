@@ -1,0 +1,164 @@
+import type { Factor } from '../outfits/outfit';
+import type { OutfitRequest } from '../requests/outfitRequest';
+import type { StylistContext } from './context';
+import { AFFINITY_RULES } from './factors/affinity';
+import { COLOUR_RULES } from './factors/colour';
+import { PLAN_RULES } from './factors/plan';
+import type { Flaw, Report } from './factors/rules';
+import { LAYER_RULES, PROPORTION_RULES, TEXTURE_RULES } from './factors/silhouette';
+import { ROTATION_RULES, TASTE_RULES } from './factors/taste';
+import { WEATHER_RULES } from './factors/weather';
+import { createLayout, type Layout } from './layout';
+import { createNeeds, type Needs } from './needs';
+import { POSITIONS, sortByPosition, type Piece } from './piece';
+
+const RULES = [
+    WEATHER_RULES,
+    COLOUR_RULES,
+    PROPORTION_RULES,
+    LAYER_RULES,
+    TEXTURE_RULES,
+    PLAN_RULES,
+    AFFINITY_RULES,
+    TASTE_RULES,
+    ROTATION_RULES,
+];
+const PIECE_CHECKS = RULES.flatMap((rules) => rules.checkPiece ?? []);
+const PAIR_CHECKS = RULES.flatMap((rules) => rules.checkPair ?? []);
+const OUTFIT_CHECKS = RULES.flatMap((rules) => rules.checkOutfit ?? []);
+const AVERAGED_PENALTIES = RULES.flatMap((rules) => rules.getAveragedPenalty ?? []);
+
+/** One term of an outfit's penalty. */
+export interface Finding {
+    factor: Factor;
+    flaw: Flaw | null;
+    penalty: number;
+    pieces: Piece[];
+}
+
+/** Scores outfits for one request. Reuse it: it caches every piece and pair that it has seen. */
+export interface Scorer {
+    needs: Needs;
+    /** From 0 to 10, not rounded. */
+    getRating(pieces: readonly Piece[]): number;
+    getPenalty(layout: Layout): number;
+    /** The part of the penalty that `piece` brings to any outfit, for pruning. */
+    getPiecePenalty(piece: Piece): number;
+    getPairPenalty(first: Piece, second: Piece): number;
+    /** The terms that add up to the outfit's penalty, largest first. Not cached. */
+    listFindings(pieces: readonly Piece[]): Finding[];
+}
+
+interface PieceEntry {
+    summedPenalty: number;
+    averagedPenalty: number;
+    pairPenalties: Map<Piece, number> | null;
+}
+
+export function convertToRating(penalty: number): number {
+    return 10 * Math.exp(-penalty);
+}
+
+export function sumPenalties(findings: readonly Finding[]): number {
+    return findings.reduce((sum, { penalty }) => sum + penalty, 0);
+}
+
+function listFindings(unsortedPieces: readonly Piece[], needs: Needs): Finding[] {
+    const pieces = sortByPosition(unsortedPieces);
+    const layout = createLayout(unsortedPieces);
+    const totalProminence = pieces.reduce((sum, { prominence }) => sum + prominence, 0);
+    const findings: Finding[] = [];
+    for (const { factor, checkPiece, checkPair, checkOutfit, getAveragedPenalty } of RULES) {
+        const report: Report = (flaw, penalty, ...culprits) => {
+            if (penalty > 0) {
+                const pieces = culprits.filter((piece) => piece !== undefined);
+                findings.push({ factor, flaw, penalty, pieces });
+            }
+        };
+        pieces.forEach((piece, index) => {
+            checkPiece?.(piece, needs, report);
+            const share = piece.prominence / totalProminence;
+            report(null, share * (getAveragedPenalty?.(piece, needs) ?? 0));
+            pieces.slice(index + 1).forEach((other) => checkPair?.(piece, other, needs, report));
+        });
+        checkOutfit?.(layout, needs, report);
+    }
+    return findings.sort((first, second) => second.penalty - first.penalty);
+}
+
+export function createScorer(context: StylistContext, request: OutfitRequest): Scorer {
+    const needs = createNeeds(context, request);
+    const entries = new Map<Piece, PieceEntry>();
+    let reportedPenalty = 0;
+    const report: Report = (_flaw, penalty) => {
+        if (penalty > 0) {
+            reportedPenalty += penalty;
+        }
+    };
+
+    function getEntry(piece: Piece): PieceEntry {
+        let entry = entries.get(piece);
+        if (entry === undefined) {
+            reportedPenalty = 0;
+            for (const checkPiece of PIECE_CHECKS) {
+                checkPiece(piece, needs, report);
+            }
+            entry = { summedPenalty: reportedPenalty, averagedPenalty: 0, pairPenalties: null };
+            for (const getAveragedPenalty of AVERAGED_PENALTIES) {
+                entry.averagedPenalty += getAveragedPenalty(piece, needs);
+            }
+            entries.set(piece, entry);
+        }
+        return entry;
+    }
+
+    function getPairPenalty(first: Piece, second: Piece, entry = getEntry(first)): number {
+        let penalty = entry.pairPenalties?.get(second);
+        if (penalty === undefined) {
+            const isInOrder =
+                POSITIONS.indexOf(first.position) <= POSITIONS.indexOf(second.position);
+            reportedPenalty = 0;
+            for (const checkPair of PAIR_CHECKS) {
+                checkPair(isInOrder ? first : second, isInOrder ? second : first, needs, report);
+            }
+            penalty = reportedPenalty;
+            (entry.pairPenalties ??= new Map()).set(second, penalty);
+        }
+        return penalty;
+    }
+
+    function getPenalty(layout: Layout): number {
+        let penalty = 0;
+        let averagedSum = 0;
+        let totalProminence = 0;
+        for (const piece of layout.pieces) {
+            const entry = getEntry(piece);
+            penalty += entry.summedPenalty;
+            averagedSum += piece.prominence * entry.averagedPenalty;
+            totalProminence += piece.prominence;
+            for (const other of layout.pieces) {
+                if (other === piece) {
+                    break;
+                }
+                penalty += getPairPenalty(piece, other, entry);
+            }
+        }
+        reportedPenalty = 0;
+        for (const checkOutfit of OUTFIT_CHECKS) {
+            checkOutfit(layout, needs, report);
+        }
+        return penalty + reportedPenalty + (totalProminence && averagedSum / totalProminence);
+    }
+
+    return {
+        needs,
+        getPenalty,
+        getPairPenalty,
+        getRating: (pieces) => convertToRating(getPenalty(createLayout(pieces))),
+        getPiecePenalty(piece) {
+            const { summedPenalty, averagedPenalty } = getEntry(piece);
+            return summedPenalty + averagedPenalty / 3;
+        },
+        listFindings: (pieces) => listFindings(pieces, needs),
+    };
+}

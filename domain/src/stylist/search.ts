@@ -1,0 +1,195 @@
+import { createLayout, isWearable, setPiece, type Layout } from './layout';
+import type { Piece, Position } from './piece';
+import type { Scorer } from './scorer';
+import { createShortlists } from './shortlist';
+
+/** Costs steer the search without changing ratings. They are in the unit of penalties. */
+export interface SearchOptions<Item extends Piece> {
+    /** In every result. They must be wearable together, each in its own position. */
+    lockedPieces?: readonly Item[];
+    getPieceCost?(piece: Item): number;
+    /** Also called for partial outfits, whose `pendingClo` is not null. */
+    getOutfitCost?(layout: Layout): number;
+    /** Pieces that `getOutfitCost` rewards, and that pruning must therefore keep. */
+    isPreferred?(piece: Item): boolean;
+}
+
+export interface SearchResult<Item extends Piece> {
+    pieces: Item[];
+    /** From 0 to 10, not rounded. */
+    rating: number;
+}
+
+interface Candidate<Item extends Piece> {
+    pieces: Item[];
+    cost: number;
+    /** Equal for outfits that fill the same layers. */
+    structure: number;
+}
+
+interface Search<Item extends Piece> {
+    shortlists: Map<Position, Item[]>;
+    lockedPieces: readonly Item[];
+    /** Returns null where `pieces` cannot be worn. */
+    evaluate(pieces: Item[], pendingClo: number | null): Candidate<Item> | null;
+}
+
+const LAYER_POSITIONS = ['knit', 'blazer', 'outer'] as const;
+
+/** What boots, a scarf, a beanie and gloves can add after the layers are chosen. */
+const FINISHING_CLO = 0.2;
+
+const BEAM_WIDTH_PER_STRUCTURE = 4;
+const BEAM_WIDTH = 20;
+const FINALIST_COUNT = 4;
+const MAX_REFINEMENT_PASS_COUNT = 4;
+const PREFERRED_PIECE_BONUS = 1;
+
+function getStructure({ dress, top, knit, blazer, outer }: Layout): number {
+    return (dress ? 1 : 0) + (top ? 2 : 0) + (knit ? 4 : 0) + (blazer ? 8 : 0) + (outer ? 16 : 0);
+}
+
+/**
+ * Keeps the best few of each structure. A partial outfit without a layer always looks cheaper
+ * than one with it, so a plain beam would lose every layered outfit before the cold is counted.
+ */
+function selectBeam<Item extends Piece>(
+    candidates: (Candidate<Item> | null)[],
+    widthPerStructure: number,
+    width: number,
+): Candidate<Item>[] {
+    const counts = new Map<number, number>();
+    return candidates
+        .filter((candidate) => candidate !== null)
+        .sort((first, second) => first.cost - second.cost)
+        .filter(({ structure }) => {
+            const count = counts.get(structure) ?? 0;
+            counts.set(structure, count + 1);
+            return count < widthPerStructure;
+        })
+        .slice(0, width);
+}
+
+function listCores<Item extends Piece>({ shortlists, lockedPieces }: Search<Item>): Item[][] {
+    const tops = [...(shortlists.get('top') ?? []), ...(shortlists.get('knit') ?? [])];
+    const separates = (shortlists.get('bottom') ?? []).flatMap((bottom) =>
+        tops.map((top) => [bottom, top]),
+    );
+    const dresses = (shortlists.get('dress') ?? []).map((dress) => [dress]);
+    return [...separates, ...dresses].map((core) => lockedPieces.reduce(setPiece, core));
+}
+
+function runBeam<Item extends Piece>(search: Search<Item>): Candidate<Item>[] {
+    const { shortlists, evaluate } = search;
+    const getPendingClo = (layerIndex: number): number =>
+        LAYER_POSITIONS.slice(layerIndex).reduce(
+            (sum, position) =>
+                sum + Math.max(0, ...(shortlists.get(position) ?? []).map(({ clo }) => clo)),
+            FINISHING_CLO,
+        );
+    const listExtensions = (pieces: Item[], position: Position): Item[][] =>
+        pieces.some((piece) => piece.position === position)
+            ? []
+            : (shortlists.get(position) ?? []).map((piece) => [...pieces, piece]);
+
+    const corePendingClo = getPendingClo(0);
+    const cores = listCores(search).map((pieces) => evaluate(pieces, corePendingClo));
+    let beam = selectBeam(cores, 2 * BEAM_WIDTH_PER_STRUCTURE, BEAM_WIDTH);
+    LAYER_POSITIONS.forEach((position, index) => {
+        const pendingClo = getPendingClo(index + 1);
+        const candidates = beam
+            .flatMap(({ pieces }) => [pieces, ...listExtensions(pieces, position)])
+            .map((pieces) => evaluate(pieces, pendingClo));
+        beam = selectBeam(candidates, BEAM_WIDTH_PER_STRUCTURE, 2 * BEAM_WIDTH);
+    });
+
+    const dressedCandidates = beam.map(({ pieces }) => evaluate(pieces, null));
+    const shodCandidates = selectBeam(
+        dressedCandidates,
+        BEAM_WIDTH_PER_STRUCTURE,
+        BEAM_WIDTH,
+    ).flatMap(({ pieces }) => {
+        const extensions = listExtensions(pieces, 'shoes');
+        const options = extensions.length > 0 ? extensions : [pieces];
+        return selectBeam(
+            options.map((option) => evaluate(option, null)),
+            1,
+            1,
+        );
+    });
+    return selectBeam(shodCandidates, 2, FINALIST_COUNT);
+}
+
+/** Adds, replaces or removes one piece at a time until nothing improves. Accessories enter here. */
+function refineCandidate<Item extends Piece>(
+    { shortlists, lockedPieces, evaluate }: Search<Item>,
+    start: Candidate<Item>,
+): Candidate<Item> {
+    let best = start;
+    const tryPieces = (pieces: Item[]): void => {
+        const candidate = evaluate(pieces, null);
+        if (candidate !== null && candidate.cost < best.cost) {
+            best = candidate;
+        }
+    };
+    for (let passIndex = 0; passIndex < MAX_REFINEMENT_PASS_COUNT; passIndex++) {
+        const passStart = best;
+        for (const [position, shortlist] of shortlists) {
+            const current = best.pieces.find((piece) => piece.position === position);
+            if (current !== undefined && lockedPieces.includes(current)) {
+                continue;
+            }
+            const others = best.pieces.filter((piece) => piece !== current);
+            if (current !== undefined && position !== 'shoes') {
+                tryPieces(others);
+            }
+            for (const piece of shortlist) {
+                if (piece !== current) {
+                    tryPieces([...others, piece]);
+                }
+            }
+        }
+        if (best === passStart) {
+            break;
+        }
+    }
+    return best;
+}
+
+/**
+ * Returns the outfit from `pieces` with the lowest penalty plus costs, or null where they cover no
+ * body. It has shoes whenever `pieces` do. The caller decides which pieces are available.
+ */
+export function searchOutfit<Item extends Piece>(
+    scorer: Scorer,
+    pieces: readonly Item[],
+    options: SearchOptions<Item> = {},
+): SearchResult<Item> | null {
+    const { lockedPieces = [], getPieceCost, getOutfitCost, isPreferred } = options;
+    const search: Search<Item> = {
+        lockedPieces,
+        shortlists: createShortlists(
+            scorer,
+            pieces,
+            lockedPieces,
+            (piece) =>
+                (getPieceCost?.(piece) ?? 0) - (isPreferred?.(piece) ? PREFERRED_PIECE_BONUS : 0),
+        ),
+        evaluate(outfitPieces, pendingClo) {
+            const layout = createLayout(outfitPieces, pendingClo);
+            if (!isWearable(layout)) {
+                return null;
+            }
+            let cost = scorer.getPenalty(layout) + (getOutfitCost?.(layout) ?? 0);
+            if (getPieceCost) {
+                for (const piece of outfitPieces) {
+                    cost += getPieceCost(piece);
+                }
+            }
+            return { pieces: outfitPieces, cost, structure: getStructure(layout) };
+        },
+    };
+    const finalists = runBeam(search).map((finalist) => refineCandidate(search, finalist));
+    const [best] = selectBeam(finalists, 1, 1);
+    return best ? { pieces: best.pieces, rating: scorer.getRating(best.pieces) } : null;
+}

@@ -1,0 +1,76 @@
+import { getColourFamily, type ColourFamily } from '../garments/colours';
+import type { GarmentType } from '../garments/garmentTypes';
+import type { OutfitRequest } from '../requests/outfitRequest';
+import { getPosition, type Piece, type Position } from './piece';
+
+/** High enough to outweigh the occasion and the weather: an explicit request comes first. */
+const MISSING_TYPE_COST = 3;
+const MISSING_COLOUR_COST = 1.5;
+const MINOR_COLOUR_COST = 0.3;
+const SPLIT_WISH_COST = 0.2;
+
+function hasColour({ garment }: Piece, family: ColourFamily): boolean {
+    return garment.colours.some((colour) => getColourFamily(colour) === family);
+}
+
+function hasRequestedMainColour({ shade }: Piece, request: OutfitRequest): boolean {
+    return shade !== null && request.includeColours.includes(shade.family);
+}
+
+export function isRequested(piece: Piece, request: OutfitRequest): boolean {
+    return request.includeTypes.includes(piece.type) || hasRequestedMainColour(piece, request);
+}
+
+function areAlternatives(first: Position, second: Position): boolean {
+    const positions = [first, second];
+    return first === second || (positions.includes('dress') && positions.includes('bottom'));
+}
+
+/** Types that cannot be worn together are read as alternatives: "a skirt or a dress". */
+export function listMissingTypes(pieces: readonly Piece[], request: OutfitRequest): GarmentType[] {
+    return request.includeTypes.filter((type) => {
+        const position = getPosition(type);
+        return (
+            position !== null &&
+            !pieces.some(
+                (piece) =>
+                    request.includeTypes.includes(piece.type) &&
+                    areAlternatives(piece.position, position),
+            )
+        );
+    });
+}
+
+export function listMissingColours(
+    pieces: readonly Piece[],
+    request: OutfitRequest,
+): ColourFamily[] {
+    return request.includeColours.filter(
+        (family) => !pieces.some((piece) => hasColour(piece, family)),
+    );
+}
+
+/** Returns the search cost of leaving out types and colours that the request includes. */
+export function getWishCost(pieces: readonly Piece[], request: OutfitRequest): number {
+    const { includeTypes, includeColours } = request;
+    if (includeTypes.length + includeColours.length === 0) {
+        return 0;
+    }
+    const minorColours = includeColours.filter(
+        (family) =>
+            !pieces.some(({ shade, prominence }) => shade?.family === family && prominence >= 1),
+    );
+    // "A red dress" arrives as a type and a colour, and one piece should have both.
+    const isSplit =
+        includeTypes.length > 0 &&
+        includeColours.length > 0 &&
+        !pieces.some(
+            (piece) => includeTypes.includes(piece.type) && hasRequestedMainColour(piece, request),
+        );
+    return (
+        MISSING_TYPE_COST * listMissingTypes(pieces, request).length +
+        MISSING_COLOUR_COST * listMissingColours(pieces, request).length +
+        (isSplit ? SPLIT_WISH_COST : 0) +
+        (includeTypes.length === 0 ? MINOR_COLOUR_COST * minorColours.length : 0)
+    );
+}
