@@ -54,7 +54,11 @@ function startMetro(project: 'phone' | 'preview', args: string[], emulatorHost: 
         },
         onLine: printLine,
     });
-    void metro.exitCode.then((code) => printLine(`Metro exited with code ${code}.`));
+    void metro.exitCode.then((code) => {
+        if (code !== 0) {
+            printLine(`Metro exited with code ${code}. The other servers keep running.`);
+        }
+    });
     return metro;
 }
 

@@ -1,13 +1,11 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { stripVTControlCharacters } from 'node:util';
 
-import { EMULATOR_PORTS, LOOPBACK_HOST, PORT_OFFSET, PROJECT_ID } from '../emulatorSettings';
+import { EMULATOR_PORTS, LOOPBACK_HOST, PORT_OFFSET } from '../emulatorSettings';
 import { REPOSITORY_DIRECTORY, RUN_DIRECTORY } from '../paths';
-import { startChild, type Child } from './childProcess';
-import { SetupError } from './prerequisites';
+import type { Child } from './childProcess';
+import { startFirebaseCli } from './firebaseCli';
 import type { AddCleanup } from './runScript';
 
 export const RULES_PATH = join(REPOSITORY_DIRECTORY, 'firestore.rules');
@@ -68,31 +66,6 @@ export async function startEmulators(
     addCleanup: AddCleanup,
 ): Promise<Child> {
     await writeFirebaseConfiguration(host);
-    // The CLI finds its hub through a temporary file, which two instances must not share.
-    const temporaryDirectory = await mkdtemp(join(tmpdir(), 'lapel-'));
-    addCleanup(() => rm(temporaryDirectory, { recursive: true, force: true }));
-    const args = [
-        'emulators:start',
-        ...['--only', 'auth,firestore,functions', '--project', PROJECT_ID],
-        ...(await getDataArguments(dataDirectory)),
-    ];
-
-    return new Promise((resolve, reject) => {
-        const fail = (cause: string): void =>
-            reject(new SetupError(`${cause}. See ${join(RUN_DIRECTORY, 'firebase-debug.log')}`));
-        const emulators = startChild('firebase', args, {
-            directory: RUN_DIRECTORY,
-            environment: { TMPDIR: temporaryDirectory, FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
-            onLine(line) {
-                onLine(stripVTControlCharacters(line));
-                if (line.includes('Failed to load function definition')) {
-                    fail('The backend failed to load');
-                } else if (line.includes('All emulators ready')) {
-                    resolve(emulators);
-                }
-            },
-        });
-        addCleanup(emulators.stop);
-        emulators.exitCode.then((code) => fail(`The emulators exited with code ${code}`), reject);
-    });
+    const args = ['--only=auth,firestore,functions', ...(await getDataArguments(dataDirectory))];
+    return startFirebaseCli({ directory: RUN_DIRECTORY, args, onLine }, addCleanup);
 }

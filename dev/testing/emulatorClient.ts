@@ -3,22 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { CallRequest, CallResponse, Contract } from '@lapel/domain/contracts/contract';
 import { AppError, errorDetailsSchema } from '@lapel/domain/core/errors';
 import { initializeApp, type FirebaseApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth, signInWithEmailAndPassword, type Auth } from 'firebase/auth';
-import {
-    connectFirestoreEmulator,
-    getFirestore,
-    setLogLevel,
-    type Firestore,
-} from 'firebase/firestore/lite';
-import {
-    connectFunctionsEmulator,
-    FunctionsError,
-    getFunctions,
-    httpsCallable,
-    type Functions,
-} from 'firebase/functions';
+import { getAuth, signInWithEmailAndPassword, type Auth } from 'firebase/auth';
+import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
+import { FunctionsError, getFunctions, httpsCallable, type Functions } from 'firebase/functions';
 
-import { API_KEY, EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../emulatorSettings';
+import { connectEmulators, EMULATOR_OPTIONS } from '../connectEmulators';
 import { TEST_TIME_ZONE, type TestUser } from './emulatorUsers';
 
 // The SDK warns about every denied request, and tests expect many.
@@ -35,16 +24,14 @@ export interface TestClient {
 export type CallOptions = Partial<Omit<CallRequest, 'input'>>;
 
 export function createTestClient(): TestClient {
-    const app = initializeApp({ projectId: PROJECT_ID, apiKey: API_KEY }, randomUUID());
-    const auth = getAuth(app);
-    const firestore = getFirestore(app);
-    const functions = getFunctions(app);
-    connectAuthEmulator(auth, `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`, {
-        disableWarnings: true,
-    });
-    connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore);
-    connectFunctionsEmulator(functions, LOOPBACK_HOST, EMULATOR_PORTS.functions);
-    return { app, auth, firestore, functions };
+    const app = initializeApp(EMULATOR_OPTIONS, randomUUID());
+    const clients = {
+        auth: getAuth(app),
+        firestore: getFirestore(app),
+        functions: getFunctions(app),
+    };
+    connectEmulators(clients);
+    return { app, ...clients };
 }
 
 export async function createSignedInClient({ email, password }: TestUser): Promise<TestClient> {
