@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const appProjects = require('./app/jest.projects');
 
 const nodeProject = {
@@ -8,6 +10,8 @@ const nodeProject = {
 
 module.exports = {
     testTimeout: 60_000,
+    // The default is one worker on two cores, although emulator and browser tests mostly wait.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     projects: [
         {
             ...nodeProject,
