@@ -1,0 +1,50 @@
+import {
+    getSuggestedOutfitId,
+    rateOutfitContract,
+    suggestOutfitsContract,
+    type StylingNote,
+    type SuggestOutfitsOutput,
+} from '@lapel/domain/contracts/outfits';
+import type { SuggestionInput } from '@lapel/domain/stylist/inputs';
+import { rateOutfit } from '@lapel/domain/stylist/rateOutfit';
+import { suggestOutfits } from '@lapel/domain/stylist/suggestOutfits';
+
+import { createCallable, type Callables, type CallContext } from '../../core/callable';
+import type { CoreDependencies } from '../../core/dependencies';
+import { getAccountReference } from '../../infrastructure/firestorePaths';
+import { writeStylingNote } from './stylingNote';
+
+function handleSuggestion(
+    { firestore }: CoreDependencies,
+    input: SuggestionInput,
+    { uid, plan, requestId, now, writeOnCommit }: CallContext,
+): SuggestOutfitsOutput {
+    const result = suggestOutfits(input);
+    if (result.kind === 'noOutfit') {
+        return result;
+    }
+    const outfits = result.outfits.map((outfit, index) => ({
+        ...outfit,
+        id: getSuggestedOutfitId(requestId, index),
+        stylingNote:
+            plan === 'stylist' ? writeStylingNote(input, outfit.itemIds, result.weather) : null,
+    }));
+    const notes = getAccountReference(firestore, uid).collection('stylingNotes');
+    for (const { id, stylingNote } of outfits) {
+        if (stylingNote !== null) {
+            const note: StylingNote = { text: stylingNote, createdAt: now };
+            writeOnCommit((transaction) => transaction.set(notes.doc(id), note));
+        }
+    }
+    return { ...result, outfits };
+}
+
+export function createOutfitsFunctions(dependencies: CoreDependencies): Callables {
+    return {
+        suggestOutfits: createCallable(dependencies, suggestOutfitsContract, {
+            handle: (input, context) => handleSuggestion(dependencies, input, context),
+            isCounted: (output) => output.kind === 'outfits',
+        }),
+        rateOutfit: createCallable(dependencies, rateOutfitContract, { handle: rateOutfit }),
+    };
+}
