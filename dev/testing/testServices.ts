@@ -1,7 +1,9 @@
 import type { AuthUser } from '@lapel/app/src/services/AuthService';
 import type { Services } from '@lapel/app/src/services/Services';
 
+import { createFakeAccountReader, type FakeAccountReader } from '../fakes/fakeAccountReader';
 import { createFakeAuthService, type FakeAuthService } from '../fakes/fakeAuthService';
+import { createFakeBilling, type FakeBilling } from '../fakes/fakeBilling';
 import { createFakeCallableClient, type FakeCallableClient } from '../fakes/fakeCallableClient';
 import {
     createFakeClock,
@@ -10,6 +12,11 @@ import {
     type FakeClock,
     type FakeConnectivity,
 } from '../fakes/fakeDevice';
+import { createFakeFileSharer, type FakeFileSharer } from '../fakes/fakeFileSharer';
+import { createFakeLocation, type FakeLocation } from '../fakes/fakeLocation';
+import { createFakeLockScreenTimer, type FakeLockScreenTimer } from '../fakes/fakeLockScreenTimer';
+import { createFakePhotoServices, type FakePhotoServices } from '../fakes/fakePhotoServices';
+import { createFakePush, type FakePush } from '../fakes/fakePush';
 import { createFakeSyncServer } from '../fakes/fakeSyncServer';
 
 export const TEST_USER: AuthUser = { uid: 'owner', email: 'owner@example.com' };
@@ -18,20 +25,34 @@ export const TEST_TIME_ZONE = 'Europe/London';
 /** Tuesday 12 January 2027, 09:00 in London. */
 export const TEST_NOW = Date.UTC(2027, 0, 12, 9);
 
-export interface TestServices extends Services {
+export interface TestServices extends Omit<Services, keyof FakePhotoServices>, FakePhotoServices {
     auth: FakeAuthService;
     callableClient: FakeCallableClient;
     clock: FakeClock;
     connectivity: FakeConnectivity;
+    accountReader: FakeAccountReader;
+    billing: FakeBilling;
+    fileSharer: FakeFileSharer;
+    lockScreenTimer: FakeLockScreenTimer;
+    push: FakePush;
+    location: FakeLocation;
 }
 
 export function createTestServices(user: AuthUser | null = TEST_USER): TestServices {
+    const clock = createFakeClock(TEST_NOW, TEST_TIME_ZONE);
     return {
         auth: createFakeAuthService(user),
         callableClient: createFakeCallableClient(),
         syncServer: createFakeSyncServer(),
-        clock: createFakeClock(TEST_NOW, TEST_TIME_ZONE),
+        clock,
         connectivity: createFakeConnectivity(),
         keyValueStorage: createMemoryStorage(),
+        accountReader: createFakeAccountReader(TEST_NOW, TEST_TIME_ZONE),
+        billing: createFakeBilling(clock),
+        fileSharer: createFakeFileSharer(),
+        lockScreenTimer: createFakeLockScreenTimer(),
+        push: createFakePush(),
+        ...createFakePhotoServices(),
+        location: createFakeLocation(),
     };
 }

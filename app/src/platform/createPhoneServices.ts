@@ -6,10 +6,21 @@ import {
     createFirebaseServices,
     type FirebaseClients,
 } from '../services/firebase/createFirebaseServices';
+import { createFirestoreMediaStore } from '../services/firebase/firestoreMediaStore';
 import type { Services } from '../services/Services';
+import { deviceCamera } from './deviceCamera';
+import { deviceLocation } from './deviceLocation';
+import { documentFileStorage } from './documentFileStorage';
+import { FastTileImage } from './FastTileImage';
+import { libraryPicker } from './libraryPicker';
+import { createLocalPush } from './localPush';
+import { createLockScreenTimer } from './lockScreenTimer';
+import { manipulatorEncoder } from './manipulatorEncoder';
 import { networkConnectivity } from './networkConnectivity';
+import { shareSheet } from './shareSheet';
 import { sqliteStorage } from './sqliteStorage';
 import { systemClock } from './systemClock';
+import { unavailableBilling } from './unavailableBilling';
 
 export function createPhoneFirebaseClients(options: FirebaseOptions): FirebaseClients {
     return createFirebaseClients(options, getReactNativePersistence(sqliteStorage));
@@ -21,5 +32,16 @@ export function createPhoneServices(clients: FirebaseClients): Services {
         clock: systemClock,
         connectivity: networkConnectivity,
         keyValueStorage: sqliteStorage,
+        billing: unavailableBilling,
+        fileSharer: shareSheet,
+        lockScreenTimer: createLockScreenTimer(),
+        push: createLocalPush(),
+        location: deviceLocation,
+        camera: deviceCamera,
+        photoPicker: libraryPicker,
+        imageEncoder: manipulatorEncoder,
+        fileStorage: documentFileStorage,
+        mediaStore: createFirestoreMediaStore(clients, documentFileStorage),
+        TileImage: FastTileImage,
     };
 }

@@ -32,6 +32,7 @@ export const LIGHT_COLOURS = {
     /** Badges and controls that lie on a garment tile or a photo. */
     overlaySurface: '#FFFFFF',
     onOverlaySurface: '#1A1A1A',
+    tileAccent: '#6A0DAD',
 };
 
 export type ThemeColours = typeof LIGHT_COLOURS;
@@ -69,4 +70,5 @@ export const DARK_COLOURS: ThemeColours = {
     inversePrimary: '#6A0DAD',
     overlaySurface: '#FFFFFF',
     onOverlaySurface: '#1A1A1A',
+    tileAccent: '#6A0DAD',
 };

@@ -6,6 +6,7 @@ import { getFunctions, type Functions } from 'firebase/functions';
 import type { FirebaseServices } from '../Services';
 import { createFirebaseAuthService } from './firebaseAuthService';
 import { createFirebaseCallableClient } from './firebaseCallableClient';
+import { createFirestoreAccountReader } from './firestoreAccountReader';
 import { createFirestoreSyncServer } from './firestoreSyncServer';
 
 export interface FirebaseClients {
@@ -29,6 +30,7 @@ export function createFirebaseClients(
 export function createFirebaseServices(clients: FirebaseClients): FirebaseServices {
     return {
         auth: createFirebaseAuthService(clients.auth),
+        accountReader: createFirestoreAccountReader(clients.firestore, clients.auth),
         callableClient: createFirebaseCallableClient(clients.functions),
         syncServer: createFirestoreSyncServer(clients.firestore),
     };
