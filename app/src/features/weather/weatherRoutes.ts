@@ -1,5 +1,6 @@
 import type { Routes } from '../../navigation/routes';
+import { HomeCityScreen } from './screens/HomeCityScreen';
 
-export type WeatherParams = Record<never, never>;
+export type WeatherParams = { HomeCity: undefined };
 
-export const weatherRoutes: Routes<WeatherParams> = {};
+export const weatherRoutes: Routes<WeatherParams> = { HomeCity: HomeCityScreen };

@@ -1,0 +1,72 @@
+import { getLocalDate } from '@lapel/domain/core/dates';
+import type { Forecast } from '@lapel/domain/weather/forecast';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../components/core/Icon';
+import { Text } from '../../../components/core/Text';
+import { Touchable } from '../../../components/core/Touchable';
+import { useTimeZone, useToday } from '../../../hooks/useNow';
+import { useFormatters } from '../../../i18n/formatters';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
+import { TEXT_STYLES } from '../../../styles/typography';
+
+const ATTRIBUTION_URL = 'https://open-meteo.com/';
+
+interface ForecastCreditProps {
+    forecast: Forecast;
+    isStale: boolean;
+}
+
+/** The link that the data's licence requires wherever a forecast is shown, and the forecast's age. */
+export function ForecastCredit({ forecast, isStale }: ForecastCreditProps): ReactElement {
+    const { t } = useTranslation('weather');
+    const { formatTime } = useFormatters();
+    const timeZone = useTimeZone();
+    const isFromToday = getLocalDate(forecast.fetchedAt, timeZone) === useToday();
+    return (
+        <View style={styles.row}>
+            {isStale && (
+                <View style={styles.age}>
+                    <Icon name="clock-outline" size={14} colour="warning" />
+                    <Text variant="caption" colour="warning" style={styles.ageText}>
+                        {t(isFromToday ? 'lastUpdated' : 'lastUpdatedYesterday', {
+                            time: formatTime(forecast.fetchedAt, timeZone),
+                        })}
+                    </Text>
+                </View>
+            )}
+            <Touchable
+                role="link"
+                aria-label={t('attribution')}
+                onPress={() => void Linking.openURL(ATTRIBUTION_URL)}
+                style={styles.link}
+            >
+                <Text variant="caption" colour="textSecondary" maxFontSizeMultiplier={1.4}>
+                    Open-Meteo.com
+                </Text>
+                <Icon name="open-in-new" size={12} colour="textSecondary" />
+            </Touchable>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        gap: SPACING.sm,
+    },
+    age: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    ageText: { flexShrink: 1 },
+    // The touch target overlaps the space above and below, so that the row stays one line high.
+    link: {
+        minHeight: TOUCH_TARGET_SIZE,
+        marginVertical: (TEXT_STYLES.caption.lineHeight - TOUCH_TARGET_SIZE) / 2,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.xs,
+    },
+});
