@@ -1,0 +1,69 @@
+import type { Language } from '../../core/language';
+import { MAX_OUTFIT_ITEM_COUNT } from '../../core/limits';
+import { getColourFamily, type ColourFamily } from '../../garments/colours';
+import type { Garment } from '../../garments/garment';
+import type { GarmentType } from '../../garments/garmentTypes';
+import type { OutfitRequest } from '../outfitRequest';
+import { isQualified, type Mention } from './mentions';
+import { findRequestedGarment, listMatchingGarments } from './ownPieces';
+
+type PieceFields = Pick<
+    OutfitRequest,
+    `${'include' | 'exclude'}${'Types' | 'Colours' | 'GarmentIds'}`
+>;
+
+/** The limit of `excludeGarmentIds` in `outfitRequestSchema`. */
+const MAX_EXCLUDED_GARMENT_COUNT = 100;
+
+function listKeys<Key>(polarities: ReadonlyMap<Key, boolean>, isIncluded: boolean): Key[] {
+    return [...polarities].filter(([, value]) => value === isIncluded).map(([key]) => key);
+}
+
+/** Turns mentions into constraints. Of two statements about one value, the later one holds. */
+export function resolvePieces(
+    mentions: readonly Mention[],
+    garments: readonly Garment[],
+    language: Language,
+): PieceFields {
+    const types = new Map<GarmentType, boolean>();
+    const colours = new Map<ColourFamily, boolean>();
+    const garmentIds = new Map<string, boolean>();
+
+    function includeMention(mention: Mention): void {
+        const garment = findRequestedGarment(mention, garments, language);
+        if (garment !== null) {
+            garmentIds.set(garment.id, true);
+            return;
+        }
+        if (mention.type !== undefined) {
+            types.set(mention.type, true);
+        }
+        mention.colours.forEach((colour) => colours.set(getColourFamily(colour), true));
+    }
+
+    function excludeMention(mention: Mention): void {
+        const { type, material, pattern, namedGarments } = mention;
+        if ((type ?? material ?? pattern ?? namedGarments) === undefined) {
+            mention.colours.forEach((colour) => colours.set(getColourFamily(colour), false));
+        } else if (type !== undefined && !isQualified(mention)) {
+            types.set(type, false);
+        } else if (type === undefined || garments.some((garment) => garment.type === type)) {
+            // "No black jeans" leaves other jeans and other black pieces.
+            listMatchingGarments(mention, garments, language).forEach(({ id }) =>
+                garmentIds.set(id, false),
+            );
+        } else if (!types.has(type)) {
+            types.set(type, false);
+        }
+    }
+
+    mentions.forEach((mention) => (mention.isNegated ? excludeMention : includeMention)(mention));
+    return {
+        includeTypes: listKeys(types, true),
+        excludeTypes: listKeys(types, false),
+        includeColours: listKeys(colours, true),
+        excludeColours: listKeys(colours, false),
+        includeGarmentIds: listKeys(garmentIds, true).slice(0, MAX_OUTFIT_ITEM_COUNT),
+        excludeGarmentIds: listKeys(garmentIds, false).slice(0, MAX_EXCLUDED_GARMENT_COUNT),
+    };
+}
