@@ -3,11 +3,10 @@ const path = require('node:path');
 const permissionTexts = require('./locales/en.json').ios;
 
 const BRAND_COLOUR = '#6A0DAD';
-const APPLICATION_ID = 'app.lapel';
 const LANGUAGES = ['en', 'fr', 'es', 'de', 'it'];
 
 /** Paths are relative to `projectRoot`, so that another Expo project can extend this one. */
-module.exports = ({ projectRoot }) => {
+module.exports = ({ projectRoot }, applicationId = 'app.lapel') => {
     const resolvePath = (file) => `./${path.relative(projectRoot, path.join(__dirname, file))}`;
     return {
         name: 'Lapel',
@@ -22,12 +21,12 @@ module.exports = ({ projectRoot }) => {
             LANGUAGES.map((language) => [language, resolvePath(`locales/${language}.json`)]),
         ),
         ios: {
-            bundleIdentifier: APPLICATION_ID,
+            bundleIdentifier: applicationId,
             config: { usesNonExemptEncryption: false },
             infoPlist: { CFBundleAllowMixedLocalizations: true },
         },
         android: {
-            package: APPLICATION_ID,
+            package: applicationId,
             adaptiveIcon: {
                 foregroundImage: resolvePath('assets/adaptive-icon.png'),
                 monochromeImage: resolvePath('assets/adaptive-icon-monochrome.png'),
@@ -35,6 +34,8 @@ module.exports = ({ projectRoot }) => {
             },
             blockedPermissions: [
                 'android.permission.ACCESS_FINE_LOCATION',
+                'android.permission.ACCESS_NOTIFICATION_POLICY',
+                'android.permission.FOREGROUND_SERVICE',
                 'android.permission.READ_EXTERNAL_STORAGE',
                 'android.permission.RECORD_AUDIO',
                 'android.permission.SYSTEM_ALERT_WINDOW',
@@ -42,6 +43,13 @@ module.exports = ({ projectRoot }) => {
             ],
         },
         plugins: [
+            [
+                'expo-widgets',
+                {
+                    bundleIdentifier: `${applicationId}.widgets`,
+                    groupIdentifier: `group.${applicationId}`,
+                },
+            ],
             [
                 'expo-splash-screen',
                 {
