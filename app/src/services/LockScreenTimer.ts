@@ -2,6 +2,8 @@ export interface Countdown {
     id: string;
     title: string;
     body: string;
+    /** Replaces `body` where the countdown stays on screen after `endsAt`. */
+    endedBody: string;
     startedAt: number;
     endsAt: number;
 }
@@ -13,4 +15,6 @@ export interface LockScreenTimer {
      * Resolves without showing anything where the user has not allowed it.
      */
     setCountdowns(countdowns: readonly Countdown[]): Promise<void>;
+    /** Reports taps on a countdown, also the one that launched the app. Returns the unsubscriber. */
+    subscribeToPresses(listener: () => void): () => void;
 }

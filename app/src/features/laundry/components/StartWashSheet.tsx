@@ -1,0 +1,80 @@
+import { MINUTE_MS } from '@lapel/domain/core/dates';
+import type { Garment } from '@lapel/domain/garments/garment';
+import { MAX_WASH_DURATION_MIN } from '@lapel/domain/laundry/laundryLoad';
+import { listLoadWarnings } from '@lapel/domain/laundry/loadGroups';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/core/Button';
+import { Chip, ChipGroup } from '../../../components/core/Chip';
+import { Sheet } from '../../../components/core/Sheet';
+import { Stepper } from '../../../components/core/Stepper';
+import { Text } from '../../../components/core/Text';
+import { useNow, useTimeZone } from '../../../hooks/useNow';
+import { useFormatters } from '../../../i18n/formatters';
+import { useAppSelector } from '../../../store/hooks';
+import { SPACING } from '../../../styles/metrics';
+import { selectLastDurationMin, TIMER_REFRESH_MS } from '../laundrySelectors';
+import { joinDetails, useLaundryTexts } from '../laundryTexts';
+import { LoadWarningNotice } from './LoadWarningNotice';
+
+const PRESET_DURATIONS_MIN = [15, 30, 45, 60, 90, 120, 180];
+const DURATION_STEP_MIN = 5;
+
+interface StartWashSheetProps {
+    garments: readonly Garment[];
+    onStart(durationMin: number): void;
+    onClose(): void;
+}
+
+export function StartWashSheet({ garments, onStart, onClose }: StartWashSheetProps): ReactElement {
+    const { t } = useTranslation(['laundry', 'common']);
+    const { formatTime } = useFormatters();
+    const { formatDuration, formatLoadTitle } = useLaundryTexts();
+    const [durationMin, setDurationMin] = useState(useAppSelector(selectLastDurationMin));
+    const time = formatTime(useNow(TIMER_REFRESH_MS) + durationMin * MINUTE_MS, useTimeZone());
+    return (
+        <Sheet title={formatLoadTitle(garments)} onClose={onClose}>
+            {listLoadWarnings(garments).map((warning) => (
+                <LoadWarningNotice key={warning.kind} warning={warning} />
+            ))}
+            <View style={styles.duration}>
+                <Stepper
+                    label={t('start.duration')}
+                    value={durationMin}
+                    valueText={formatDuration(durationMin)}
+                    min={DURATION_STEP_MIN}
+                    max={MAX_WASH_DURATION_MIN}
+                    step={DURATION_STEP_MIN}
+                    onChange={setDurationMin}
+                />
+                <Text variant="label" colour="textSecondary" isCentred>
+                    {joinDetails([
+                        t('common:pieceCount', { count: garments.length }),
+                        t('start.readyAt', { time }),
+                    ])}
+                </Text>
+            </View>
+            <ChipGroup isCentred>
+                {PRESET_DURATIONS_MIN.map((presetMin) => (
+                    <Chip
+                        key={presetMin}
+                        label={formatDuration(presetMin)}
+                        isSelected={presetMin === durationMin}
+                        onPress={() => setDurationMin(presetMin)}
+                    />
+                ))}
+            </ChipGroup>
+            <Button
+                icon="timer-outline"
+                label={t('start.confirm')}
+                onPress={() => onStart(durationMin)}
+            />
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    duration: { alignItems: 'center', gap: SPACING.sm },
+});

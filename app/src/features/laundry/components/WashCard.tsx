@@ -1,0 +1,128 @@
+import { getRemainingMinutes, type Wash } from '@lapel/domain/laundry/washes';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Card } from '../../../components/core/Card';
+import { Icon } from '../../../components/core/Icon';
+import { Text } from '../../../components/core/Text';
+import { Touchable } from '../../../components/core/Touchable';
+import { useNow } from '../../../hooks/useNow';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
+import { useColours } from '../../../styles/theme';
+import { TIMER_REFRESH_MS } from '../laundrySelectors';
+import { useLaundryTexts } from '../laundryTexts';
+import { useLaundryActions } from '../useLaundryActions';
+
+const RING_SIZE = 72;
+const RING_WIDTH = 6;
+const RING_CENTRE = RING_SIZE / 2;
+const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+
+function TimerRing({
+    remainingMin,
+    durationMin,
+}: {
+    remainingMin: number;
+    durationMin: number;
+}): ReactElement {
+    const { t } = useTranslation('laundry');
+    const colours = useColours();
+    const fraction = remainingMin === 0 ? 1 : remainingMin / durationMin;
+    const circle = {
+        cx: RING_CENTRE,
+        cy: RING_CENTRE,
+        r: RING_RADIUS,
+        fill: 'none',
+        stroke: colours.inversePrimary,
+        strokeWidth: RING_WIDTH,
+    };
+    return (
+        <View accessible style={styles.ring}>
+            <Svg width={RING_SIZE} height={RING_SIZE} style={styles.ringDrawing}>
+                <Circle {...circle} strokeOpacity={0.2} />
+                <Circle
+                    {...circle}
+                    strokeLinecap="round"
+                    strokeDasharray={[fraction * RING_LENGTH, RING_LENGTH]}
+                />
+            </Svg>
+            {remainingMin === 0 ? (
+                <Icon name="check" size={32} colour="inversePrimary" />
+            ) : (
+                <>
+                    <Text variant="heading" colour="onInverseSurface" maxFontSizeMultiplier={1.1}>
+                        {remainingMin}
+                    </Text>
+                    <Text
+                        variant="caption"
+                        colour="onInverseSurface"
+                        maxFontSizeMultiplier={1.1}
+                        style={styles.unit}
+                    >
+                        {t('timer.minuteUnit')}
+                    </Text>
+                </>
+            )}
+        </View>
+    );
+}
+
+export function WashCard({ wash }: { wash: Wash }): ReactElement {
+    const { t } = useTranslation(['laundry', 'common']);
+    const colours = useColours();
+    const texts = useLaundryTexts();
+    const { finishWash } = useLaundryActions();
+    const remainingMin = getRemainingMinutes(wash, useNow(TIMER_REFRESH_MS));
+    const isEnded = remainingMin === 0;
+    const name = texts.formatLoadName(wash.garments);
+    return (
+        <Card colour="inverseSurface" style={styles.card}>
+            <TimerRing remainingMin={remainingMin} durationMin={wash.load.durationMin} />
+            <View style={styles.texts}>
+                <Text weight="semiBold" colour="onInverseSurface">
+                    {name}
+                </Text>
+                <Text variant="caption" colour="onInverseSurface" style={styles.status}>
+                    {texts.formatWashStatus(wash, isEnded)}
+                </Text>
+            </View>
+            <Touchable
+                aria-label={t('actions.finishWashOf', { name })}
+                onPress={() => finishWash(wash)}
+                style={[
+                    styles.doneButton,
+                    { borderColor: colours[isEnded ? 'inversePrimary' : 'onInverseSurface'] },
+                    isEnded && { backgroundColor: colours.inversePrimary },
+                ]}
+            >
+                <Text
+                    variant="label"
+                    weight="medium"
+                    colour={isEnded ? 'inverseSurface' : 'onInverseSurface'}
+                    maxFontSizeMultiplier={1.4}
+                >
+                    {t('common:done')}
+                </Text>
+            </Touchable>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
+    ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+    ringDrawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+    unit: { marginTop: -6 },
+    texts: { flex: 1 },
+    status: { opacity: 0.8 },
+    doneButton: {
+        minHeight: TOUCH_TARGET_SIZE,
+        justifyContent: 'center',
+        paddingHorizontal: SPACING.lg,
+        borderWidth: 1,
+        borderRadius: RADIUS.full,
+    },
+});

@@ -1,0 +1,144 @@
+import { MAX_OUTFIT_ITEM_COUNT } from '@lapel/domain/core/limits';
+import type { IsoDate } from '@lapel/domain/core/primitives';
+import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
+import { listLiveGarments } from '@lapel/domain/laundry/wear';
+import type { Outfit } from '@lapel/domain/outfits/outfit';
+import { groupBatches, type GarmentGroup } from '@lapel/domain/wardrobe/batches';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { Button } from '../../../components/core/Button';
+import { ListRow } from '../../../components/core/ListRow';
+import { Sheet } from '../../../components/core/Sheet';
+import { Stepper } from '../../../components/core/Stepper';
+import { Text } from '../../../components/core/Text';
+import { useToday } from '../../../hooks/useNow';
+import { useAppSelector } from '../../../store/hooks';
+import { SPACING } from '../../../styles/metrics';
+import { GarmentRow } from '../../wardrobe/components/GarmentRow';
+import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
+import { selectGarments, selectGarmentsById } from '../laundrySelectors';
+import { useLaundryTexts } from '../laundryTexts';
+import { useWear } from '../useWearOutfit';
+import { selectWearBasics } from '../wearThunks';
+
+const MAX_THUMBNAIL_COUNT = 2;
+
+interface BasicsSheetProps {
+    cleanBasics: readonly Garment[];
+    chosenIds: readonly string[];
+    maxCount: number;
+    onChange(basicIds: string[]): void;
+    onClose(): void;
+}
+
+function BasicsSheet({
+    cleanBasics,
+    chosenIds,
+    maxCount,
+    onChange,
+    onClose,
+}: BasicsSheetProps): ReactElement {
+    const { t } = useTranslation(['laundry', 'common']);
+
+    function renderGroup({ id, pieces }: GarmentGroup): ReactElement {
+        const pieceIds = pieces.map((piece) => piece.id);
+        const otherIds = chosenIds.filter((chosenId) => !pieceIds.includes(chosenId));
+        return (
+            <GarmentRow
+                key={id}
+                garment={pieces[0]}
+                subtitle={t('basics.cleanCount', { count: pieces.length })}
+                trailing={
+                    <Stepper
+                        label={pieces[0].name}
+                        value={chosenIds.length - otherIds.length}
+                        min={0}
+                        max={Math.min(pieces.length, maxCount - otherIds.length)}
+                        onChange={(count) => onChange([...otherIds, ...pieceIds.slice(0, count)])}
+                    />
+                }
+            />
+        );
+    }
+
+    return (
+        <Sheet title={t('basics.title')} onClose={onClose}>
+            <Text variant="label" colour="textSecondary">
+                {t(cleanBasics.length > 0 ? 'basics.explanation' : 'basics.noneClean')}
+            </Text>
+            <View>{groupBatches(cleanBasics).map(renderGroup)}</View>
+            <Button label={t('common:done')} onPress={onClose} />
+        </Sheet>
+    );
+}
+
+interface WearBasicsProps {
+    outfit: Pick<Outfit, 'id' | 'itemIds'>;
+    /** Defaults to today. */
+    date?: IsoDate;
+    /** Undefined until the user changes them. Pass the same value to `useWearOutfit`. */
+    basicIds: readonly string[] | undefined;
+    onChange(basicIds: string[]): void;
+}
+
+/** The basics that an outfit will take, or took. Renders nothing for a wardrobe without basics. */
+export function WearBasics({
+    outfit,
+    date,
+    basicIds,
+    onChange,
+}: WearBasicsProps): ReactElement | null {
+    const { t } = useTranslation('laundry');
+    const { formatBatchName } = useLaundryTexts();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const today = useToday();
+    const wear = useWear(outfit.id, date);
+    const isOutsideOutfit = ({ id }: Garment): boolean => !outfit.itemIds.includes(id);
+    const ownedBasics = useAppSelector(selectGarments).filter(
+        (garment) => garment.isBasic && isOutsideOutfit(garment),
+    );
+    const basics = useAppSelector(
+        (state) =>
+            wear
+                ? listLiveGarments(wear.itemIds, selectGarmentsById(state)).filter(isOutsideOutfit)
+                : selectWearBasics(state, outfit.itemIds, date ?? today, basicIds),
+        shallowEqual,
+    );
+    if (ownedBasics.length === 0) {
+        return null;
+    }
+    const groups = groupBatches(basics);
+    return (
+        <>
+            <ListRow
+                title={t('basics.title')}
+                subtitle={groups.map(formatBatchName).join(', ') || t('basics.none')}
+                leading={
+                    <View style={styles.thumbnails}>
+                        {groups.slice(0, MAX_THUMBNAIL_COUNT).map(({ id, pieces }) => (
+                            <GarmentThumbnail key={id} garment={pieces[0]} size={40} />
+                        ))}
+                    </View>
+                }
+                icon={groups.length === 0 ? 'basket-outline' : undefined}
+                onPress={wear ? undefined : () => setIsSheetOpen(true)}
+            />
+            {isSheetOpen && (
+                <BasicsSheet
+                    cleanBasics={ownedBasics.filter(isAvailable)}
+                    chosenIds={basics.map(({ id }) => id)}
+                    maxCount={MAX_OUTFIT_ITEM_COUNT - outfit.itemIds.length}
+                    onChange={onChange}
+                    onClose={() => setIsSheetOpen(false)}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    thumbnails: { flexDirection: 'row', gap: SPACING.xs },
+});
