@@ -7,6 +7,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { Dependencies } from './createFunctions';
 import { refusingReceiptVerifier } from './features/subscription/receiptVerifier';
 import { createOnnxRuntime } from './infrastructure/onnxRuntime';
+import { openMeteoProvider } from './infrastructure/openMeteoProvider';
 import { smtpMailer } from './infrastructure/smtpMailer';
 
 /** The production adapters. Every function runs this at start, so none may load anything large. */
@@ -18,6 +19,7 @@ export function createDependencies(): Dependencies {
         getNow: Date.now,
         mailer: smtpMailer,
         receiptVerifier: refusingReceiptVerifier,
+        weatherProvider: openMeteoProvider,
         modelRuntime: createOnnxRuntime((file) => join(__dirname, 'models', file.fileName)),
     };
 }

@@ -1,13 +1,26 @@
 import { checkSessionContract, deleteAccountContract } from '@lapel/domain/contracts/account';
 import { issueCodeContract, verifyCodeContract } from '@lapel/domain/contracts/auth';
 import type { Contract } from '@lapel/domain/contracts/contract';
+import { rateOutfitContract, suggestOutfitsContract } from '@lapel/domain/contracts/outfits';
 import { verifyPurchaseContract } from '@lapel/domain/contracts/subscription';
 import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
 import { analyseGarmentContract, removeBackgroundContract } from '@lapel/domain/contracts/vision';
+import {
+    findNearestCityContract,
+    getWeatherContract,
+    searchCitiesContract,
+} from '@lapel/domain/contracts/weather';
 import { HOUR_MS } from '@lapel/domain/core/dates';
 import type { ErrorReason } from '@lapel/domain/core/errors';
-import { MAX_PHOTOS_PER_GARMENT } from '@lapel/domain/core/limits';
+import {
+    MAX_GARMENT_COUNT,
+    MAX_NAME_LENGTH,
+    MAX_PHOTOS_PER_GARMENT,
+    MAX_REQUEST_LENGTH,
+} from '@lapel/domain/core/limits';
 import { PLAN_LIMITS, type Account } from '@lapel/domain/plans/plans';
+import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
+import { createStylistContext } from '@lapel/domain/stylist/context';
 
 import {
     callContract,
@@ -21,6 +34,7 @@ import {
     seedMedia,
     type TestUserOptions,
 } from '../../dev/testing/emulatorUsers';
+import { buildGarment, buildProfile } from '../../dev/testing/factories';
 import { createFunctions, type Dependencies } from './createFunctions';
 
 interface Row {
@@ -36,6 +50,22 @@ interface Row {
 const FOREIGN_PHOTO_KEY = 'foreign-photo';
 const EMAIL = 'ana@lapel.test';
 const LONG_EMAIL = `${'a'.repeat(255)}@lapel.test`;
+
+const GARMENT = buildGarment();
+const STYLIST_INPUT = {
+    garments: [GARMENT],
+    request: EMPTY_REQUEST,
+    context: createStylistContext({
+        profile: buildProfile(),
+        feedback: [],
+        outfits: [],
+        wears: [],
+        forecast: null,
+        now: Date.now(),
+        timeZone: 'UTC',
+        seed: 1,
+    }),
+};
 
 /** One row for each callable. */
 const ROWS: Row[] = [
@@ -67,6 +97,27 @@ const ROWS: Row[] = [
         input: { garmentId: 'garment', photoKeys: [FOREIGN_PHOTO_KEY] },
         oversized: { photoKeys: Array(MAX_PHOTOS_PER_GARMENT + 1).fill(FOREIGN_PHOTO_KEY) },
         hasPhotoKey: true,
+    },
+    {
+        contract: suggestOutfitsContract,
+        input: { ...STYLIST_INPUT, text: 'work' },
+        oversized: { text: 'a'.repeat(MAX_REQUEST_LENGTH + 1) },
+    },
+    {
+        contract: rateOutfitContract,
+        input: { ...STYLIST_INPUT, itemIds: [GARMENT.id] },
+        oversized: { garments: Array(MAX_GARMENT_COUNT + 1).fill(GARMENT) },
+    },
+    { contract: getWeatherContract, input: { lat: 0, lon: 0 }, oversized: { lat: 91 } },
+    {
+        contract: searchCitiesContract,
+        input: { query: 'Rome', language: 'en' },
+        oversized: { query: 'a'.repeat(MAX_NAME_LENGTH + 1) },
+    },
+    {
+        contract: findNearestCityContract,
+        input: { lat: 0, lon: 0, language: 'en' },
+        oversized: { lon: 181 },
     },
 ];
 

@@ -2,6 +2,7 @@ import type { Callables } from './core/callable';
 import { createAccountFunctions } from './features/account/accountFunctions';
 import { createAuthFunctions } from './features/auth/authFunctions';
 import type { AuthDependencies } from './features/auth/authService';
+import { createOutfitsFunctions } from './features/outfits/outfitsFunctions';
 import {
     createSubscriptionFunctions,
     type SubscriptionDependencies,
@@ -9,8 +10,15 @@ import {
 import { createUsageFunctions } from './features/usage/usageFunctions';
 import { createVisionFunctions } from './features/vision/visionFunctions';
 import type { VisionDependencies } from './features/vision/visionService';
+import {
+    createWeatherFunctions,
+    type WeatherDependencies,
+} from './features/weather/weatherFunctions';
 
-export type Dependencies = AuthDependencies & SubscriptionDependencies & VisionDependencies;
+export type Dependencies = AuthDependencies &
+    SubscriptionDependencies &
+    VisionDependencies &
+    WeatherDependencies;
 
 export function createFunctions(dependencies: Dependencies): Callables {
     return {
@@ -18,6 +26,8 @@ export function createFunctions(dependencies: Dependencies): Callables {
         ...createAccountFunctions(dependencies),
         ...createSubscriptionFunctions(dependencies),
         ...createUsageFunctions(dependencies),
+        ...createOutfitsFunctions(dependencies),
         ...createVisionFunctions(dependencies),
+        ...createWeatherFunctions(dependencies),
     };
 }
