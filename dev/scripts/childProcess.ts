@@ -14,7 +14,7 @@ const TOOL_ENVIRONMENT = {
 
 export interface ChildOptions {
     directory: string;
-    environment?: NodeJS.ProcessEnv;
+    environment?: Record<string, string>;
     /** Receives standard output and standard error. Without it the child shares the terminal. */
     onLine?: (line: string) => void;
 }
@@ -49,14 +49,24 @@ export function startChild(command: string, args: string[], options: ChildOption
     });
 
     function signalGroup(signal: NodeJS.Signals): void {
-        if (child.pid !== undefined && child.exitCode === null && child.signalCode === null) {
-            process.kill(-child.pid, signal);
+        try {
+            if (child.pid !== undefined) {
+                process.kill(-child.pid, signal);
+            }
+        } catch {
+            // Every process of the group has exited.
         }
     }
+
+    // The Firebase CLI leaves a process behind if it exits while reloading the backend.
+    child.once('exit', () => signalGroup('SIGKILL'));
 
     return {
         exitCode,
         async stop() {
+            if (child.exitCode !== null || child.signalCode !== null) {
+                return;
+            }
             signalGroup('SIGINT');
             const timer = setTimeout(() => signalGroup('SIGKILL'), STOP_TIMEOUT_MS);
             await exitCode.finally(() => clearTimeout(timer));
