@@ -15,8 +15,10 @@ export function createFakeAuthService(initialUser: AuthUser | null): FakeAuthSer
         listeners.forEach((listener) => listener(user));
     }
 
-    async function signIn(email: string): Promise<void> {
-        setUser({ uid: email.replace(/@.*/, ''), email });
+    async function signIn(email: string): Promise<AuthUser> {
+        const user = { uid: email.replace(/@.*/, ''), email };
+        setUser(user);
+        return user;
     }
 
     return {

@@ -1,3 +1,123 @@
 import { defineCatalogue } from '../../i18n/catalogue';
 
-export const onboardingCatalogue = defineCatalogue({ en: {}, fr: {}, es: {}, de: {}, it: {} });
+export const onboardingCatalogue = defineCatalogue({
+    en: {
+        progress: 'Step {{step}} of {{stepCount}}',
+        style: {
+            title: 'What’s your style?',
+            message: 'Pick every word that feels like you.',
+        },
+        colours: {
+            title: 'Any colours to avoid?',
+            message: 'We’ll keep them out of your outfits.',
+        },
+        dressiness: {
+            title: 'How dressed up?',
+            message: 'Think of an ordinary day.',
+        },
+        consent: {
+            title: 'You decide what’s shared',
+            message: 'Both stay off until you turn them on. Change them any time in Preferences.',
+        },
+        swipe: {
+            title: 'Would you wear this?',
+            message: 'A few swipes teach Lapel your taste.',
+        },
+    },
+    fr: {
+        progress: 'Étape {{step}} sur {{stepCount}}',
+        style: {
+            title: 'Quel est votre style\u00a0?',
+            message: 'Choisissez les mots qui vous ressemblent.',
+        },
+        colours: {
+            title: 'Des couleurs à éviter\u00a0?',
+            message: 'Nous les écarterons de vos tenues.',
+        },
+        dressiness: {
+            title: 'Plutôt chic ou détendu\u00a0?',
+            message: 'Pensez à une journée ordinaire.',
+        },
+        consent: {
+            title: 'Vous décidez de ce qui est partagé',
+            message:
+                'Tout reste désactivé sans votre accord. Modifiable à tout moment dans les préférences.',
+        },
+        swipe: {
+            title: 'Vous porteriez ceci\u00a0?',
+            message: 'Quelques gestes apprennent vos goûts à Lapel.',
+        },
+    },
+    es: {
+        progress: 'Paso {{step}} de {{stepCount}}',
+        style: {
+            title: '¿Cuál es tu estilo?',
+            message: 'Elige las palabras que van contigo.',
+        },
+        colours: {
+            title: '¿Algún color que evitar?',
+            message: 'Los dejaremos fuera de tus looks.',
+        },
+        dressiness: {
+            title: '¿Cuánto te arreglas?',
+            message: 'Piensa en un día normal.',
+        },
+        consent: {
+            title: 'Tú decides qué se comparte',
+            message:
+                'Todo sigue desactivado hasta que lo actives. Cámbialo cuando quieras en Preferencias.',
+        },
+        swipe: {
+            title: '¿Te pondrías esto?',
+            message: 'Desliza y Lapel aprenderá tus gustos.',
+        },
+    },
+    de: {
+        progress: 'Schritt {{step}} von {{stepCount}}',
+        style: {
+            title: 'Was ist dein Stil?',
+            message: 'Wähle alle Wörter, die zu dir passen.',
+        },
+        colours: {
+            title: 'Farben, die du meidest?',
+            message: 'Wir lassen sie in deinen Outfits weg.',
+        },
+        dressiness: {
+            title: 'Wie schick darf’s sein?',
+            message: 'Denk an einen ganz normalen Tag.',
+        },
+        consent: {
+            title: 'Du entscheidest, was du teilst',
+            message:
+                'Beides bleibt aus, bis du es einschaltest. Ändern kannst du das jederzeit in den Einstellungen.',
+        },
+        swipe: {
+            title: 'Würdest du das tragen?',
+            message: 'Mit ein paar Swipes lernt Lapel deinen Geschmack.',
+        },
+    },
+    it: {
+        progress: 'Passaggio {{step}} di {{stepCount}}',
+        style: {
+            title: 'Qual è il tuo stile?',
+            message: 'Scegli le parole che ti somigliano.',
+        },
+        colours: {
+            title: 'Colori da evitare?',
+            message: 'Li terremo fuori dai tuoi outfit.',
+        },
+        dressiness: {
+            title: 'Quanto elegante?',
+            message: 'Pensa a una giornata qualunque.',
+        },
+        consent: {
+            title: 'Decidi tu cosa condividere',
+            message:
+                'Tutto resta disattivato finché non lo attivi. Puoi cambiare idea nelle Preferenze.',
+        },
+        swipe: {
+            title: 'Lo indosseresti?',
+            message: 'Bastano pochi swipe e Lapel impara i tuoi gusti.',
+        },
+    },
+});

@@ -1,5 +1,6 @@
 import type { Routes } from '../../navigation/routes';
+import { OnboardingScreen } from './screens/OnboardingScreen';
 
-export type OnboardingParams = Record<never, never>;
+export type OnboardingParams = { Onboarding: undefined };
 
-export const onboardingRoutes: Routes<OnboardingParams> = {};
+export const onboardingRoutes: Routes<OnboardingParams> = { Onboarding: OnboardingScreen };

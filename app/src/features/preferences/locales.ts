@@ -1,3 +1,433 @@
 import { defineCatalogue } from '../../i18n/catalogue';
 
-export const preferencesCatalogue = defineCatalogue({ en: {}, fr: {}, es: {}, de: {}, it: {} });
+export const preferencesCatalogue = defineCatalogue({
+    en: {
+        title: 'Preferences',
+        sections: {
+            style: 'Style',
+            privacy: 'Privacy',
+            general: 'General',
+            account: 'Account',
+        },
+        language: 'Language',
+        temperature: 'Temperature',
+        homeCity: 'Home city',
+        notSet: 'Not set',
+        styleSwipe: {
+            title: 'Style swipe',
+            subtitle: 'Teach Lapel your taste',
+        },
+        style: {
+            title: 'Your style',
+            words: 'Style words',
+            avoidColours: 'Colours to avoid',
+            dressiness: 'Dressiness',
+        },
+        dressiness: {
+            relaxed: 'Relaxed',
+            casual: 'Casual',
+            smartCasual: 'Smart casual',
+            smart: 'Smart',
+            formal: 'Formal',
+        },
+        consents: {
+            aiConsent: {
+                title: 'AI analysis',
+                summary: 'Outfits, ratings and trip tips',
+                sent: 'Your requests, the details of your pieces and trips, your style, recent feedback and the forecast.',
+                destination:
+                    'Lapel’s own stylist, on our servers at Google Firebase. No outside AI service sees it.',
+            },
+            photoConsent: {
+                title: 'Photo services',
+                summary: 'Background removal and photo backup',
+                sent: 'Photos of your clothes, without location tags. With AI analysis on, we also analyse them when you ask.',
+                destination:
+                    'Your account, on our servers at Google Firebase. While this is off, photos stay on this phone.',
+            },
+        },
+        consent: {
+            title: 'What is sent, and where',
+            sentLabel: 'What is sent',
+            destinationLabel: 'Where it goes',
+            message: 'Nothing goes to AI or photo services until you allow it.',
+            withdrawal:
+                'You can turn this off in Preferences at any time. That stops new transfers; what is already stored stays until you delete it.',
+            allow: 'Allow',
+            allowBoth: 'Allow both',
+        },
+        consentNotice: {
+            aiConsent: 'This needs AI analysis, which is off.',
+            photoConsent: 'This needs photo services, which are off.',
+            both: 'This needs AI analysis and photo services, which are off.',
+            action: 'Review',
+        },
+        export: {
+            title: 'Export my data',
+            subtitle: 'A JSON file, without photos',
+        },
+        about: {
+            title: 'About Lapel',
+            version: 'Version {{version}}',
+            data: 'Data',
+            models: 'Photo analysis',
+            design: 'Type and icons',
+        },
+        deletion: {
+            title: 'Delete account',
+            headline: 'This can’t be undone',
+            message: 'Deleting {{email}} removes, from our servers and all your phones:',
+            wardrobe: 'Your wardrobe and its photos',
+            history: 'Your outfits, trips and laundry',
+            profile: 'Your style, plan and sign-in',
+            subscription:
+                'This doesn’t cancel your subscription. Cancel it in your app store’s settings.',
+            submit: 'Delete my account',
+            question: 'Delete your account for good?',
+            confirm: 'Delete for good',
+        },
+    },
+    fr: {
+        title: 'Préférences',
+        sections: {
+            style: 'Style',
+            privacy: 'Confidentialité',
+            general: 'Général',
+            account: 'Compte',
+        },
+        language: 'Langue',
+        temperature: 'Température',
+        homeCity: 'Ma ville',
+        notSet: 'Non définie',
+        styleSwipe: {
+            title: 'Quiz de style',
+            subtitle: 'Apprenez vos goûts à Lapel',
+        },
+        style: {
+            title: 'Votre style',
+            words: 'Mots de style',
+            avoidColours: 'Couleurs à éviter',
+            dressiness: 'Niveau d’élégance',
+        },
+        dressiness: {
+            relaxed: 'Détendu',
+            casual: 'Décontracté',
+            smartCasual: 'Chic décontracté',
+            smart: 'Habillé',
+            formal: 'Très habillé',
+        },
+        consents: {
+            aiConsent: {
+                title: 'Analyse par IA',
+                summary: 'Tenues, notes et conseils de voyage',
+                sent: 'Vos demandes, le détail de vos pièces et voyages, votre style, vos avis récents et la météo.',
+                destination:
+                    'Le styliste de Lapel, sur nos serveurs chez Google Firebase. Aucun service d’IA tiers n’y a accès.',
+            },
+            photoConsent: {
+                title: 'Services photo',
+                summary: 'Détourage et sauvegarde des photos',
+                sent: 'Les photos de vos vêtements, sans données de lieu. Avec l’analyse par IA, nous les analysons aussi à votre demande.',
+                destination:
+                    'Votre compte, sur nos serveurs chez Google Firebase. Sinon, les photos restent sur ce téléphone.',
+            },
+        },
+        consent: {
+            title: 'Ce qui est envoyé, et où',
+            sentLabel: 'Ce qui est envoyé',
+            destinationLabel: 'Destination',
+            message: 'Rien n’est envoyé à l’IA ni aux services photo sans votre accord.',
+            withdrawal:
+                'Vous pouvez tout désactiver dans les préférences. Les envois cessent alors ; ce qui est déjà stocké le reste jusqu’à ce que vous le supprimiez.',
+            allow: 'Autoriser',
+            allowBoth: 'Autoriser les deux',
+        },
+        consentNotice: {
+            aiConsent: 'L’analyse par IA est nécessaire, mais désactivée.',
+            photoConsent: 'Les services photo sont nécessaires, mais désactivés.',
+            both: 'L’analyse par IA et les services photo sont nécessaires, mais désactivés.',
+            action: 'Voir',
+        },
+        export: {
+            title: 'Exporter mes données',
+            subtitle: 'Un fichier JSON, sans les photos',
+        },
+        about: {
+            title: 'À propos de Lapel',
+            version: 'Version {{version}}',
+            data: 'Données',
+            models: 'Analyse des photos',
+            design: 'Police et icônes',
+        },
+        deletion: {
+            title: 'Supprimer le compte',
+            headline: 'C’est irréversible',
+            message: 'Supprimer {{email}} efface de nos serveurs et de tous vos téléphones\u00a0:',
+            wardrobe: 'Votre penderie et ses photos',
+            history: 'Vos tenues, voyages et lessives',
+            profile: 'Votre style, votre formule et vos identifiants',
+            subscription:
+                'Cela ne résilie pas votre abonnement. Résiliez-le dans votre boutique d’applications.',
+            submit: 'Supprimer mon compte',
+            question: 'Supprimer définitivement votre compte\u00a0?',
+            confirm: 'Supprimer définitivement',
+        },
+    },
+    es: {
+        title: 'Preferencias',
+        sections: {
+            style: 'Estilo',
+            privacy: 'Privacidad',
+            general: 'General',
+            account: 'Cuenta',
+        },
+        language: 'Idioma',
+        temperature: 'Temperatura',
+        homeCity: 'Mi ciudad',
+        notSet: 'Sin elegir',
+        styleSwipe: {
+            title: 'Test de estilo',
+            subtitle: 'Enseña tus gustos a Lapel',
+        },
+        style: {
+            title: 'Tu estilo',
+            words: 'Palabras de estilo',
+            avoidColours: 'Colores que evitar',
+            dressiness: 'Nivel de elegancia',
+        },
+        dressiness: {
+            relaxed: 'Relajado',
+            casual: 'Informal',
+            smartCasual: 'Informal elegante',
+            smart: 'Arreglado',
+            formal: 'Formal',
+        },
+        consents: {
+            aiConsent: {
+                title: 'Análisis con IA',
+                summary: 'Looks, notas y consejos de viaje',
+                sent: 'Tus peticiones, los datos de tus prendas y viajes, tu estilo, tus opiniones recientes y la previsión.',
+                destination:
+                    'Al estilista de Lapel, en nuestros servidores de Google Firebase. Ningún servicio de IA externo lo ve.',
+            },
+            photoConsent: {
+                title: 'Servicios de fotos',
+                summary: 'Quitar el fondo y guardar tus fotos',
+                sent: 'Las fotos de tu ropa, sin datos de ubicación. Con el análisis con IA, también las analizamos cuando lo pides.',
+                destination:
+                    'A tu cuenta, en nuestros servidores de Google Firebase. Si está desactivado, las fotos se quedan en este móvil.',
+            },
+        },
+        consent: {
+            title: 'Qué se envía y adónde',
+            sentLabel: 'Qué se envía',
+            destinationLabel: 'Adónde va',
+            message: 'No se envía nada a la IA ni a los servicios de fotos sin tu permiso.',
+            withdrawal:
+                'Puedes desactivarlo cuando quieras en Preferencias. No se enviará nada más; lo ya guardado se conserva hasta que lo elimines.',
+            allow: 'Permitir',
+            allowBoth: 'Permitir ambos',
+        },
+        consentNotice: {
+            aiConsent: 'Hace falta el análisis con IA, que está desactivado.',
+            photoConsent: 'Hacen falta los servicios de fotos, que están desactivados.',
+            both: 'Hacen falta el análisis con IA y los servicios de fotos, que están desactivados.',
+            action: 'Revisar',
+        },
+        export: {
+            title: 'Exportar mis datos',
+            subtitle: 'Un archivo JSON, sin fotos',
+        },
+        about: {
+            title: 'Acerca de Lapel',
+            version: 'Versión {{version}}',
+            data: 'Datos',
+            models: 'Análisis de fotos',
+            design: 'Tipografía e iconos',
+        },
+        deletion: {
+            title: 'Eliminar cuenta',
+            headline: 'No se puede deshacer',
+            message:
+                'Al eliminar {{email}} se borra de nuestros servidores y de todos tus móviles:',
+            wardrobe: 'Tu armario y sus fotos',
+            history: 'Tus looks, viajes y coladas',
+            profile: 'Tu estilo, tu plan y tu acceso',
+            subscription: 'Esto no cancela tu suscripción. Cancélala en tu tienda de aplicaciones.',
+            submit: 'Eliminar mi cuenta',
+            question: '¿Eliminar tu cuenta para siempre?',
+            confirm: 'Eliminar para siempre',
+        },
+    },
+    de: {
+        title: 'Einstellungen',
+        sections: {
+            style: 'Stil',
+            privacy: 'Datenschutz',
+            general: 'Allgemein',
+            account: 'Konto',
+        },
+        language: 'Sprache',
+        temperature: 'Temperatur',
+        homeCity: 'Wohnort',
+        notSet: 'Keiner',
+        styleSwipe: {
+            title: 'Stil-Swipe',
+            subtitle: 'Zeig Lapel deinen Geschmack',
+        },
+        style: {
+            title: 'Dein Stil',
+            words: 'Stilwörter',
+            avoidColours: 'Farben, die du meidest',
+            dressiness: 'Wie schick',
+        },
+        dressiness: {
+            relaxed: 'Bequem',
+            casual: 'Lässig',
+            smartCasual: 'Smart Casual',
+            smart: 'Schick',
+            formal: 'Formell',
+        },
+        consents: {
+            aiConsent: {
+                title: 'KI-Analyse',
+                summary: 'Outfits, Bewertungen und Reisetipps',
+                sent: 'Deine Anfragen, Angaben zu Teilen und Reisen, dein Stil, dein letztes Feedback und die Vorhersage.',
+                destination:
+                    'An Lapels eigenen Stylisten auf unseren Servern bei Google Firebase. Kein fremder KI-Dienst sieht es.',
+            },
+            photoConsent: {
+                title: 'Fotodienste',
+                summary: 'Freistellen und Fotosicherung',
+                sent: 'Fotos deiner Kleidung, ohne Standortdaten. Mit KI-Analyse werten wir sie auf Wunsch auch aus.',
+                destination:
+                    'In dein Konto auf unseren Servern bei Google Firebase. Solange das aus ist, bleiben Fotos auf diesem Handy.',
+            },
+        },
+        consent: {
+            title: 'Was wohin gesendet wird',
+            sentLabel: 'Was gesendet wird',
+            destinationLabel: 'Wohin es geht',
+            message: 'Ohne deine Erlaubnis geht nichts an KI- oder Fotodienste.',
+            withdrawal:
+                'Du kannst das jederzeit in den Einstellungen ausschalten. Dann wird nichts mehr gesendet; Gespeichertes bleibt, bis du es löschst.',
+            allow: 'Erlauben',
+            allowBoth: 'Beides erlauben',
+        },
+        consentNotice: {
+            aiConsent: 'Dafür muss die KI-Analyse an sein.',
+            photoConsent: 'Dafür müssen die Fotodienste an sein.',
+            both: 'Dafür müssen KI-Analyse und Fotodienste an sein.',
+            action: 'Ansehen',
+        },
+        export: {
+            title: 'Daten exportieren',
+            subtitle: 'Eine JSON-Datei, ohne Fotos',
+        },
+        about: {
+            title: 'Über Lapel',
+            version: 'Version {{version}}',
+            data: 'Daten',
+            models: 'Fotoanalyse',
+            design: 'Schrift und Symbole',
+        },
+        deletion: {
+            title: 'Konto löschen',
+            headline: 'Das lässt sich nicht rückgängig machen',
+            message:
+                'Wenn du {{email}} löschst, verschwindet von unseren Servern und all deinen Handys:',
+            wardrobe: 'Dein Schrank mit allen Fotos',
+            history: 'Deine Outfits, Reisen und Wäsche',
+            profile: 'Dein Stil, Tarif und Zugang',
+            subscription: 'Dein Abo wird dadurch nicht gekündigt. Kündige es in deinem App-Store.',
+            submit: 'Mein Konto löschen',
+            question: 'Konto endgültig löschen?',
+            confirm: 'Endgültig löschen',
+        },
+    },
+    it: {
+        title: 'Preferenze',
+        sections: {
+            style: 'Stile',
+            privacy: 'Privacy',
+            general: 'Generali',
+            account: 'Account',
+        },
+        language: 'Lingua',
+        temperature: 'Temperatura',
+        homeCity: 'La mia città',
+        notSet: 'Non impostata',
+        styleSwipe: {
+            title: 'Quiz di stile',
+            subtitle: 'Insegna a Lapel i tuoi gusti',
+        },
+        style: {
+            title: 'Il tuo stile',
+            words: 'Parole di stile',
+            avoidColours: 'Colori da evitare',
+            dressiness: 'Livello di eleganza',
+        },
+        dressiness: {
+            relaxed: 'Comodo',
+            casual: 'Casual',
+            smartCasual: 'Casual curato',
+            smart: 'Elegante',
+            formal: 'Formale',
+        },
+        consents: {
+            aiConsent: {
+                title: 'Analisi con IA',
+                summary: 'Outfit, voti e consigli di viaggio',
+                sent: 'Le tue richieste, i dettagli di capi e viaggi, il tuo stile, i giudizi recenti e le previsioni.',
+                destination:
+                    'Allo stilista di Lapel, sui nostri server presso Google Firebase. Nessun servizio di IA esterno li vede.',
+            },
+            photoConsent: {
+                title: 'Servizi foto',
+                summary: 'Rimozione dello sfondo e backup',
+                sent: 'Le foto dei tuoi capi, senza dati di posizione. Con l’analisi con IA le analizziamo anche, quando lo chiedi.',
+                destination:
+                    'Al tuo account, sui nostri server presso Google Firebase. Se è disattivato, le foto restano su questo telefono.',
+            },
+        },
+        consent: {
+            title: 'Cosa viene inviato e dove',
+            sentLabel: 'Cosa viene inviato',
+            destinationLabel: 'Dove va',
+            message: 'Nulla va all’IA o ai servizi foto senza il tuo permesso.',
+            withdrawal:
+                'Puoi disattivarlo quando vuoi nelle Preferenze. Gli invii si fermano; ciò che è già salvato resta finché non lo elimini.',
+            allow: 'Consenti',
+            allowBoth: 'Consenti entrambi',
+        },
+        consentNotice: {
+            aiConsent: 'Serve l’analisi con IA, che è disattivata.',
+            photoConsent: 'Servono i servizi foto, che sono disattivati.',
+            both: 'Servono l’analisi con IA e i servizi foto, che sono disattivati.',
+            action: 'Vedi',
+        },
+        export: {
+            title: 'Esporta i miei dati',
+            subtitle: 'Un file JSON, senza foto',
+        },
+        about: {
+            title: 'Informazioni su Lapel',
+            version: 'Versione {{version}}',
+            data: 'Dati',
+            models: 'Analisi delle foto',
+            design: 'Caratteri e icone',
+        },
+        deletion: {
+            title: 'Elimina account',
+            headline: 'L’operazione è irreversibile',
+            message: 'Eliminando {{email}} rimuovi dai nostri server e da tutti i tuoi telefoni:',
+            wardrobe: 'Il tuo armadio e le sue foto',
+            history: 'I tuoi outfit, viaggi e bucati',
+            profile: 'Il tuo stile, il piano e l’accesso',
+            subscription: 'L’abbonamento non viene annullato. Annullalo nel tuo app store.',
+            submit: 'Elimina il mio account',
+            question: 'Eliminare l’account per sempre?',
+            confirm: 'Elimina per sempre',
+        },
+    },
+});

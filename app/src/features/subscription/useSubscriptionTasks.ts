@@ -1,1 +1,50 @@
-export function useSubscriptionTasks(): void {}
+import { useCallback, useEffect } from 'react';
+
+import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { planExpired } from './subscriptionSlice';
+import { redeemEntitlement, refreshAccount, reportOfflineRequests } from './subscriptionThunks';
+
+/** A failed task leaves the cached values in force, and runs again on foreground and reconnect. */
+export function useSubscriptionTasks(): void {
+    const dispatch = useAppDispatch();
+    const { billing } = useServices();
+    const now = useNow();
+    const isConnected = useAppSelector(
+        ({ session, device, syncStatus }) =>
+            session.status === 'signedIn' && device.isOnline && syncStatus.failure === null,
+    );
+    const isPlanOverdue = useAppSelector(
+        ({ subscription: { plan, planExpiresAt } }) =>
+            plan !== 'free' && planExpiresAt !== null && planExpiresAt <= now,
+    );
+
+    useForegroundEffect(
+        useCallback(() => {
+            if (isConnected) {
+                void Promise.allSettled([
+                    dispatch(refreshAccount()),
+                    dispatch(reportOfflineRequests()),
+                ]);
+            }
+        }, [dispatch, isConnected]),
+    );
+
+    useEffect(() => {
+        if (isPlanOverdue) {
+            dispatch(planExpired());
+            // The subscription may have been renewed since the last read.
+            void Promise.allSettled([dispatch(refreshAccount())]);
+        }
+    }, [dispatch, isPlanOverdue]);
+
+    useEffect(
+        () =>
+            billing.subscribe((entitlement) => {
+                dispatch(redeemEntitlement(entitlement)).catch(console.warn);
+            }),
+        [billing, dispatch],
+    );
+}

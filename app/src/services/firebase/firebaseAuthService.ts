@@ -7,26 +7,30 @@ import {
     signOut,
     updatePassword,
     type Auth,
+    type User,
+    type UserCredential,
 } from 'firebase/auth';
 
-import type { AuthService } from '../AuthService';
+import type { AuthService, AuthUser } from '../AuthService';
 import { runRequest } from './runRequest';
+
+function toAuthUser({ uid, email }: User): AuthUser {
+    return { uid, email: email ?? '' };
+}
+
+async function runSignIn(request: () => Promise<UserCredential>): Promise<AuthUser> {
+    return toAuthUser((await runRequest(request)).user);
+}
 
 export function createFirebaseAuthService(auth: Auth): AuthService {
     return {
         subscribe: (listener) =>
-            onAuthStateChanged(auth, (user) =>
-                listener(user && { uid: user.uid, email: user.email ?? '' }),
-            ),
-        async signUp(email, password) {
-            await runRequest(() => createUserWithEmailAndPassword(auth, email, password));
-        },
-        async signIn(email, password) {
-            await runRequest(() => signInWithEmailAndPassword(auth, email, password));
-        },
-        async signInWithToken(customToken) {
-            await runRequest(() => signInWithCustomToken(auth, customToken));
-        },
+            onAuthStateChanged(auth, (user) => listener(user && toAuthUser(user))),
+        signUp: (email, password) =>
+            runSignIn(() => createUserWithEmailAndPassword(auth, email, password)),
+        signIn: (email, password) =>
+            runSignIn(() => signInWithEmailAndPassword(auth, email, password)),
+        signInWithToken: (customToken) => runSignIn(() => signInWithCustomToken(auth, customToken)),
         async setPassword(password) {
             const user = auth.currentUser;
             if (user === null) {

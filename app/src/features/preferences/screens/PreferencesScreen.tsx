@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { StackHeader } from '../../../components/core/Header';
+import { ListRow } from '../../../components/core/ListRow';
+import { Screen } from '../../../components/core/Screen';
+import { SegmentedControl } from '../../../components/core/SegmentedControl';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useLabels } from '../../../i18n/useLanguage';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useColours } from '../../../styles/theme';
+import { useSignOut } from '../../auth/useSignOut';
+import { PlanSummaryCard } from '../../subscription/components/PlanSummaryCard';
+import { useProfile } from '../../sync/syncHooks';
+import { ConsentRow, CONSENTS } from '../components/ConsentCard';
+import { LanguageRow } from '../components/LanguageRow';
+import { SettingsGroup } from '../components/SettingsGroup';
+import { exportUserData } from '../preferencesThunks';
+import { useProfileUpdate } from '../useProfileUpdate';
+
+const TEMPERATURE_SEGMENTS = [
+    { value: 'celsius', label: '°C' },
+    { value: 'fahrenheit', label: '°F' },
+] as const;
+
+export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): ReactElement {
+    const { t } = useTranslation(['preferences', 'auth']);
+    const dispatch = useAppDispatch();
+    const colours = useColours();
+    const labels = useLabels();
+    const profile = useProfile();
+    const changeProfile = useProfileUpdate();
+    const email = useAppSelector((state) => state.session.owner?.email);
+    const exportData = useAsyncAction(() => dispatch(exportUserData()));
+    const signOut = useSignOut();
+
+    return (
+        <Screen header={<StackHeader title={t('title')} />}>
+            <PlanSummaryCard />
+            <SettingsGroup title={t('sections.style')}>
+                <ListRow
+                    icon="palette-outline"
+                    title={t('style.title')}
+                    subtitle={profile.styleTags.map((tag) => labels.styleTags[tag]).join(' · ')}
+                    onPress={() => navigation.navigate('StylePreferences')}
+                />
+                <ListRow
+                    icon="cards-outline"
+                    title={t('styleSwipe.title')}
+                    subtitle={t('styleSwipe.subtitle')}
+                    onPress={() => navigation.navigate('StyleSwipe')}
+                />
+            </SettingsGroup>
+            <SettingsGroup title={t('sections.privacy')}>
+                {CONSENTS.map((consent) => (
+                    <ConsentRow key={consent} consent={consent} onChange={changeProfile} />
+                ))}
+                <ListRow
+                    icon="shield-lock-outline"
+                    title={t('consent.title')}
+                    onPress={() => navigation.navigate('Consent', { consents: CONSENTS })}
+                />
+            </SettingsGroup>
+            <SettingsGroup title={t('sections.general')}>
+                <LanguageRow onChange={changeProfile} />
+                <ListRow
+                    icon="thermometer"
+                    title={t('temperature')}
+                    trailing={
+                        <View style={styles.units}>
+                            <SegmentedControl
+                                segments={TEMPERATURE_SEGMENTS}
+                                value={profile.temperatureUnit}
+                                onChange={(temperatureUnit) => changeProfile({ temperatureUnit })}
+                            />
+                        </View>
+                    }
+                />
+                <ListRow
+                    icon="map-marker-outline"
+                    title={t('homeCity')}
+                    value={profile.homeLocation?.name ?? t('notSet')}
+                    onPress={() => navigation.navigate('HomeCity')}
+                />
+                <ListRow
+                    icon="information-outline"
+                    title={t('about.title')}
+                    onPress={() => navigation.navigate('About')}
+                />
+            </SettingsGroup>
+            <SettingsGroup title={t('sections.account')}>
+                <ListRow
+                    icon="export-variant"
+                    title={t('export.title')}
+                    subtitle={t('export.subtitle')}
+                    onPress={() => exportData.run()}
+                />
+                <ListRow
+                    icon="logout"
+                    title={t('auth:signOut.action')}
+                    subtitle={email}
+                    trailing={signOut.isPending && <ActivityIndicator color={colours.primary} />}
+                    onPress={() => signOut.run()}
+                />
+                <ListRow
+                    icon="trash-can-outline"
+                    title={t('deletion.title')}
+                    isDestructive
+                    onPress={() => navigation.navigate('DeleteAccount')}
+                />
+            </SettingsGroup>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({ units: { minWidth: 112 } });

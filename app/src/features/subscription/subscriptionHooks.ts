@@ -1,0 +1,42 @@
+import {
+    getRemainingCount,
+    getResetTimestamp,
+    type Counter,
+    type Usage,
+} from '@lapel/domain/plans/usage';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow, useTimeZone } from '../../hooks/useNow';
+import { useFormatters } from '../../i18n/formatters';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPlan, selectUsage } from './subscriptionSelectors';
+import { refreshAccount } from './subscriptionThunks';
+
+function useUsage(): Usage {
+    const now = useNow();
+    return useAppSelector((state) => selectUsage(state, now));
+}
+
+export function useRemainingCount(counter: Counter): number {
+    return getRemainingCount(useAppSelector(selectPlan), useUsage(), counter);
+}
+
+/** The sentence that says when the daily counters reset. */
+export function useResetMessage(): string {
+    const { t } = useTranslation('subscription');
+    const { formatTime } = useFormatters();
+    const timeZone = useTimeZone();
+    const resetAt = getResetTimestamp(useUsage(), timeZone);
+    return resetAt > useNow()
+        ? t('resetsAt', { time: formatTime(resetAt, timeZone) })
+        : t('resetsOnline');
+}
+
+/** Reads the account as a screen opens. After a failure the cached values stay. */
+export function useAccountRefresh(): void {
+    const dispatch = useAppDispatch();
+    useEffect(() => {
+        void Promise.allSettled([dispatch(refreshAccount())]);
+    }, [dispatch]);
+}

@@ -1,0 +1,103 @@
+import { verifyPurchaseContract } from '@lapel/domain/contracts/subscription';
+import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
+import { AppError } from '@lapel/domain/core/errors';
+import { getActivePlan, type Account, type Plan } from '@lapel/domain/plans/plans';
+import { getRemainingCount, type Counter, type Usage } from '@lapel/domain/plans/usage';
+
+import { i18n } from '../../i18n/i18n';
+import type { Entitlement } from '../../services/Billing';
+import { callFunction } from '../../store/callFunction';
+import { usageReceived } from '../../store/sendCall';
+import type { AppThunk } from '../../store/types';
+import { addNotification } from '../notifications/notificationsThunks';
+import { selectOfflineUsage, selectPlan, selectUsage } from './subscriptionSelectors';
+import {
+    accountReceived,
+    offlineRequestCounted,
+    offlineRequestReported,
+    serverTimeReceived,
+} from './subscriptionSlice';
+
+function assertRemainingCount(plan: Plan, usage: Usage, counter: Counter, cost: number): void {
+    const remainingCount = getRemainingCount(plan, usage, counter);
+    if (cost > remainingCount) {
+        throw new AppError('limitReached', `${counter}: cost ${cost} exceeds ${remainingCount}`, {
+            counter,
+            remainingCount,
+        });
+    }
+}
+
+/** Throws `limitReached` without a round trip. Skip it on a retry, which may already be counted. */
+export function assertAllowance(counter: Counter, cost = 1): AppThunk {
+    return (_dispatch, getState, { services }) => {
+        const usage = selectUsage(getState(), services.clock.now());
+        assertRemainingCount(selectPlan(getState()), usage, counter, cost);
+    };
+}
+
+/** Counts a request that the phone answered, once for each `requestId`, or throws `limitReached`. */
+export function countOfflineRequest(requestId: string): AppThunk {
+    return (dispatch, getState) => {
+        const state = getState();
+        if (!state.subscription.offlineRequestIds.includes(requestId)) {
+            assertRemainingCount(selectPlan(state), selectOfflineUsage(state), 'outfitRequests', 1);
+            dispatch(offlineRequestCounted(requestId));
+        }
+    };
+}
+
+export function reportOfflineRequests(): AppThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        for (const requestId of getState().subscription.offlineRequestIds) {
+            await dispatch(callFunction(recordOfflineRequestContract, {}, requestId));
+            dispatch(offlineRequestReported(requestId));
+        }
+    };
+}
+
+function notifyOfExpiry(account: Account, serverTime: number): AppThunk {
+    return (dispatch) => {
+        if (getActivePlan(account, serverTime) !== account.plan) {
+            const plan = i18n.t(`subscription:plans.${account.plan}`);
+            dispatch(
+                addNotification({
+                    id: `plan-expired-${account.planExpiresAt}`,
+                    title: i18n.t('subscription:expired.title', { plan }),
+                    body: i18n.t('subscription:expired.body'),
+                    target: { screen: 'plan', id: null },
+                }),
+            );
+        }
+    };
+}
+
+/** Reads the plan and the counters: two documents. */
+export function refreshAccount(): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { services }) => {
+        const { session, device, subscription: before } = getState();
+        if (session.owner === null || session.status !== 'signedIn' || !device.isOnline) {
+            return;
+        }
+        const { account, usage, serverTime } = await services.accountReader.read(session.owner.uid);
+        dispatch(serverTimeReceived(serverTime));
+        // A call that was answered during the read has brought newer values.
+        const after = getState().subscription;
+        if (usage !== null && after.usage === before.usage) {
+            dispatch(usageReceived(usage));
+        }
+        if (after.planExpiresAt === before.planExpiresAt) {
+            dispatch(accountReceived({ account, now: services.clock.now() }));
+            dispatch(notifyOfExpiry(account, serverTime));
+        }
+    };
+}
+
+/** Has the server verify the store's receipt, and resolves with the plan that it granted. */
+export function redeemEntitlement({ receipt }: Entitlement): AppThunk<Promise<Plan>> {
+    return async (dispatch, getState, { services }) => {
+        const account = await dispatch(callFunction(verifyPurchaseContract, { receipt }));
+        dispatch(accountReceived({ account, now: services.clock.now() }));
+        return selectPlan(getState());
+    };
+}
