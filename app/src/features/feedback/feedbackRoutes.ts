@@ -1,5 +1,6 @@
 import type { Routes } from '../../navigation/routes';
+import { StyleSwipeScreen } from './StyleSwipeScreen';
 
-export type FeedbackParams = Record<never, never>;
+export type FeedbackParams = { StyleSwipe: undefined };
 
-export const feedbackRoutes: Routes<FeedbackParams> = {};
+export const feedbackRoutes: Routes<FeedbackParams> = { StyleSwipe: StyleSwipeScreen };

@@ -7,7 +7,6 @@ export const homeCatalogue = defineCatalogue({
             afternoon: 'Good afternoon',
             evening: 'Good evening',
         },
-        preferences: 'Preferences',
         prompt: {
             label: 'What are you dressing for?',
             submit: 'Suggest outfits',
@@ -40,7 +39,6 @@ export const homeCatalogue = defineCatalogue({
             afternoon: 'Bon après-midi',
             evening: 'Bonsoir',
         },
-        preferences: 'Préférences',
         prompt: {
             label: 'Pour quelle occasion ?',
             submit: 'Proposer des tenues',
@@ -73,7 +71,6 @@ export const homeCatalogue = defineCatalogue({
             afternoon: 'Buenas tardes',
             evening: 'Buenas noches',
         },
-        preferences: 'Preferencias',
         prompt: {
             label: '¿Para qué te vistes?',
             submit: 'Sugerir looks',
@@ -105,7 +102,6 @@ export const homeCatalogue = defineCatalogue({
             afternoon: 'Guten Tag',
             evening: 'Guten Abend',
         },
-        preferences: 'Einstellungen',
         prompt: {
             label: 'Was hast du vor?',
             submit: 'Outfits vorschlagen',
@@ -138,7 +134,6 @@ export const homeCatalogue = defineCatalogue({
             afternoon: 'Buon pomeriggio',
             evening: 'Buonasera',
         },
-        preferences: 'Preferenze',
         prompt: {
             label: 'Per quale occasione?',
             submit: 'Suggerisci outfit',

@@ -103,7 +103,6 @@ export const outfitsCatalogue = defineCatalogue({
             slots: {
                 top: 'Top',
                 bottom: 'Bottom',
-                dress: 'Dress',
                 mid: 'Mid layer',
                 outer: 'Outer',
                 shoes: 'Shoes',
@@ -239,7 +238,6 @@ export const outfitsCatalogue = defineCatalogue({
             slots: {
                 top: 'Haut',
                 bottom: 'Bas',
-                dress: 'Robe',
                 mid: 'Couche',
                 outer: 'Veste',
                 shoes: 'Chaussures',
@@ -375,7 +373,6 @@ export const outfitsCatalogue = defineCatalogue({
             slots: {
                 top: 'Arriba',
                 bottom: 'Abajo',
-                dress: 'Vestido',
                 mid: 'Capa',
                 outer: 'Abrigo',
                 shoes: 'Calzado',
@@ -511,7 +508,6 @@ export const outfitsCatalogue = defineCatalogue({
             slots: {
                 top: 'Oberteil',
                 bottom: 'Unterteil',
-                dress: 'Kleid',
                 mid: 'Schicht',
                 outer: 'Jacke',
                 shoes: 'Schuhe',
@@ -647,7 +643,6 @@ export const outfitsCatalogue = defineCatalogue({
             slots: {
                 top: 'Sopra',
                 bottom: 'Sotto',
-                dress: 'Abito',
                 mid: 'Strato',
                 outer: 'Giacca',
                 shoes: 'Scarpe',

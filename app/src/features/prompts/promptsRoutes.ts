@@ -1,5 +1,14 @@
 import type { Routes } from '../../navigation/routes';
+import { QuickPromptEditorScreen } from './screens/QuickPromptEditorScreen';
+import { QuickPromptsScreen } from './screens/QuickPromptsScreen';
 
-export type PromptsParams = Record<never, never>;
+export type PromptsParams = {
+    QuickPrompts: undefined;
+    /** `text` prefills a new prompt. */
+    QuickPromptEditor: { promptId?: string; text?: string };
+};
 
-export const promptsRoutes: Routes<PromptsParams> = {};
+export const promptsRoutes: Routes<PromptsParams> = {
+    QuickPrompts: QuickPromptsScreen,
+    QuickPromptEditor: QuickPromptEditorScreen,
+};

@@ -1,0 +1,158 @@
+import type { SuggestedOutfit } from '@lapel/domain/contracts/outfits';
+import type { Outfit } from '@lapel/domain/outfits/outfit';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import type { Action } from '../../../components/core/action';
+import { Button } from '../../../components/core/Button';
+import { SectionHeader } from '../../../components/core/SectionHeader';
+import { StateView } from '../../../components/core/StateView';
+import { Text } from '../../../components/core/Text';
+import { Touchable } from '../../../components/core/Touchable';
+import { useToday } from '../../../hooks/useNow';
+import { useAppSelector } from '../../../store/hooks';
+import { SPACING } from '../../../styles/metrics';
+import { WearFeedback } from '../../feedback/components/WearFeedback';
+import { ConsentOffView } from '../../outfits/components/ConsentOffView';
+import { NoOutfitView } from '../../outfits/components/NoOutfitView';
+import { OutfitCollage } from '../../outfits/components/OutfitCollage';
+import { OutfitSkeleton } from '../../outfits/components/OutfitSkeleton';
+import { RatingBadge } from '../../outfits/components/RatingBar';
+import { toOutfitDocument, type Suggestion } from '../../outfits/suggestion';
+import { useOutfitGarments } from '../../outfits/useOutfitGarments';
+import { useOutfitWear } from '../../outfits/useOutfitWear';
+import { selectFeaturedOutfit } from '../homeSelectors';
+import { useDailyOutfitRefresh } from '../useDailyOutfitRefresh';
+
+const COLLAGE_ASPECT_RATIO = 1.3;
+
+interface OutfitSectionProps {
+    title: string;
+    outfit: Outfit;
+    openAction: Action;
+    children: ReactNode;
+}
+
+function OutfitSection({ title, outfit, openAction, children }: OutfitSectionProps): ReactElement {
+    const { t } = useTranslation('home');
+    const garments = useOutfitGarments(outfit.itemIds);
+    return (
+        <View style={styles.section}>
+            <SectionHeader title={title} action={openAction} />
+            <Touchable
+                aria-label={t('openOutfit', { headline: outfit.headline })}
+                onPress={openAction.onPress}
+            >
+                <OutfitCollage isLarge garments={garments} aspectRatio={COLLAGE_ASPECT_RATIO} />
+            </Touchable>
+            {children}
+        </View>
+    );
+}
+
+function SuggestionSection(props: {
+    suggestion: Suggestion;
+    outfit: SuggestedOutfit;
+}): ReactElement {
+    const { t } = useTranslation(['home', 'outfits']);
+    const navigation = useNavigation();
+    const {
+        suggestion,
+        outfit: { rating },
+    } = props;
+    const outfit = toOutfitDocument(suggestion, props.outfit);
+    const openResult = (): void =>
+        navigation.navigate('OutfitResult', { suggestionId: suggestion.id });
+    const { wear } = useOutfitWear(outfit, openResult);
+    return (
+        <OutfitSection
+            title={t(suggestion.origin === 'daily' ? 'outfits:titles.daily' : 'latest')}
+            outfit={outfit}
+            openAction={{ label: t('why'), onPress: openResult }}
+        >
+            <View style={styles.summary}>
+                <View style={styles.texts}>
+                    <Text weight="medium">{outfit.headline}</Text>
+                    <RatingBadge rating={rating} />
+                </View>
+                <Button
+                    isCompact
+                    label={t('outfits:actions.wear')}
+                    onPress={wear}
+                    style={styles.wearButton}
+                />
+            </View>
+        </OutfitSection>
+    );
+}
+
+export function FeaturedOutfitSection(): ReactElement {
+    const { t } = useTranslation(['home', 'outfits']);
+    const navigation = useNavigation();
+    const today = useToday();
+    const featured = useAppSelector((state) => selectFeaturedOutfit(state, today), shallowEqual);
+    useDailyOutfitRefresh();
+    switch (featured.kind) {
+        case 'suggestion':
+            return <SuggestionSection suggestion={featured.suggestion} outfit={featured.outfit} />;
+        case 'worn':
+            return (
+                <OutfitSection
+                    title={t('wearing')}
+                    outfit={featured.outfit}
+                    openAction={{
+                        label: t('details'),
+                        onPress: () =>
+                            navigation.navigate('Outfit', { outfitId: featured.outfit.id }),
+                    }}
+                >
+                    <WearFeedback outfit={featured.outfit} />
+                </OutfitSection>
+            );
+        case 'loading':
+            return (
+                <View style={styles.section}>
+                    <SectionHeader title={t('outfits:titles.daily')} />
+                    <OutfitSkeleton aspectRatio={COLLAGE_ASPECT_RATIO} />
+                </View>
+            );
+        case 'noOutfit':
+            return <NoOutfitView noOutfit={featured} />;
+        case 'consentOff':
+            return <ConsentOffView />;
+        case 'dismissed':
+            return (
+                <StateView
+                    artwork="hanger"
+                    title={t('dismissed.title')}
+                    message={t('dismissed.message')}
+                />
+            );
+        case 'emptyWardrobe':
+            return (
+                <StateView
+                    artwork={[
+                        ['jeans', 'denim'],
+                        ['shirt', 'white'],
+                        ['boots', 'brown'],
+                    ]}
+                    title={t('empty.title')}
+                    message={t('empty.message')}
+                    action={{
+                        label: t('empty.action'),
+                        onPress: () => navigation.navigate('GarmentEditor', {}),
+                    }}
+                />
+            );
+    }
+}
+
+const styles = StyleSheet.create({
+    section: { gap: SPACING.md },
+    summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    texts: { flex: 1 },
+    wearButton: { minWidth: 96, maxWidth: '50%' },
+});

@@ -1,0 +1,70 @@
+import { MAX_REQUEST_LENGTH } from '@lapel/domain/core/limits';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard, type TextInput } from 'react-native';
+
+import { IconButton } from '../../../components/core/IconButton';
+import { TextField } from '../../../components/core/TextField';
+import { useOpenRequest } from '../../outfits/useOpenRequest';
+
+export function PromptBox(): ReactElement {
+    const { t } = useTranslation('home');
+    const openRequest = useOpenRequest();
+    const input = useRef<TextInput>(null);
+    const [text, setText] = useState('');
+    const [isHintShown, setIsHintShown] = useState(false);
+    const requestText = text.trim();
+    const isTooLong = requestText.length > MAX_REQUEST_LENGTH;
+
+    function submitRequest(): void {
+        if (requestText === '' || isTooLong) {
+            return;
+        }
+        Keyboard.dismiss();
+        setIsHintShown(false);
+        // A refused request keeps its text for when the user returns.
+        if (openRequest(requestText)) {
+            setText('');
+        }
+    }
+
+    /** Dictation belongs to the keyboard, so the app records nothing and needs no permission. */
+    function startDictation(): void {
+        input.current?.focus();
+        setIsHintShown(true);
+        AccessibilityInfo.announceForAccessibility(t('prompt.dictationHint'));
+    }
+
+    return (
+        <TextField
+            ref={input}
+            isLabelHidden
+            label={t('prompt.label')}
+            placeholder={t('prompt.label')}
+            value={text}
+            returnKeyType="go"
+            error={isTooLong ? t('prompt.tooLong', { max: MAX_REQUEST_LENGTH }) : undefined}
+            hint={isHintShown ? t('prompt.dictationHint') : undefined}
+            onChangeText={setText}
+            onSubmitEditing={submitRequest}
+            onBlur={() => setIsHintShown(false)}
+            trailing={
+                requestText === '' ? (
+                    <IconButton
+                        variant="primary"
+                        icon="microphone"
+                        label={t('prompt.dictate')}
+                        onPress={startDictation}
+                    />
+                ) : (
+                    <IconButton
+                        variant="primary"
+                        icon="arrow-right"
+                        label={t('prompt.submit')}
+                        onPress={submitRequest}
+                    />
+                )
+            }
+        />
+    );
+}

@@ -1,0 +1,61 @@
+import type { SuggestedOutfit } from '@lapel/domain/contracts/outfits';
+import type { IsoDate } from '@lapel/domain/core/primitives';
+import type { Outfit } from '@lapel/domain/outfits/outfit';
+import type { NoOutfit } from '@lapel/domain/stylist/results';
+
+import type { RootState } from '../../store/rootReducer';
+import { selectVisibleOutfits } from '../outfits/outfitsSelectors';
+import { selectStylistGarments } from '../outfits/stylistSelectors';
+import type { Suggestion } from '../outfits/suggestion';
+import { selectDocument, selectDocuments, selectProfile } from '../sync/syncSelectors';
+
+export type FeaturedOutfit =
+    | { kind: 'emptyWardrobe' | 'consentOff' | 'loading' | 'dismissed' }
+    | { kind: 'worn'; outfit: Outfit }
+    | { kind: 'suggestion'; suggestion: Suggestion; outfit: SuggestedOutfit }
+    | NoOutfit;
+
+function selectFeaturedSuggestion(
+    state: RootState,
+    suggestion: Suggestion,
+): FeaturedOutfit | undefined {
+    const [outfit] = selectVisibleOutfits(state, suggestion);
+    return outfit && { kind: 'suggestion', suggestion, outfit };
+}
+
+function selectFeaturedDailyOutfit(state: RootState, today: IsoDate): FeaturedOutfit {
+    const result = state.outfits.daily?.result;
+    if (result?.kind === 'noOutfit') {
+        return result;
+    }
+    if (result?.date !== today) {
+        return { kind: 'loading' };
+    }
+    return selectFeaturedSuggestion(state, result) ?? { kind: 'dismissed' };
+}
+
+/**
+ * What Home shows: the later of today's last wear and today's last suggestion, else Today's
+ * outfit. Compare results with `shallowEqual`.
+ */
+export function selectFeaturedOutfit(state: RootState, today: IsoDate): FeaturedOutfit {
+    if (selectStylistGarments(state).length === 0) {
+        return { kind: 'emptyWardrobe' };
+    }
+    const [wear] = selectDocuments(state, 'wears')
+        .filter(({ date }) => date === today)
+        .sort((first, second) => second.createdAt - first.createdAt);
+    const [latestSuggestion] = state.outfits.suggestions
+        .filter(({ date, createdAt }) => date === today && createdAt > (wear?.createdAt ?? 0))
+        .flatMap((suggestion) => selectFeaturedSuggestion(state, suggestion) ?? []);
+    if (latestSuggestion !== undefined) {
+        return latestSuggestion;
+    }
+    const wornOutfit = wear && selectDocument(state, 'outfits', wear.outfitId);
+    if (wornOutfit !== undefined) {
+        return { kind: 'worn', outfit: wornOutfit };
+    }
+    return selectProfile(state).aiConsent
+        ? selectFeaturedDailyOutfit(state, today)
+        : { kind: 'consentOff' };
+}

@@ -1,0 +1,124 @@
+import { compareAnalyses } from '@lapel/domain/outfits/builder';
+import type { OutfitAnalysis } from '@lapel/domain/stylist/results';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/core/Button';
+import { Card } from '../../../components/core/Card';
+import { Icon } from '../../../components/core/Icon';
+import { SectionHeader } from '../../../components/core/SectionHeader';
+import { Text } from '../../../components/core/Text';
+import { useFormatters } from '../../../i18n/formatters';
+import { SPACING } from '../../../styles/metrics';
+import { useDocument } from '../../sync/syncHooks';
+import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
+import { GapNotices } from './GapNotices';
+import { RatingBadge, RatingBar } from './RatingBar';
+import { ReasonList } from './ReasonList';
+
+export type BestSwap = NonNullable<OutfitAnalysis['bestSwap']>;
+
+const TRENDS = {
+    increase: { icon: 'trending-up', colour: 'success' },
+    decrease: { icon: 'trending-down', colour: 'error' },
+    unchanged: { icon: 'trending-neutral', colour: 'textSecondary' },
+} as const;
+
+interface AnalysisProps {
+    analysis: OutfitAnalysis;
+    previousAnalysis: OutfitAnalysis | null;
+}
+
+function RatingTrend({
+    previous,
+    current,
+}: Record<'previous' | 'current', OutfitAnalysis>): ReactElement {
+    const { t } = useTranslation('outfits');
+    const { formatNumber } = useFormatters();
+    const { ratingDifference, factor } = compareAnalyses(previous, current);
+    const direction = ratingDifference > 0 ? 'increase' : 'decrease';
+    const trend = ratingDifference === 0 ? 'unchanged' : direction;
+    const sentences = [
+        t(`builder.${trend}`, { difference: formatNumber(Math.abs(ratingDifference), 1) }),
+        ...(factor === null ? [] : [t('builder.mainFactor', { factor: t(`factors.${factor}`) })]),
+    ];
+    return (
+        <View style={styles.row}>
+            <Icon name={TRENDS[trend].icon} size={20} colour={TRENDS[trend].colour} />
+            <Text variant="label" colour={TRENDS[trend].colour} style={styles.fill}>
+                {sentences.join(' ')}
+            </Text>
+        </View>
+    );
+}
+
+function BestSwapCard({
+    bestSwap,
+    onApply,
+}: {
+    bestSwap: BestSwap;
+    onApply(): void;
+}): ReactElement {
+    const { t } = useTranslation('outfits');
+    const garment = useDocument('garments', bestSwap.addId ?? bestSwap.removeId);
+    return (
+        <Card>
+            <View style={styles.row}>
+                {garment && <GarmentThumbnail garment={garment} size={64} />}
+                <View style={styles.fill}>
+                    <Text variant="label" weight="semiBold" colour="primary">
+                        {t('builder.bestSwap')}
+                    </Text>
+                    <Text variant="label">{bestSwap.text}</Text>
+                </View>
+            </View>
+            <View style={styles.row}>
+                <View style={styles.fill}>
+                    <RatingBadge rating={bestSwap.rating} />
+                </View>
+                <Button variant="tonal" isCompact label={t('builder.apply')} onPress={onApply} />
+            </View>
+        </Card>
+    );
+}
+
+/** The score and what changed, for the footer, where they show without scrolling. */
+export function AnalysisSummary({ analysis, previousAnalysis }: AnalysisProps): ReactElement {
+    return (
+        <View aria-live="polite" style={styles.summary}>
+            <RatingBar rating={analysis.rating} />
+            {previousAnalysis && <RatingTrend previous={previousAnalysis} current={analysis} />}
+        </View>
+    );
+}
+
+interface AnalysisDetailsProps {
+    analysis: OutfitAnalysis;
+    onApplySwap(bestSwap: BestSwap): void;
+}
+
+export function AnalysisDetails({ analysis, onApplySwap }: AnalysisDetailsProps): ReactElement {
+    const { t } = useTranslation('outfits');
+    const { bestSwap, weakest, reasons, gaps } = analysis;
+    return (
+        <>
+            <SectionHeader title={analysis.headline} />
+            {bestSwap && <BestSwapCard bestSwap={bestSwap} onApply={() => onApplySwap(bestSwap)} />}
+            <ReasonList reasons={reasons} />
+            {weakest && (
+                <View style={styles.summary}>
+                    <SectionHeader isSubtle title={t('builder.weakest')} />
+                    <ReasonList reasons={[weakest]} />
+                </View>
+            )}
+            <GapNotices gaps={gaps.filter(({ text }) => text !== weakest?.text)} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: { gap: SPACING.xs, marginBottom: SPACING.xs },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    fill: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton } from '../../../components/core/Skeleton';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { COLLAGE_ASPECT_RATIO } from './OutfitCollage';
+
+export function OutfitSkeleton({
+    aspectRatio = COLLAGE_ASPECT_RATIO,
+}: {
+    aspectRatio?: number;
+}): ReactElement {
+    const { t } = useTranslation('outfits');
+    return (
+        <View accessible aria-busy aria-label={t('result.loading')} style={styles.skeleton}>
+            <Skeleton style={{ width: '100%', aspectRatio, borderRadius: RADIUS.card }} />
+            <Skeleton style={styles.headline} />
+            <Skeleton style={styles.line} />
+            <Skeleton style={[styles.line, styles.lastLine]} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    skeleton: { gap: SPACING.lg },
+    headline: { width: '60%', height: 24 },
+    line: { height: 14 },
+    lastLine: { width: '80%' },
+});

@@ -1,0 +1,122 @@
+import type { Occasion } from '@lapel/domain/garments/attributes';
+import { GARMENT_TYPES } from '@lapel/domain/garments/garmentTypes';
+import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
+import { createPlacements, type Placement } from '@lapel/domain/outfits/builder';
+import type { Outfit } from '@lapel/domain/outfits/outfit';
+import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
+import type { OutfitAnalysis } from '@lapel/domain/stylist/results';
+import { getSlot } from '@lapel/domain/stylist/slots';
+import { createSelector } from '@reduxjs/toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useNow } from '../../hooks/useNow';
+import { createId } from '../../store/createId';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/rootReducer';
+import { useDocument } from '../sync/syncHooks';
+import { selectDocuments } from '../sync/syncSelectors';
+import { analyseOutfit, storeAnalysis } from './outfitThunks';
+
+const selectCleanGarments = createSelector(
+    (state: RootState) => selectDocuments(state, 'garments'),
+    (garments) =>
+        garments
+            .filter((garment) => isAvailable(garment) && getSlot(garment) !== null)
+            .sort(
+                (first, second) =>
+                    GARMENT_TYPES.indexOf(first.type) - GARMENT_TYPES.indexOf(second.type) ||
+                    second.createdAt - first.createdAt,
+            ),
+);
+
+/** Each edit gives a new `id`, so that it never overwrites an outfit that was saved before it. */
+interface Draft {
+    id: string;
+    placements: Placement[];
+    occasion: Occasion | null;
+    isEdited: boolean;
+}
+
+interface Analyses {
+    /** Identifies the pieces and the occasion of `latest`. */
+    inputKey: string;
+    latest: OutfitAnalysis;
+    previous: OutfitAnalysis | null;
+}
+
+export interface Builder {
+    cleanGarments: Garment[];
+    placements: Placement[];
+    occasion: Occasion | null;
+    /** The stored document once the outfit is saved. */
+    outfit: Outfit;
+    /** Null until the current pieces have been analysed. */
+    analysis: OutfitAnalysis | null;
+    previousAnalysis: OutfitAnalysis | null;
+    isEdited: boolean;
+    hasAnalysed: boolean;
+    isAnalysing: boolean;
+    edit(fields: Partial<Pick<Draft, 'placements' | 'occasion'>>): void;
+    analyse(): void;
+}
+
+export function useBuilder(initialItemIds: readonly string[]): Builder {
+    const { t } = useTranslation('outfits');
+    const dispatch = useAppDispatch();
+    const now = useNow();
+    const cleanGarments = useAppSelector(selectCleanGarments);
+    const [draft, setDraft] = useState<Draft>(() => ({
+        id: createId(),
+        placements: createPlacements(cleanGarments.filter(({ id }) => initialItemIds.includes(id))),
+        occasion: null,
+        isEdited: false,
+    }));
+    const [analyses, setAnalyses] = useState<Analyses | null>(null);
+
+    // A sync can make a chosen piece dirty, which takes it out of its slot.
+    const placements = draft.placements.flatMap(({ slot, garment: { id } }) => {
+        const garment = cleanGarments.find((other) => other.id === id);
+        return garment ? { slot, garment } : [];
+    });
+    const { occasion } = draft;
+    const itemIds = placements.map(({ garment }) => garment.id);
+    const inputKey = [occasion, ...[...itemIds].sort()].join();
+    const analysis = analyses?.inputKey === inputKey ? analyses.latest : null;
+
+    const { run, isPending } = useAsyncAction(async () => {
+        const latest = await dispatch(analyseOutfit(itemIds, { ...EMPTY_REQUEST, occasion }));
+        setAnalyses({ inputKey, latest, previous: analyses?.latest ?? null });
+        dispatch(storeAnalysis(draft.id, latest));
+    });
+
+    const outfit = useDocument('outfits', draft.id) ?? {
+        id: draft.id,
+        createdAt: now,
+        deletedAt: null,
+        itemIds: analysis?.itemIds ?? itemIds,
+        source: 'builder',
+        promptText: null,
+        occasion,
+        headline: analysis?.headline ?? t('builder.defaultHeadline'),
+        reasons: analysis?.reasons ?? [],
+        rating: analysis?.rating ?? null,
+        status: 'suggested',
+        wornAt: null,
+    };
+
+    return {
+        cleanGarments,
+        placements,
+        occasion,
+        outfit,
+        analysis,
+        previousAnalysis: analyses?.previous ?? null,
+        isEdited: draft.isEdited,
+        hasAnalysed: analyses !== null,
+        isAnalysing: isPending,
+        edit: (fields) => setDraft({ ...draft, ...fields, id: createId(), isEdited: true }),
+        analyse: run,
+    };
+}
