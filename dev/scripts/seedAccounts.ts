@@ -1,8 +1,8 @@
 import { ignoreAuthError } from '@lapel/backend/src/infrastructure/authErrors';
 
-import { createDemoWardrobe } from '../demo/demoWardrobe';
+import { createDemoHistory } from '../demo/demoHistory';
 import { adminAuth } from '../testing/emulatorAdmin';
-import { createTestUser, type TestUserOptions } from '../testing/emulatorUsers';
+import { createTestUser, TEST_TIME_ZONE, type TestUserOptions } from '../testing/emulatorUsers';
 import { TEST_LOGINS } from '../testLogins';
 
 /** Creates the test logins that do not exist, so that a developer's changes to them stay. */
@@ -20,7 +20,7 @@ export async function seedAccounts(): Promise<void> {
                 photoConsent: true,
                 homeLocation: { name: 'London', lat: 51.51, lon: -0.13 },
             },
-            documents: { garments: createDemoWardrobe(now) },
+            documents: createDemoHistory(now, TEST_TIME_ZONE),
             plan: 'stylist',
         },
     ];

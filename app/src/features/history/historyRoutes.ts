@@ -1,5 +1,8 @@
+import type { IsoDate } from '@lapel/domain/core/primitives';
+
 import type { Routes } from '../../navigation/routes';
+import { LogWearScreen } from './screens/LogWearScreen';
 
-export type HistoryParams = Record<never, never>;
+export type HistoryParams = { LogWear: { date: IsoDate } };
 
-export const historyRoutes: Routes<HistoryParams> = {};
+export const historyRoutes: Routes<HistoryParams> = { LogWear: LogWearScreen };

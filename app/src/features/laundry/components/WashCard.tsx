@@ -2,9 +2,9 @@ import { getRemainingMinutes, type Wash } from '@lapel/domain/laundry/washes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { Card } from '../../../components/core/Card';
+import { DonutChart } from '../../../components/core/DonutChart';
 import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
@@ -15,11 +15,7 @@ import { TIMER_REFRESH_MS } from '../laundrySelectors';
 import { useLaundryTexts } from '../laundryTexts';
 import { useLaundryActions } from '../useLaundryActions';
 
-const RING_SIZE = 72;
-const RING_WIDTH = 6;
-const RING_CENTRE = RING_SIZE / 2;
-const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
-const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+const TRACK_ALPHA_HEX = '33';
 
 function TimerRing({
     remainingMin,
@@ -30,25 +26,15 @@ function TimerRing({
 }): ReactElement {
     const { t } = useTranslation('laundry');
     const colours = useColours();
-    const fraction = remainingMin === 0 ? 1 : remainingMin / durationMin;
-    const circle = {
-        cx: RING_CENTRE,
-        cy: RING_CENTRE,
-        r: RING_RADIUS,
-        fill: 'none',
-        stroke: colours.inversePrimary,
-        strokeWidth: RING_WIDTH,
-    };
+    const share = remainingMin === 0 ? 1 : remainingMin / durationMin;
     return (
-        <View accessible style={styles.ring}>
-            <Svg width={RING_SIZE} height={RING_SIZE} style={styles.ringDrawing}>
-                <Circle {...circle} strokeOpacity={0.2} />
-                <Circle
-                    {...circle}
-                    strokeLinecap="round"
-                    strokeDasharray={[fraction * RING_LENGTH, RING_LENGTH]}
-                />
-            </Svg>
+        <DonutChart
+            hasRoundEnds
+            size={72}
+            thickness={6}
+            trackColour={`${colours.inversePrimary}${TRACK_ALPHA_HEX}`}
+            slices={[{ share, colour: colours.inversePrimary }]}
+        >
             {remainingMin === 0 ? (
                 <Icon name="check" size={32} colour="inversePrimary" />
             ) : (
@@ -66,7 +52,7 @@ function TimerRing({
                     </Text>
                 </>
             )}
-        </View>
+        </DonutChart>
     );
 }
 
@@ -113,8 +99,6 @@ export function WashCard({ wash }: { wash: Wash }): ReactElement {
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
-    ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
-    ringDrawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
     unit: { marginTop: -6 },
     texts: { flex: 1 },
     status: { opacity: 0.8 },

@@ -1,0 +1,109 @@
+import { getColourHex } from '@lapel/domain/garments/colours';
+import type { ColourShare } from '@lapel/domain/history/insights';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/core/Card';
+import { DonutChart } from '../../../components/core/DonutChart';
+import { Text } from '../../../components/core/Text';
+import { useLabels } from '../../../i18n/useLanguage';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { useColours } from '../../../styles/theme';
+
+const SERIES = [
+    { name: 'owned', field: 'ownedShare' },
+    { name: 'worn', field: 'wornShare' },
+] as const;
+
+export function ColourMixChart({ shares }: { shares: readonly ColourShare[] }): ReactElement {
+    const { t } = useTranslation('history');
+    const colours = useColours();
+    const labels = useLabels();
+    const formatShare = (share: number): string =>
+        t('insights.percent', { value: Math.round(share * 100) });
+    return (
+        <Card style={styles.card}>
+            <View style={styles.charts}>
+                {SERIES.map(({ name, field }) => (
+                    <View key={name} style={styles.chart}>
+                        <DonutChart
+                            size={120}
+                            thickness={28}
+                            outlineWidth={1.5}
+                            trackColour={colours.garmentTile}
+                            slices={shares.map((share) => ({
+                                share: share[field],
+                                colour: getColourHex(share.family),
+                            }))}
+                        />
+                        <Text variant="label" weight="medium" isCentred>
+                            {t(`insights.${name}`)}
+                        </Text>
+                    </View>
+                ))}
+            </View>
+            <View style={styles.legend}>
+                <View aria-hidden style={styles.legendRow}>
+                    <View style={styles.name} />
+                    {SERIES.map(({ name }) => (
+                        <Text
+                            key={name}
+                            variant="caption"
+                            colour="textSecondary"
+                            style={styles.value}
+                        >
+                            {t(`insights.${name}Column`)}
+                        </Text>
+                    ))}
+                </View>
+                {shares.map((share) => (
+                    <View
+                        key={share.family}
+                        accessible
+                        aria-label={t('insights.colourShares', {
+                            colour: labels.colours[share.family],
+                            owned: formatShare(share.ownedShare),
+                            worn: formatShare(share.wornShare),
+                        })}
+                        style={styles.legendRow}
+                    >
+                        <View
+                            style={[
+                                styles.swatch,
+                                {
+                                    backgroundColor: getColourHex(share.family),
+                                    borderColor: colours.outline,
+                                },
+                            ]}
+                        />
+                        <Text variant="label" style={styles.name}>
+                            {labels.colours[share.family]}
+                        </Text>
+                        {SERIES.map(({ name, field }) => (
+                            <Text key={name} variant="label" weight="medium" style={styles.value}>
+                                {formatShare(share[field])}
+                            </Text>
+                        ))}
+                    </View>
+                ))}
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: SPACING.lg },
+    charts: { flexDirection: 'row' },
+    chart: { flex: 1, alignItems: 'center', gap: SPACING.sm },
+    legend: { gap: 6 },
+    legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    swatch: {
+        width: 16,
+        height: 16,
+        borderWidth: StyleSheet.hairlineWidth,
+        borderRadius: RADIUS.full,
+    },
+    name: { flex: 1 },
+    value: { width: '26%', textAlign: 'right' },
+});

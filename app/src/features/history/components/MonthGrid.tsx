@@ -1,0 +1,173 @@
+import type { IsoDate } from '@lapel/domain/core/primitives';
+import { getMonthStart, listMonthWeeks } from '@lapel/domain/history/calendar';
+import type { Wear } from '@lapel/domain/outfits/outfit';
+import { getCalendars } from 'expo-localization';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { playSelectionHaptic } from '../../../components/core/haptics';
+import { IconButton } from '../../../components/core/IconButton';
+import { Text } from '../../../components/core/Text';
+import { Touchable } from '../../../components/core/Touchable';
+import { useFormatters } from '../../../i18n/formatters';
+import { useAppSelector } from '../../../store/hooks';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { useColours } from '../../../styles/theme';
+import { OutfitCollage } from '../../outfits/components/OutfitCollage';
+import { useOutfitGarments } from '../../outfits/useOutfitGarments';
+import { useDocument } from '../../sync/syncHooks';
+import { selectWearsByDate } from '../historySelectors';
+
+const MONDAY = 2;
+/** expo-localization counts from Sunday = 1. */
+const FIRST_WEEKDAY = (getCalendars()[0]?.firstWeekday ?? MONDAY) - 1;
+const CELL_ASPECT_RATIO = 0.9;
+
+function DayCollage({ wear }: { wear: Wear }): ReactElement {
+    const { itemIds } = useDocument('outfits', wear.outfitId) ?? wear;
+    // At this size, accessories would only be specks.
+    const garments = useOutfitGarments(itemIds).filter(({ category }) => category !== 'accessory');
+    return (
+        <OutfitCollage garments={garments} aspectRatio={CELL_ASPECT_RATIO} style={styles.collage} />
+    );
+}
+
+interface DayCellProps {
+    date: IsoDate;
+    today: IsoDate;
+    wears: readonly Wear[] | undefined;
+    isSelected: boolean;
+    onSelect(date: IsoDate): void;
+}
+
+const DayCell = memo(function DayCell({
+    date,
+    today,
+    wears = [],
+    isSelected,
+    onSelect,
+}: DayCellProps): ReactElement {
+    const { t } = useTranslation('history');
+    const colours = useColours();
+    const fullDate = useFormatters().formatDate(date, 'full');
+    const [wear] = wears;
+    const isFuture = date > today;
+    const isEmphasised = isSelected || date === today;
+    return (
+        <Touchable
+            aria-label={
+                wear ? t('calendar.day', { date: fullDate, count: wears.length }) : fullDate
+            }
+            aria-selected={isSelected}
+            disabled={isFuture}
+            style={styles.cell}
+            onPress={() => {
+                playSelectionHaptic();
+                onSelect(date);
+            }}
+        >
+            <Text
+                variant="caption"
+                weight={isEmphasised ? 'semiBold' : 'regular'}
+                colour={isEmphasised ? 'primary' : 'textSecondary'}
+                maxFontSizeMultiplier={1.4}
+                isCentred
+            >
+                {Number(date.slice(-2))}
+            </Text>
+            {(wear || !isFuture) && (
+                <View
+                    aria-hidden
+                    style={[styles.frame, isSelected && { borderColor: colours.primary }]}
+                >
+                    {wear ? (
+                        <DayCollage wear={wear} />
+                    ) : (
+                        <View style={[styles.blank, { backgroundColor: colours.surface }]} />
+                    )}
+                </View>
+            )}
+        </Touchable>
+    );
+});
+
+interface MonthGridProps {
+    today: IsoDate;
+    selectedDate: IsoDate;
+    onSelect(date: IsoDate): void;
+}
+
+export function MonthGrid({ today, selectedDate, onSelect }: MonthGridProps): ReactElement {
+    const { t } = useTranslation('history');
+    const { formatDate } = useFormatters();
+    const wearsByDate = useAppSelector(selectWearsByDate);
+    const [monthStart, setMonthStart] = useState(getMonthStart(selectedDate));
+    const nextMonthStart = getMonthStart(monthStart, 1);
+    const weeks = listMonthWeeks(monthStart, FIRST_WEEKDAY);
+
+    function renderDay(date: IsoDate): ReactElement {
+        return date < monthStart || date >= nextMonthStart ? (
+            <View key={date} style={styles.cell} />
+        ) : (
+            <DayCell
+                key={date}
+                date={date}
+                today={today}
+                wears={wearsByDate.get(date)}
+                isSelected={date === selectedDate}
+                onSelect={onSelect}
+            />
+        );
+    }
+
+    return (
+        <View style={styles.month}>
+            <View style={styles.header}>
+                <IconButton
+                    icon="chevron-left"
+                    label={t('calendar.previousMonth')}
+                    onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
+                />
+                <Text role="heading" weight="semiBold" isCentred style={styles.cell}>
+                    {formatDate(monthStart, 'monthYear')}
+                </Text>
+                <IconButton
+                    icon="chevron-right"
+                    label={t('calendar.nextMonth')}
+                    isDisabled={nextMonthStart > today}
+                    onPress={() => setMonthStart(nextMonthStart)}
+                />
+            </View>
+            <View aria-hidden style={styles.week}>
+                {weeks[0]?.map((date) => (
+                    <Text
+                        key={date}
+                        variant="caption"
+                        weight="medium"
+                        maxFontSizeMultiplier={1.2}
+                        isCentred
+                        style={styles.cell}
+                    >
+                        {formatDate(date, 'shortWeekday')}
+                    </Text>
+                ))}
+            </View>
+            {weeks.map((week) => (
+                <View key={week[0]} style={styles.week}>
+                    {week.map(renderDay)}
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    month: { gap: SPACING.xs, marginHorizontal: -SPACING.xs },
+    header: { flexDirection: 'row', alignItems: 'center' },
+    week: { flexDirection: 'row' },
+    cell: { flex: 1 },
+    frame: { borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.control },
+    collage: { borderRadius: RADIUS.control - 2 },
+    blank: { aspectRatio: CELL_ASPECT_RATIO, borderRadius: RADIUS.control - 2 },
+});

@@ -1,0 +1,18 @@
+import { listUnavailablePieces, type GarmentsById } from '../laundry/wear';
+import type { Outfit } from '../outfits/outfit';
+
+export interface Availability {
+    /** `removed` outranks `inLaundry`, since no wash will cure it. */
+    status: 'ready' | 'inLaundry' | 'removed';
+    /** The number of pieces that have this status; 0 when the outfit is ready. */
+    count: number;
+}
+
+export function getAvailability(outfit: Outfit, garmentsById: GarmentsById): Availability {
+    const removedCount = outfit.itemIds.filter((id) => garmentsById[id]?.deletedAt !== null).length;
+    if (removedCount > 0) {
+        return { status: 'removed', count: removedCount };
+    }
+    const count = listUnavailablePieces(outfit, garmentsById).length;
+    return { status: count > 0 ? 'inLaundry' : 'ready', count };
+}
