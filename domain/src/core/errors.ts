@@ -69,3 +69,10 @@ export class AppError extends Error {
 export function getErrorReason(error: unknown): ErrorReason {
     return error instanceof AppError ? error.reason : 'internal';
 }
+
+/** A `catch` handler for background work: drops an expected failure and rethrows any other. */
+export function ignoreAppError(error: unknown): void {
+    if (!(error instanceof AppError)) {
+        throw error;
+    }
+}

@@ -55,7 +55,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** Clears the tab bar and a footer's main button. */
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 140;
 
 export function ToastHost(): ReactElement {
     return (
