@@ -6,6 +6,7 @@ import type { StylistInput } from './inputs';
 import { canWearTogether, createLayout } from './layout';
 import { preparePieces, type Piece } from './piece';
 import { canFillSlot, listMissingSlots } from './slots';
+import { isOfTypes } from './wishes';
 
 /** The wardrobe, divided by the hard constraints. */
 export interface Candidates {
@@ -17,10 +18,11 @@ export interface Candidates {
     unavailablePieces: Piece[];
 }
 
-function isExcluded({ garment }: Piece, request: OutfitRequest): boolean {
+function isExcluded(piece: Piece, request: OutfitRequest): boolean {
+    const { garment } = piece;
     const isWhiteRequested = request.includeColours.includes('white');
     return (
-        request.excludeTypes.includes(garment.type) ||
+        isOfTypes(piece, request.excludeTypes) ||
         request.excludeGarmentIds.includes(garment.id) ||
         garment.colours.some((colour) =>
             request.excludeColours.includes(getColourFamily(colour)),

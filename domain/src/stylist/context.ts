@@ -5,7 +5,7 @@ import { FEEDBACK_CONTEXT_COUNT } from '../core/limits';
 import { timestampSchema, timeZoneSchema } from '../core/primitives';
 import { feedbackSchema, type Feedback } from '../outfits/feedback';
 import { itemIdsSchema, type Outfit, type Wear } from '../outfits/outfit';
-import { profileSchema, type Profile } from '../profile/profile';
+import { createProfile, profileSchema, type Profile } from '../profile/profile';
 import { forecastSchema, type Forecast } from '../weather/forecast';
 
 /** How long a worn top and bottom are kept from being paired again. */
@@ -80,4 +80,18 @@ export function createStylistContext(sources: StylistContextSources): StylistCon
         recentOutfits: listNewest(recentWears, MAX_RECENT_OUTFIT_COUNT).map((wear) => wear.itemIds),
         seed,
     };
+}
+
+/** A user with no stated or learned taste, no history and no forecast. */
+export function createBlankContext(now: number, seed: number): StylistContext {
+    const history = { feedback: [], outfits: [], wears: [] };
+    const profile = createProfile('en', now);
+    return createStylistContext({
+        ...history,
+        profile,
+        forecast: null,
+        now,
+        timeZone: 'UTC',
+        seed,
+    });
 }

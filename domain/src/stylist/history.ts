@@ -42,7 +42,7 @@ export function listCoreKeys({ dress, bottom, top, knit }: Layout): number[] {
 export function createHistory(context: StylistContext, candidates: Candidates): History {
     const bannedKeys = new Set<number>();
     const coreCosts = new Map<number, number>();
-    const pieceCosts = new Map<number, number>();
+    const lookCosts = new Map<string, number>();
 
     function addCores(layout: Layout, cost: number): void {
         for (const key of listCoreKeys(layout)) {
@@ -54,11 +54,10 @@ export function createHistory(context: StylistContext, candidates: Candidates): 
         const layout = createLayout(pieces);
         bannedKeys.add(getOutfitKey(layout));
         addCores(layout, REPEATED_CORE_COST);
-        for (const { identityHash, prominence, isAccessory, position } of pieces) {
+        for (const { look, prominence, isAccessory, position } of pieces) {
             const isMain = prominence >= 1 && position !== 'blazer';
             const cost = isMain ? prominence * pieceCost : SECONDARY_PIECE_COST_SHARE * pieceCost;
-            const totalCost = (pieceCosts.get(identityHash) ?? 0) + (isAccessory ? 0 : cost);
-            pieceCosts.set(identityHash, totalCost);
+            lookCosts.set(look, (lookCosts.get(look) ?? 0) + (isAccessory ? 0 : cost));
         }
     }
 
@@ -75,7 +74,7 @@ export function createHistory(context: StylistContext, candidates: Candidates): 
     return {
         addShown,
         isBanned,
-        getPieceCost: (piece) => pieceCosts.get(piece.identityHash) ?? 0,
+        getPieceCost: (piece) => lookCosts.get(piece.look) ?? 0,
         getOutfitCost(layout) {
             let cost = 0;
             for (const key of listCoreKeys(layout)) {

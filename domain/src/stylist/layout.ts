@@ -71,6 +71,11 @@ export function getVisibleTop({ knit, top, dress }: Layout): Piece | null {
     return knit !== null && knit.type !== 'cardigan' ? knit : (top ?? dress);
 }
 
+/** A top under a pullover shows a collar at most. */
+export function isHidden(piece: Piece, layout: Layout): boolean {
+    return piece === layout.top && piece !== getVisibleTop(layout);
+}
+
 export function hasTop({ top, knit, dress }: Layout): boolean {
     return top !== null || dress !== null || (knit !== null && canFillSlot(knit, 'top'));
 }

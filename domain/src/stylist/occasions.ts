@@ -75,7 +75,7 @@ export const DRESS_CODES: Record<Occasion, DressCode> = {
         formality: 3.3, tolerance: 0.7, dressinessGain: 0.35, hours: [20, 24],
         favouredTypes: ['shirt', 'camisole', 'bodysuit', 'skirt', 'dress', 'jumpsuit', 'blazer',
             'jacket', 'heels', 'boots', 'jewellery'],
-        discouragedTypes: ['sweatshirt', 'hoodie', 'cardigan', 'gilet', 'tie'],
+        discouragedTypes: ['sweater', 'sweatshirt', 'hoodie', 'cardigan', 'gilet', 'tie'],
         unsuitableTypes: ATHLETIC,
     },
     wedding: {
@@ -110,7 +110,7 @@ export const DRESS_CODES: Record<Occasion, DressCode> = {
     beach: {
         formality: 2, tolerance: 0.7, dressinessGain: 0.1, hours: [11, 18],
         favouredTypes: ['tShirt', 'tankTop', 'shorts', 'dress', 'sandals', 'hat', 'sunglasses'],
-        discouragedTypes: ['boots', 'loafers', 'coat', 'trenchCoat', 'belt', 'runningShoes'],
+        discouragedTypes: ['jeans', 'boots', 'loafers', 'coat', 'trenchCoat', 'belt', 'runningShoes'],
         unsuitableTypes: FORMAL,
     },
     travel: {
@@ -124,7 +124,8 @@ export const DRESS_CODES: Record<Occasion, DressCode> = {
         formality: 1.4, tolerance: 0.7, dressinessGain: 0.1, hours: DAYTIME,
         favouredTypes: ['tShirt', 'longSleeve', 'cardigan', 'sweatshirt', 'hoodie', 'joggers',
             'leggings', 'shorts', 'sneakers'],
-        discouragedTypes: ['jeans', 'boots', 'loafers', 'bag', 'belt', 'jewellery', 'hat', 'scarf'],
+        discouragedTypes: ['jeans', 'chinos', 'skirt', 'boots', 'loafers', 'runningShoes', 'bag',
+            'belt', 'jewellery', 'hat', 'scarf'],
         unsuitableTypes: [...FORMAL, ...TAILORED, 'jacket', 'gilet', 'pufferJacket', 'raincoat'],
     },
 };

@@ -37,6 +37,8 @@ export interface Piece<Source extends StylistGarment = StylistGarment> {
     isAccessory: boolean;
     /** Equal for the identical pieces of one batch. */
     identityHash: number;
+    /** Equal for pieces that look alike at a glance. */
+    look: string;
     /** How much the piece decides the look: 1 for a top. */
     prominence: number;
     /** The main colour. Null where it is unknown, and for metal, which goes with everything. */
@@ -201,6 +203,7 @@ function preparePiece<Source extends StylistGarment>(
         position,
         isAccessory: PROMINENCES[position] === undefined,
         identityHash: hashText(garment.batchId ?? garment.id),
+        look: `${type} ${colours[0]} ${pattern ?? 'solid'}`,
         prominence: PROMINENCES[position] ?? ACCESSORY_PROMINENCE,
         shade: colours[0] === undefined || likelyMaterial === 'metal' ? null : getShade(colours[0]),
         isPatterned: pattern !== null && pattern !== 'solid' && type !== 'sunglasses',
@@ -222,6 +225,12 @@ export function preparePieces<Source extends StylistGarment>(
         const row = TYPE_ROWS[garment.type];
         return row ? preparePiece(garment, row) : [];
     });
+}
+
+export function listPairs<Item extends Piece>(pieces: readonly Item[]): [Item, Item][] {
+    return pieces.flatMap((first, index) =>
+        pieces.slice(index + 1).map((second): [Item, Item] => [first, second]),
+    );
 }
 
 export function sortByPosition<Item extends Piece>(pieces: readonly Item[]): Item[] {

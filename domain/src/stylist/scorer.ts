@@ -7,10 +7,11 @@ import { PLAN_RULES } from './factors/plan';
 import type { Flaw, Report } from './factors/rules';
 import { LAYER_RULES, PROPORTION_RULES, TEXTURE_RULES } from './factors/silhouette';
 import { ROTATION_RULES, TASTE_RULES } from './factors/taste';
+import { getAffinityPenalty, getTraitAffinity } from './factors/traitAffinity';
 import { WEATHER_RULES } from './factors/weather';
 import { createLayout, type Layout } from './layout';
 import { createNeeds, type Needs } from './needs';
-import { POSITIONS, sortByPosition, type Piece } from './piece';
+import { listPairs, POSITIONS, sortByPosition, type Piece } from './piece';
 
 const RULES = [
     WEATHER_RULES,
@@ -49,10 +50,15 @@ export interface Scorer {
     listFindings(pieces: readonly Piece[]): Finding[];
 }
 
+interface PairEntry {
+    penalty: number;
+    affinity: number;
+}
+
 interface PieceEntry {
     summedPenalty: number;
     averagedPenalty: number;
-    pairPenalties: Map<Piece, number> | null;
+    pairs: Map<Piece, PairEntry> | null;
 }
 
 export function convertToRating(penalty: number): number {
@@ -67,7 +73,14 @@ function listFindings(unsortedPieces: readonly Piece[], needs: Needs): Finding[]
     const pieces = sortByPosition(unsortedPieces);
     const layout = createLayout(unsortedPieces);
     const totalProminence = pieces.reduce((sum, { prominence }) => sum + prominence, 0);
-    const findings: Finding[] = [];
+    const totalAffinity = listPairs(pieces).reduce(
+        (sum, pair) => sum + getTraitAffinity(...pair),
+        0,
+    );
+    const affinityPenalty = getAffinityPenalty(totalAffinity, needs);
+    const findings: Finding[] = [
+        { factor: 'affinity', flaw: null, penalty: affinityPenalty, pieces: [] },
+    ];
     for (const { factor, checkPiece, checkPair, checkOutfit, getAveragedPenalty } of RULES) {
         const report: Report = (flaw, penalty, ...culprits) => {
             if (penalty > 0) {
@@ -103,7 +116,7 @@ export function createScorer(context: StylistContext, request: OutfitRequest): S
             for (const checkPiece of PIECE_CHECKS) {
                 checkPiece(piece, needs, report);
             }
-            entry = { summedPenalty: reportedPenalty, averagedPenalty: 0, pairPenalties: null };
+            entry = { summedPenalty: reportedPenalty, averagedPenalty: 0, pairs: null };
             for (const getAveragedPenalty of AVERAGED_PENALTIES) {
                 entry.averagedPenalty += getAveragedPenalty(piece, needs);
             }
@@ -112,24 +125,25 @@ export function createScorer(context: StylistContext, request: OutfitRequest): S
         return entry;
     }
 
-    function getPairPenalty(first: Piece, second: Piece, entry = getEntry(first)): number {
-        let penalty = entry.pairPenalties?.get(second);
-        if (penalty === undefined) {
+    function getPairEntry(first: Piece, second: Piece, entry: PieceEntry): PairEntry {
+        let pair = entry.pairs?.get(second);
+        if (pair === undefined) {
             const isInOrder =
                 POSITIONS.indexOf(first.position) <= POSITIONS.indexOf(second.position);
             reportedPenalty = 0;
             for (const checkPair of PAIR_CHECKS) {
                 checkPair(isInOrder ? first : second, isInOrder ? second : first, needs, report);
             }
-            penalty = reportedPenalty;
-            (entry.pairPenalties ??= new Map()).set(second, penalty);
+            pair = { penalty: reportedPenalty, affinity: getTraitAffinity(first, second) };
+            (entry.pairs ??= new Map()).set(second, pair);
         }
-        return penalty;
+        return pair;
     }
 
     function getPenalty(layout: Layout): number {
         let penalty = 0;
         let averagedSum = 0;
+        let totalAffinity = 0;
         let totalProminence = 0;
         for (const piece of layout.pieces) {
             const entry = getEntry(piece);
@@ -140,20 +154,25 @@ export function createScorer(context: StylistContext, request: OutfitRequest): S
                 if (other === piece) {
                     break;
                 }
-                penalty += getPairPenalty(piece, other, entry);
+                const pair = getPairEntry(piece, other, entry);
+                penalty += pair.penalty;
+                totalAffinity += pair.affinity;
             }
         }
         reportedPenalty = 0;
         for (const checkOutfit of OUTFIT_CHECKS) {
             checkOutfit(layout, needs, report);
         }
-        return penalty + reportedPenalty + (totalProminence && averagedSum / totalProminence);
+        const averagedPenalty = totalProminence > 0 ? averagedSum / totalProminence : 0;
+        return (
+            penalty + reportedPenalty + averagedPenalty + getAffinityPenalty(totalAffinity, needs)
+        );
     }
 
     return {
         needs,
         getPenalty,
-        getPairPenalty,
+        getPairPenalty: (first, second) => getPairEntry(first, second, getEntry(first)).penalty,
         getRating: (pieces) => convertToRating(getPenalty(createLayout(pieces))),
         getPiecePenalty(piece) {
             const { summedPenalty, averagedPenalty } = getEntry(piece);

@@ -38,8 +38,7 @@ function pickVaried<Item extends Piece>(
         .sort((first, second) => first.cost - second.cost)
         .filter(({ piece }) => identityHashes.size < identityHashes.add(piece.identityHash).size);
     for (const entry of distinctEntries) {
-        const { type, shade } = entry.piece;
-        const look = type + shade?.colour;
+        const { type, look } = entry.piece;
         const typeCount = counts.get(type) ?? 0;
         const lookCount = counts.get(look) ?? 0;
         entry.cost += REPEATED_TYPE_COST * typeCount + REPEATED_LOOK_COST * lookCount;

@@ -68,7 +68,9 @@ function searchDistinctOutfits(
         results.push(result);
         history.addShown(result.pieces, SIBLING_PIECE_COST);
     }
-    return results;
+    // The first stays first: it is the best once the request and recent outfits are counted.
+    const runnersUp = results.splice(1).sort((first, second) => second.rating - first.rating);
+    return [...results, ...runnersUp];
 }
 
 /** Returns up to three outfits that differ in their main pieces, or says why there is none. */

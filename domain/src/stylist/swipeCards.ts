@@ -4,9 +4,8 @@ import type { Colour } from '../garments/colours';
 import { createGarment } from '../garments/garment';
 import { getTypeDefaults, type GarmentType } from '../garments/garmentTypes';
 import { toFeedbackPiece, type FeedbackPiece } from '../outfits/feedback';
-import { createProfile } from '../profile/profile';
 import { EMPTY_REQUEST } from '../requests/outfitRequest';
-import { createStylistContext } from './context';
+import { createBlankContext } from './context';
 import { preparePieces } from './piece';
 import { createScorer } from './scorer';
 
@@ -89,17 +88,7 @@ export function createSwipeCards({
     range = 'mixed',
 }: SwipeCardOptions): FeedbackPiece[][] {
     const random = createRandomGenerator(seed);
-    const context = createStylistContext({
-        profile: createProfile('en', 0),
-        feedback: [],
-        outfits: [],
-        wears: [],
-        forecast: null,
-        now: 0,
-        timeZone: 'UTC',
-        seed,
-    });
-    const scorer = createScorer(context, EMPTY_REQUEST);
+    const scorer = createScorer(createBlankContext(0, seed), EMPTY_REQUEST);
     const createCard = (recipe: Recipe): { card: FeedbackPiece[]; rating: number } => {
         const garments = recipe.map((pieceRecipe, index) =>
             createGarment({

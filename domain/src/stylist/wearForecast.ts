@@ -32,12 +32,19 @@ const DAY_PART_HOURS: Record<DayPart, DressCode['hours']> = {
 const MIN_WEAR_HOUR_COUNT = 3;
 const MIN_WET_PRECIPITATION_MM = 0.3;
 const CALM_WIND_MS = 3;
-const MAX_WIND_CHILL_TEMP_C = 22;
+export const STRONG_WIND_MS = 6;
 const SUNSET_HOUR = 18;
 
+/** The North American wind chill index, phased in because the clothing model assumes a breeze. */
 export function getFeltTempC({ tempC, windMs }: WeatherHour): number {
-    const windChill = Math.min(7, 0.6 * Math.max(0, (windMs ?? 0) - CALM_WIND_MS));
-    return tempC < MAX_WIND_CHILL_TEMP_C ? tempC - windChill : tempC;
+    const speedMs = Math.max(0, windMs ?? 0);
+    const windTerm = (3.6 * speedMs) ** 0.16;
+    const windChillC = 13.12 + 0.6215 * tempC + (0.3965 * tempC - 11.37) * windTerm;
+    const share = Math.min(
+        1,
+        Math.max(0, speedMs - CALM_WIND_MS) / (STRONG_WIND_MS - CALM_WIND_MS),
+    );
+    return tempC - share * Math.max(0, tempC - windChillC);
 }
 
 function isWetHour({ precipMm, symbol }: WeatherHour): boolean {

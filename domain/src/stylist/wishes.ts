@@ -9,6 +9,20 @@ const MISSING_COLOUR_COST = 1.5;
 const MINOR_COLOUR_COST = 0.3;
 const SPLIT_WISH_COST = 0.2;
 
+/** Types that a word for another type also covers: "no dress" rules out an evening dress. */
+const BROADER_TYPES: Partial<Record<GarmentType, GarmentType>> = {
+    eveningDress: 'dress',
+    chinos: 'trousers',
+    runningShoes: 'sneakers',
+    trenchCoat: 'coat',
+    pufferJacket: 'jacket',
+    beanie: 'hat',
+};
+
+export function isOfTypes({ type }: Piece, types: readonly GarmentType[]): boolean {
+    return types.includes(type) || types.includes(BROADER_TYPES[type] ?? type);
+}
+
 function hasColour({ garment }: Piece, family: ColourFamily): boolean {
     return garment.colours.some((colour) => getColourFamily(colour) === family);
 }
@@ -18,7 +32,7 @@ function hasRequestedMainColour({ shade }: Piece, request: OutfitRequest): boole
 }
 
 export function isRequested(piece: Piece, request: OutfitRequest): boolean {
-    return request.includeTypes.includes(piece.type) || hasRequestedMainColour(piece, request);
+    return isOfTypes(piece, request.includeTypes) || hasRequestedMainColour(piece, request);
 }
 
 function areAlternatives(first: Position, second: Position): boolean {
@@ -34,7 +48,7 @@ export function listMissingTypes(pieces: readonly Piece[], request: OutfitReques
             position !== null &&
             !pieces.some(
                 (piece) =>
-                    request.includeTypes.includes(piece.type) &&
+                    isOfTypes(piece, request.includeTypes) &&
                     areAlternatives(piece.position, position),
             )
         );
@@ -65,7 +79,7 @@ export function getWishCost(pieces: readonly Piece[], request: OutfitRequest): n
         includeTypes.length > 0 &&
         includeColours.length > 0 &&
         !pieces.some(
-            (piece) => includeTypes.includes(piece.type) && hasRequestedMainColour(piece, request),
+            (piece) => isOfTypes(piece, includeTypes) && hasRequestedMainColour(piece, request),
         );
     return (
         MISSING_TYPE_COST * listMissingTypes(pieces, request).length +

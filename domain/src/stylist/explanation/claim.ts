@@ -2,6 +2,7 @@ import type { Factor } from '../../outfits/outfit';
 import type { Flaw } from '../factors/rules';
 import type { Layout } from '../layout';
 import type { Needs } from '../needs';
+import type { Piece } from '../piece';
 import type { MessageId } from './messages/en';
 import type { TemplateParameters } from './template';
 import type { Writer } from './writer';
@@ -18,6 +19,8 @@ export interface Claim {
 /** What a claim is checked against. */
 export interface Subject {
     layout: Layout;
+    /** The pieces that an onlooker sees: all but a top under a pullover. */
+    visiblePieces: Piece[];
     needs: Needs;
     writer: Writer;
     /** Whether one of the factor's flaws, or the given flaw, is large enough to notice. */

@@ -1,8 +1,10 @@
 import type { Colour } from '../../garments/colours';
 import { CLEAR_LIGHTNESS_CONTRAST, COMPLEMENTARY_HUE_DISTANCE } from '../factors/colour';
 import { getVisibleTop } from '../layout';
+import { listPairs, type Piece } from '../piece';
 import { getHueDistance } from '../shades';
 import type { AddClaim, Subject } from './claim';
+import type { MessageId } from './messages/en';
 import { getPalette, hasShade, type Palette, type ShadedPiece } from './palette';
 
 // prettier-ignore
@@ -13,12 +15,6 @@ const CLASSIC_COLOUR_PAIRS: readonly (readonly Colour[])[] = [
     ['denim', 'camel'], ['olive', 'cream'], ['olive', 'navy'], ['brown', 'lightBlue'],
     ['brown', 'cream'], ['grey', 'blush'], ['forest', 'camel'],
 ];
-
-function listPairs<Item>(items: readonly Item[]): [Item, Item][] {
-    return items.flatMap((first, index) =>
-        items.slice(index + 1).map((second): [Item, Item] => [first, second]),
-    );
-}
 
 function findHarmonyClaims(
     { writer }: Subject,
@@ -33,7 +29,7 @@ function findHarmonyClaims(
     };
     const visibility =
         Math.min(1, first.prominence, second.prominence) - (second.position === 'shoes' ? 0.2 : 0);
-    const addPairClaim = (id: Parameters<AddClaim>[0], salience: number): void =>
+    const addPairClaim = (id: MessageId, salience: number): void =>
         addClaim(id, salience * (0.5 + visibility / 2), parameters);
     const isClassic = CLASSIC_COLOUR_PAIRS.some(
         (pair) => pair.includes(firstShade.colour) && pair.includes(secondShade.colour),
@@ -57,17 +53,18 @@ function findHarmonyClaims(
     }
 }
 
-function findEchoClaims({ layout, writer }: Subject, addClaim: AddClaim): void {
-    const pieces = layout.pieces.filter(hasShade);
+function findEchoClaims({ layout, visiblePieces, writer }: Subject, addClaim: AddClaim): void {
+    const pieces = visiblePieces.filter(hasShade);
     for (const print of pieces.filter(({ isPatterned }) => isPatterned)) {
         const echo = pieces.find(
             ({ isPatterned, shade }) =>
                 !isPatterned && print.garment.colours.includes(shade.colour),
         );
         if (echo !== undefined) {
-            addClaim('colourEcho', 0.85, {
-                a: writer.name(echo),
-                b: writer.name(print),
+            const [follower, leader] = print.isAccessory ? [print, echo] : [echo, print];
+            addClaim('colourEcho', echo.shade.colour === 'black' ? 0.55 : 0.82, {
+                a: writer.name(follower),
+                b: writer.name(leader),
                 colour: writer.nameColour(echo.shade.colour),
             });
         }
@@ -86,7 +83,7 @@ function findEchoClaims({ layout, writer }: Subject, addClaim: AddClaim): void {
 }
 
 function findPaletteClaims(
-    { layout, writer }: Subject,
+    { layout, needs, writer }: Subject,
     palette: Palette,
     addClaim: AddClaim,
 ): void {
@@ -94,7 +91,8 @@ function findPaletteClaims(
     const [accent] = accentPieces;
     const otherPieces = layout.pieces.filter((piece) => piece !== accent);
     if (accent && isComplete && otherPieces.length > 0 && otherPieces.every(isNeutral)) {
-        const salience = 0.55 + 0.35 * accent.shade.intensity;
+        const isUnworn = needs.request.occasion === 'lounge' && accent.position === 'shoes';
+        const salience = isUnworn ? 0 : 0.45 + 0.45 * accent.shade.intensity;
         addClaim('singleAccent', salience, { a: writer.nameWithColour(accent) });
     }
     const [onlyPiece] = mainPieces;
@@ -103,7 +101,7 @@ function findPaletteClaims(
     }
     const top = getVisibleTop(layout);
     const counterpart = layout.bottom ?? layout.blazer ?? layout.outer;
-    if (hasShade(top) && hasShade(counterpart)) {
+    if (hasShade(top) && hasShade(counterpart) && !top.isPatterned && !counterpart.isPatterned) {
         const contrast = top.shade.lightness - counterpart.shade.lightness;
         const [light, dark] = contrast > 0 ? [top, counterpart] : [counterpart, top];
         if (Math.abs(contrast) >= 1.5 * CLEAR_LIGHTNESS_CONTRAST) {
@@ -115,7 +113,7 @@ function findPaletteClaims(
     }
 }
 
-export function isSingleColour(pieces: Subject['layout']['pieces'], colour: Colour): boolean {
+export function isSingleColour(pieces: readonly Piece[], colour: Colour): boolean {
     const clothes = pieces.filter(({ isAccessory }) => !isAccessory);
     return (
         clothes.length > 1 &&
@@ -129,7 +127,7 @@ export function findColourClaims(subject: Subject, addClaim: AddClaim): void {
     if (subject.hasFlaw('colour') || subject.hasFlaw('colourUnsuitable')) {
         return;
     }
-    const palette = getPalette(subject.layout);
+    const palette = getPalette(subject);
     findEchoClaims(subject, addClaim);
     findPaletteClaims(subject, palette, addClaim);
     for (const pair of listPairs(palette.mainPieces.slice(0, 3))) {

@@ -2,7 +2,7 @@ import { isAvailable } from '../../garments/garment';
 import type { Factor, Reason } from '../../outfits/outfit';
 import { getRatingBand, roundRating } from '../../outfits/rating';
 import type { Candidates } from '../candidates';
-import { createLayout, setPiece } from '../layout';
+import { createLayout, isHidden, setPiece } from '../layout';
 import { sortByPosition, type Piece } from '../piece';
 import type { StyledOutfit } from '../results';
 import { convertToRating, sumPenalties, type Finding, type Scorer } from '../scorer';
@@ -95,6 +95,20 @@ function rankClaims(claims: Claim[], getBonus: (claim: Claim) => number): Claim[
         );
 }
 
+/** The lower the rating, the more of the explanation goes to what is wrong. */
+function combineReasons(merits: Reason[], faults: Reason[], rating: number): Reason[] {
+    const band = getRatingBand(rating);
+    if (band === 'red') {
+        return [...faults.slice(0, MIN_REASON_COUNT), ...merits];
+    }
+    return band === 'green' && merits.length >= MIN_REASON_COUNT
+        ? merits
+        : [
+              ...merits.slice(0, faults.length > 0 ? MIN_REASON_COUNT : undefined),
+              ...faults.slice(0, 1),
+          ];
+}
+
 function describeAvailability({ layout, writer }: Subject): Reason[] {
     const isClean = layout.pieces.every(({ garment }) => isAvailable(garment));
     return isClean ? [{ factor: 'rotation', text: writer.write('allClean') }] : [];
@@ -118,8 +132,10 @@ export function createExplainer(
         const findings = scorer.listFindings(pieces);
         const rating = convertToRating(sumPenalties(findings));
         const writer = createWriter(needs.context, pieces);
+        const layout = createLayout(pieces);
         const subject: Subject = {
-            layout: createLayout(pieces),
+            layout,
+            visiblePieces: pieces.filter((piece) => !isHidden(piece, layout)),
             needs,
             writer,
             hasFlaw: (key) =>
@@ -151,13 +167,7 @@ export function createExplainer(
         const faults = describeFlaws(findings, needs, writer).filter(
             ({ text }) => !gaps.some((gap) => gap.text.startsWith(text)),
         );
-        // A poor outfit is explained by what is wrong with it.
-        const reasons =
-            getRatingBand(rating) === 'red'
-                ? [...faults.slice(0, MIN_REASON_COUNT), ...merits]
-                : merits.length >= MIN_REASON_COUNT
-                  ? merits
-                  : [...merits, ...faults.slice(0, 1)];
+        const reasons = combineReasons(merits, faults, rating);
         const fillers = reasons.length < MIN_REASON_COUNT ? describeAvailability(subject) : [];
         return {
             itemIds: pieces.map(({ garment }) => garment.id),

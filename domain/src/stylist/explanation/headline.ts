@@ -13,8 +13,9 @@ const PATTERN_MESSAGE_IDS: Partial<Record<string, MessageId>> = {
 };
 
 /** Lists true descriptions of the outfit's colours, the most telling first. */
-function listPaletteFragments({ layout, writer }: Subject): string[] {
-    const { mainPieces, accentPieces, isComplete, isNeutral } = getPalette(layout);
+function listPaletteFragments(subject: Subject): string[] {
+    const { layout, writer, needs } = subject;
+    const { mainPieces, accentPieces, isComplete, isNeutral } = getPalette(subject);
     const clothes = mainPieces.filter(({ position }) => position !== 'shoes');
     const [first, second] = mainPieces;
     if (first === undefined) {
@@ -38,7 +39,12 @@ function listPaletteFragments({ layout, writer }: Subject): string[] {
         fragments.push(writer.writeFragment(undertone === 'warm' ? 'paletteWarm' : 'paletteCool'));
     }
     const [accent, otherAccent] = accentPieces;
-    if (accent && !otherAccent && accent.shade.intensity >= 0.3) {
+    if (
+        accent &&
+        !otherAccent &&
+        accent.shade.intensity >= 0.3 &&
+        needs.request.occasion !== 'lounge'
+    ) {
         const id = accent.prominence > 1 ? 'paletteLead' : 'paletteAccent';
         fragments.push(
             writer.writeFragment(id, { colour: writer.nameColour(accent.shade.colour) }),

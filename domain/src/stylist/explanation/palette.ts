@@ -1,6 +1,7 @@
-import { getVisibleTop, type Layout } from '../layout';
+import { getVisibleTop } from '../layout';
 import type { Piece } from '../piece';
 import { getShade, type Shade } from '../shades';
+import type { Subject } from './claim';
 
 export type ShadedPiece = Piece & { shade: Shade };
 
@@ -19,10 +20,12 @@ export function hasShade(piece: Piece | null): piece is ShadedPiece {
     return piece !== null && piece.shade !== null;
 }
 
-export function getPalette(layout: Layout): Palette {
+export function getPalette({ layout, visiblePieces }: Subject): Palette {
     const { blazer, knit, top, dress, bottom, outer, shoes, accessories } = layout;
     const clothes = [getVisibleTop(layout), blazer, knit, dress, bottom, outer, top, shoes];
-    const pieces = [...new Set([...clothes, ...accessories])].filter(hasShade);
+    const pieces = [...new Set([...clothes, ...accessories])]
+        .filter(hasShade)
+        .filter((piece) => visiblePieces.includes(piece));
     return {
         mainPieces: pieces.filter(
             (piece, index) =>

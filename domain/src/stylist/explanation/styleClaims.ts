@@ -19,8 +19,8 @@ const MIN_IDLE_WEEK_COUNT = 3;
 const MAX_IDLE_WEEK_COUNT = 12;
 const MIN_LEARNED_LIKING = 0.9;
 
-function listMainPieces({ layout }: Subject): Piece[] {
-    return layout.pieces.filter(({ isAccessory }) => !isAccessory);
+function listMainPieces({ visiblePieces }: Subject): Piece[] {
+    return visiblePieces.filter(({ isAccessory }) => !isAccessory);
 }
 
 export function findProportionClaims({ layout, writer }: Subject, addClaim: AddClaim): void {
@@ -57,7 +57,13 @@ export function findTextureClaims(subject: Subject, addClaim: AddClaim): void {
     const isPatternKnown = layout.pieces.every(
         ({ garment, prominence }) => garment.pattern !== null || prominence < 1,
     );
-    if (print && !otherPrint && isPatternKnown && layout.pieces.length > 2) {
+    if (
+        print &&
+        !otherPrint &&
+        subject.visiblePieces.includes(print) &&
+        isPatternKnown &&
+        layout.pieces.length > 2
+    ) {
         addClaim('singlePattern', print.isAccessory ? 0.4 : 0.6, { a: writer.name(print) });
     }
 
@@ -119,7 +125,8 @@ export function findAffinityClaims(subject: Subject, addClaim: AddClaim): void {
     const partner = listMainPieces(subject).find(
         (piece) => base && getClassicPairing(base, piece) > 0,
     );
-    if (base && partner && !subject.hasFlaw('affinity') && !subject.hasFlaw('colour')) {
+    const isSound = !(['affinity', 'colour', 'plan'] as const).some(subject.hasFlaw);
+    if (base && partner && isSound) {
         addClaim('classicPieces', 0.3, { a: writer.name(partner), b: writer.name(base) });
     }
 }

@@ -1,6 +1,6 @@
 import { getVisibleTop } from '../layout';
 import { getKnownMaterial } from '../piece';
-import { getFeltTempC, type WearForecast } from '../wearForecast';
+import { getFeltTempC, STRONG_WIND_MS, type WearForecast } from '../wearForecast';
 import type { AddClaim, Subject } from './claim';
 
 const WIDE_TEMP_RANGE_C = 7;
@@ -46,11 +46,14 @@ function findLayerClaims(
     }
     const parameters = { ...writer.describeHour(coldestHour), a: writer.name(outermost) };
     const salience = coldestHour.tempC < COLD_TEMP_C ? 0.85 : 0.6;
+    const isWindy =
+        (coldestHour.windMs ?? 0) >= STRONG_WIND_MS &&
+        coldestHour.tempC - getFeltTempC(coldestHour) >= NOTICEABLE_WIND_CHILL_C;
     const isRangeWide = warmestHour.tempC - coldestHour.tempC >= WIDE_TEMP_RANGE_C;
     if (inner !== undefined && isRangeWide && warmestHour.tempC >= COOL_TEMP_C) {
         const { temp: high, hour: highHour } = writer.describeHour(warmestHour);
         addClaim('layerComesOff', 0.85, { ...parameters, high, highHour });
-    } else if (outer && coldestHour.tempC - getFeltTempC(coldestHour) >= NOTICEABLE_WIND_CHILL_C) {
+    } else if (outer && isWindy) {
         const felt = writer.describeHour({ ...coldestHour, tempC: getFeltTempC(coldestHour) }).temp;
         addClaim('windCovered', 0.85, { ...parameters, felt });
     } else if (inner !== undefined && inner.clo >= 0.25 && inner.position !== 'dress') {
@@ -65,7 +68,7 @@ function findHeatClaims(
     forecast: WearForecast,
     addClaim: AddClaim,
 ): void {
-    const { outer, blazer, knit, bottom, pieces } = layout;
+    const { outer, blazer, knit, pieces } = layout;
     const top = getVisibleTop(layout);
     if (outer || blazer || knit || top === null) {
         return;
@@ -75,10 +78,10 @@ function findHeatClaims(
         const linenPiece = pieces.find(
             (piece) => !piece.isAccessory && getKnownMaterial(piece) === 'linen',
         );
-        const lightPiece = linenPiece ?? (bottom?.type === 'shorts' ? bottom : top);
+
         addClaim(linenPiece ? 'linenInHeat' : 'lightInHeat', 0.85, {
             ...hottestHour,
-            a: writer.name(lightPiece),
+            a: writer.name(linenPiece ?? top),
         });
     } else if (forecast.minTempC >= MILD_TEMP_C && forecast.firstWetHour === null) {
         const { temp } = writer.describeHour({ ...forecast.coldestHour, tempC: forecast.minTempC });

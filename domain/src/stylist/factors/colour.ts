@@ -1,4 +1,4 @@
-import { getVisibleTop, type Layout } from '../layout';
+import { getVisibleTop, isHidden, type Layout } from '../layout';
 import type { Needs } from '../needs';
 import type { Piece } from '../piece';
 import { getColourDistance, getHueDistance, type Shade } from '../shades';
@@ -57,15 +57,11 @@ function checkPair(first: Piece, second: Piece, _needs: Needs, report: Report): 
         const flaw = firstShade.family === secondShade.family ? 'coloursBlur' : 'coloursClash';
         report(flaw, weight * getClashPenalty(firstShade, secondShade), first, second);
     }
-    // A print's second colour clashes too, on a smaller area.
-    for (const [print, shade] of [
-        [first, secondShade],
-        [second, firstShade],
-    ] as const) {
-        if (print.isPatterned && !isEcho) {
-            report(null, 0.05 * weight * shade.intensity);
-        }
-    }
+    // A strong colour competes with a print unless it repeats one of the print's colours.
+    const rivalIntensity =
+        (first.isPatterned ? secondShade.intensity : 0) +
+        (second.isPatterned ? firstShade.intensity : 0);
+    report(null, isEcho ? 0 : 0.05 * weight * rivalIntensity);
     checkLeather(first, second, report);
 }
 
@@ -82,13 +78,17 @@ function checkNeighbours(upper: Piece | null, lower: Piece | null, report: Repor
     }
 }
 
-function checkPalette({ pieces }: Layout, needs: Needs, report: Report): void {
+function checkPalette(layout: Layout, needs: Needs, report: Report): void {
     const shades: Shade[] = [];
     const accentFamilies: Shade['family'][] = [];
     let minLightness = 100;
     let maxLightness = 0;
     let hasInterest = false;
-    for (const { shade, isAccessory, isPatterned, position } of pieces) {
+    for (const piece of layout.pieces) {
+        if (isHidden(piece, layout)) {
+            continue;
+        }
+        const { shade, isAccessory, isPatterned, position } = piece;
         hasInterest ||= isPatterned || (shade !== null && shade.intensity > 0);
         if (shade !== null && !isAccessory && position !== 'shoes') {
             minLightness = Math.min(minLightness, shade.lightness);
@@ -110,8 +110,7 @@ function checkPalette({ pieces }: Layout, needs: Needs, report: Report): void {
     report(null, hasInterest ? 0 : 0.015);
     const contrast = maxLightness - minLightness;
     if (contrast >= 0 && contrast < CLEAR_LIGHTNESS_CONTRAST) {
-        const isBlackOrDress =
-            maxLightness < 15 || pieces.some(({ position }) => position === 'dress');
+        const isBlackOrDress = maxLightness < 15 || layout.dress !== null;
         report(hasInterest || isBlackOrDress ? null : 'coloursFlat', isBlackOrDress ? 0.01 : 0.03);
     }
 }

@@ -7,7 +7,7 @@ import type { FactorRules, Report } from './rules';
 
 const PIECE_FORMALITY_TOLERANCE = 1.2;
 const PAIR_FORMALITY_TOLERANCE = 1.5;
-const TAILORING_FORMALITY = 4;
+const TAILORING_FORMALITY = 3.9;
 
 export function isWhiteDress({ type, colours, pattern }: StylistGarment): boolean {
     const isOnePiece = type === 'dress' || type === 'eveningDress' || type === 'jumpsuit';
@@ -34,7 +34,8 @@ function checkOccasionColour(piece: Piece, { request }: Needs, report: Report): 
     } else if (request.occasion === 'wedding') {
         report('colourUnsuitable', isWhiteDress(piece.garment) ? 0.9 : 0, piece);
         const isSombre = shade.family === 'black' && ['dress', 'top'].includes(piece.position);
-        report(null, isSombre ? 0.06 : 0);
+        const isBridal = shade.family === 'white' && ['blazer', 'bottom'].includes(piece.position);
+        report(null, isSombre || isBridal ? 0.07 : 0);
     } else if (request.occasion === 'interview') {
         report('colourUnsuitable', 0.12 * prominence * shade.intensity ** 2, piece);
         report(null, isPatterned ? 0.02 * prominence : 0);
@@ -62,24 +63,43 @@ function checkPiece(piece: Piece, needs: Needs, report: Report): void {
 
 function checkPair(first: Piece, second: Piece, _needs: Needs, report: Report): void {
     const excess = Math.abs(first.formality - second.formality) - PAIR_FORMALITY_TOLERANCE;
-    if (excess > 0 && getClassicPairing(first, second) === 0) {
+    const isDressingUp =
+        second.isAccessory && second.type !== 'tie' && second.formality > first.formality;
+    if (excess > 0 && !isDressingUp && getClassicPairing(first, second) === 0) {
         const weight = Math.min(1, first.prominence * second.prominence);
-        report('formalityClash', 0.07 * weight * excess ** 1.4, first, second);
+        report('formalityClash', 0.05 * weight * excess ** 1.7, first, second);
     }
+}
+
+function checkTailoring(layout: Layout, needs: Needs, report: Report): void {
+    const { blazer, top, bottom, shoes, accessories } = layout;
+    const hasTie = accessories.some(({ type }) => type === 'tie');
+    const isSuited =
+        blazer !== null &&
+        top?.type === 'shirt' &&
+        top.formality >= 3.5 &&
+        bottom?.type === 'trousers';
+    report(null, hasTie && !isSuited ? 0.04 : 0);
+    if (needs.formality < TAILORING_FORMALITY) {
+        return;
+    }
+    report(null, blazer ? 0 : 0.08);
+    report(null, isSuited && shoes?.type === 'dressShoes' && !hasTie ? 0.025 : 0);
+    report(null, blazer?.shade === bottom?.shade ? 0 : 0.015);
+    report(
+        null,
+        top?.type === 'shirt' && top.shade !== null && top.shade.lightness < 70 ? 0.03 : 0,
+    );
 }
 
 function checkOutfit(layout: Layout, needs: Needs, report: Report): void {
     const deviation = layout.formality - needs.formality;
     const excess = Math.abs(deviation) - needs.formalityTolerance;
     report(deviation < 0 ? 'tooCasual' : 'tooFormal', 0.28 * excess);
-    report(null, 0.03 * Math.min(1, Math.abs(deviation) / needs.formalityTolerance) ** 2);
+    report(null, Math.min(0.03, (0.012 * deviation ** 2) / needs.formalityTolerance ** 3));
 
-    if (needs.formality >= TAILORING_FORMALITY && layout.pendingClo === null && !layout.dress) {
-        const isTieExpected =
-            layout.top?.type === 'shirt' && layout.shoes?.type === 'dressShoes' && layout.blazer;
-        const hasTie = layout.accessories.some(({ type }) => type === 'tie');
-        report(null, layout.blazer ? 0 : 0.08);
-        report(null, isTieExpected && !hasTie ? 0.012 : 0);
+    if (layout.pendingClo === null && layout.dress === null) {
+        checkTailoring(layout, needs, report);
     }
 }
 
@@ -88,9 +108,7 @@ function getAveragedPenalty(piece: Piece, needs: Needs): number {
         return 0;
     }
     const isFavoured =
-        needs.request.occasion === null
-            ? piece.formality > 1 && piece.formality < 5
-            : needs.dressCode.favouredTypes.includes(piece.type);
+        needs.request.occasion === null || needs.dressCode.favouredTypes.includes(piece.type);
     return (isFavoured ? 0.01 : 0.05) + (piece.garment.occasions.length > 0 ? 0.04 : 0);
 }
 

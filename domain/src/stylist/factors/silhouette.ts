@@ -1,4 +1,4 @@
-import { getVisibleTop, hasTop } from '../layout';
+import { getVisibleTop, hasTop, isHidden } from '../layout';
 import type { Piece } from '../piece';
 import type { FactorRules } from './rules';
 import { createTypePairLookup } from './typePairs';
@@ -27,7 +27,8 @@ export const PROPORTION_RULES: FactorRules = {
 const getLayeringPenalty = createTypePairLookup([
     [['sweater', 'sweatshirt', 'hoodie'], ['eveningDress', 'jumpsuit'], 0.3],
     [['sweatshirt', 'hoodie'], ['dress', 'blouse', 'turtleneck', 'camisole'], 0.18],
-    [['sweater'], ['dress', 'turtleneck'], 0.09],
+    [['sweater'], ['dress'], 0.16],
+    [['sweater'], ['turtleneck'], 0.09],
     [['hoodie'], ['shirt', 'polo', 'blazer'], 0.15],
     [['sweatshirt'], ['shirt', 'polo', 'blazer'], 0.07],
     [['sweater'], ['polo', 'blouse', 'tankTop', 'camisole'], 0.025],
@@ -55,19 +56,26 @@ export const LAYER_RULES: FactorRules = {
         if (isDoubled || (first.position === 'dress' && second.position === 'bottom')) {
             report('layersConflict', first.isAccessory ? 0.15 : 0.4, first, second);
         } else if (first.position === 'top' && second.position === 'dress') {
-            report('layersConflict', first.type === 'turtleneck' ? 0.05 : 0.3, first, second);
+            report('layersConflict', first.type === 'turtleneck' ? 0.1 : 0.5, first, second);
         } else if (isUpperLayer(first) && isUpperLayer(second)) {
             const bulkPenalty = 0.05 * (second.volume - first.volume - 1);
             const penalty = getLayeringPenalty(first, second) + Math.max(0, bulkPenalty);
             report('layersConflict', penalty, first, second);
         }
     },
-    checkOutfit(layout, _needs, report) {
-        const { bottom, dress, shoes, knit, top, blazer, pendingClo } = layout;
-        report('noTop', hasTop(layout) ? 0 : 0.7);
+    checkOutfit(layout, { formality }, report) {
+        const { bottom, dress, shoes, knit, top, blazer, outer, pendingClo } = layout;
+        // A jacket or cardigan can be worn closed, so the outfit is only unfinished.
+        const noTopPenalty = outer || blazer || knit ? 0.1 : 0.7;
+        report('noTop', hasTop(layout) ? 0 : noTopPenalty);
         report('noBottom', bottom || dress ? 0 : 0.7);
-        report('noShoes', shoes || pendingClo !== null ? 0 : 0.15);
+        report('noShoes', shoes || pendingClo !== null ? 0 : 0.1);
         report(null, knit && top && blazer ? 0.02 : 0);
+        report(null, blazer && outer && formality < 3.8 ? 0.02 : 0);
+        if (top !== null && top.type !== 'shirt' && isHidden(top, layout)) {
+            // A print or a strong colour is wasted under a pullover.
+            report(null, 0.01 + (top.isPatterned ? 0.03 : 0) + 0.03 * (top.shade?.intensity ?? 0));
+        }
     },
 };
 

@@ -26,6 +26,7 @@ const LINEN_MIN_TEMP: TempLimit = [17, 0.015];
 /** Above these, even at the coldest hour, a piece is out of season. */
 const MAX_TEMPS: Partial<Record<GarmentType, TempLimit>> = {
     coat: [12, 0.03],
+    trenchCoat: [19, 0.03],
     pufferJacket: [9, 0.035],
     beanie: [4, 0.015],
     gloves: [3, 0.02],
@@ -46,6 +47,8 @@ const COLD_TOLERANCE_CLO = 0.12;
 const SPARE_LAYER_TOLERANCE_CLO = 0.22;
 const HEAT_TOLERANCE_CLO = 0.18;
 const INDOOR_CLO = { min: 0.6, max: 1.15 };
+const HEAVY_BOTTOM_CLO = 0.2;
+const HOT_TEMP_C = 27;
 const COAT_TEMP_C = 11;
 const TROPICAL_TEMP_C = 24;
 
@@ -60,6 +63,7 @@ function checkRain(piece: Piece, climate: Climate, report: Report): void {
     if (material !== null && (isExposed || material === 'suede')) {
         report('pieceNotForRain', RAIN_PENALTIES[material] ?? 0, piece);
     }
+    report(null, piece.position === 'bottom' && piece.shade?.family === 'white' ? 0.04 : 0);
     if (piece.position === 'shoes' && !piece.isRainproof && climate.coldestC < TROPICAL_TEMP_C) {
         report('pieceNotForRain', RAIN_PENALTIES[piece.type] ?? 0, piece);
         report(null, 0.04);
@@ -85,6 +89,9 @@ function checkPiece(piece: Piece, { climate }: Needs, report: Report): void {
         if (limit) {
             report('pieceTooLight', Math.min(0.6, (limit[0] - dayTempC) * limit[1]), piece);
         }
+    }
+    if (piece.position === 'bottom' && piece.clo >= HEAVY_BOTTOM_CLO) {
+        report('pieceTooHeavy', 0.01 * (climate.warmestC - HOT_TEMP_C), piece);
     }
     const maxTemp = piece.season > 0 ? MAX_TEMPS[piece.type] : undefined;
     if (maxTemp) {
@@ -114,7 +121,7 @@ function checkWarmth(layout: Layout, needs: Needs, climate: Climate, report: Rep
     // A rain shell and formal tailoring are worn for other reasons than warmth.
     const excusedClo =
         (climate.isWet && outer?.isRainproof ? Math.min(outer.clo, 0.3) : 0) +
-        (blazer && needs.formality >= 4 ? 0.25 : 0);
+        (blazer && needs.formality >= 3.9 ? 0.25 : 0);
     const surplus = getEnsembleClo(layout.clo - excusedClo) - climate.coldestClo;
     const heatSurplus = getLightestClo(layout) - climate.warmestClo;
     const formalAllowance = needs.formality >= 3.3 ? 0.1 : 0;

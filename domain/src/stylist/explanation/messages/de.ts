@@ -10,7 +10,7 @@ export const DE_MESSAGES: Messages = {
     layersWarm: ['{b} unter {a:dat} {b|reicht|reichen} für {temp} um {hour} Uhr.', 'Mit {a:dat} über {b:dat} ist dir bei {temp} um {hour} Uhr warm genug.'],
     layerWarm: ['{a} {a|reicht|reichen} für {temp} um {hour} Uhr.', 'Um {hour} Uhr sind es {temp}, dafür hast du {a:acc}.'],
     linenInHeat: 'Um {hour} Uhr werden es {temp}, und {a} aus Leinen {a|lässt|lassen} Luft durch.',
-    lightInHeat: ['Mit {a:dat} bleibt es luftig, wenn es um {hour} Uhr {temp} werden.', 'Um {hour} Uhr sind es {temp}, also keine Schichten: {a} {a|genügt|genügen}.'],
+    lightInHeat: ['Mit {a:dat} bleibt es luftig, wenn es um {hour} Uhr {temp} werden.', 'Um {hour} Uhr sind es {temp}, da brauchst du nichts über {a:dat}.'],
     noLayerNeeded: ['Es bleibt bei mindestens {temp}, die Jacke kann also zu Hause bleiben.', 'Du brauchst nichts darüber: Kälter als {temp} wird es nicht.'],
 
     classicColours: ['{colour} mit {otherColour} ist ein Klassiker, der immer stimmig wirkt.', '{colour} und {otherColour} kommen nie aus der Mode.'],

@@ -10,20 +10,20 @@ export const EN_MESSAGES = {
     layersWarm: ['{b} under {a} {b|covers|cover} {temp} at {hour}.', 'With {a} over {b}, you’re warm enough for {temp} at {hour}.'],
     layerWarm: ['{a} {a|is|are} enough for {temp} at {hour}.', 'It’s {temp} at {hour}, and {a} {a|takes|take} care of that.'],
     linenInHeat: ['It reaches {temp} at {hour}, and the linen of {a} lets the air through.', 'In linen, {a} will breathe when it’s {temp} at {hour}.'],
-    lightInHeat: ['{a} {a|keeps|keep} things light when it reaches {temp} at {hour}.', 'It’s {temp} at {hour}, so no layers: {a} {a|is|are} all you need.'],
+    lightInHeat: ['{a} {a|keeps|keep} things light when it reaches {temp} at {hour}.', 'It’s {temp} at {hour}, so there’s nothing to add over {a}.'],
     noLayerNeeded: ['It stays at {temp} or above, so the jacket can stay at home.', 'No need for a layer: it won’t drop below {temp}.'],
 
     // Colour
-    classicColours: ['{colour} with {otherColour} is a classic that always looks intended.', '{colour} and {otherColour} are a pairing that never dates.'],
+    classicColours: ['{colour} with {otherColour} is a classic for good reason.', '{colour} and {otherColour} are a pairing that never dates.'],
     tonalColours: '{colour} and {otherColour} are shades of one colour, which adds depth without fuss.',
     warmColours: ['{colour} and {otherColour} share a warm base, so they sit easily together.', 'The warmth of {colour} carries through to {otherColour}.'],
     coolColours: '{colour} and {otherColour} share a cool base, which keeps the look calm.',
     warmAgainstCool: '{colour} against {otherColour} plays warm and cool off each other.',
     neutralColours: '{colour} and {otherColour} are easy neutrals, so nothing competes.',
-    colourEcho: ['{a} {a|picks|pick} up the {colour} in {b}.', 'The {colour} in {b} comes back in {a}, which ties it together.'],
+    colourEcho: ['{a} {a|picks|pick} up the {colour} in {b}.', 'The {colour} in {b} comes back in {a}, which pulls it together.'],
     accessoryEcho: '{a} {a|matches|match} {b}, a small detail that pulls it together.',
     matchingSuit: 'In the same colour, {a} and {b} read as a suit.',
-    singleAccent: ['{a} {a|brings|bring} the colour, and the neutrals around {a|it|them} let {a|it|them} stand out.', 'Everything else is neutral, so {a} {a|gets|get} the attention.'],
+    singleAccent: ['{a} {a|brings|bring} the colour, and the neutrals stay out of the way.', 'Everything else is neutral, so {a} {a|gets|get} the attention.'],
     singleColour: '{colour} from top to toe draws one long, clean line.',
     lightAgainstDark: ['{a} against {b} {a|makes|make} a crisp contrast.', '{b} {b|grounds|ground} {a} and {b|keeps|keep} the outline clear.'],
 
@@ -134,7 +134,7 @@ export const EN_MESSAGES = {
     moodFormal: 'dressed up',
     moodAssured: 'quietly confident',
     moodSmart: 'smart but easy',
-    moodRelaxed: 'off duty',
+    moodRelaxed: 'nice and relaxed',
     moodLayered: 'soft layers',
     moodSimple: 'kept simple',
 };

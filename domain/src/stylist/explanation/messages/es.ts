@@ -10,7 +10,7 @@ export const ES_MESSAGES: Messages = {
     layersWarm: ['{b} bajo {a} {b|abriga|abrigan} lo justo para {temp} a las {hour}.', 'Con {a} sobre {b} no pasarás frío con {temp} a las {hour}.'],
     layerWarm: ['{a} {a|basta|bastan} para {temp} a las {hour}.', 'Hará {temp} a las {hour}, y para eso {a|está|están} {a}.'],
     linenInHeat: 'Hará {temp} a las {hour}, y el lino {a:de} deja pasar el aire.',
-    lightInHeat: ['Con {a}, el conjunto sigue siendo fresco cuando haga {temp} a las {hour}.', 'Hará {temp} a las {hour}, así que nada de capas: basta con {a}.'],
+    lightInHeat: ['Con {a}, el conjunto sigue siendo fresco cuando haga {temp} a las {hour}.', 'Hará {temp} a las {hour}, así que no hace falta nada sobre {a}.'],
     noLayerNeeded: ['No bajará de {temp}, así que la chaqueta puede quedarse en casa.', 'No hace falta otra capa: hará {temp} como mínimo.'],
 
     classicColours: ['{colour} con {otherColour} es un clásico que nunca falla.', '{colour} y {otherColour} forman una pareja que no pasa de moda.'],

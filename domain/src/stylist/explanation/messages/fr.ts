@@ -10,7 +10,7 @@ export const FR_MESSAGES: Messages = {
     layersWarm: ['{b} sous {a}, c’est ce qu’il faut par {temp} à {hour}.', 'Avec {a} sur {b}, vous aurez assez chaud par {temp} à {hour}.'],
     layerWarm: ['{a} {a|suffit|suffisent} par {temp} à {hour}.', 'Il fera {temp} à {hour} : {a} {a|est|sont} là pour ça.'],
     linenInHeat: 'Il fera {temp} à {hour}, et le lin {a:de} laisse passer l’air.',
-    lightInHeat: ['Avec {a}, la tenue reste légère quand il fera {temp} à {hour}.', 'Il fera {temp} à {hour} : {a} {a|suffit|suffisent}, sans rien par-dessus.'],
+    lightInHeat: ['Avec {a}, la tenue reste légère quand il fera {temp} à {hour}.', 'Il fera {temp} à {hour} : rien à ajouter par-dessus {a}.'],
     noLayerNeeded: ['Il ne fera pas moins de {temp} : la veste peut rester à la maison.', 'Pas besoin de veste, il fera au moins {temp}.'],
 
     classicColours: ['{colour} avec {otherColour}, c’est un classique qui fait toujours mouche.', '{colour} et {otherColour} forment un duo indémodable.'],

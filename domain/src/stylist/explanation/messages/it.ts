@@ -10,7 +10,7 @@ export const IT_MESSAGES: Messages = {
     layersWarm: ['{b} sotto {a} {b|basta|bastano} per {temp} alle {hour}.', 'Con {a} sopra {b} non avrai freddo con {temp} alle {hour}.'],
     layerWarm: ['{a} {a|basta|bastano} per {temp} alle {hour}.', 'Con {temp} alle {hour}, ci {a|pensa|pensano} {a}.'],
     linenInHeat: 'Alle {hour} si arriva a {temp}, e il lino {a:di} lascia passare l’aria.',
-    lightInHeat: ['Con {a} il look resta fresco anche con {temp} alle {hour}.', 'Alle {hour} si arriva a {temp}, quindi niente strati: {a|basta|bastano} {a}.'],
+    lightInHeat: ['Con {a} il look resta fresco anche con {temp} alle {hour}.', 'Alle {hour} si arriva a {temp}, quindi non serve nulla sopra {a}.'],
     noLayerNeeded: ['La minima è di {temp}, quindi la giacca può restare a casa.', 'Non serve un altro strato: ci saranno almeno {temp}.'],
 
     classicColours: ['{colour} con {otherColour} è un classico che funziona sempre.', '{colour} e {otherColour} sono una coppia che non passa mai di moda.'],

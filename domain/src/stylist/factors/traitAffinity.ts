@@ -1,0 +1,39 @@
+import type { Needs } from '../needs';
+import type { Piece, Trait } from '../piece';
+import TRAIT_AFFINITIES from './traitAffinities.json';
+
+/**
+ * Log-odds that people put two traits in one outfit, under the alphabetically first trait.
+ * `tools/affinity/fit.ts` writes the table.
+ */
+export type AffinityTable = Partial<Record<Trait, Partial<Record<Trait, number>>>>;
+
+const TABLE: AffinityTable = TRAIT_AFFINITIES;
+
+const MAX_PENALTY = 0.38;
+const GAIN = 2.4;
+
+/**
+ * Much of the table stands in for season and occasion. Where one of those is known, its own factor
+ * judges it better, and the table counts for this much less.
+ */
+const KNOWN_CONTEXT_WEIGHT = 0.45;
+
+export function getTraitAffinity(first: Piece, second: Piece): number {
+    let affinity = 0;
+    for (const trait of first.traits) {
+        for (const otherTrait of second.traits) {
+            const weight =
+                trait < otherTrait ? TABLE[trait]?.[otherTrait] : TABLE[otherTrait]?.[trait];
+            affinity += weight ?? 0;
+        }
+    }
+    return affinity;
+}
+
+/** `totalAffinity` is the sum of `getTraitAffinity` over all pairs of an outfit. */
+export function getAffinityPenalty(totalAffinity: number, { climate, request }: Needs): number {
+    const weight =
+        (climate ? KNOWN_CONTEXT_WEIGHT : 1) * (request.occasion ? KNOWN_CONTEXT_WEIGHT : 1);
+    return (weight * MAX_PENALTY) / (1 + Math.exp(GAIN * totalAffinity));
+}
