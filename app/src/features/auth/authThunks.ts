@@ -10,6 +10,7 @@ import type { AppThunk } from '../../store/types';
 import { clearPhotoFiles } from '../photos/photoFileThunks';
 import { selectDeviceOnlyPhotoCount } from '../photos/photosSelectors';
 import { uploadPendingPhotos } from '../photos/transferThunks';
+import { reportOfflineRequests } from '../subscription/subscriptionThunks';
 import { selectUnsyncedOperationCount } from '../sync/syncSelectors';
 import { syncNow } from '../sync/syncThunks';
 import { userDataCleared } from './sessionSlice';
@@ -58,12 +59,15 @@ export function requestCode(email: string): AppThunk<Promise<number>> {
     };
 }
 
-/** Tries to send waiting photos and the outbox, then counts what still exists only on this phone. */
+/** Tries to send everything that is waiting, then counts what still exists only on this phone. */
 export function drainOutbox(): AppThunk<Promise<{ operationCount: number; photoCount: number }>> {
     return async (dispatch, getState) => {
         const { device, session } = getState();
         if (device.isOnline && session.status === 'signedIn') {
-            await Promise.allSettled([dispatch(uploadPendingPhotos())]);
+            await Promise.allSettled([
+                dispatch(uploadPendingPhotos()),
+                dispatch(reportOfflineRequests()),
+            ]);
             if (getState().outbox.pending.length > 0) {
                 await Promise.allSettled([dispatch(syncNow())]);
             }

@@ -84,8 +84,8 @@ export const authCatalogue = defineCatalogue({
     },
     fr: {
         welcome: {
-            headline: 'Portez tout ce que vous aimez.',
-            message: 'Des tenues tirées de vos vêtements propres, selon la météo et vos projets.',
+            headline: 'Redécouvrez votre penderie.',
+            message: 'Des tenues tirées de vos vêtements, selon la météo et vos projets.',
             start: 'Commencer',
         },
         hasAccount: 'J’ai déjà un compte',
@@ -166,8 +166,8 @@ export const authCatalogue = defineCatalogue({
     },
     es: {
         welcome: {
-            headline: 'Ponte más lo que ya tienes.',
-            message: 'Looks con tu propia ropa limpia, pensados para el tiempo y tus planes.',
+            headline: 'Redescubre tu armario.',
+            message: 'Looks con tu propia ropa, según el tiempo y tus planes.',
             start: 'Empezar',
         },
         hasAccount: 'Ya tengo una cuenta',
@@ -248,8 +248,8 @@ export const authCatalogue = defineCatalogue({
     },
     de: {
         welcome: {
-            headline: 'Trag mehr von dem, was du hast.',
-            message: 'Outfits aus deiner sauberen Kleidung, passend zu Wetter und Plänen.',
+            headline: 'Trag, was du schon hast.',
+            message: 'Outfits aus deinem Schrank, passend zu Wetter und Plänen.',
             start: 'Los geht’s',
         },
         hasAccount: 'Ich habe schon ein Konto',
@@ -331,8 +331,8 @@ export const authCatalogue = defineCatalogue({
     },
     it: {
         welcome: {
-            headline: 'Indossa di più ciò che hai già.',
-            message: 'Outfit con i tuoi capi puliti, pensati per il meteo e i tuoi impegni.',
+            headline: 'Riscopri il tuo armadio.',
+            message: 'Outfit con i tuoi capi, pensati per il meteo e i tuoi impegni.',
             start: 'Inizia',
         },
         hasAccount: 'Ho già un account',

@@ -17,7 +17,7 @@ export const onboardingCatalogue = defineCatalogue({
         },
         consent: {
             title: 'You decide what’s shared',
-            message: 'Both stay off until you turn them on. Change them any time in Preferences.',
+            message: 'Both stay off until you turn them on, here or later in Preferences.',
         },
         swipe: {
             title: 'Would you wear this?',
@@ -39,9 +39,8 @@ export const onboardingCatalogue = defineCatalogue({
             message: 'Pensez à une journée ordinaire.',
         },
         consent: {
-            title: 'Vous décidez de ce qui est partagé',
-            message:
-                'Tout reste désactivé sans votre accord. Modifiable à tout moment dans les préférences.',
+            title: 'À vous de décider',
+            message: 'Ces deux services attendent votre accord, ici ou dans les préférences.',
         },
         swipe: {
             title: 'Vous porteriez ceci\u00a0?',
@@ -63,9 +62,8 @@ export const onboardingCatalogue = defineCatalogue({
             message: 'Piensa en un día normal.',
         },
         consent: {
-            title: 'Tú decides qué se comparte',
-            message:
-                'Todo sigue desactivado hasta que lo actives. Cámbialo cuando quieras en Preferencias.',
+            title: 'Tú decides',
+            message: 'Ambos servicios esperan tu permiso, aquí o en Preferencias.',
         },
         swipe: {
             title: '¿Te pondrías esto?',
@@ -87,9 +85,8 @@ export const onboardingCatalogue = defineCatalogue({
             message: 'Denk an einen ganz normalen Tag.',
         },
         consent: {
-            title: 'Du entscheidest, was du teilst',
-            message:
-                'Beides bleibt aus, bis du es einschaltest. Ändern kannst du das jederzeit in den Einstellungen.',
+            title: 'Du entscheidest',
+            message: 'Beide Dienste bleiben aus, bis du sie einschaltest.',
         },
         swipe: {
             title: 'Würdest du das tragen?',
@@ -111,9 +108,8 @@ export const onboardingCatalogue = defineCatalogue({
             message: 'Pensa a una giornata qualunque.',
         },
         consent: {
-            title: 'Decidi tu cosa condividere',
-            message:
-                'Tutto resta disattivato finché non lo attivi. Puoi cambiare idea nelle Preferenze.',
+            title: 'Decidi tu',
+            message: 'I due servizi restano spenti finché non li attivi.',
         },
         swipe: {
             title: 'Lo indosseresti?',

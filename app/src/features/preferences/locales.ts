@@ -40,7 +40,7 @@ export const preferencesCatalogue = defineCatalogue({
             },
             photoConsent: {
                 title: 'Photo services',
-                summary: 'Background removal and photo backup',
+                summary: 'Cut-outs and photo backup',
                 sent: 'Photos of your clothes, without location tags. With AI analysis on, we also analyse them when you ask.',
                 destination:
                     'Your account, on our servers at Google Firebase. While this is off, photos stay on this phone.',
@@ -126,7 +126,7 @@ export const preferencesCatalogue = defineCatalogue({
             },
             photoConsent: {
                 title: 'Services photo',
-                summary: 'Détourage et sauvegarde des photos',
+                summary: 'Détourage et sauvegarde',
                 sent: 'Les photos de vos vêtements, sans données de lieu. Avec l’analyse par IA, nous les analysons aussi à votre demande.',
                 destination:
                     'Votre compte, sur nos serveurs chez Google Firebase. Sinon, les photos restent sur ce téléphone.',
@@ -212,7 +212,7 @@ export const preferencesCatalogue = defineCatalogue({
             },
             photoConsent: {
                 title: 'Servicios de fotos',
-                summary: 'Quitar el fondo y guardar tus fotos',
+                summary: 'Recortes y copia de tus fotos',
                 sent: 'Las fotos de tu ropa, sin datos de ubicación. Con el análisis con IA, también las analizamos cuando lo pides.',
                 destination:
                     'A tu cuenta, en nuestros servidores de Google Firebase. Si está desactivado, las fotos se quedan en este móvil.',
@@ -298,7 +298,7 @@ export const preferencesCatalogue = defineCatalogue({
             },
             photoConsent: {
                 title: 'Fotodienste',
-                summary: 'Freistellen und Fotosicherung',
+                summary: 'Freistellen und Sichern',
                 sent: 'Fotos deiner Kleidung, ohne Standortdaten. Mit KI-Analyse werten wir sie auf Wunsch auch aus.',
                 destination:
                     'In dein Konto auf unseren Servern bei Google Firebase. Solange das aus ist, bleiben Fotos auf diesem Handy.',
@@ -335,7 +335,7 @@ export const preferencesCatalogue = defineCatalogue({
             title: 'Konto löschen',
             headline: 'Das lässt sich nicht rückgängig machen',
             message:
-                'Wenn du {{email}} löschst, verschwindet von unseren Servern und all deinen Handys:',
+                'Mit {{email}} verschwindet Folgendes von unseren Servern und all deinen Handys:',
             wardrobe: 'Dein Schrank mit allen Fotos',
             history: 'Deine Outfits, Reisen und Wäsche',
             profile: 'Dein Stil, Tarif und Zugang',
@@ -384,7 +384,7 @@ export const preferencesCatalogue = defineCatalogue({
             },
             photoConsent: {
                 title: 'Servizi foto',
-                summary: 'Rimozione dello sfondo e backup',
+                summary: 'Scontorno e backup',
                 sent: 'Le foto dei tuoi capi, senza dati di posizione. Con l’analisi con IA le analizziamo anche, quando lo chiedi.',
                 destination:
                     'Al tuo account, sui nostri server presso Google Firebase. Se è disattivato, le foto restano su questo telefono.',

@@ -10,8 +10,8 @@ import { StylePreferencesScreen } from './screens/StylePreferencesScreen';
 export type PreferencesParams = {
     Preferences: undefined;
     StylePreferences: undefined;
-    /** Explains `consents`, lets the user allow them, and returns. */
-    Consent: { consents: readonly Consent[] };
+    /** Explains `consents`, lets the user allow them, and returns. Without params, explains both. */
+    Consent: { consents: readonly Consent[] } | undefined;
     About: undefined;
     DeleteAccount: undefined;
 };

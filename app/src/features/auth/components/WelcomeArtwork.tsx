@@ -50,10 +50,10 @@ const PIECES: ArtworkPiece[] = [
     },
 ];
 
-/** A flat lay that fills its parent. */
+/** A flat lay as wide as its parent. A short parent crops it from below. */
 export function WelcomeArtwork(): ReactElement {
     return (
-        <View style={StyleSheet.absoluteFill}>
+        <View style={styles.artwork}>
             {PIECES.map(({ garment, frame: [left, top, width, height], rotationDegrees }) => (
                 <View
                     key={garment.type}
@@ -72,3 +72,7 @@ export function WelcomeArtwork(): ReactElement {
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    artwork: { position: 'absolute', top: 0, width: '100%', aspectRatio: 0.88 },
+});

@@ -58,16 +58,18 @@ export function WelcomeScreen(): ReactElement {
                 </Text>
             </ScrollView>
             <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
-                <ChipGroup isCentred>
-                    {LANGUAGES.map((language) => (
-                        <Chip
-                            key={language}
-                            label={LANGUAGE_NAMES[language]}
-                            isSelected={language === currentLanguage}
-                            onPress={() => dispatch(deviceChanged({ language }))}
-                        />
-                    ))}
-                </ChipGroup>
+                <View style={styles.languages}>
+                    <ChipGroup isCentred>
+                        {LANGUAGES.map((language) => (
+                            <Chip
+                                key={language}
+                                label={LANGUAGE_NAMES[language]}
+                                isSelected={language === currentLanguage}
+                                onPress={() => dispatch(deviceChanged({ language }))}
+                            />
+                        ))}
+                    </ChipGroup>
+                </View>
                 <Button
                     label={t('welcome.start')}
                     onPress={() => navigation.navigate('SignUp')}
@@ -90,8 +92,10 @@ const styles = StyleSheet.create({
     titles: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
     brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     artwork: { flexGrow: 1, minHeight: 150 },
-    fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: '16%' },
+    fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 72 },
     message: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs },
     footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+    // Wraps the five chips as three and two on any phone.
+    languages: { alignSelf: 'center', maxWidth: 330 },
     start: { marginTop: SPACING.sm },
 });

@@ -18,6 +18,7 @@ import {
 } from '../../preferences/components/StyleFields';
 import { useSyncTasks } from '../../sync/useSyncTasks';
 import { OnboardingHeader } from '../components/OnboardingHeader';
+import { StylePreview } from '../components/StylePreview';
 import { stepChanged } from '../onboardingSlice';
 import { completeOnboarding, saveOnboardingAnswer } from '../onboardingThunks';
 
@@ -85,6 +86,7 @@ export function OnboardingScreen(): ReactElement {
             {step === 'style' && (
                 <>
                     <StyleTagsField onChange={saveAnswer} />
+                    <StylePreview />
                     <Button
                         variant="text"
                         label={t('auth:signInAgain.otherAccount')}
@@ -92,7 +94,12 @@ export function OnboardingScreen(): ReactElement {
                     />
                 </>
             )}
-            {step === 'colours' && <AvoidColoursField onChange={saveAnswer} />}
+            {step === 'colours' && (
+                <>
+                    <AvoidColoursField onChange={saveAnswer} />
+                    <StylePreview />
+                </>
+            )}
             {step === 'dressiness' && <DressinessField onChange={saveAnswer} />}
             {step === 'consent' &&
                 CONSENTS.map((consent) => (

@@ -16,36 +16,27 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import { OutfitCollage } from '../../outfits/components/OutfitCollage';
 import { useProfile } from '../../sync/syncHooks';
-import { DRESSINESS_LEVELS, STYLE_OUTFITS } from '../sampleOutfits';
+import { DRESSINESS_LEVELS } from '../sampleOutfits';
 
 /** These fields read the profile. Onboarding and Preferences each write it in their own way. */
 export interface ProfileFieldProps {
     onChange(fields: Partial<Profile>): void;
 }
 
-const COLLAGE_ASPECT_RATIO = 1.35;
-
-/** The collage shows the word that was chosen last. */
 export function StyleTagsField({ onChange }: ProfileFieldProps): ReactElement {
     const labels = useLabels();
     const { styleTags } = useProfile();
     return (
-        <View style={styles.field}>
-            <ChipGroup isCentred>
-                {STYLE_TAGS.map((tag) => (
-                    <Chip
-                        key={tag}
-                        label={labels.styleTags[tag]}
-                        isSelected={styleTags.includes(tag)}
-                        onPress={() => onChange({ styleTags: toggleItem(styleTags, tag) })}
-                    />
-                ))}
-            </ChipGroup>
-            <OutfitCollage
-                garments={STYLE_OUTFITS[styleTags.at(-1) ?? 'classic']}
-                aspectRatio={COLLAGE_ASPECT_RATIO}
-            />
-        </View>
+        <ChipGroup isCentred>
+            {STYLE_TAGS.map((tag) => (
+                <Chip
+                    key={tag}
+                    label={labels.styleTags[tag]}
+                    isSelected={styleTags.includes(tag)}
+                    onPress={() => onChange({ styleTags: toggleItem(styleTags, tag) })}
+                />
+            ))}
+        </ChipGroup>
     );
 }
 
@@ -77,7 +68,7 @@ export function DressinessField({ onChange }: ProfileFieldProps): ReactElement {
 
     return (
         <View style={styles.field}>
-            <OutfitCollage garments={outfit} aspectRatio={COLLAGE_ASPECT_RATIO} />
+            <OutfitCollage garments={outfit} />
             <View>
                 <Text variant="heading" colour="primary" isCentred>
                     {t(`dressiness.${name}`)}

@@ -7,15 +7,15 @@ import { Screen } from '../../../components/core/Screen';
 import { Text } from '../../../components/core/Text';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useProfile } from '../../sync/syncHooks';
-import { ConsentCard } from '../components/ConsentCard';
+import { ConsentCard, CONSENTS } from '../components/ConsentCard';
 import { useProfileUpdate } from '../useProfileUpdate';
 
 export function ConsentScreen({ navigation, route }: ScreenProps<'Consent'>): ReactElement {
-    const { consents } = route.params;
+    const requestedConsents = route.params?.consents;
     const { t } = useTranslation(['preferences', 'common']);
     const profile = useProfile();
     const changeProfile = useProfileUpdate();
-    const missingConsents = consents.filter((consent) => !profile[consent]);
+    const missingConsents = requestedConsents?.filter((consent) => !profile[consent]) ?? [];
 
     function allowConsents(): void {
         changeProfile(Object.fromEntries(missingConsents.map((consent) => [consent, true])));
@@ -49,7 +49,7 @@ export function ConsentScreen({ navigation, route }: ScreenProps<'Consent'>): Re
                 {t('consent.title')}
             </Text>
             <Text colour="textSecondary">{t('consent.message')}</Text>
-            {consents.map((consent) => (
+            {(requestedConsents ?? CONSENTS).map((consent) => (
                 <ConsentCard key={consent} consent={consent} onChange={changeProfile} />
             ))}
             <Text variant="caption" colour="textSecondary">

@@ -60,7 +60,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): R
                 <ListRow
                     icon="shield-lock-outline"
                     title={t('consent.title')}
-                    onPress={() => navigation.navigate('Consent', { consents: CONSENTS })}
+                    onPress={() => navigation.navigate('Consent')}
                 />
             </SettingsGroup>
             <SettingsGroup title={t('sections.general')}>
