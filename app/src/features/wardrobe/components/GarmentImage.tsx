@@ -3,10 +3,24 @@ import {
     getIllustrationAspectRatio,
     type GarmentAppearance,
 } from '@lapel/domain/illustrations/renderGarmentSvg';
+import { isIdentityTransform } from '@lapel/domain/wardrobe/photoEdits';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { GarmentIllustration } from '../../../components/illustrations/GarmentIllustration';
+import { useAppSelector } from '../../../store/hooks';
+import type { RootState } from '../../../store/rootReducer';
+import {
+    hasTransparency,
+    PhotoImage,
+    TILE_ASPECT_RATIO,
+    TILE_INSET_STYLE,
+    useLocalImage,
+} from '../../photos/components/PhotoImage';
+import { selectDisplayedImage } from '../../photos/photosSelectors';
+import { useDocument } from '../../sync/syncHooks';
+import { selectDocument } from '../../sync/syncSelectors';
 
 export type DrawableGarment = GarmentAppearance & Partial<Pick<Garment, 'coverPhotoId'>>;
 
@@ -17,12 +31,26 @@ export interface ImageShape {
     isCutout: boolean;
 }
 
+function selectImageShape(state: RootState, { type, coverPhotoId }: DrawableGarment): ImageShape {
+    const photo = coverPhotoId ? selectDocument(state, 'garmentPhotos', coverPhotoId) : undefined;
+    const image = selectDisplayedImage(state, photo);
+    if (photo === undefined || image === undefined) {
+        return { aspectRatio: getIllustrationAspectRatio(type), isCutout: true };
+    }
+    return {
+        aspectRatio: isIdentityTransform(photo.transform) ? image.aspectRatio : TILE_ASPECT_RATIO,
+        isCutout: hasTransparency(image),
+    };
+}
+
 /** The shape of what `GarmentImage` draws for each garment, for laying out a collage. */
 export function useImageShapes(garments: readonly DrawableGarment[]): ImageShape[] {
-    return garments.map(({ type }) => ({
-        aspectRatio: getIllustrationAspectRatio(type),
-        isCutout: true,
-    }));
+    return useAppSelector(
+        (state) => garments.map((garment) => selectImageShape(state, garment)),
+        (previous, next) =>
+            previous.length === next.length &&
+            previous.every((shape, index) => shallowEqual(shape, next[index])),
+    );
 }
 
 interface GarmentImageProps {
@@ -34,14 +62,14 @@ interface GarmentImageProps {
 }
 
 /** The cover photo, else the illustration. Fills a sized parent, which names the garment. */
-export function GarmentImage({ garment, isInset }: GarmentImageProps): ReactElement {
-    return (
-        <View style={isInset ? styles.inset : StyleSheet.absoluteFill}>
+export function GarmentImage({ garment, isInset, isLarge }: GarmentImageProps): ReactElement {
+    const photo = useDocument('garmentPhotos', garment.coverPhotoId);
+    const image = useLocalImage(photo, isLarge);
+    return photo && image ? (
+        <PhotoImage image={image} transform={photo.transform} isInset={isInset} isLarge={isLarge} />
+    ) : (
+        <View style={isInset ? TILE_INSET_STYLE : StyleSheet.absoluteFill}>
             <GarmentIllustration garment={garment} />
         </View>
     );
 }
-
-const styles = StyleSheet.create({
-    inset: { position: 'absolute', top: '9%', bottom: '9%', left: '9%', right: '9%' },
-});

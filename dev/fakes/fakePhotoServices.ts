@@ -4,8 +4,7 @@ import type { PhotoPicker } from '@lapel/app/src/services/PhotoPicker';
 import type { PhotoServices } from '@lapel/app/src/services/PhotoServices';
 import type { TileImageProps } from '@lapel/app/src/services/TileImage';
 import { parseImageFileName } from '@lapel/domain/photos/imageFile';
-import { useEffect, useImperativeHandle, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { createElement, useEffect, useImperativeHandle, type ReactElement } from 'react';
 
 import { createFakeFileStorage, type FakeFileStorage } from './fakeFileStorage';
 import { createFakeMediaStore, type FakeMediaStore } from './fakeMediaStore';
@@ -68,7 +67,7 @@ function createFakePhotoPicker(): FakePhotoPicker {
 
 /** Has the test id `image:<key>`, so that a test can tell which file is drawn. */
 function FakeTileImage({ uri }: TileImageProps): ReactElement {
-    return <View testID={`image:${parseImageFileName(uri).key}`} />;
+    return createElement('View', { testID: `image:${parseImageFileName(uri).key}` });
 }
 
 export function createFakePhotoServices(): FakePhotoServices {

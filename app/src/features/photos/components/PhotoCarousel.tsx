@@ -1,0 +1,170 @@
+import type { GarmentPhoto } from '@lapel/domain/photos/garmentPhoto';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../components/core/Icon';
+import { Touchable } from '../../../components/core/Touchable';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { useColours } from '../../../styles/theme';
+import { PhotoImage, TILE_ASPECT_RATIO, TILE_INSET_STYLE, useLocalImage } from './PhotoImage';
+
+interface PhotoFrameProps {
+    photo: GarmentPhoto | undefined;
+    /** Drawn while this phone has no image of `photo`. */
+    fallback: ReactNode;
+    isLarge?: boolean;
+}
+
+/** A photo framed exactly as its tile frames it. It is as high as its parent. */
+function PhotoFrame({ photo, fallback, isLarge }: PhotoFrameProps): ReactElement {
+    const image = useLocalImage(photo, isLarge);
+    return (
+        <View style={styles.frame}>
+            {photo && image ? (
+                <PhotoImage image={image} transform={photo.transform} isInset isLarge={isLarge} />
+            ) : (
+                <View style={TILE_INSET_STYLE}>{fallback}</View>
+            )}
+        </View>
+    );
+}
+
+interface PhotoCarouselProps {
+    photos: readonly GarmentPhoto[];
+    index: number;
+    onIndexChange(index: number): void;
+    height: number;
+    fallback: ReactNode;
+    /** Controls and badges that lie over the photo. */
+    children?: ReactNode;
+}
+
+export function PhotoCarousel({
+    photos,
+    index,
+    onIndexChange,
+    height,
+    fallback,
+    children,
+}: PhotoCarouselProps): ReactElement {
+    const colours = useColours();
+    const pager = useRef<ScrollView>(null);
+    const scrolledIndex = useRef(0);
+    const [width, setWidth] = useState(0);
+    useEffect(() => {
+        if (width > 0 && scrolledIndex.current !== index) {
+            pager.current?.scrollTo({ x: index * width, animated: false });
+        }
+    }, [index, width]);
+
+    function handleScroll(offset: number): void {
+        scrolledIndex.current = Math.round(offset / width);
+        if (scrolledIndex.current !== index && photos[scrolledIndex.current]) {
+            onIndexChange(scrolledIndex.current);
+        }
+    }
+
+    return (
+        <View
+            style={[styles.stage, { height, backgroundColor: colours.garmentTile }]}
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        >
+            {photos.length > 1 && width > 0 ? (
+                <ScrollView
+                    ref={pager}
+                    horizontal
+                    pagingEnabled
+                    showsHorizontalScrollIndicator={false}
+                    scrollEventThrottle={50}
+                    onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.x)}
+                >
+                    {photos.map((photo) => (
+                        <View key={photo.id} style={{ width, height }}>
+                            <PhotoFrame photo={photo} fallback={fallback} isLarge />
+                        </View>
+                    ))}
+                </ScrollView>
+            ) : (
+                <PhotoFrame photo={photos[index]} fallback={fallback} isLarge />
+            )}
+            {children}
+        </View>
+    );
+}
+
+interface PhotoStripProps {
+    photos: readonly GarmentPhoto[];
+    index: number;
+    onIndexChange(index: number): void;
+    coverPhotoId: string | null;
+    fallback: ReactNode;
+    children?: ReactNode;
+}
+
+/** The carousel's pages as buttons. */
+export function PhotoStrip({
+    photos,
+    index,
+    onIndexChange,
+    coverPhotoId,
+    fallback,
+    children,
+}: PhotoStripProps): ReactElement {
+    const { t } = useTranslation('photos');
+    const colours = useColours();
+    return (
+        <View style={styles.strip}>
+            {photos.map((photo, photoIndex) => {
+                const isCover = photo.id === coverPhotoId;
+                const isSelected = photoIndex === index;
+                return (
+                    <Touchable
+                        key={photo.id}
+                        role="radio"
+                        aria-checked={isSelected}
+                        aria-label={t(isCover ? 'coverPhotoNumber' : 'photoNumber', {
+                            number: photoIndex + 1,
+                        })}
+                        onPress={() => onIndexChange(photoIndex)}
+                        style={[
+                            styles.thumbnail,
+                            {
+                                backgroundColor: colours.garmentTile,
+                                borderColor: isSelected ? colours.primary : colours.garmentTile,
+                            },
+                        ]}
+                    >
+                        <PhotoFrame photo={photo} fallback={fallback} />
+                        {isCover && photos.length > 1 && (
+                            <View style={[styles.star, { backgroundColor: colours.tileAccent }]}>
+                                <Icon name="star" size={12} colour="overlaySurface" />
+                            </View>
+                        )}
+                    </Touchable>
+                );
+            })}
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    stage: { overflow: 'hidden', borderRadius: RADIUS.card },
+    frame: {
+        height: '100%',
+        maxWidth: '100%',
+        aspectRatio: TILE_ASPECT_RATIO,
+        alignSelf: 'center',
+        overflow: 'hidden',
+    },
+    strip: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    thumbnail: {
+        width: 48,
+        height: 57,
+        overflow: 'hidden',
+        borderWidth: 2,
+        borderRadius: RADIUS.control,
+    },
+    star: { position: 'absolute', left: 2, bottom: 2, padding: 2, borderRadius: RADIUS.full },
+});

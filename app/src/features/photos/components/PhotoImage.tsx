@@ -1,0 +1,145 @@
+import type { GarmentPhoto, PhotoTransform } from '@lapel/domain/photos/garmentPhoto';
+import { getDisplayedKey, isIdentityTransform } from '@lapel/domain/wardrobe/photoEdits';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useServices } from '../../../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useColours } from '../../../styles/theme';
+import { getFullSizeName, getThumbnailName } from '../photoFileThunks';
+import { selectCanReachServer, selectDisplayedImage } from '../photosSelectors';
+import type { LocalImage } from '../photosSlice';
+import { queueDownload } from '../transferThunks';
+
+/** Width divided by height. Transforms are made and drawn in a frame of this shape. */
+export const TILE_ASPECT_RATIO = 0.82;
+
+/** The margin that a tile leaves around a cut-out or an illustration. */
+export const TILE_INSET_STYLE = {
+    position: 'absolute',
+    top: '8%',
+    bottom: '8%',
+    left: '8%',
+    right: '8%',
+} as const;
+
+const DOWNLOAD_RETRY_DELAY_MS = 20_000;
+
+export function hasTransparency(image: LocalImage): boolean {
+    return image.format === 'webp';
+}
+
+/** Returns the image to draw for `photo`, and downloads it while this phone lacks it. */
+export function useLocalImage(
+    photo: GarmentPhoto | undefined,
+    isLarge = false,
+): LocalImage | undefined {
+    const dispatch = useAppDispatch();
+    const [failureCount, setFailureCount] = useState(0);
+    const photoId = photo?.id;
+    const missingKey = useAppSelector((state) => {
+        if (photo === undefined || !selectCanReachServer(state)) {
+            return null;
+        }
+        const key = getDisplayedKey(photo);
+        const image = state.photos.images[key];
+        const isOnServer = key !== photo.id || photo.remoteKey !== null;
+        return isOnServer && (!image || (isLarge && image.byteCount === null)) ? key : null;
+    });
+    useEffect(() => {
+        if (photoId === undefined || missingKey === null) {
+            return undefined;
+        }
+        const controller = new AbortController();
+        let retryTimer: ReturnType<typeof setTimeout> | undefined;
+        dispatch(queueDownload(photoId, missingKey, controller.signal)).catch(() => {
+            if (!controller.signal.aborted) {
+                const delayMs = DOWNLOAD_RETRY_DELAY_MS * (failureCount + 1);
+                retryTimer = setTimeout(() => setFailureCount(failureCount + 1), delayMs);
+            }
+        });
+        return () => {
+            controller.abort();
+            clearTimeout(retryTimer);
+        };
+    }, [dispatch, photoId, missingKey, failureCount]);
+    return useAppSelector((state) => selectDisplayedImage(state, photo));
+}
+
+/** Covers a tile with the whole photo, so that a transform can reveal its cropped sides. */
+function getCoverStyle(aspectRatio: number): ViewStyle {
+    const widthPercent = 100 * Math.max(1, aspectRatio / TILE_ASPECT_RATIO);
+    const heightPercent = 100 * Math.max(1, TILE_ASPECT_RATIO / aspectRatio);
+    return {
+        position: 'absolute',
+        left: `${(100 - widthPercent) / 2}%`,
+        top: `${(100 - heightPercent) / 2}%`,
+        width: `${widthPercent}%`,
+        height: `${heightPercent}%`,
+    };
+}
+
+function getTransformStyle({ x, y, scale, rotation }: PhotoTransform): ViewStyle {
+    return {
+        transform: [
+            { translateX: `${x * 100}%` },
+            { translateY: `${y * 100}%` },
+            { rotate: `${rotation}deg` },
+            { scale },
+        ],
+    };
+}
+
+/** Both forms follow the outline of a transparent image. iOS has no `drop-shadow` filter. */
+function getShadowStyle(shadowColor: string): ViewStyle {
+    return Platform.OS === 'ios'
+        ? {
+              shadowColor,
+              shadowOpacity: 0.2,
+              shadowRadius: 2,
+              shadowOffset: { width: 0, height: 2 },
+          }
+        : { filter: `drop-shadow(0px 2px 2px ${shadowColor}33)` };
+}
+
+interface PhotoImageProps {
+    image: LocalImage;
+    transform: PhotoTransform;
+    /** Lays the image out as a tile does. Otherwise all of it shows, without a margin. */
+    isInset?: boolean;
+    isLarge?: boolean;
+}
+
+/** Fills a sized parent. */
+export function PhotoImage({ image, transform, isInset, isLarge }: PhotoImageProps): ReactElement {
+    const { fileStorage, TileImage } = useServices();
+    const colours = useColours();
+    const isCutout = hasTransparency(image);
+    const isTransformed = !isIdentityTransform(transform);
+    const tileStyle = isCutout ? TILE_INSET_STYLE : getCoverStyle(image.aspectRatio);
+    const fileName = isLarge && image.byteCount ? getFullSizeName(image) : getThumbnailName(image);
+    return (
+        <View aria-hidden style={[styles.layer, isTransformed && styles.clipped]}>
+            <View
+                shouldRasterizeIOS={isCutout && !isLarge}
+                style={[
+                    styles.layer,
+                    isCutout && getShadowStyle(colours.shadow),
+                    isTransformed && getTransformStyle(transform),
+                ]}
+            >
+                <View style={isInset || isTransformed ? tileStyle : styles.layer}>
+                    <TileImage
+                        uri={fileStorage.getUri(fileName)}
+                        resizeMode={isCutout ? 'contain' : 'cover'}
+                    />
+                </View>
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+    clipped: { overflow: 'hidden' },
+});

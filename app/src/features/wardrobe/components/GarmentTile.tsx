@@ -1,0 +1,103 @@
+import type { Garment } from '@lapel/domain/garments/garment';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '../../../components/core/Icon';
+import { Text } from '../../../components/core/Text';
+import { Touchable } from '../../../components/core/Touchable';
+import { useAppSelector } from '../../../store/hooks';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { useColours } from '../../../styles/theme';
+import { TILE_ASPECT_RATIO } from '../../photos/components/PhotoImage';
+import { selectIsUploadPending } from '../../photos/photosSelectors';
+import { GarmentImage } from './GarmentImage';
+import { TileBadge } from './TileBadge';
+
+export const GRID_COLUMN_COUNT = 3;
+
+/** With each tile's own padding, the grid's edge lines up with the screen's. */
+export const GRID_CONTENT_STYLE = { paddingHorizontal: SPACING.md, paddingBottom: SPACING.lg };
+
+interface GarmentTileProps {
+    garment: Garment;
+    title: string;
+    badgeLabel?: string;
+    badgeIcon?: IconName;
+    /** Makes the tile a checkbox. */
+    isSelected?: boolean;
+    onPress(garment: Garment): void;
+    onLongPress?(garment: Garment): void;
+}
+
+export const GarmentTile = memo(function GarmentTile({
+    garment,
+    title,
+    badgeLabel,
+    badgeIcon,
+    isSelected,
+    onPress,
+    onLongPress,
+}: GarmentTileProps): ReactElement {
+    const { t } = useTranslation('photos');
+    const colours = useColours();
+    const isUploadPending = useAppSelector((state) => selectIsUploadPending(state, garment.id));
+    const isCheckbox = isSelected !== undefined;
+    const markStyle = [styles.mark, { backgroundColor: colours.overlaySurface }];
+    return (
+        <Touchable
+            role={isCheckbox ? 'checkbox' : 'button'}
+            aria-checked={isSelected}
+            aria-label={[title, badgeLabel, isUploadPending && t('uploadPending')]
+                .filter(Boolean)
+                .join(', ')}
+            onPress={() => onPress(garment)}
+            onLongPress={onLongPress && (() => onLongPress(garment))}
+            style={styles.tile}
+        >
+            <View style={[styles.image, { backgroundColor: colours.garmentTile }]}>
+                <GarmentImage garment={garment} isInset />
+                {badgeLabel ? <TileBadge label={badgeLabel} icon={badgeIcon} /> : null}
+                {isSelected && <View style={[styles.ring, { borderColor: colours.tileAccent }]} />}
+                {isCheckbox && (
+                    <View style={markStyle}>
+                        <Icon
+                            name={isSelected ? 'check-circle' : 'circle-outline'}
+                            colour="tileAccent"
+                        />
+                    </View>
+                )}
+                {isUploadPending && !isCheckbox && (
+                    <View style={markStyle}>
+                        <Icon name="cloud-upload-outline" size={16} colour="onOverlaySurface" />
+                    </View>
+                )}
+            </View>
+            <Text variant="caption" numberOfLines={1}>
+                {title}
+            </Text>
+        </Touchable>
+    );
+});
+
+const styles = StyleSheet.create({
+    tile: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
+    image: { aspectRatio: TILE_ASPECT_RATIO, overflow: 'hidden', borderRadius: RADIUS.control },
+    ring: {
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        borderWidth: 2,
+        borderRadius: RADIUS.control,
+    },
+    mark: {
+        position: 'absolute',
+        top: 6,
+        right: 6,
+        width: 26,
+        height: 26,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.full,
+    },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/core/Card';
+import { Icon } from '../../../components/core/Icon';
+import { Text } from '../../../components/core/Text';
+import { SPACING } from '../../../styles/metrics';
+
+interface SourceButtonsProps {
+    onCamera(): void;
+    onLibrary(): void;
+}
+
+/** The two places that a photo can come from. */
+export function SourceButtons({ onCamera, onLibrary }: SourceButtonsProps): ReactElement {
+    const { t } = useTranslation('photos');
+    const sources = [
+        { icon: 'camera-outline', label: t('takePhotos'), onPress: onCamera },
+        { icon: 'image-outline', label: t('chooseFromLibrary'), onPress: onLibrary },
+    ] as const;
+    return (
+        <View style={styles.row}>
+            {sources.map(({ icon, label, onPress }) => (
+                <Card
+                    key={icon}
+                    colour="primaryContainer"
+                    accessibilityLabel={label}
+                    onPress={onPress}
+                    style={styles.card}
+                >
+                    <Icon name={icon} size={32} colour="primary" />
+                    <Text variant="label" weight="medium" colour="primary" isCentred>
+                        {label}
+                    </Text>
+                </Card>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: SPACING.sm },
+    card: {
+        flex: 1,
+        minHeight: 112,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: SPACING.sm,
+    },
+});

@@ -1,0 +1,102 @@
+import { CATEGORIES, type Category } from '@lapel/domain/garments/attributes';
+import type { Colour } from '@lapel/domain/garments/colours';
+import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { GarmentIllustration } from '../../../components/illustrations/GarmentIllustration';
+import { useLabels } from '../../../i18n/useLanguage';
+import { SPACING } from '../../../styles/metrics';
+import { OptionGrid, OptionTile, ROUND_OPTION_WIDTH } from './OptionTile';
+
+const CATEGORY_TYPES: Record<Category, GarmentType> = {
+    top: 'tShirt',
+    bottom: 'chinos',
+    dress: 'dress',
+    outer: 'blazer',
+    shoes: 'sneakers',
+    accessory: 'bag',
+    basic: 'socks',
+};
+
+export function TypeIllustration({
+    type,
+    colour = 'lilac',
+}: {
+    type: GarmentType;
+    colour?: Colour;
+}): ReactElement {
+    return (
+        <GarmentIllustration garment={{ type, colours: [colour], pattern: null, material: null }} />
+    );
+}
+
+interface CategoryRingsProps {
+    category: Category | null;
+    onSelect(category: Category): void;
+}
+
+export function CategoryRings({ category, onSelect }: CategoryRingsProps): ReactElement {
+    const labels = useLabels();
+    const row = useRef<ScrollView>(null);
+    const selectedIndex = category === null ? 0 : CATEGORIES.indexOf(category);
+    useEffect(() => {
+        const x = Math.max(0, selectedIndex - 2) * ROUND_OPTION_WIDTH;
+        row.current?.scrollTo({ x, animated: false });
+    }, [selectedIndex]);
+    return (
+        <ScrollView
+            ref={row}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.row}
+            contentContainerStyle={styles.rowContent}
+        >
+            {CATEGORIES.map((option) => (
+                <OptionTile
+                    key={option}
+                    isRound
+                    label={labels.categories[option]}
+                    isSelected={option === category}
+                    onPress={() => onSelect(option)}
+                >
+                    <TypeIllustration
+                        type={CATEGORY_TYPES[option]}
+                        colour={option === category ? 'purple' : 'lilac'}
+                    />
+                </OptionTile>
+            ))}
+        </ScrollView>
+    );
+}
+
+interface TypeGridProps {
+    types: readonly GarmentType[];
+    selectedType: GarmentType | null;
+    colour: Colour | undefined;
+    onSelect(type: GarmentType): void;
+}
+
+export function TypeGrid({ types, selectedType, colour, onSelect }: TypeGridProps): ReactElement {
+    const labels = useLabels();
+    return (
+        <OptionGrid>
+            {types.map((type) => (
+                <OptionTile
+                    key={type}
+                    label={labels.types[type]}
+                    isSelected={type === selectedType}
+                    onPress={() => onSelect(type)}
+                >
+                    <TypeIllustration type={type} colour={colour} />
+                </OptionTile>
+            ))}
+        </OptionGrid>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+    rowContent: { paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Garment } from '@lapel/domain/garments/garment';
+import type { GarmentPhoto } from '@lapel/domain/photos/garmentPhoto';
+import {
+    createFormValues,
+    createGarmentFormSchema,
+    EMPTY_FORM_VALUES,
+    resolveFields,
+    type Attributes,
+    type GarmentFormValues,
+    type ResolvedFields,
+} from '@lapel/domain/wardrobe/garmentForm';
+import { useRef, useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { createId } from '../../../store/createId';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectGarmentPhotos } from '../../photos/photosSelectors';
+import { saveGarment } from '../wardrobeThunks';
+import type { AttributeTarget } from './AttributeSheet';
+
+export interface GarmentForm {
+    garmentId: string;
+    control: Control<GarmentFormValues>;
+    values: GarmentFormValues;
+    fields: ResolvedFields;
+    hasTypeError: boolean;
+    /** The attribute whose sheet is open. */
+    openAttribute: AttributeTarget | null;
+    setOpenAttribute(target: AttributeTarget | null): void;
+    /** The values at the time of the call, for code that runs after an `await`. */
+    getValues(): GarmentFormValues;
+    setValues(values: Partial<GarmentFormValues>): void;
+    chooseAttributes(attributes: Partial<Attributes>): void;
+    updatePhoto(photoId: string, fields: Partial<GarmentPhoto>): void;
+    isSaved(): boolean;
+    allowLeaving(): void;
+    /** Validates and saves, then calls `onSaved`. */
+    save(onSaved: () => void): void;
+}
+
+/** The form of `garment` as it is on the first render, or of a new garment. */
+export function useGarmentForm(garment: Garment | undefined): GarmentForm {
+    const dispatch = useAppDispatch();
+    const language = useLanguage();
+    const [garmentId] = useState(() => garment?.id ?? createId());
+    const photos = useAppSelector((state) => selectGarmentPhotos(state, garmentId));
+    const importItem = useAppSelector((state) =>
+        garment?.isDraft ? state.photos.importItems.find(({ id }) => id === garmentId) : undefined,
+    );
+    const [initialValues] = useState(() => ({
+        ...(garment ? createFormValues(garment, photos, language) : EMPTY_FORM_VALUES),
+        typeCandidates: importItem?.typeCandidates ?? [],
+    }));
+    const { control, formState, getValues, setValue, handleSubmit } = useForm({
+        defaultValues: initialValues,
+        resolver: zodResolver(createGarmentFormSchema(language)),
+    });
+    const values = useWatch({ control, compute: (current: GarmentFormValues) => current });
+    const fields = resolveFields(values, language);
+    const [openAttribute, setOpenAttribute] = useState<AttributeTarget | null>(null);
+    const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+    const isSaved = useRef(false);
+
+    function setValues(changes: Partial<GarmentFormValues>): void {
+        for (const [name, value] of Object.entries(changes)) {
+            setValue(name as keyof GarmentFormValues, value, { shouldDirty: true });
+        }
+    }
+
+    const submit = useAsyncAction((onSaved: () => void) =>
+        handleSubmit(
+            (validValues) => {
+                dispatch(saveGarment({ garmentId, initialValues, values: validValues }));
+                isSaved.current = true;
+                onSaved();
+            },
+            (errors) => setOpenAttribute(errors.chosen ? { field: 'type' } : null),
+        )(),
+    );
+
+    return {
+        garmentId,
+        control,
+        values,
+        fields,
+        hasTypeError: formState.isSubmitted && fields.type === null,
+        openAttribute,
+        setOpenAttribute,
+        getValues,
+        setValues,
+        chooseAttributes: (attributes) =>
+            setValues({ chosen: { ...getValues().chosen, ...attributes } }),
+        updatePhoto: (photoId, photoFields) =>
+            setValues({
+                photos: getValues().photos.map((photo) =>
+                    photo.id === photoId ? { ...photo, ...photoFields } : photo,
+                ),
+            }),
+        isSaved: () => isSaved.current,
+        allowLeaving,
+        save: submit.run,
+    };
+}

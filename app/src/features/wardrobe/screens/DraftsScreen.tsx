@@ -1,0 +1,145 @@
+import type { Garment } from '@lapel/domain/garments/garment';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/core/Button';
+import { useConfirm } from '../../../components/core/ConfirmProvider';
+import { StackHeader } from '../../../components/core/Header';
+import type { IconName } from '../../../components/core/Icon';
+import { IconButton } from '../../../components/core/IconButton';
+import { Screen } from '../../../components/core/Screen';
+import { StateView } from '../../../components/core/StateView';
+import { Text } from '../../../components/core/Text';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { SPACING } from '../../../styles/metrics';
+import { ImportFailures, ImportProgressView } from '../../photos/components/ImportProgressView';
+import {
+    selectDrafts,
+    selectDraftStatuses,
+    selectImportProgress,
+    type DraftStatus,
+} from '../../photos/photosSelectors';
+import { importCleared } from '../../photos/photosSlice';
+import { useUndoToast } from '../../sync/syncHooks';
+import { GarmentTile, GRID_COLUMN_COUNT, GRID_CONTENT_STYLE } from '../components/GarmentTile';
+import { useGarmentActions } from '../useGarmentActions';
+import { acceptDrafts } from '../wardrobeThunks';
+
+const STATUS_ICONS: Record<Exclude<DraftStatus, 'ready'>, IconName> = {
+    pending: 'timer-sand',
+    blank: 'pencil-outline',
+    unsure: 'help-circle-outline',
+};
+
+/** An import at a glance: keep what the analysis was sure of in one tap, and review the rest. */
+export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElement {
+    const { t } = useTranslation(['wardrobe', 'common']);
+    const dispatch = useAppDispatch();
+    const confirm = useConfirm();
+    const showUndoToast = useUndoToast();
+    const { deleteWithUndo } = useGarmentActions();
+    const drafts = useAppSelector(selectDrafts);
+    const statuses = useAppSelector(selectDraftStatuses);
+    const { pendingIds } = useAppSelector(selectImportProgress);
+    const readyDrafts = drafts.filter(({ id }) => statuses[id] === 'ready');
+    const firstDraft = drafts.find(({ id }) => !pendingIds.has(id)) ?? drafts[0];
+    const openDraft = useCallback(
+        ({ id }: Garment) => navigation.navigate('DraftReview', { garmentId: id }),
+        [navigation],
+    );
+
+    async function discardImport(): Promise<void> {
+        const isConfirmed = await confirm({
+            title: t('drafts.discardTitle'),
+            message: t('drafts.discardMessage'),
+            confirmLabel: t('common:delete'),
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            dispatch(importCleared());
+            navigation.goBack();
+            deleteWithUndo(drafts);
+        }
+    }
+
+    if (firstDraft === undefined && pendingIds.size === 0) {
+        return (
+            <Screen header={<StackHeader title={t('drafts.title')} />}>
+                <ImportFailures />
+                <StateView
+                    artwork="check-all"
+                    title={t('drafts.doneTitle')}
+                    message={t('drafts.doneMessage')}
+                    action={{
+                        label: t('drafts.openWardrobe'),
+                        onPress: () => navigation.popTo('Tabs', { screen: 'Wardrobe' }),
+                    }}
+                />
+            </Screen>
+        );
+    }
+    const discardButton = (
+        <IconButton icon="trash-can-outline" label={t('drafts.discard')} onPress={discardImport} />
+    );
+    const footer = firstDraft && (
+        <>
+            {readyDrafts.length > 0 && (
+                <Button
+                    label={t('drafts.keepReady', { count: readyDrafts.length })}
+                    onPress={() =>
+                        showUndoToast(
+                            t('added', { count: readyDrafts.length }),
+                            dispatch(acceptDrafts(readyDrafts)),
+                        )
+                    }
+                />
+            )}
+            <Button
+                variant={readyDrafts.length > 0 ? 'text' : 'primary'}
+                label={t('drafts.reviewEach')}
+                onPress={() => openDraft(firstDraft)}
+            />
+        </>
+    );
+    return (
+        <Screen
+            hasOwnList
+            header={<StackHeader title={t('drafts.title')} trailing={discardButton} />}
+            footer={footer}
+        >
+            <View style={styles.status}>
+                <ImportProgressView />
+                <Text variant="label" colour="textSecondary">
+                    {t(pendingIds.size > 0 ? 'drafts.pendingHint' : 'drafts.hint')}
+                </Text>
+                <ImportFailures />
+            </View>
+            <FlashList
+                data={drafts}
+                numColumns={GRID_COLUMN_COUNT}
+                keyExtractor={({ id }) => id}
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={GRID_CONTENT_STYLE}
+                renderItem={({ item: draft }) => {
+                    const status = statuses[draft.id] ?? 'ready';
+                    return (
+                        <GarmentTile
+                            garment={draft}
+                            title={draft.name || t('drafts.untitled')}
+                            badgeLabel={status === 'ready' ? undefined : t(`drafts.${status}`)}
+                            badgeIcon={status === 'ready' ? undefined : STATUS_ICONS[status]}
+                            onPress={openDraft}
+                        />
+                    );
+                }}
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    status: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

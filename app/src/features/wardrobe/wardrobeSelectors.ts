@@ -1,0 +1,28 @@
+import type { Garment } from '@lapel/domain/garments/garment';
+import { countWearDays } from '@lapel/domain/history/insights';
+import { groupBatches } from '@lapel/domain/wardrobe/batches';
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { RootState } from '../../store/rootReducer';
+import { selectDocuments } from '../sync/syncSelectors';
+
+/** The live garments without the drafts, which wait in their own queue. */
+export const selectWardrobe = createSelector(
+    (state: RootState) => selectDocuments(state, 'garments'),
+    (garments): Garment[] => garments.filter(({ isDraft }) => !isDraft),
+);
+
+export const selectPiecesByBatchId = createSelector(
+    selectWardrobe,
+    (garments): ReadonlyMap<string, Garment[]> => {
+        const pieces = garments
+            .filter(({ batchId }) => batchId !== null)
+            .sort((first, second) => (first.id < second.id ? -1 : 1));
+        return new Map(groupBatches(pieces).map((group) => [group.id, group.pieces]));
+    },
+);
+
+export const selectWearCounts = createSelector(
+    (state: RootState) => selectDocuments(state, 'wears'),
+    countWearDays,
+);

@@ -1,0 +1,48 @@
+import type { Cutout } from '../contracts/vision';
+import { IDENTITY_TRANSFORM, type GarmentPhoto, type PhotoTransform } from '../photos/garmentPhoto';
+
+export const MIN_PHOTO_SCALE = 0.4;
+export const MAX_PHOTO_SCALE = 4;
+
+export function createPhoto(id: string, garmentId: string, createdAt: number): GarmentPhoto {
+    return {
+        id,
+        garmentId,
+        createdAt,
+        deletedAt: null,
+        remoteKey: null,
+        bgRemovedKey: null,
+        bgRemoved: false,
+        transform: IDENTITY_TRANSFORM,
+    };
+}
+
+/** The media key of the cut-out or of the original, whose key is the photo's id. */
+export function getDisplayedKey({ id, bgRemoved, bgRemovedKey }: GarmentPhoto): string {
+    return bgRemoved && bgRemovedKey !== null ? bgRemovedKey : id;
+}
+
+/** A doubtful cut-out is kept, but the original stays on display. */
+export function getCutoutFields(cutout: Cutout): Pick<GarmentPhoto, 'bgRemovedKey' | 'bgRemoved'> {
+    return { bgRemovedKey: cutout.cutoutKey, bgRemoved: !cutout.isDoubtful };
+}
+
+export function isIdentityTransform({ x, y, scale, rotation }: PhotoTransform): boolean {
+    return x === 0 && y === 0 && scale === 1 && rotation === 0;
+}
+
+function clampValue(value: number, min: number, max: number): number {
+    return Math.round(Math.min(max, Math.max(min, value)) * 1000) / 1000;
+}
+
+/** Keeps part of the photo inside its tile, and brings `rotation` into [0, 360). */
+export function normalizeTransform({ x, y, scale, rotation }: PhotoTransform): PhotoTransform {
+    const clampedScale = clampValue(scale, MIN_PHOTO_SCALE, MAX_PHOTO_SCALE);
+    const maxOffset = Math.max(0.5, clampedScale / 2);
+    return {
+        x: clampValue(x, -maxOffset, maxOffset),
+        y: clampValue(y, -maxOffset, maxOffset),
+        scale: clampedScale,
+        rotation: ((Math.round(rotation) % 360) + 360) % 360,
+    };
+}

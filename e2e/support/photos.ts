@@ -1,0 +1,20 @@
+import type { Locator, Page } from 'playwright-core';
+
+import { renderGarmentPhoto, renderLabelPhoto } from '../../dev/testing/photoFactories';
+
+/** Clicks `control`, and answers the file chooser that it opens with JPEG `photos`. */
+export async function choosePhotos(page: Page, control: Locator, photos: Buffer[]): Promise<void> {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);
+    await chooser.setFiles(
+        photos.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+    );
+}
+
+/** A red T-shirt from the front and from the back, and its care label. */
+export function renderThreeAngles(): Promise<Buffer[]> {
+    return Promise.all([
+        renderGarmentPhoto(),
+        renderGarmentPhoto({ background: '#9FA8A3' }),
+        renderLabelPhoto(['100% LINEN', 'MACHINE WASH 30', 'DO NOT BLEACH']),
+    ]);
+}
