@@ -13,6 +13,7 @@ export interface CityRecord extends Coordinates {
     population: number;
     /** In the order of `NAME_COLUMNS`. Empty for most cities. */
     translations: readonly string[];
+    /** Of `name`, then of each translation. */
     searchKeys: readonly string[];
 }
 
@@ -67,7 +68,7 @@ async function buildCityIndex(): Promise<CityIndex> {
 
 let cityIndexPromise: Promise<CityIndex> | undefined;
 
-/** Loads on first use: the list takes a second and 150 MB, which no other function should pay. */
+/** Loads on first use: no other function should pay for 130,000 records at start-up. */
 export function loadCityIndex(): Promise<CityIndex> {
     return (cityIndexPromise ??= buildCityIndex());
 }

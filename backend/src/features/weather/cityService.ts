@@ -8,7 +8,7 @@ import { loadCityIndex, toSearchKey, type CityIndex, type CityRecord } from './c
 import { NAME_COLUMNS } from './cityNames';
 
 /** A match counts as this many times the population, so "Bern" is not outranked by "Bernau". */
-const MATCH_WEIGHTS = { wholeName: 30, nameStart: 1, laterWord: 0.1 };
+const MATCH_WEIGHTS = { wholeName: 30, nameStart: 1, laterWord: 0.1, foreignNameStart: 0.02 };
 const MAX_RANKED_CITY_COUNT = 200;
 /** Countries whose cities are usually written with their state or province. */
 const COUNTRIES_WITH_STATES = ['US', 'CA', 'AU'];
@@ -41,23 +41,25 @@ function toCity(
     };
 }
 
-function getMatchWeight({ searchKeys }: CityRecord, key: string, laterWord: string): number {
+function getMatchWeight({ searchKeys }: CityRecord, key: string, language: Language): number {
     if (searchKeys.includes(key)) {
         return MATCH_WEIGHTS.wholeName;
     }
-    if (searchKeys.some((searchKey) => searchKey.startsWith(key))) {
+    if (searchKeys[0]?.startsWith(key) || searchKeys[1 + NAME_COLUMNS[language]]?.startsWith(key)) {
         return MATCH_WEIGHTS.nameStart;
     }
-    return searchKeys.some((searchKey) => searchKey.includes(laterWord))
-        ? MATCH_WEIGHTS.laterWord
+    if (searchKeys[0]?.includes(` ${key}`)) {
+        return MATCH_WEIGHTS.laterWord;
+    }
+    return searchKeys.some((searchKey) => searchKey.startsWith(key))
+        ? MATCH_WEIGHTS.foreignNameStart
         : 0;
 }
 
-function rankCities(index: CityIndex, key: string): CityRecord[] {
-    const laterWord = ` ${key}`;
+function rankCities(index: CityIndex, key: string, language: Language): CityRecord[] {
     const matches: { record: CityRecord; score: number }[] = [];
     for (const record of index.cities) {
-        const weight = getMatchWeight(record, key, laterWord);
+        const weight = getMatchWeight(record, key, language);
         if (weight > 0) {
             matches.push({ record, score: weight * (record.population + 1) });
         }
@@ -73,11 +75,14 @@ function rankQualifiedCities(index: CityIndex, key: string, language: Language):
     const words = key.split(' ');
     for (let qualifierLength = 1; qualifierLength < Math.min(words.length, 4); qualifierLength++) {
         const qualifier = words.slice(-qualifierLength).join(' ');
-        const records = rankCities(index, words.slice(0, -qualifierLength).join(' ')).filter(
-            ({ region, regionCode, countryCode }) =>
-                [region ?? '', regionCode, countryCode, getCountryName(countryCode, language)].some(
-                    (area) => toSearchKey(area).startsWith(qualifier),
-                ),
+        const records = rankCities(
+            index,
+            words.slice(0, -qualifierLength).join(' '),
+            language,
+        ).filter(({ region, regionCode, countryCode }) =>
+            [region ?? '', regionCode, countryCode, getCountryName(countryCode, language)].some(
+                (area) => toSearchKey(area).startsWith(qualifier),
+            ),
         );
         if (records.length > 0) {
             return records;
@@ -92,7 +97,7 @@ export async function searchCities(query: string, language: Language): Promise<C
         return [];
     }
     const index = await loadCityIndex();
-    const namedRecords = rankCities(index, key);
+    const namedRecords = rankCities(index, key, language);
     const records = (
         namedRecords.length > 0 ? namedRecords : rankQualifiedCities(index, key, language)
     ).slice(0, MAX_CITY_RESULT_COUNT);

@@ -1,4 +1,4 @@
-import { getLocalHour } from '@lapel/domain/core/dates';
+import { getLocalHour, HOUR_MS } from '@lapel/domain/core/dates';
 import type { Forecast, WeatherHour } from '@lapel/domain/weather/forecast';
 import { formatTemperature } from '@lapel/domain/weather/temperature';
 import type { ReactElement } from 'react';
@@ -54,7 +54,9 @@ export function HourlyStrip({ forecast, hours, now }: HourlyStripProps): ReactEl
                         </Text>
                         <WeatherIcon
                             symbol={symbol}
-                            isNight={getPosition(new Date(time), lat, lon).altitude < 0}
+                            isNight={
+                                getPosition(new Date(time + HOUR_MS / 2), lat, lon).altitude < 0
+                            }
                         />
                         <Text variant="label" weight="medium">
                             {temperature}
