@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '../core/language';
+import type { Language } from '../core/language';
 import type { Fit, Material, Pattern } from '../garments/attributes';
 import type { Colour } from '../garments/colours';
 import { MAX_COLOUR_COUNT } from '../garments/garment';
@@ -17,6 +17,8 @@ export interface NameAttributes {
     fit: Fit | null;
 }
 
+const TRIMMING_TYPES: readonly (GarmentType | undefined)[] = ['belt', 'tie'];
+
 function matchNameTerms(words: string[], language: Language, isCorrecting: boolean): Term[] {
     return matchTerms(words, { language, kind: 'garmentName', isCorrectable: () => isCorrecting });
 }
@@ -32,8 +34,13 @@ function findHeadType(terms: readonly Term[], language: Language): GarmentType |
         (term, index) => index > firstIndex && hasMarker(term, 'boundary'),
     );
     const typeTerms = terms.slice(0, endIndex < 0 ? undefined : endIndex).filter(hasType);
-    if (GARMENT_VOCABULARIES[language].isAdjectiveFirst) {
+    const { isAdjectiveFirst } = GARMENT_VOCABULARIES[language];
+    if (isAdjectiveFirst) {
         typeTerms.reverse();
+    }
+    // Shops append what comes with a piece: "midi dress belt", "blouse bow tie".
+    if (isAdjectiveFirst && typeTerms.length > 1 && TRIMMING_TYPES.includes(typeTerms[0]?.type)) {
+        typeTerms.shift();
     }
     const genericType = typeTerms[0]?.genericType;
     if (genericType === undefined) {
@@ -64,20 +71,4 @@ export function parseGarmentName(name: string, language: Language): NameAttribut
         pattern: patterns.find((pattern) => pattern !== 'graphic') ?? patterns[0] ?? null,
         fit: terms.find((term) => term.fit)?.fit ?? null,
     };
-}
-
-/** Returns the first material that `text` names in any language, tolerating a misread letter. */
-export function findMaterial(text: string): Material | null {
-    const words = splitWords(text);
-    for (const isCorrecting of [false, true]) {
-        for (const language of LANGUAGES) {
-            const term = matchNameTerms(words, language, isCorrecting).find(
-                ({ material }) => material,
-            );
-            if (term?.material) {
-                return term.material;
-            }
-        }
-    }
-    return null;
 }

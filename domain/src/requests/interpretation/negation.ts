@@ -41,7 +41,13 @@ export function isDirectlyNegated(terms: readonly Term[], index: number): boolea
 /** Whether the words after an occasion call it off: "is cancelled", "arbeite heute nicht". */
 export function isCancelled(terms: readonly Term[], index: number): boolean {
     const nextIndex = findAdjacentIndex(terms, index, 1, isFunctionWordOrTime);
-    return hasMarker(terms[nextIndex], 'cancellation') || isTrailingNegation(terms, nextIndex);
+    const isTimeCorrection =
+        hasMarker(terms[nextIndex], 'interjection') &&
+        terms[nextIndex + 1]?.dayOffset !== undefined;
+    return (
+        hasMarker(terms[nextIndex], 'cancellation') ||
+        (isTrailingNegation(terms, nextIndex) && !isTimeCorrection)
+    );
 }
 
 /** Whether the term at `index` is the adjective of "too cold for". */
@@ -82,10 +88,29 @@ export function isInNegationScope(
     return false;
 }
 
+/** Whether the piece that ends at `endIndex` "is too" something. "Too cold" is the weather. */
+function isCriticised(terms: readonly Term[], endIndex: number): boolean {
+    const isCopula = (term: Term): boolean =>
+        hasMarker(term, 'filler') && !hasMarker(term, 'excess');
+    const index = findAdjacentIndex(terms, endIndex, 1, isCopula);
+    const adjective = terms[index + 1];
+    return (
+        index > endIndex + 1 &&
+        hasMarker(terms[index], 'excess') &&
+        adjective !== undefined &&
+        (!adjective.isKnown || (adjective.formality ?? adjective.warmth) !== undefined)
+    );
+}
+
 /** Whether the words after the piece that ends at `endIndex` rule it out: "heels are out". */
 export function isRejected(terms: readonly Term[], endIndex: number): boolean {
+    if (isCriticised(terms, endIndex)) {
+        return true;
+    }
+    // "Heels? Never."
+    const startIndex = endIndex + (terms[endIndex + 1]?.text === '?' ? 2 : 1);
     let distance = 0;
-    for (let index = endIndex + 1; distance <= MAX_REJECTION_DISTANCE; index++) {
+    for (let index = startIndex; distance <= MAX_REJECTION_DISTANCE; index++) {
         const term = terms[index];
         if (hasMarker(term, 'rejection') || isTrailingNegation(terms, index)) {
             return true;
@@ -93,8 +118,12 @@ export function isRejected(terms: readonly Term[], endIndex: number): boolean {
         if (term === undefined || isClauseEnd(term) || isGarmentTerm(term)) {
             return false;
         }
-        if (hasMarker(term, 'possessive', 'negation', 'and', 'acceptance')) {
+        if (hasMarker(term, 'possessive', 'negation', 'acceptance')) {
             return false;
+        }
+        if (hasMarker(term, 'and')) {
+            // Folded, the Italian "è" (is) equals "e" (and).
+            return term.text === 'e' && hasMarker(terms[index + 1], 'rejection');
         }
         distance += isFunctionWordOrTime(term) ? 0 : 1;
     }

@@ -41,7 +41,11 @@ export function findOccasion(terms: readonly Term[]): Candidate<Occasion> | null
     ];
     const primaryCandidate = candidates.find(
         ({ index }) =>
-            !hasMarker(terms[findAdjacentIndex(terms, index, -1, isFunctionWord)], 'secondary'),
+            !hasMarker(
+                terms[findAdjacentIndex(terms, index, -1, isFunctionWord)],
+                'secondary',
+                'excess',
+            ),
     );
     return primaryCandidate ?? candidates[0] ?? null;
 }

@@ -1,11 +1,5 @@
-import {
-    findAdjacentIndex,
-    hasMarker,
-    isFunctionWord,
-    isTimeTerm,
-    type Term,
-} from '../matching/term';
-import type { Formality, Warmth } from '../vocabulary/vocabulary';
+import { findAdjacentIndex, hasMarker, isTimeTerm, type Term } from '../matching/term';
+import type { Formality, Marker, Warmth } from '../vocabulary/vocabulary';
 import { listCandidates } from './candidates';
 import { isInNegationScope } from './negation';
 
@@ -15,24 +9,37 @@ const OPPOSITE_FORMALITY: Record<Formality, Formality> = {
 };
 const OPPOSITE_WARMTH: Record<Warmth, Warmth> = { warmer: 'cooler', cooler: 'warmer' };
 
+const MAX_LEADING_TERM_COUNT = 4;
 const MAX_COLD_TEMPERATURE_C = 10;
 const MIN_HOT_TEMPERATURE_C = 26;
 /** No weather is this hot in Celsius, so a higher number is in Fahrenheit. */
 const MAX_CELSIUS_READING = 48;
 
-function findPreviousTerm(terms: readonly Term[], index: number): Term | undefined {
+/** Skips fillers and times, except those that also have one of `markers`. */
+function findPreviousTerm(
+    terms: readonly Term[],
+    index: number,
+    ...markers: Marker[]
+): Term | undefined {
     const isSkipped = (term: Term): boolean =>
-        !hasMarker(term, 'weatherSubject') && (hasMarker(term, 'filler') || isTimeTerm(term));
+        !hasMarker(term, ...markers) && (hasMarker(term, 'filler') || isTimeTerm(term));
     return terms[findAdjacentIndex(terms, index, -1, isSkipped)];
 }
 
-/** "too formal", "not too formal" and "less formal" ask for the opposite; "not formal enough" does not. */
+/**
+ * "Too formal", "not too formal", "less formal" and "overdressed" ask for the opposite.
+ * "Not formal enough" does not.
+ */
 function isInverted(terms: readonly Term[], index: number): boolean {
-    const previousTerm = findPreviousTerm(terms, index);
+    const previousTerm = findPreviousTerm(terms, index, 'excess', 'sufficiency');
     if (hasMarker(previousTerm, 'sufficiency') || hasMarker(terms[index + 1], 'sufficiency')) {
         return false;
     }
-    return hasMarker(previousTerm, 'excess', 'exception') || isInNegationScope(terms, index, 1);
+    return (
+        hasMarker(terms[index], 'excess') ||
+        hasMarker(previousTerm, 'excess', 'exception') ||
+        isInNegationScope(terms, index, 1)
+    );
 }
 
 /** "Smart but not too formal" is dressier: a plain statement outranks an inverted one. */
@@ -50,10 +57,22 @@ export function findFormality(terms: readonly Term[]): Formality | null {
     return findShift(terms, (term) => term.formality, OPPOSITE_FORMALITY);
 }
 
+/** Lists the words that lead up to an adjective, as in "it's not very". */
+function listLeadingTerms(terms: readonly Term[], index: number): Term[] {
+    const isLeading = (term: Term): boolean =>
+        hasMarker(term, 'filler', 'negation', 'weatherSubject') || isTimeTerm(term);
+    const startIndex = findAdjacentIndex(terms, index, -1, isLeading) + 1;
+    return terms.slice(Math.max(startIndex, index - MAX_LEADING_TERM_COUNT), index);
+}
+
+function hasWeatherSubject(terms: readonly Term[], index: number): boolean {
+    return listLeadingTerms(terms, index).some((term) => hasMarker(term, 'weatherSubject'));
+}
+
 function isAboutWeather(terms: readonly Term[], index: number): boolean {
-    const previousTerm = findPreviousTerm(terms, index);
     return (
-        hasMarker(previousTerm, 'weatherSubject', 'weatherNoun') ||
+        hasWeatherSubject(terms, index) ||
+        hasMarker(findPreviousTerm(terms, index), 'weatherNoun') ||
         hasMarker(terms[index + 1], 'weatherNoun')
     );
 }
@@ -77,15 +96,18 @@ function getTemperatureWarmth(terms: readonly Term[], index: number): Warmth | u
 
 /** Returns the clothes that the conditions call for: "it's warm" is `cooler`. */
 function getConditionWarmth(terms: readonly Term[], term: Term, index: number): Warmth | undefined {
+    // "It's not cold" states no need, whereas "I don't want to be cold" does.
+    const isDenied =
+        hasWeatherSubject(terms, index) &&
+        listLeadingTerms(terms, index).some((leadingTerm) => hasMarker(leadingTerm, 'negation'));
+    if (isDenied) {
+        // "Il ne fait pas chaud" is an understatement.
+        return term.warmth === 'warmer' ? 'warmer' : undefined;
+    }
     if (term.warmth !== undefined) {
         return isAboutWeather(terms, index) ? OPPOSITE_WARMTH[term.warmth] : undefined;
     }
-    // "It's not cold" states no need, whereas "I don't want to be cold" does.
-    const previousIndex = findAdjacentIndex(terms, index, -1, isFunctionWord);
-    const isDenied =
-        hasMarker(terms[previousIndex], 'negation') &&
-        hasMarker(terms[previousIndex - 1], 'weatherSubject');
-    return isDenied ? undefined : (term.condition ?? getTemperatureWarmth(terms, index));
+    return term.condition ?? getTemperatureWarmth(terms, index);
 }
 
 /** What the user asks of the clothes outranks what they say about the weather. */

@@ -95,6 +95,10 @@ export function findDayPart(
     const hours = listCandidates(terms, (_, index) => getClockHour(terms, index, isEvening));
     const namedPart = chooseCandidate(namedParts, terms, occasion);
     const hour = chooseCandidate(hours, terms, occasion);
+    // The Spanish "tarde" lasts until dark: "las ocho de la tarde" is the evening.
+    if (namedPart === 'afternoon' && hour !== null && hour % 12 >= 7) {
+        return 'evening';
+    }
     if (namedPart !== null || hour === null) {
         return namedPart;
     }

@@ -16,6 +16,17 @@ const MIN_LENGTH_BY_EDIT: Record<Edit, number> = {
     substitution: 6,
 };
 
+const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
+
+/** A wrong vowel or a neighbouring key. Other substitutions mostly give real words. */
+function isLikelySubstitution(first: string, second: string): boolean {
+    return (
+        /[aeiouy]{2}/.test(first + second) ||
+        KEYBOARD_ROWS.includes(first + second) ||
+        KEYBOARD_ROWS.includes(second + first)
+    );
+}
+
 function getSoundKey(word: string, rules: SpellingRules): string {
     return rules
         .reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), word)
@@ -39,7 +50,9 @@ function findEdit(typed: string, expected: string): Edit | null {
         return typed.slice(index + 1) === expected.slice(index) ? 'insertion' : null;
     }
     if (typed.slice(index + 1) === expected.slice(index + 1)) {
-        return 'substitution';
+        return isLikelySubstitution(typed.charAt(index), expected.charAt(index))
+            ? 'substitution'
+            : null;
     }
     const isSwapped = typed[index] === expected[index + 1] && typed[index + 1] === expected[index];
     return isSwapped && typed.slice(index + 2) === expected.slice(index + 2)
@@ -63,7 +76,7 @@ export function createSpellingCorrector(
         const candidates =
             candidatesByInitial.get(initial) ??
             [...index.words]
-                .filter((word) => word.startsWith(initial) && word.length >= MIN_CORRECTED_LENGTH)
+                .filter((word) => word.startsWith(initial))
                 .filter((word) => hasContent(index, word) || word.length >= LONG_WORD_LENGTH - 1)
                 .map((word) => ({ word, key: getSoundKey(word, rules) }));
         candidatesByInitial.set(initial, candidates);
@@ -86,7 +99,7 @@ export function createSpellingCorrector(
             }) ??
             candidates.find(
                 (candidate) =>
-                    candidate.word.length >= LONG_WORD_LENGTH &&
+                    candidate.key.length >= LONG_WORD_LENGTH &&
                     findEdit(key, candidate.key) !== null,
             );
         return match?.word ?? null;
@@ -110,10 +123,14 @@ function findModifier(index: PhraseIndex, prefix: string): string | undefined {
 export function splitCompound(index: PhraseIndex, word: string): string[] | null {
     for (let length = 3; length <= word.length - MIN_COMPOUND_PART_LENGTH; length++) {
         const head = word.slice(length);
-        if (hasContent(index, head)) {
-            const modifier = findModifier(index, word.slice(0, length));
-            const isSecondType = modifier && getWordMeaning(index, modifier)?.type;
-            return modifier && !isSecondType ? [modifier, head] : [head];
+        const modifier = findModifier(index, word.slice(0, length));
+        if (modifier && hasContent(index, head)) {
+            // A "Hosenrock" is one piece, not two.
+            return getWordMeaning(index, modifier)?.type ? [head] : [modifier, head];
+        }
+        const { type, colour, occasion } = getWordMeaning(index, head) ?? {};
+        if ((type ?? colour ?? occasion) !== undefined) {
+            return [head];
         }
     }
     for (let length = word.length - 3; length >= MIN_COMPOUND_PART_LENGTH; length--) {

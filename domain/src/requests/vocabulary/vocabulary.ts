@@ -38,7 +38,7 @@ export type Marker =
     | 'determiner'
     /** Words that do not count as distance between related terms. */
     | 'filler'
-    /** "too" */
+    /** "too", and words that imply it: "overdressed". */
     | 'excess'
     /** "enough" */
     | 'sufficiency'

@@ -10,6 +10,7 @@ export const FR_GARMENTS: GarmentVocabulary = {
         [/qu/g, 'k'],
         [/[ea][nm](?=[^aeiounm])/g, 'an'],
         [/y/g, 'i'],
+        [/g(?=[ei])/g, 'j'],
     ],
     types: {
         tShirt: 't-shirt(s|), tee-shirt(s|), tshirt, teeshirt, tee, crop top',
