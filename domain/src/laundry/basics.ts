@@ -22,7 +22,11 @@ export interface BasicsInput {
     packedIds: ReadonlySet<string>;
 }
 
-function listNeededTypes(pieces: readonly Garment[], cleanBasics: Garment[]): GarmentType[] {
+/** The types of basics that are worn with `pieces`, whether or not the user owns them. */
+export function listNeededTypes(
+    pieces: readonly Pick<Garment, 'type' | 'warmth'>[],
+    cleanBasics: readonly Pick<Garment, 'type'>[],
+): GarmentType[] {
     const hasType = (types: readonly GarmentType[]): boolean =>
         pieces.some(({ type }) => types.includes(type));
     const isCold = pieces.some(({ warmth }) => warmth >= COLD_WEATHER_WARMTH);

@@ -28,7 +28,7 @@ const DELICATE_MATERIALS: readonly (Material | null)[] = ['silk', 'velvet'];
 const UNWASHABLE_MATERIALS: readonly (Material | null)[] = ['leather', 'suede', 'rubber', 'metal'];
 
 /** CIELAB bounds: a light piece is pale and nearly neutral, so its dye cannot stain. */
-const MIN_LIGHT_LIGHTNESS = 75;
+const MIN_LIGHT_LIGHTNESS = 70;
 const MAX_LIGHT_CHROMA = 28;
 const MAX_DARK_LIGHTNESS = 46;
 const MAX_DARK_CHROMA = 40;

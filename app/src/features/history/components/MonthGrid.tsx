@@ -165,7 +165,7 @@ export function MonthGrid({ today, selectedDate, onSelect }: MonthGridProps): Re
 const styles = StyleSheet.create({
     month: { gap: SPACING.xs, marginHorizontal: -SPACING.xs },
     header: { flexDirection: 'row', alignItems: 'center' },
-    week: { flexDirection: 'row' },
+    week: { minHeight: SPACING.xxl, flexDirection: 'row' },
     cell: { flex: 1 },
     frame: { borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.control },
     collage: { borderRadius: RADIUS.control - 2 },
