@@ -15,6 +15,6 @@ export function renderThreeAngles(): Promise<Buffer[]> {
     return Promise.all([
         renderGarmentPhoto(),
         renderGarmentPhoto({ background: '#9FA8A3' }),
-        renderLabelPhoto(['100% LINEN', 'MACHINE WASH 30', 'DO NOT BLEACH']),
+        renderLabelPhoto(['100% LINEN', 'MACHINE WASH 30°C', 'DO NOT BLEACH']),
     ]);
 }

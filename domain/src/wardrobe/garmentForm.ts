@@ -15,10 +15,9 @@ import {
     type GarmentType,
     type TypeDefaults,
 } from '../garments/garmentTypes';
-import { suggestGarmentName } from '../labels/garmentName';
-import { garmentPhotoSchema, type GarmentPhoto } from '../photos/garmentPhoto';
+import type { GarmentPhoto } from '../photos/garmentPhoto';
 import { parseGarmentName } from '../requests/parseGarmentName';
-import { isBlankDraft } from './drafts';
+import { isBlankDraft, suggestFactualName } from './drafts';
 import { parsePrice } from './price';
 
 /** Fields that follow the type until the user sets them. */
@@ -47,7 +46,7 @@ const formValuesSchema = z.object({
     analysed: z.custom<Partial<Attributes>>(),
     estimatedFields: garmentSchema.shape.estimatedFields,
     typeCandidates: z.array(garmentTypeSchema),
-    photos: z.array(garmentPhotoSchema).max(MAX_PHOTOS_PER_GARMENT),
+    photos: z.array(z.custom<GarmentPhoto>()).max(MAX_PHOTOS_PER_GARMENT),
     coverPhotoId: garmentSchema.shape.coverPhotoId,
 });
 export type GarmentFormValues = z.infer<typeof formValuesSchema>;
@@ -110,7 +109,7 @@ export function createFormValues(
     const decimalSeparator = language === 'en' ? '.' : ',';
     return {
         ...values,
-        typedName: name === suggestGarmentName(garment, language) ? null : name,
+        typedName: name === suggestFactualName(garment, language) ? null : name,
         priceText: price?.toFixed(2).replace('.', decimalSeparator) ?? '',
         chosen: pickAttributes(garment, [...confirmedFields, ...changedDetails]),
         analysed: pickAttributes(garment, ANALYSED_FIELDS),
@@ -142,14 +141,15 @@ export function resolveFields(values: GarmentFormValues, language: Language): Re
     const entered = { ...getNamedAttributes(values, language), ...values.chosen };
     const attributes = { ...EMPTY_ATTRIBUTES, ...values.analysed, ...entered };
     const type: GarmentType | null = attributes.type;
+    const estimatedFields = values.estimatedFields.filter((field) => !(field in entered));
     const suggestedName =
-        type === null ? '' : suggestGarmentName({ ...attributes, type }, language);
+        type === null ? '' : suggestFactualName({ ...attributes, type, estimatedFields }, language);
     return {
         ...getTypeDefaults(type ?? 'tShirt'),
         ...attributes,
         name: values.typedName?.trim().replace(/\s+/g, ' ') || suggestedName,
         price: parsePrice(values.priceText) ?? null,
-        estimatedFields: values.estimatedFields.filter((field) => !(field in entered)),
+        estimatedFields,
     };
 }
 

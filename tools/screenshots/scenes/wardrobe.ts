@@ -149,7 +149,9 @@ export const scenes: Scene[] = [
             await capture(page, 'estimates');
 
             await getButton(page, t('photos:addAngle')).click();
+            await page.waitForFunction("document.querySelector('video')?.currentTime > 1");
             await getButton(page, t('photos:camera.shutter')).click();
+            await getButton(page, t('done')).waitFor();
             await capture(page, 'camera');
             await getButton(page, t('done')).click();
             await getButton(page, t('photos:analysis.start')).scrollIntoViewIfNeeded();

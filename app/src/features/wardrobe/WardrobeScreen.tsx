@@ -126,7 +126,7 @@ function FilledWardrobe({ garments, onAdd }: { garments: Garment[]; onAdd(): voi
             trailing={
                 <>
                     <IconButton
-                        icon="checkbox-multiple-marked-circle-outline"
+                        icon="check-circle-outline"
                         label={t('selection.start')}
                         onPress={() => setSelectedIds(new Set())}
                     />

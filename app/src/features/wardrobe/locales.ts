@@ -155,7 +155,7 @@ export const wardrobeCatalogue = defineCatalogue({
             toReview_other: '{{count}} pieces to review',
             remaining_one: '{{count}} to review',
             remaining_other: '{{count}} to review',
-            hint: 'Tap a piece to change it. Those with a badge need a look.',
+            hint: 'Tap a piece to change it. Check those with a badge.',
             pendingHint: 'You can leave this screen. The import carries on while Lapel is open.',
             untitled: 'New piece',
             pending: 'Waiting',

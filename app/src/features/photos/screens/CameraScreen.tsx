@@ -1,3 +1,4 @@
+import { MAX_PHOTOS_PER_GARMENT } from '@lapel/domain/core/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,8 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
     const { targetScreen, maxCount } = route.params;
 
     function getHint(photoCount: number): string {
-        if (photoCount === 0) {
+        // The editor asks for fewer than the maximum when it has a photo already.
+        if (photoCount === 0 && maxCount >= MAX_PHOTOS_PER_GARMENT) {
             return t('camera.frameHint');
         }
         return t(targetScreen === 'Import' ? 'camera.nextPieceHint' : 'camera.labelHint');

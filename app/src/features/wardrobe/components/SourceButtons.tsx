@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,13 +7,16 @@ import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { SPACING } from '../../../styles/metrics';
 
+export const SOURCE_BUTTON_HEIGHT = 112;
+
 interface SourceButtonsProps {
     onCamera(): void;
     onLibrary(): void;
+    leading?: ReactNode;
 }
 
-/** The two places that a photo can come from. */
-export function SourceButtons({ onCamera, onLibrary }: SourceButtonsProps): ReactElement {
+/** The two sources of a photo. */
+export function SourceButtons({ onCamera, onLibrary, leading }: SourceButtonsProps): ReactElement {
     const { t } = useTranslation('photos');
     const sources = [
         { icon: 'camera-outline', label: t('takePhotos'), onPress: onCamera },
@@ -21,6 +24,7 @@ export function SourceButtons({ onCamera, onLibrary }: SourceButtonsProps): Reac
     ] as const;
     return (
         <View style={styles.row}>
+            {leading}
             {sources.map(({ icon, label, onPress }) => (
                 <Card
                     key={icon}
@@ -43,9 +47,10 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: SPACING.sm },
     card: {
         flex: 1,
-        minHeight: 112,
+        minHeight: SOURCE_BUTTON_HEIGHT,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: SPACING.sm,
+        paddingHorizontal: SPACING.xs,
+        paddingVertical: SPACING.sm,
     },
 });

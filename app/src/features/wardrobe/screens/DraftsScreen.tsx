@@ -10,12 +10,14 @@ import { StackHeader } from '../../../components/core/Header';
 import type { IconName } from '../../../components/core/Icon';
 import { IconButton } from '../../../components/core/IconButton';
 import { Screen } from '../../../components/core/Screen';
+import { Skeleton } from '../../../components/core/Skeleton';
 import { StateView } from '../../../components/core/StateView';
 import { Text } from '../../../components/core/Text';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { ImportFailures, ImportProgressView } from '../../photos/components/ImportProgressView';
+import { TILE_ASPECT_RATIO } from '../../photos/components/PhotoImage';
 import {
     selectDrafts,
     selectDraftStatuses,
@@ -123,6 +125,13 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
                 keyExtractor={({ id }) => id}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={GRID_CONTENT_STYLE}
+                ListEmptyComponent={
+                    <View style={styles.skeletons}>
+                        {Array.from({ length: GRID_COLUMN_COUNT }, (_, index) => (
+                            <Skeleton key={index} style={styles.skeleton} />
+                        ))}
+                    </View>
+                }
                 renderItem={({ item: draft }) => {
                     const status = statuses[draft.id] ?? 'ready';
                     return (
@@ -142,4 +151,6 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
 
 const styles = StyleSheet.create({
     status: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+    skeletons: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+    skeleton: { flex: 1, aspectRatio: TILE_ASPECT_RATIO },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,9 @@ import type { ScreenProps } from '../../../navigation/routes';
 import type { ImageSource } from '../../../services/ImageEncoder';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useDocument } from '../../sync/syncHooks';
-import { SourceButtons } from '../components/SourceButtons';
+import { GarmentThumbnail } from '../components/GarmentThumbnail';
+import { MissingGarmentScreen } from '../components/MissingGarmentScreen';
+import { SOURCE_BUTTON_HEIGHT, SourceButtons } from '../components/SourceButtons';
 import { CategoryRings } from '../components/TypePicker';
 import { AnalysisPanel } from '../editor/AnalysisPanel';
 import { AttributeFields, NameField, TypeCandidates } from '../editor/AttributeFields';
@@ -34,9 +36,10 @@ export function GarmentEditorScreen({
     const { deleteWithUndo } = useGarmentActions();
     const { garmentId, sources } = route.params ?? {};
     const garment = useDocument('garments', garmentId);
+    const [isNew] = useState(garment === undefined);
     const form = useGarmentForm(garment);
     const analysis = useAnalysis(form);
-    const intake = usePhotoIntake(form, () => garment === undefined && analysis.runIfAllowed());
+    const intake = usePhotoIntake(form, () => isNew && analysis.runIfAllowed());
     const { fields } = form;
     const photoCount = form.values.photos.length;
 
@@ -48,9 +51,13 @@ export function GarmentEditorScreen({
         }
     }, [sources, intake]);
 
+    if (!isNew && garment === undefined) {
+        return <MissingGarmentScreen />;
+    }
+
     function handleSaved(): void {
         playSuccessHaptic();
-        if (garment === undefined) {
+        if (isNew) {
             showToast(t('editor.added', { name: fields.name }));
         }
         form.allowLeaving();
@@ -73,7 +80,18 @@ export function GarmentEditorScreen({
     const emptyPhotos = intake.isPending ? (
         <Skeleton style={styles.skeleton} />
     ) : (
-        <SourceButtons onCamera={intake.openCamera} onLibrary={intake.openLibrary} />
+        <SourceButtons
+            onCamera={intake.openCamera}
+            onLibrary={intake.openLibrary}
+            leading={
+                fields.type && (
+                    <GarmentThumbnail
+                        garment={{ ...fields, type: fields.type }}
+                        size={SOURCE_BUTTON_HEIGHT}
+                    />
+                )
+            }
+        />
     );
     return (
         <Screen
