@@ -1,5 +1,6 @@
+import type { Occasion } from '../garments/attributes';
 import { findPieces, type Candidates } from './candidates';
-import type { StylistContext } from './context';
+import type { StylistInput } from './inputs';
 import { createLayout, type Layout } from './layout';
 import type { Piece } from './piece';
 
@@ -16,7 +17,20 @@ export interface History {
 /** Finite, so that the search can still rank banned outfits and step out of them. */
 const BANNED_COST = 100;
 const REPEATED_CORE_COST = 0.6;
+const DISMISSED_CORE_COST = 0.2;
+const MINOR_REPEAT_COST = 0.06;
 const SECONDARY_PIECE_COST_SHARE = 0.15;
+
+/** Here the right outfit matters more than a new one. */
+const REPEATABLE_OCCASIONS: readonly (Occasion | null)[] = [
+    'interview',
+    'wedding',
+    'funeral',
+    'sport',
+    'outdoors',
+    'beach',
+    'lounge',
+];
 
 /** A sum does not depend on order, and identical pieces of a batch give the same key. */
 function getOutfitKey({ pieces }: Layout): number {
@@ -39,7 +53,7 @@ export function listCoreKeys({ dress, bottom, top, knit }: Layout): number[] {
     return keys;
 }
 
-export function createHistory(context: StylistContext, candidates: Candidates): History {
+export function createHistory({ context, request }: StylistInput, candidates: Candidates): History {
     const bannedKeys = new Set<number>();
     const coreCosts = new Map<number, number>();
     const lookCosts = new Map<string, number>();
@@ -62,11 +76,16 @@ export function createHistory(context: StylistContext, candidates: Candidates): 
     }
 
     for (const itemIds of context.dismissedOutfits) {
-        addShown(findPieces(candidates, itemIds), 0);
+        const layout = createLayout(findPieces(candidates, itemIds));
+        bannedKeys.add(getOutfitKey(layout));
+        addCores(layout, DISMISSED_CORE_COST);
     }
+    const repeatCost = REPEATABLE_OCCASIONS.includes(request.occasion)
+        ? MINOR_REPEAT_COST
+        : REPEATED_CORE_COST;
     context.recentOutfits.forEach((itemIds, index) => {
         // Where a pair must repeat, the one worn longest ago is the cheapest.
-        const cost = REPEATED_CORE_COST * (0.5 + 0.5 / (index + 1));
+        const cost = repeatCost * (0.5 + 0.5 / (index + 1));
         addCores(createLayout(findPieces(candidates, itemIds)), cost);
     });
 

@@ -72,8 +72,8 @@ export function getVisibleTop({ knit, top, dress }: Layout): Piece | null {
 }
 
 /** A top under a pullover shows a collar at most. */
-export function isHidden(piece: Piece, layout: Layout): boolean {
-    return piece === layout.top && piece !== getVisibleTop(layout);
+export function getHiddenTop(layout: Layout): Piece | null {
+    return layout.top === getVisibleTop(layout) ? null : layout.top;
 }
 
 export function hasTop({ top, knit, dress }: Layout): boolean {

@@ -49,7 +49,11 @@ function listJudgedTraits({ kind, tags, pieces }: FeedbackEntry): Trait[] {
     if (isAboutConditions && kind !== 'loved') {
         return [];
     }
-    const traits = [...new Set(pieces.flatMap(listTraits))];
+    const traitSet = new Set<Trait>();
+    for (const piece of pieces) {
+        listTraits(piece).forEach((trait) => traitSet.add(trait));
+    }
+    const traits = [...traitSet];
     return tags.includes('wrongColours')
         ? traits.filter((trait) => COLOUR_TRAITS.includes(trait))
         : traits;

@@ -52,7 +52,7 @@ export const DRESS_CODES: Record<Occasion, DressCode> = {
         unsuitableTypes: [...OFF_DUTY, 'eveningDress'],
     },
     interview: {
-        formality: 4.1, tolerance: 0.4, dressinessGain: 0.1, hours: [9, 17],
+        formality: 4.1, tolerance: 0.4, dressinessGain: 0.1, hours: [8, 17],
         favouredTypes: [...TAILORED, 'dressShoes', 'loafers', 'heels', 'tie', 'belt', 'bag'],
         discouragedTypes: [...CASUAL, 'longSleeve', 'camisole', 'jacket', 'beanie', 'sunglasses'],
         unsuitableTypes: [...OFF_DUTY, 'eveningDress', 'sandals', 'hat'],
@@ -100,7 +100,7 @@ export const DRESS_CODES: Record<Occasion, DressCode> = {
             'jeans', 'chinos', 'skirt', 'dress', 'jumpsuit', 'boots', 'flats', 'loafers', 'sandals'],
     },
     outdoors: {
-        formality: 2, tolerance: 0.6, dressinessGain: 0.1, hours: [9, 18],
+        formality: 2, tolerance: 0.6, dressinessGain: 0.1, hours: [8, 18],
         favouredTypes: ['tShirt', 'longSleeve', 'sweater', 'sweatshirt', 'hoodie', 'jeans', 'shorts',
             'jacket', 'gilet', 'pufferJacket', 'raincoat', 'boots', 'runningShoes', 'hat', 'beanie'],
         discouragedTypes: ['blouse', 'camisole', 'trousers', 'skirt', 'dress', 'coat', 'trenchCoat',

@@ -63,7 +63,7 @@ export function rankAlternatives(
     if (replacedPiece === undefined) {
         return [];
     }
-    const history = createHistory(input.context, outfit.candidates);
+    const history = createHistory(input, outfit.candidates);
     return rankReplacements(outfit, replacedPiece)
         .filter(({ pieces }) => !history.isBanned(createLayout(pieces)))
         .slice(0, maxCount)

@@ -1,5 +1,5 @@
 import { createLayout, isWearable, setPiece, type Layout } from './layout';
-import type { Piece, Position } from './piece';
+import { POSITIONS, type Piece, type Position } from './piece';
 import type { Scorer } from './scorer';
 import { createShortlists } from './shortlist';
 
@@ -36,12 +36,19 @@ interface Search<Item extends Piece> {
 
 const LAYER_POSITIONS = ['knit', 'blazer', 'outer'] as const;
 
+/** Accessories first: they are new at that stage, and may change which clothes are best. */
+const REFINEMENT_ORDER = [
+    ...POSITIONS.slice(POSITIONS.indexOf('head')),
+    ...POSITIONS.slice(0, POSITIONS.indexOf('head')),
+];
+
 /** What boots, a scarf, a beanie and gloves can add after the layers are chosen. */
 const FINISHING_CLO = 0.2;
 
-const BEAM_WIDTH_PER_STRUCTURE = 4;
-const BEAM_WIDTH = 20;
-const FINALIST_COUNT = 4;
+const BEAM_WIDTH_PER_STRUCTURE = 3;
+const BEAM_WIDTH = 12;
+const FINALIST_COUNT = 3;
+const FULL_SHORTLIST_PIECE_COUNT = 60;
 const MAX_REFINEMENT_PASS_COUNT = 4;
 const PREFERRED_PIECE_BONUS = 1;
 
@@ -81,6 +88,9 @@ function listCores<Item extends Piece>({ shortlists, lockedPieces }: Search<Item
 
 function runBeam<Item extends Piece>(search: Search<Item>): Candidate<Item>[] {
     const { shortlists, evaluate } = search;
+    const breadth = getBreadth(shortlists);
+    const widthPerStructure = breadth * BEAM_WIDTH_PER_STRUCTURE;
+    const width = breadth * BEAM_WIDTH;
     const getPendingClo = (layerIndex: number): number =>
         LAYER_POSITIONS.slice(layerIndex).reduce(
             (sum, position) =>
@@ -94,30 +104,28 @@ function runBeam<Item extends Piece>(search: Search<Item>): Candidate<Item>[] {
 
     const corePendingClo = getPendingClo(0);
     const cores = listCores(search).map((pieces) => evaluate(pieces, corePendingClo));
-    let beam = selectBeam(cores, 2 * BEAM_WIDTH_PER_STRUCTURE, BEAM_WIDTH);
+    let beam = selectBeam(cores, 2 * widthPerStructure, width);
     LAYER_POSITIONS.forEach((position, index) => {
         const pendingClo = getPendingClo(index + 1);
         const candidates = beam
             .flatMap(({ pieces }) => [pieces, ...listExtensions(pieces, position)])
             .map((pieces) => evaluate(pieces, pendingClo));
-        beam = selectBeam(candidates, BEAM_WIDTH_PER_STRUCTURE, 2 * BEAM_WIDTH);
+        beam = selectBeam(candidates, widthPerStructure, 2 * width);
     });
 
     const dressedCandidates = beam.map(({ pieces }) => evaluate(pieces, null));
-    const shodCandidates = selectBeam(
-        dressedCandidates,
-        BEAM_WIDTH_PER_STRUCTURE,
-        BEAM_WIDTH,
-    ).flatMap(({ pieces }) => {
-        const extensions = listExtensions(pieces, 'shoes');
-        const options = extensions.length > 0 ? extensions : [pieces];
-        return selectBeam(
-            options.map((option) => evaluate(option, null)),
-            1,
-            1,
-        );
-    });
-    return selectBeam(shodCandidates, 2, FINALIST_COUNT);
+    const shodCandidates = selectBeam(dressedCandidates, widthPerStructure, width).flatMap(
+        ({ pieces }) => {
+            const extensions = listExtensions(pieces, 'shoes');
+            const options = extensions.length > 0 ? extensions : [pieces];
+            return selectBeam(
+                options.map((option) => evaluate(option, null)),
+                1,
+                1,
+            );
+        },
+    );
+    return selectBeam(shodCandidates, 2 * breadth, breadth * FINALIST_COUNT);
 }
 
 /** Adds, replaces or removes one piece at a time until nothing improves. Accessories enter here. */
@@ -125,35 +133,42 @@ function refineCandidate<Item extends Piece>(
     { shortlists, lockedPieces, evaluate }: Search<Item>,
     start: Candidate<Item>,
 ): Candidate<Item> {
+    const openPositions = REFINEMENT_ORDER.filter((position) =>
+        lockedPieces.every((piece) => piece.position !== position),
+    );
     let best = start;
-    const tryPieces = (pieces: Item[]): void => {
+    let lastImprovedPosition: Position | null = null;
+    const tryPieces = (pieces: Item[], position: Position): void => {
         const candidate = evaluate(pieces, null);
         if (candidate !== null && candidate.cost < best.cost) {
             best = candidate;
+            lastImprovedPosition = position;
         }
     };
     for (let passIndex = 0; passIndex < MAX_REFINEMENT_PASS_COUNT; passIndex++) {
-        const passStart = best;
-        for (const [position, shortlist] of shortlists) {
-            const current = best.pieces.find((piece) => piece.position === position);
-            if (current !== undefined && lockedPieces.includes(current)) {
-                continue;
+        for (const position of openPositions) {
+            if (passIndex > 0 && (lastImprovedPosition ?? position) === position) {
+                return best;
             }
+            const current = best.pieces.find((piece) => piece.position === position);
             const others = best.pieces.filter((piece) => piece !== current);
             if (current !== undefined && position !== 'shoes') {
-                tryPieces(others);
+                tryPieces(others, position);
             }
-            for (const piece of shortlist) {
+            for (const piece of shortlists.get(position) ?? []) {
                 if (piece !== current) {
-                    tryPieces([...others, piece]);
+                    tryPieces([...others, piece], position);
                 }
             }
         }
-        if (best === passStart) {
-            break;
-        }
     }
     return best;
+}
+
+/** Short lists are cheap to search, so a small wardrobe gets a wider beam in the same time. */
+function getBreadth(shortlists: ReadonlyMap<Position, readonly Piece[]>): number {
+    const pieceCount = [...shortlists.values()].reduce((sum, { length }) => sum + length, 0);
+    return Math.max(1, Math.floor((FULL_SHORTLIST_PIECE_COUNT / pieceCount) ** 3));
 }
 
 /**

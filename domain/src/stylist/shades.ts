@@ -84,5 +84,7 @@ export function getHueDistance(first: Shade, second: Shade): number {
 
 /** The CIE76 colour difference. */
 export function getColourDistance({ lab: first }: Shade, { lab: second }: Shade): number {
-    return Math.hypot(first[0] - second[0], first[1] - second[1], first[2] - second[2]);
+    return Math.sqrt(
+        (first[0] - second[0]) ** 2 + (first[1] - second[1]) ** 2 + (first[2] - second[2]) ** 2,
+    );
 }

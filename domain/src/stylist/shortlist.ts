@@ -12,6 +12,9 @@ const SHORTLIST_LENGTHS: Partial<Record<Position, number>> = {
 };
 const ACCESSORY_SHORTLIST_LENGTH = 3;
 
+/** A wardrobe up to this size is searched whole. */
+const MAX_UNPRUNED_PIECE_COUNT = 45;
+
 const REPEATED_TYPE_COST = 0.015;
 const REPEATED_LOOK_COST = 0.04;
 const SEED_COST = 0.012;
@@ -79,7 +82,10 @@ export function createShortlists<Item extends Piece>(
     const shortlists = new Map<Position, Item[]>();
     for (const [position, entries] of entriesByPosition) {
         const length = SHORTLIST_LENGTHS[position] ?? ACCESSORY_SHORTLIST_LENGTH;
-        shortlists.set(position, pickVaried(entries, length));
+        shortlists.set(
+            position,
+            pickVaried(entries, pieces.length > MAX_UNPRUNED_PIECE_COUNT ? length : Infinity),
+        );
     }
     for (const piece of lockedPieces) {
         shortlists.set(piece.position, [piece]);

@@ -40,7 +40,7 @@ function searchDistinctOutfits(
     lockedPieces: readonly Piece[],
 ): SearchResult<Piece>[] {
     const { request, shownOutfits = [], maxOutfitCount = MAX_OUTFIT_COUNT } = input;
-    const history = createHistory(input.context, candidates);
+    const history = createHistory(input, candidates);
     for (const itemIds of shownOutfits) {
         history.addShown(findPieces(candidates, itemIds), SHOWN_PIECE_COST);
     }

@@ -38,9 +38,12 @@ function getTopTip({ layout, occasion, isFormal }: Setting): Tip | null {
     if (!hasWaistband || !isTuckable || RELAXED_OCCASIONS.includes(occasion)) {
         return ['leaveUntucked', visibleTop, bottom];
     }
-    const isTailored = isFormal || bottom.formality >= 3;
-    return isTailored && visibleTop === top
-        ? ['tuckFully', top]
+    if (visibleTop === knit && bottom.type !== 'skirt') {
+        return ['foldHem', knit];
+    }
+    const isTailored = isFormal || (bottom.formality >= 3 && visibleTop.formality >= 3);
+    return (isTailored && visibleTop === top) || visibleTop.type === 'bodysuit'
+        ? ['tuckFully', visibleTop]
         : ['tuckFront', visibleTop, bottom];
 }
 
@@ -71,16 +74,17 @@ function getLayerTip({ layout, occasion, weather, isFormal, isCold }: Setting): 
     return top?.type === 'shirt' && isWarm ? ['rollSleeves', top] : null;
 }
 
-function getLegTip({ layout, isFormal, isCold }: Setting): Tip | null {
+function getLegTip({ layout, occasion, isFormal, isCold }: Setting): Tip | null {
     const { bottom, dress, shoes } = layout;
     const skirted = [dress, bottom].find((piece) => ['dress', 'skirt'].includes(piece?.type ?? ''));
-    if (shoes === null) {
+    if (shoes === null || occasion === 'lounge' || occasion === 'outdoors') {
         return null;
     }
     if (skirted && isCold) {
         return ['addTights', skirted, shoes];
     }
-    const isCuffable = bottom?.type === 'jeans' || bottom?.type === 'chinos';
+    const isCuffable =
+        (bottom?.type === 'jeans' || bottom?.type === 'chinos') && shoes.type !== 'heels';
     return isCuffable && !isFormal && (!isCold || shoes.type === 'boots')
         ? ['cuffHem', bottom, shoes]
         : null;
@@ -106,7 +110,8 @@ function getAccessoryTip({ layout, occasion }: Setting): Tip | null {
         return ['matchBelt', shoes];
     }
     const leadPiece = layout.dress ?? getVisibleTop(layout);
-    const isNeeded = layout.dress !== null || !RELAXED_OCCASIONS.includes(occasion);
+    const isNeeded =
+        layout.dress !== null || (!RELAXED_OCCASIONS.includes(occasion) && occasion !== 'funeral');
     return leadPiece && isNeeded ? ['plainAccessories', leadPiece] : null;
 }
 

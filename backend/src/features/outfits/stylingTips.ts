@@ -17,6 +17,13 @@ export const STYLING_TIPS = {
         de: 'Steck {a:acc} nur vorne in {b:acc}.',
         it: 'Infila solo il davanti {a:di} {b:in}.',
     },
+    foldHem: {
+        en: 'Let {a} end at your waistband, and fold the hem under if it hangs lower.',
+        fr: 'Faites tomber {a} à la ceinture, en repliant le bas si nécessaire.',
+        es: 'Deja que {a} acabe en la cintura y dobla el bajo hacia dentro si sobra.',
+        de: 'Lass {a:acc} am Hosenbund enden und schlag den Saum nach innen, falls er länger ist.',
+        it: 'Fai finire {a} in vita e ripiega l’orlo all’interno se scende di più.',
+    },
     leaveUntucked: {
         en: 'Wear {a} untucked, so that it falls easily over {b}.',
         fr: 'Portez {a} par-dessus {b}, sans {a|le|la|les|les} rentrer.',

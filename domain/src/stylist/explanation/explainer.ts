@@ -2,7 +2,7 @@ import { isAvailable } from '../../garments/garment';
 import type { Factor, Reason } from '../../outfits/outfit';
 import { getRatingBand, roundRating } from '../../outfits/rating';
 import type { Candidates } from '../candidates';
-import { createLayout, isHidden, setPiece } from '../layout';
+import { createLayout, getHiddenTop, setPiece } from '../layout';
 import { sortByPosition, type Piece } from '../piece';
 import type { StyledOutfit } from '../results';
 import { convertToRating, sumPenalties, type Finding, type Scorer } from '../scorer';
@@ -41,6 +41,8 @@ const MAX_REASON_COUNT = 3;
 const RIVALS_PER_PIECE = 2;
 const MAX_MARGIN_BONUS = 0.2;
 const REPEATED_MESSAGE_DISCOUNT = 0.12;
+const REPEATED_PIECE_DISCOUNT = 0.1;
+const MIN_EXTRA_REASON_STRENGTH = 0.25;
 
 /**
  * Measures how much each factor decided: how much worse it gets, on average, when one piece is
@@ -85,14 +87,35 @@ function listClaims(subject: Subject): Claim[] {
     return claims;
 }
 
-/** Returns the strongest claim of each factor, strongest first. */
-function rankClaims(claims: Claim[], getBonus: (claim: Claim) => number): Claim[] {
-    return claims
-        .map((claim) => ({ ...claim, salience: claim.salience + getBonus(claim) }))
-        .sort((first, second) => second.salience - first.salience)
-        .filter(
-            ({ factor }, index, all) => all.findIndex((other) => other.factor === factor) === index,
-        );
+function listGarmentIds({ parameters }: Claim): string[] {
+    return Object.values(parameters).flatMap((value) =>
+        typeof value === 'object' ? (value.garmentId ?? []) : [],
+    );
+}
+
+/** Takes the strongest claims, one a factor, preferring those about pieces not yet mentioned. */
+function selectClaims(claims: readonly Claim[], getBonus: (claim: Claim) => number): Claim[] {
+    const selectedClaims: Claim[] = [];
+    while (selectedClaims.length < MAX_REASON_COUNT) {
+        const mentionedIds = selectedClaims.flatMap(listGarmentIds);
+        const getStrength = (claim: Claim): number =>
+            claim.salience +
+            getBonus(claim) -
+            REPEATED_PIECE_DISCOUNT *
+                mentionedIds.filter((id) => listGarmentIds(claim).includes(id)).length;
+        const [strongest] = claims
+            .filter((claim) => selectedClaims.every(({ factor }) => factor !== claim.factor))
+            .sort((first, second) => getStrength(second) - getStrength(first));
+        const isPadding =
+            selectedClaims.length >= MIN_REASON_COUNT &&
+            strongest !== undefined &&
+            getStrength(strongest) < MIN_EXTRA_REASON_STRENGTH;
+        if (strongest === undefined || isPadding) {
+            break;
+        }
+        selectedClaims.push(strongest);
+    }
+    return selectedClaims;
 }
 
 /** The lower the rating, the more of the explanation goes to what is wrong. */
@@ -135,7 +158,7 @@ export function createExplainer(
         const layout = createLayout(pieces);
         const subject: Subject = {
             layout,
-            visiblePieces: pieces.filter((piece) => !isHidden(piece, layout)),
+            visiblePieces: pieces.filter((piece) => piece !== getHiddenTop(layout)),
             needs,
             writer,
             hasFlaw: (key) =>
@@ -146,22 +169,20 @@ export function createExplainer(
                 ) >= MIN_NOTICEABLE_PENALTY,
         };
         const margins = getFactorMargins(pieces, findings, scorer, candidates);
-        const claims = rankClaims(
+        const claims = selectClaims(
             listClaims(subject),
             ({ factor, id }) =>
                 Math.min(MAX_MARGIN_BONUS, Math.max(0, 2 * (margins.get(factor) ?? 0))) -
                 REPEATED_MESSAGE_DISCOUNT * (useCounts.get(id) ?? 0),
         );
-        const merits = claims
-            .slice(0, MAX_REASON_COUNT)
-            .map(({ factor, id, parameters }): Reason => {
-                const useCount = useCounts.get(id) ?? 0;
-                useCounts.set(id, useCount + 1);
-                return {
-                    factor,
-                    text: writer.write(id, parameters, Math.abs(needs.context.seed) + useCount),
-                };
-            });
+        const merits = claims.map(({ factor, id, parameters }): Reason => {
+            const useCount = useCounts.get(id) ?? 0;
+            useCounts.set(id, useCount + 1);
+            return {
+                factor,
+                text: writer.write(id, parameters, Math.abs(needs.context.seed) + useCount),
+            };
+        });
 
         const gaps = listGapNotices(pieces, namedPieces, scorer, candidates);
         const faults = describeFlaws(findings, needs, writer).filter(

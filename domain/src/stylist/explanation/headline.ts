@@ -5,6 +5,9 @@ import { isSingleColour } from './colourClaims';
 import type { MessageId } from './messages/en';
 import { getPalette } from './palette';
 
+/** Longer colour names would push the headline onto a second line. */
+const MAX_PAIR_LENGTH = 22;
+
 const PATTERN_MESSAGE_IDS: Partial<Record<string, MessageId>> = {
     striped: 'paletteStriped',
     checked: 'paletteChecked',
@@ -52,7 +55,10 @@ function listPaletteFragments(subject: Subject): string[] {
     }
     if (second !== undefined && second.position !== 'shoes') {
         const otherColour = writer.nameColour(second.shade.colour);
-        fragments.push(writer.writeFragment('palettePair', { colour, otherColour }));
+        const pair = writer.writeFragment('palettePair', { colour, otherColour });
+        if (pair.length <= MAX_PAIR_LENGTH) {
+            fragments.push(pair);
+        }
         const contrast = Math.abs(first.shade.lightness - second.shade.lightness);
         if (contrast > 2 * CLEAR_LIGHTNESS_CONTRAST) {
             fragments.push(writer.writeFragment('paletteContrast'));

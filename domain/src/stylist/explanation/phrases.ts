@@ -8,12 +8,15 @@ import {
     type TypeGrammar,
 } from '../../labels/garmentName';
 import { getLabels, LABEL_LOCALES } from '../../labels/labels';
+import { parseGarmentName } from '../../requests/parseGarmentName';
 import type { StylistGarment } from '../stylistGarment';
 
 /** A definite noun phrase that a template can inflect and agree with. */
 export interface Phrase extends Pick<TypeGrammar, 'gender' | 'number'> {
     /** `form` is a German case, a Romance preposition, `bare` for no article, or empty. */
     inflect(form: string): string;
+    /** Set where the phrase names a garment. */
+    garmentId?: string;
 }
 
 /** How much is needed to tell a garment from the others that a text mentions. */
@@ -92,13 +95,19 @@ function inflectGerman(grammar: TypeGrammar, colour: Colour | null, form: string
 }
 
 /** Whether the name only describes the garment, so that "the blazer" says the same in less. */
-function hasDescriptiveName({ name, type, colours }: StylistGarment): boolean {
+function hasDescriptiveName({ name, type, colours }: StylistGarment, language: Language): boolean {
     const foldedName = foldText(name);
     const words = Object.values(LABEL_LOCALES).flatMap(({ typeNouns, colourWords }) => [
         typeNouns[type][0],
         ...colours.flatMap((colour) => colourWords[colour]),
     ]);
-    return foldedName === '' || words.some((word) => foldedName.includes(foldText(word)));
+    return (
+        foldedName === '' ||
+        words.some((word) => foldedName.includes(foldText(word))) ||
+        ([language, 'en'] as const).some(
+            (nameLanguage) => parseGarmentName(name, nameLanguage).type === type,
+        )
+    );
 }
 
 function getNamedColour({ type, colours, material }: StylistGarment): Colour | null {
@@ -119,12 +128,14 @@ export function createGarmentPhrase(
     language: Language,
 ): Phrase {
     const grammar = getTypeGrammar(garment.type, language);
-    const isNameShown = detail === 'name' || !hasDescriptiveName(garment);
-    const colour = detail === 'colour' && !isNameShown ? getNamedColour(garment) : null;
-    const name = isNameShown ? ` ${quoteName(garment.name, language)}` : '';
     return {
-        ...grammar,
+        gender: grammar.gender,
+        number: grammar.number,
+        garmentId: garment.id,
         inflect(form) {
+            const isNameShown = detail === 'name' || !hasDescriptiveName(garment, language);
+            const colour = detail === 'colour' && !isNameShown ? getNamedColour(garment) : null;
+            const name = isNameShown ? ` ${quoteName(garment.name, language)}` : '';
             if (language === 'de') {
                 return inflectGerman(grammar, colour, form) + name;
             }
@@ -148,7 +159,8 @@ export function createColourPhrase(colour: Colour, language: Language): Phrase {
             : LABEL_LOCALES[language].colourWords[colour][0];
     const grammar: TypeGrammar = { noun, gender: 'masculine', number: 'singular' };
     return {
-        ...grammar,
+        gender: grammar.gender,
+        number: grammar.number,
         inflect: (form) =>
             form === 'bare' || language === 'en' || language === 'de'
                 ? noun

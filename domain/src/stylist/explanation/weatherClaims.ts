@@ -3,13 +3,13 @@ import { getKnownMaterial } from '../piece';
 import { getFeltTempC, STRONG_WIND_MS, type WearForecast } from '../wearForecast';
 import type { AddClaim, Subject } from './claim';
 
-const WIDE_TEMP_RANGE_C = 7;
+const WIDE_TEMP_RANGE_C = 6;
 const NOTICEABLE_WIND_CHILL_C = 3;
 const COOL_TEMP_C = 17;
 const COLD_TEMP_C = 10;
 const MILD_TEMP_C = 18;
 const HOT_TEMP_C = 25;
-const MAX_LIGHT_OUTFIT_CLO = 0.46;
+const MAX_LIGHT_TOP_CLO = 0.17;
 
 function findRainClaims(
     { layout, writer }: Subject,
@@ -70,10 +70,11 @@ function findHeatClaims(
 ): void {
     const { outer, blazer, knit, pieces } = layout;
     const top = getVisibleTop(layout);
-    if (outer || blazer || knit || top === null) {
+    if (outer || blazer || knit || top === null || forecast.firstWetHour !== null) {
         return;
     }
-    if (forecast.warmestHour.tempC >= HOT_TEMP_C && layout.clo <= MAX_LIGHT_OUTFIT_CLO) {
+    const isLight = top.position === 'dress' ? top.season <= 0 : top.clo <= MAX_LIGHT_TOP_CLO;
+    if (forecast.warmestHour.tempC >= HOT_TEMP_C && isLight) {
         const hottestHour = writer.describeHour(forecast.warmestHour);
         const linenPiece = pieces.find(
             (piece) => !piece.isAccessory && getKnownMaterial(piece) === 'linen',
@@ -83,7 +84,7 @@ function findHeatClaims(
             ...hottestHour,
             a: writer.name(linenPiece ?? top),
         });
-    } else if (forecast.minTempC >= MILD_TEMP_C && forecast.firstWetHour === null) {
+    } else if (forecast.minTempC >= MILD_TEMP_C) {
         const { temp } = writer.describeHour({ ...forecast.coldestHour, tempC: forecast.minTempC });
         addClaim('noLayerNeeded', 0.5, { temp });
     }

@@ -1,4 +1,4 @@
-import { getVisibleTop, isHidden, type Layout } from '../layout';
+import { getHiddenTop, getVisibleTop, type Layout } from '../layout';
 import type { Needs } from '../needs';
 import type { Piece } from '../piece';
 import { getColourDistance, getHueDistance, type Shade } from '../shades';
@@ -42,13 +42,17 @@ function checkLeather(first: Piece, second: Piece, report: Report): void {
     }
 }
 
-function checkPair(first: Piece, second: Piece, _needs: Needs, report: Report): void {
+function checkPair(first: Piece, second: Piece, { request }: Needs, report: Report): void {
     const { shade: firstShade } = first;
     const { shade: secondShade } = second;
     if (firstShade === null || secondShade === null) {
         return;
     }
-    const weight = Math.min(1, Math.sqrt(first.prominence * second.prominence));
+    // Sportswear is expected to be loud.
+    const weight = Math.min(
+        request.occasion === 'sport' ? 0.1 : 1,
+        Math.sqrt(first.prominence * second.prominence),
+    );
     const isEcho =
         first.garment.colours.includes(secondShade.colour, 1) ||
         second.garment.colours.includes(firstShade.colour, 1) ||
@@ -84,8 +88,9 @@ function checkPalette(layout: Layout, needs: Needs, report: Report): void {
     let minLightness = 100;
     let maxLightness = 0;
     let hasInterest = false;
+    const hiddenTop = getHiddenTop(layout);
     for (const piece of layout.pieces) {
-        if (isHidden(piece, layout)) {
+        if (piece === hiddenTop) {
             continue;
         }
         const { shade, isAccessory, isPatterned, position } = piece;

@@ -1,4 +1,4 @@
-import { getVisibleTop, hasTop, isHidden } from '../layout';
+import { getHiddenTop, getVisibleTop, hasTop } from '../layout';
 import type { Piece } from '../piece';
 import type { FactorRules } from './rules';
 import { createTypePairLookup } from './typePairs';
@@ -34,7 +34,7 @@ const getLayeringPenalty = createTypePairLookup([
     [['sweater'], ['polo', 'blouse', 'tankTop', 'camisole'], 0.025],
     [['cardigan'], ['blazer', 'eveningDress'], 0.08],
     [['blazer'], ['jacket', 'gilet'], 0.25],
-    [['blazer'], ['pufferJacket', 'raincoat'], 0.06],
+    [['blazer'], ['pufferJacket', 'raincoat', 'eveningDress'], 0.06],
 ]);
 
 const UPPER_POSITIONS = ['outer', 'blazer', 'knit', 'top', 'dress'];
@@ -72,7 +72,7 @@ export const LAYER_RULES: FactorRules = {
         report('noShoes', shoes || pendingClo !== null ? 0 : 0.1);
         report(null, knit && top && blazer ? 0.02 : 0);
         report(null, blazer && outer && formality < 3.8 ? 0.02 : 0);
-        if (top !== null && top.type !== 'shirt' && isHidden(top, layout)) {
+        if (top !== null && top.type !== 'shirt' && top === getHiddenTop(layout)) {
             // A print or a strong colour is wasted under a pullover.
             report(null, 0.01 + (top.isPatterned ? 0.03 : 0) + 0.03 * (top.shade?.intensity ?? 0));
         }

@@ -1,14 +1,21 @@
 import type { Needs } from '../needs';
-import type { Piece, Trait } from '../piece';
+import type { Piece } from '../piece';
 import TRAIT_AFFINITIES from './traitAffinities.json';
 
 /**
  * Log-odds that people put two traits in one outfit, under the alphabetically first trait.
  * `tools/affinity/fit.ts` writes the table.
  */
-export type AffinityTable = Partial<Record<Trait, Partial<Record<Trait, number>>>>;
+const TABLE: Record<string, Record<string, number>> = TRAIT_AFFINITIES;
 
-const TABLE: AffinityTable = TRAIT_AFFINITIES;
+/** `TABLE` in both directions. */
+const WEIGHTS = new Map<string, Map<string, number>>();
+for (const [trait, row] of Object.entries(TABLE)) {
+    for (const [otherTrait, weight] of Object.entries(row)) {
+        WEIGHTS.set(trait, (WEIGHTS.get(trait) ?? new Map()).set(otherTrait, weight));
+        WEIGHTS.set(otherTrait, (WEIGHTS.get(otherTrait) ?? new Map()).set(trait, weight));
+    }
+}
 
 const MAX_PENALTY = 0.38;
 const GAIN = 2.4;
@@ -22,10 +29,9 @@ const KNOWN_CONTEXT_WEIGHT = 0.45;
 export function getTraitAffinity(first: Piece, second: Piece): number {
     let affinity = 0;
     for (const trait of first.traits) {
+        const row = WEIGHTS.get(trait);
         for (const otherTrait of second.traits) {
-            const weight =
-                trait < otherTrait ? TABLE[trait]?.[otherTrait] : TABLE[otherTrait]?.[trait];
-            affinity += weight ?? 0;
+            affinity += row?.get(otherTrait) ?? 0;
         }
     }
     return affinity;

@@ -11,14 +11,14 @@ interface Typed {
 export function createTypePairLookup(
     rows: readonly TypePairRow[],
 ): (first: Typed, second: Typed) => number {
-    const values: Partial<Record<GarmentType, Partial<Record<GarmentType, number>>>> = {};
+    const values = new Map<GarmentType, Map<GarmentType, number>>();
     for (const [firstTypes, secondTypes, value] of rows) {
         for (const first of firstTypes) {
             for (const second of secondTypes) {
-                (values[first] ??= {})[second] = value;
-                (values[second] ??= {})[first] = value;
+                values.set(first, (values.get(first) ?? new Map()).set(second, value));
+                values.set(second, (values.get(second) ?? new Map()).set(first, value));
             }
         }
     }
-    return (first, second) => values[first.type]?.[second.type] ?? 0;
+    return (first, second) => values.get(first.type)?.get(second.type) ?? 0;
 }

@@ -1,0 +1,108 @@
+import {
+    buildHours,
+    buildPiece,
+    buildRequest,
+    buildStylistContext,
+} from '../../../../dev/testing/stylistFactories';
+import { LANGUAGES, type Language } from '../../core/language';
+import type { Garment } from '../../garments/garment';
+import type { GarmentType } from '../../garments/garmentTypes';
+import type { StylistContext } from '../context';
+import { styleOutfit } from '../styleOutfit';
+import type { MessageId } from './messages/en';
+import { createGarmentPhrase } from './phrases';
+import { fillTemplate } from './template';
+import { MESSAGES } from './writer';
+
+const shorts = buildPiece('shorts', 'beige');
+const sandals = buildPiece('sandals', 'tan');
+
+function explain(garments: Garment[], context: StylistContext): string {
+    const itemIds = garments.map(({ id }) => id);
+    const { headline, reasons } = styleOutfit({
+        garments,
+        itemIds,
+        context,
+        request: buildRequest(),
+    });
+    return [headline, ...reasons.map(({ text }) => text)].join('\n');
+}
+
+describe('sentences', () => {
+    const hotDay = buildStylistContext({ hours: buildHours([30]) });
+
+    it.each(LANGUAGES)('keep a garment’s name literal in %s', (language) => {
+        const name = '<b>{{count}}</b> $t(x) $& {a}';
+        const context = buildStylistContext({ ...hotDay, profile: { language } });
+
+        expect(
+            explain([buildPiece('tShirt', 'red', { name }), shorts, sandals], context),
+        ).toContain(name);
+    });
+
+    it('state a material that the user set', () => {
+        const shirt = buildPiece('shirt', 'white', { material: 'linen' });
+
+        expect(explain([shirt, shorts, sandals], hotDay)).toContain('linen');
+    });
+
+    it('never state an estimated material', () => {
+        const shirt = buildPiece('shirt', 'white', {
+            material: 'linen',
+            estimatedFields: ['material'],
+        });
+
+        expect(explain([shirt, shorts, sandals], hotDay)).not.toContain('linen');
+    });
+
+    it('do not praise a print that a sweater hides', () => {
+        const tShirt = buildPiece('tShirt', 'red', { pattern: 'striped' });
+        const outfit = [buildPiece('sweater', 'navy'), tShirt, buildPiece('chinos', 'beige')];
+
+        expect(explain(outfit, buildStylistContext())).not.toMatch(/T-shirt|stripes|\bred\b/i);
+    });
+
+    it('use the user’s temperature unit', () => {
+        const context = buildStylistContext({
+            ...hotDay,
+            profile: { temperatureUnit: 'fahrenheit' },
+        });
+
+        expect(explain([buildPiece('tShirt', 'red'), shorts, sandals], context)).toContain('86°');
+    });
+});
+
+describe('grammar', () => {
+    it.each<[Language, GarmentType, string, string]>([
+        ['en', 'jeans', '{a} {a|is|are}', 'the white jeans are'],
+        ['fr', 'scarf', '{a}', 'l’écharpe blanche'],
+        ['fr', 'sweater', '{a:de}', 'du pull blanc'],
+        ['fr', 'boots', '{a:à} {a|m|f|ms|fs}', 'aux bottes blanches fs'],
+        ['es', 'coat', '{a:de}', 'del abrigo blanco'],
+        ['es', 'boots', '{a:a}', 'a las botas blancas'],
+        ['de', 'coat', '{a}', 'der weiße Mantel'],
+        ['de', 'coat', '{a:acc}', 'den weißen Mantel'],
+        ['de', 'shirt', '{a:acc}', 'das weiße Hemd'],
+        ['de', 'blouse', '{a:dat}', 'der weißen Bluse'],
+        ['de', 'boots', '{a:dat}', 'den weißen Stiefeln'],
+        ['it', 'boots', '{a:di}', 'degli stivali bianchi'],
+        ['it', 'raincoat', '{a:su}', 'sull’impermeabile bianco'],
+        ['it', 'skirt', '{a:in}', 'nella gonna bianca'],
+        ['it', 'jeans', '{a:da}', 'dai jeans bianchi'],
+    ])('inflects in %s: %s with %s', (language, type, template, expected) => {
+        const a = createGarmentPhrase(buildPiece(type, 'white'), 'colour', language);
+
+        expect(fillTemplate(template, { a })).toBe(expected);
+    });
+
+    it.each(LANGUAGES)('uses in %s only the parameters that English gets', (language) => {
+        const listKeys = (messages: string | readonly string[]) =>
+            [...String(messages).matchAll(/\{(\w+)/g)].map(([, key]) => key);
+
+        for (const id of Object.keys(MESSAGES.en) as MessageId[]) {
+            expect(listKeys(MESSAGES.en[id])).toEqual(
+                expect.arrayContaining(listKeys(MESSAGES[language][id])),
+            );
+        }
+    });
+});

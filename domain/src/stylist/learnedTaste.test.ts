@@ -1,0 +1,60 @@
+import { buildPiece } from '../../../dev/testing/stylistFactories';
+import { simulateLearning } from '../../../tools/benchmark/support/stylistLearning';
+import { createGarment } from '../garments/garment';
+import { createLayout, isWearable } from './layout';
+import { learnTaste } from './learnedTaste';
+import { preparePieces } from './piece';
+import { createSwipeCards } from './swipeCards';
+
+const pieces = [buildPiece('hoodie', 'red'), buildPiece('jeans', 'black')];
+
+it('halves the suggestions that simulated users dislike within 30 entries', () => {
+    const rates = [1, 2].map(simulateLearning);
+
+    const sum = (key: 'before' | 'after') => rates.reduce((total, rate) => total + rate[key], 0);
+    expect(sum('after')).toBeLessThan(sum('before') / 2);
+});
+
+it('lets wear feedback outweigh a swipe', () => {
+    const { traitWeights } = learnTaste([
+        { kind: 'swipeLike', tags: [], pieces },
+        { kind: 'notMe', tags: [], pieces },
+    ]);
+
+    expect(traitWeights.get('hoodie')).toBeLessThan(0);
+});
+
+it('takes "too cold" as a matter of warmth, not of taste', () => {
+    const { traitWeights, tempShiftC } = learnTaste([{ kind: 'notMe', tags: ['tooCold'], pieces }]);
+
+    expect(tempShiftC).toBeLessThan(0);
+    expect(traitWeights.size).toBe(0);
+});
+
+it('blames only the colours for "wrong colours"', () => {
+    const { traitWeights } = learnTaste([{ kind: 'notMe', tags: ['wrongColours'], pieces }]);
+
+    expect([traitWeights.has('red'), traitWeights.has('hoodie')]).toEqual([true, false]);
+});
+
+describe('swipe cards', () => {
+    const cards = createSwipeCards({ seed: 3, count: 18 });
+
+    it('are wearable', () => {
+        const layouts = cards.map((card) =>
+            createLayout(
+                preparePieces(
+                    card.map((piece) =>
+                        createGarment({ id: 'id', createdAt: 0, name: '', ...piece }),
+                    ),
+                ),
+            ),
+        );
+
+        expect(layouts.every((layout) => isWearable(layout) && layout.shoes !== null)).toBe(true);
+    });
+
+    it('all differ', () => {
+        expect(new Set(cards.map((card) => JSON.stringify(card))).size).toBe(cards.length);
+    });
+});
