@@ -1,12 +1,13 @@
 import type { IsoDate } from '@lapel/domain/core/primitives';
 import { getMonthStart, listMonthWeeks } from '@lapel/domain/history/calendar';
 import type { Wear } from '@lapel/domain/outfits/outfit';
+import { useNavigation } from '@react-navigation/native';
 import { getCalendars } from 'expo-localization';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { playSelectionHaptic } from '../../../components/core/haptics';
+import { Icon } from '../../../components/core/Icon';
 import { IconButton } from '../../../components/core/IconButton';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
@@ -37,40 +38,30 @@ interface DayCellProps {
     date: IsoDate;
     today: IsoDate;
     wears: readonly Wear[] | undefined;
-    isSelected: boolean;
-    onSelect(date: IsoDate): void;
 }
 
-const DayCell = memo(function DayCell({
-    date,
-    today,
-    wears = [],
-    isSelected,
-    onSelect,
-}: DayCellProps): ReactElement {
+/** Opens the day's outfits, or the screen that logs one. */
+const DayCell = memo(function DayCell({ date, today, wears = [] }: DayCellProps): ReactElement {
     const { t } = useTranslation('history');
+    const navigation = useNavigation();
     const colours = useColours();
     const fullDate = useFormatters().formatDate(date, 'full');
     const [wear] = wears;
     const isFuture = date > today;
-    const isEmphasised = isSelected || date === today;
+    const isToday = date === today;
     return (
         <Touchable
             aria-label={
                 wear ? t('calendar.day', { date: fullDate, count: wears.length }) : fullDate
             }
-            aria-selected={isSelected}
             disabled={isFuture}
             style={styles.cell}
-            onPress={() => {
-                playSelectionHaptic();
-                onSelect(date);
-            }}
+            onPress={() => navigation.navigate(wear ? 'WearDay' : 'LogWear', { date })}
         >
             <Text
                 variant="caption"
-                weight={isEmphasised ? 'semiBold' : 'regular'}
-                colour={isEmphasised ? 'primary' : 'textSecondary'}
+                weight={isToday ? 'semiBold' : 'regular'}
+                colour={isToday ? 'primary' : 'textSecondary'}
                 maxFontSizeMultiplier={1.4}
                 isCentred
             >
@@ -79,12 +70,14 @@ const DayCell = memo(function DayCell({
             {(wear || !isFuture) && (
                 <View
                     aria-hidden
-                    style={[styles.frame, isSelected && { borderColor: colours.primary }]}
+                    style={[styles.frame, isToday && { borderColor: colours.primary }]}
                 >
                     {wear ? (
                         <DayCollage wear={wear} />
                     ) : (
-                        <View style={[styles.blank, { backgroundColor: colours.surface }]} />
+                        <View style={[styles.blank, { backgroundColor: colours.surface }]}>
+                            <Icon name="plus" size={16} colour={isToday ? 'primary' : 'outline'} />
+                        </View>
                     )}
                 </View>
             )}
@@ -92,17 +85,11 @@ const DayCell = memo(function DayCell({
     );
 });
 
-interface MonthGridProps {
-    today: IsoDate;
-    selectedDate: IsoDate;
-    onSelect(date: IsoDate): void;
-}
-
-export function MonthGrid({ today, selectedDate, onSelect }: MonthGridProps): ReactElement {
+export function MonthGrid({ today }: { today: IsoDate }): ReactElement {
     const { t } = useTranslation('history');
     const { formatDate } = useFormatters();
     const wearsByDate = useAppSelector(selectWearsByDate);
-    const [monthStart, setMonthStart] = useState(getMonthStart(selectedDate));
+    const [monthStart, setMonthStart] = useState(getMonthStart(today));
     const nextMonthStart = getMonthStart(monthStart, 1);
     const weeks = listMonthWeeks(monthStart, FIRST_WEEKDAY);
 
@@ -110,14 +97,7 @@ export function MonthGrid({ today, selectedDate, onSelect }: MonthGridProps): Re
         return date < monthStart || date >= nextMonthStart ? (
             <View key={date} style={styles.cell} />
         ) : (
-            <DayCell
-                key={date}
-                date={date}
-                today={today}
-                wears={wearsByDate.get(date)}
-                isSelected={date === selectedDate}
-                onSelect={onSelect}
-            />
+            <DayCell key={date} date={date} today={today} wears={wearsByDate.get(date)} />
         );
     }
 
@@ -169,5 +149,10 @@ const styles = StyleSheet.create({
     cell: { flex: 1 },
     frame: { borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.control },
     collage: { borderRadius: RADIUS.control - 2 },
-    blank: { aspectRatio: CELL_ASPECT_RATIO, borderRadius: RADIUS.control - 2 },
+    blank: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        aspectRatio: CELL_ASPECT_RATIO,
+        borderRadius: RADIUS.control - 2,
+    },
 });

@@ -44,12 +44,10 @@ export function WearCard({ wear, outfit }: { wear: Wear; outfit: Outfit }): Reac
                 onPress={() => navigation.navigate('Outfit', { outfitId: outfit.id })}
                 style={styles.summary}
             >
-                <View style={styles.collage}>
-                    <OutfitCollage garments={garments} aspectRatio={1} />
-                </View>
+                <OutfitCollage garments={garments} aspectRatio={1.3} />
                 <View style={styles.texts}>
                     <Text weight="semiBold">{outfit.headline}</Text>
-                    <Text variant="caption" colour="textSecondary" numberOfLines={3}>
+                    <Text variant="label" colour="textSecondary">
                         {garments
                             .filter(({ deletedAt }) => deletedAt === null)
                             .map(({ name }) => name)
@@ -80,9 +78,8 @@ export function WearCard({ wear, outfit }: { wear: Wear; outfit: Outfit }): Reac
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.md, padding: SPACING.md },
-    summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-    collage: { width: '38%' },
-    texts: { flex: 1, gap: SPACING.xs },
+    summary: { gap: SPACING.md },
+    texts: { gap: SPACING.xs },
     actions: { flexDirection: 'row', gap: SPACING.sm },
     wearButton: { flex: 1 },
 });

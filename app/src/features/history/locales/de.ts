@@ -60,7 +60,7 @@ export const de = {
         allTime: 'Gesamt',
         percent: '{{value}} %',
         usageTitle: 'Schrank in Gebrauch',
-        usage: 'Getragen: {{wornCount}} von {{totalCount}} Teilen',
+        usage: '{{wornCount}} von {{totalCount}} getragen',
         loggedDays_one: '{{count}} Tag eingetragen',
         loggedDays_other: '{{count}} Tage eingetragen',
         mostWorn: 'Am meisten getragen',
@@ -78,7 +78,7 @@ export const de = {
         worn: 'Getragen',
         emptyTitle: 'Hier siehst du deine Gewohnheiten',
         emptyMessage:
-            'Trag ein Outfit oder trag eines ein, um Lieblinge, Vergessenes und die Kosten pro Tragen zu sehen.',
+            'Sobald du Outfits trägst oder einträgst, siehst du hier Lieblinge, Vergessenes und die Kosten pro Tragen.',
         ownedColumn: 'Besitz',
         wornColumn: 'Getragen',
         colourShares: '{{colour}}: {{owned}} deines Schranks, {{worn}} des Getragenen',

@@ -60,7 +60,7 @@ export const en = {
         allTime: 'All time',
         percent: '{{value}}%',
         usageTitle: 'Wardrobe in use',
-        usage: 'Pieces worn: {{wornCount}} of {{totalCount}}',
+        usage: '{{wornCount}} of {{totalCount}} pieces worn',
         loggedDays_one: '{{count}} day logged',
         loggedDays_other: '{{count}} days logged',
         mostWorn: 'Most worn',

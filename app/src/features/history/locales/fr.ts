@@ -37,7 +37,7 @@ export const fr = {
         day_other: '{{date}}, {{count}} tenues',
         emptyDay: 'Rien de noté ce jour-là.',
         log: 'Noter une tenue',
-        wearAgain: 'Reporter',
+        wearAgain: 'Porter à nouveau',
         wearingToday: 'Portée aujourd’hui',
         remove: 'Retirer de ce jour : {{name}}',
         removed: 'Tenue retirée du calendrier.',
