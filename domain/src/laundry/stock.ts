@@ -1,4 +1,4 @@
-import { addDaysToDate, countDaysBetween, getLocalDate } from '../core/dates';
+import { addDaysToDate, countDaysBetween, getLocalDate, getLocalTimestamp } from '../core/dates';
 import type { IsoDate } from '../core/primitives';
 import type { Garment } from '../garments/garment';
 import type { Wear } from '../outfits/outfit';
@@ -30,6 +30,7 @@ export interface StockInput {
 /** Lists one date for each wear of each piece. A piece marked worn by hand has no `Wear` record. */
 function listWearDates(pieces: Garment[], { wears, today, timeZone }: StockInput): IsoDate[] {
     const startDate = addDaysToDate(today, 1 - RATE_WINDOW_DAYS);
+    const startTimestamp = getLocalTimestamp(startDate, 0, timeZone);
     const recentWears = wears.filter(({ date }) => date >= startDate);
     return pieces
         .flatMap(({ id, lastWornAt }) => [
@@ -37,10 +38,12 @@ function listWearDates(pieces: Garment[], { wears, today, timeZone }: StockInput
                 ...recentWears
                     .filter(({ itemIds }) => itemIds.includes(id))
                     .map(({ date }) => date),
-                ...(lastWornAt === null ? [] : [getLocalDate(lastWornAt, timeZone)]),
+                ...(lastWornAt === null || lastWornAt < startTimestamp
+                    ? []
+                    : [getLocalDate(lastWornAt, timeZone)]),
             ]),
         ])
-        .filter((date) => startDate <= date && date <= today)
+        .filter((date) => date <= today)
         .sort();
 }
 

@@ -1,7 +1,7 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
@@ -66,6 +66,7 @@ export function LaundryScreen({
     const washes = useAppSelector(selectWashes);
     const [lowStock] = useAppSelector((state) => selectLowStock(state, today));
     const tripNeeds = useAppSelector((state) => selectTripNeeds(state, today));
+    const listRef = useRef<FlashListRef<LaundryRow>>(null);
     const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
     const [splitBatchIds, setSplitBatchIds] = useState<readonly string[]>([]);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -100,7 +101,8 @@ export function LaundryScreen({
     function startWash(durationMin: number): void {
         actions.startWash(selectedGarments, durationMin);
         clearSelection();
-        permissionRequest.run();
+        listRef.current?.scrollToOffset({ offset: 0, animated: true });
+        void permissionRequest.run();
     }
 
     function renderRow({ item: row }: { item: LaundryRow }): ReactElement {
@@ -177,6 +179,7 @@ export function LaundryScreen({
             }
         >
             <FlashList
+                ref={listRef}
                 data={rows}
                 renderItem={renderRow}
                 keyExtractor={(row) => row.key}

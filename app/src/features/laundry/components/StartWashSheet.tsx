@@ -19,7 +19,7 @@ import { selectLastDurationMin, TIMER_REFRESH_MS } from '../laundrySelectors';
 import { joinDetails, useLaundryTexts } from '../laundryTexts';
 import { LoadWarningNotice } from './LoadWarningNotice';
 
-const PRESET_DURATIONS_MIN = [15, 30, 45, 60, 90, 120, 180];
+const PRESET_DURATIONS_MIN = [15, 30, 45, 60, 90, 120];
 const DURATION_STEP_MIN = 5;
 
 interface StartWashSheetProps {
@@ -43,7 +43,7 @@ export function StartWashSheet({ garments, onStart, onClose }: StartWashSheetPro
                 <Stepper
                     label={t('start.duration')}
                     value={durationMin}
-                    valueText={formatDuration(durationMin)}
+                    valueText={t('start.minutes', { minutes: durationMin })}
                     min={DURATION_STEP_MIN}
                     max={MAX_WASH_DURATION_MIN}
                     step={DURATION_STEP_MIN}

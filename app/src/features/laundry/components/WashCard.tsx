@@ -1,7 +1,7 @@
 import { getRemainingMinutes, type Wash } from '@lapel/domain/laundry/washes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 
 import { Card } from '../../../components/core/Card';
 import { DonutChart } from '../../../components/core/DonutChart';
@@ -9,6 +9,7 @@ import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
 import { useNow } from '../../../hooks/useNow';
+import type { ColourToken } from '../../../styles/colours';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import { TIMER_REFRESH_MS } from '../laundrySelectors';
@@ -16,6 +17,16 @@ import { useLaundryTexts } from '../laundryTexts';
 import { useLaundryActions } from '../useLaundryActions';
 
 const TRACK_ALPHA_HEX = '33';
+
+/** The card is dark in both schemes, like the Live Activity. */
+const TOKENS_BY_SCHEME = {
+    light: { ground: 'inverseSurface', text: 'onInverseSurface', accent: 'inversePrimary' },
+    dark: { ground: 'surfaceRaised', text: 'text', accent: 'primary' },
+} as const;
+
+function useCardTokens(): Record<'ground' | 'text' | 'accent', ColourToken> {
+    return TOKENS_BY_SCHEME[useColorScheme() === 'dark' ? 'dark' : 'light'];
+}
 
 function TimerRing({
     remainingMin,
@@ -26,25 +37,26 @@ function TimerRing({
 }): ReactElement {
     const { t } = useTranslation('laundry');
     const colours = useColours();
+    const tokens = useCardTokens();
     const share = remainingMin === 0 ? 1 : remainingMin / durationMin;
     return (
         <DonutChart
             hasRoundEnds
             size={72}
             thickness={6}
-            trackColour={`${colours.inversePrimary}${TRACK_ALPHA_HEX}`}
-            slices={[{ share, colour: colours.inversePrimary }]}
+            trackColour={`${colours[tokens.accent]}${TRACK_ALPHA_HEX}`}
+            slices={[{ share, colour: colours[tokens.accent] }]}
         >
             {remainingMin === 0 ? (
-                <Icon name="check" size={32} colour="inversePrimary" />
+                <Icon name="check" size={32} colour={tokens.accent} />
             ) : (
                 <>
-                    <Text variant="heading" colour="onInverseSurface" maxFontSizeMultiplier={1.1}>
+                    <Text variant="heading" colour={tokens.text} maxFontSizeMultiplier={1.1}>
                         {remainingMin}
                     </Text>
                     <Text
                         variant="caption"
-                        colour="onInverseSurface"
+                        colour={tokens.text}
                         maxFontSizeMultiplier={1.1}
                         style={styles.unit}
                     >
@@ -59,19 +71,20 @@ function TimerRing({
 export function WashCard({ wash }: { wash: Wash }): ReactElement {
     const { t } = useTranslation(['laundry', 'common']);
     const colours = useColours();
+    const tokens = useCardTokens();
     const texts = useLaundryTexts();
     const { finishWash } = useLaundryActions();
     const remainingMin = getRemainingMinutes(wash, useNow(TIMER_REFRESH_MS));
     const isEnded = remainingMin === 0;
     const name = texts.formatLoadName(wash.garments);
     return (
-        <Card colour="inverseSurface" style={styles.card}>
+        <Card colour={tokens.ground} style={styles.card}>
             <TimerRing remainingMin={remainingMin} durationMin={wash.load.durationMin} />
             <View style={styles.texts}>
-                <Text weight="semiBold" colour="onInverseSurface">
+                <Text weight="semiBold" colour={tokens.text}>
                     {name}
                 </Text>
-                <Text variant="caption" colour="onInverseSurface" style={styles.status}>
+                <Text variant="caption" colour={tokens.text} style={styles.status}>
                     {texts.formatWashStatus(wash, isEnded)}
                 </Text>
             </View>
@@ -80,14 +93,14 @@ export function WashCard({ wash }: { wash: Wash }): ReactElement {
                 onPress={() => finishWash(wash)}
                 style={[
                     styles.doneButton,
-                    { borderColor: colours[isEnded ? 'inversePrimary' : 'onInverseSurface'] },
-                    isEnded && { backgroundColor: colours.inversePrimary },
+                    { borderColor: colours[isEnded ? tokens.accent : tokens.text] },
+                    isEnded && { backgroundColor: colours[tokens.accent] },
                 ]}
             >
                 <Text
                     variant="label"
                     weight="medium"
-                    colour={isEnded ? 'inverseSurface' : 'onInverseSurface'}
+                    colour={isEnded ? tokens.ground : tokens.text}
                     maxFontSizeMultiplier={1.4}
                 >
                     {t('common:done')}
