@@ -69,20 +69,27 @@ export function PhotoAdjuster({ photo, onClose }: PhotoAdjusterProps): ReactElem
         Gesture.Pan()
             .averageTouches(true)
             .onChange(({ changeX, changeY }) => {
-                const { x, y, ...rest } = transform.get();
-                transform.set({ ...rest, x: x + changeX / width, y: y + changeY / height });
+                const current = transform.get();
+                transform.set({
+                    ...current,
+                    x: current.x + changeX / width,
+                    y: current.y + changeY / height,
+                });
             })
             .onEnd(handleGestureEnd),
         Gesture.Pinch()
             .onChange(({ scaleChange }) => {
-                const { scale, ...rest } = transform.get();
-                transform.set({ ...rest, scale: scale * scaleChange });
+                const current = transform.get();
+                transform.set({ ...current, scale: current.scale * scaleChange });
             })
             .onEnd(handleGestureEnd),
         Gesture.Rotation()
             .onChange(({ rotationChange }) => {
-                const { rotation, ...rest } = transform.get();
-                transform.set({ ...rest, rotation: rotation + (rotationChange * 180) / Math.PI });
+                const current = transform.get();
+                transform.set({
+                    ...current,
+                    rotation: current.rotation + (rotationChange * 180) / Math.PI,
+                });
             })
             .onEnd(handleGestureEnd),
     );

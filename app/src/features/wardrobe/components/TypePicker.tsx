@@ -2,7 +2,9 @@ import { CATEGORIES, type Category } from '@lapel/domain/garments/attributes';
 import type { Colour } from '@lapel/domain/garments/colours';
 import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+// Unlike React Native's own, this one also scrolls inside a bottom sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { GarmentIllustration } from '../../../components/illustrations/GarmentIllustration';
 import { useLabels } from '../../../i18n/useLanguage';
