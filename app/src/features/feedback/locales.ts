@@ -59,8 +59,8 @@ export const feedbackCatalogue = defineCatalogue({
         swipe: {
             title: 'Vos goûts',
             hint: 'À droite si vous la porteriez, à gauche sinon.',
-            like: 'J’aime',
-            dislike: 'Je n’aime pas',
+            like: 'Oui',
+            dislike: 'Non',
             progress: '{{position}} sur {{total}}',
             doneTitle: 'Lapel vous connaît un peu mieux',
             doneMessage: 'Vos prochaines suggestions tiendront compte de ces réponses.',
@@ -92,8 +92,8 @@ export const feedbackCatalogue = defineCatalogue({
         swipe: {
             title: 'Tus gustos',
             hint: 'A la derecha si te lo pondrías, a la izquierda si no.',
-            like: 'Me gusta',
-            dislike: 'No me gusta',
+            like: 'Sí',
+            dislike: 'No',
             progress: '{{position}} de {{total}}',
             doneTitle: 'Lapel te conoce un poco mejor',
             doneMessage: 'Tus próximas sugerencias tendrán en cuenta estas respuestas.',
@@ -104,9 +104,9 @@ export const feedbackCatalogue = defineCatalogue({
         question: 'Wie fühlt es sich an?',
         thanks: 'Notiert. Noch etwas?',
         kinds: {
-            loved: 'Liebe es',
+            loved: 'Großartig',
             fine: 'Okay',
-            notMe: 'Nicht ich',
+            notMe: 'Nicht meins',
         },
         tags: {
             tooCold: 'Zu kalt',
@@ -125,8 +125,8 @@ export const feedbackCatalogue = defineCatalogue({
         swipe: {
             title: 'Dein Stil',
             hint: 'Nach rechts, wenn du es tragen würdest, sonst nach links.',
-            like: 'Gefällt mir',
-            dislike: 'Gefällt mir nicht',
+            like: 'Ja',
+            dislike: 'Nein',
             progress: '{{position}} von {{total}}',
             doneTitle: 'Lapel kennt dich jetzt besser',
             doneMessage: 'Deine nächsten Vorschläge berücksichtigen diese Antworten.',
@@ -158,8 +158,8 @@ export const feedbackCatalogue = defineCatalogue({
         swipe: {
             title: 'I tuoi gusti',
             hint: 'A destra se lo indosseresti, altrimenti a sinistra.',
-            like: 'Mi piace',
-            dislike: 'Non mi piace',
+            like: 'Sì',
+            dislike: 'No',
             progress: '{{position}} di {{total}}',
             doneTitle: 'Lapel ti conosce un po’ meglio',
             doneMessage: 'I prossimi suggerimenti terranno conto di queste risposte.',

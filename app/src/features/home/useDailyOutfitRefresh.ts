@@ -1,3 +1,4 @@
+import { ignoreAppError } from '@lapel/domain/core/errors';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
@@ -6,7 +7,6 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { refreshDailyOutfit } from '../outfits/requestThunks';
 import { useDocuments, useProfile } from '../sync/syncHooks';
 import { selectLocalForecast } from '../weather/weatherSelectors';
-import { ignoreAppError } from '../weather/weatherThunks';
 
 /** Runs only while Home is in front, so that the outfit never changes on an open result screen. */
 export function useDailyOutfitRefresh(): void {

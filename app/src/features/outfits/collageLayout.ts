@@ -137,50 +137,32 @@ function positionColumn({ layer, smallBoxes }: Column, columnHeight: number): vo
     }
 }
 
-/** Stacks the top over the waistband, as worn. Returns the total height. */
+/** Stacks the top over the waistband, as worn, and any shoes below. Returns the total height. */
 function stackBody(boxes: readonly Box[]): number {
-    let top = 0;
+    let bottom = 0;
     boxes.forEach((box, index) => {
-        box.top = top;
-        box.zIndex = LAYER_SLOTS.length + boxes.length - index;
-        top += box.height - WAIST_OVERLAP_CM;
+        const gap = box.slot === 'shoes' ? GAP_CM : -WAIST_OVERLAP_CM;
+        box.top = index === 0 ? 0 : bottom + gap;
+        box.zIndex = boxes.length - index;
+        bottom = box.top + box.height;
     });
-    return top + WAIST_OVERLAP_CM;
-}
-
-function fitBoxes(boxes: readonly Box[], aspectRatio: number): CollageFrame[] {
-    const left = Math.min(...boxes.map((box) => box.left));
-    const top = Math.min(...boxes.map((box) => box.top));
-    const width = Math.max(...boxes.map((box) => box.left + box.width)) - left;
-    const height = Math.max(...boxes.map((box) => box.top + box.height)) - top;
-    const yScale = CONTENT_PERCENT / Math.max(height, width / aspectRatio, MIN_SCENE_HEIGHT_CM);
-    const xScale = yScale / aspectRatio;
-    return boxes.map((box) => ({
-        left: 50 + (box.left - left - width / 2) * xScale,
-        top: 50 + (box.top - top - height / 2) * yScale,
-        width: box.width * xScale,
-        height: box.height * yScale,
-        zIndex: box.zIndex,
-    }));
+    return bottom;
 }
 
 /**
- * Composes a flat lay and returns one frame for each item. From left to right: the layers, with
- * shoes and accessories under them; the top and bottom or the dress; the remaining accessories.
+ * From left to right: the layers, with accessories under them; the top and bottom or the dress;
+ * the remaining accessories.
  */
-export function layOutCollage(items: readonly CollageItem[], aspectRatio: number): CollageFrame[] {
+function arrangeBoxes(items: readonly CollageItem[], shoePosition: 'beside' | 'below'): Box[] {
     const boxes = items.map((item) => createBox(item, items));
     const listInSlot = (slot: Slot | null): Box[] => boxes.filter((box) => box.slot === slot);
-    const body = BODY_SLOTS.flatMap(listInSlot);
-    const layers = LAYER_SLOTS.flatMap(listInSlot);
     const shoes = listInSlot('shoes');
+    const body = [...BODY_SLOTS.flatMap(listInSlot), ...(shoePosition === 'below' ? shoes : [])];
+    const layers = LAYER_SLOTS.flatMap(listInSlot);
 
     const leftColumns: Column[] = layers.map((layer) => ({ layer, smallBoxes: [] }));
-    const shoeColumn = leftColumns.at(-1);
-    if (shoeColumn === undefined) {
-        leftColumns.push({ smallBoxes: shoes });
-    } else {
-        shoeColumn.smallBoxes = shoes;
+    if (shoePosition === 'beside') {
+        leftColumns.push({ ...leftColumns.pop(), smallBoxes: shoes });
     }
     const columnHeight = Math.max(
         stackBody(body),
@@ -201,5 +183,32 @@ export function layOutCollage(items: readonly CollageItem[], aspectRatio: number
         const isOverlapped = layers.length > 1 && index < layers.length;
         left += width + (isOverlapped ? -SLEEVE_OVERLAP_CM : GAP_CM);
     });
-    return fitBoxes(boxes, aspectRatio);
+    return boxes;
+}
+
+/** Centres `boxes` in the collage. `scale` is the percentage of its height that one centimetre takes. */
+function fitBoxes(
+    boxes: readonly Box[],
+    aspectRatio: number,
+): { scale: number; frames: CollageFrame[] } {
+    const left = Math.min(...boxes.map((box) => box.left));
+    const top = Math.min(...boxes.map((box) => box.top));
+    const width = Math.max(...boxes.map((box) => box.left + box.width)) - left;
+    const height = Math.max(...boxes.map((box) => box.top + box.height)) - top;
+    const scale = CONTENT_PERCENT / Math.max(height, width / aspectRatio, MIN_SCENE_HEIGHT_CM);
+    const frames = boxes.map((box) => ({
+        left: 50 + ((box.left - left - width / 2) * scale) / aspectRatio,
+        top: 50 + (box.top - top - height / 2) * scale,
+        width: (box.width * scale) / aspectRatio,
+        height: box.height * scale,
+        zIndex: box.zIndex,
+    }));
+    return { scale, frames };
+}
+
+/** Returns one frame for each item, from the arrangement that draws the pieces largest. */
+export function layOutCollage(items: readonly CollageItem[], aspectRatio: number): CollageFrame[] {
+    const beside = fitBoxes(arrangeBoxes(items, 'beside'), aspectRatio);
+    const below = fitBoxes(arrangeBoxes(items, 'below'), aspectRatio);
+    return below.scale > beside.scale ? below.frames : beside.frames;
 }

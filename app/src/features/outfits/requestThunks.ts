@@ -106,7 +106,7 @@ function selectInput(
     };
 }
 
-function suggestOnPhone(input: SuggestionInput, requestId: string): SuggestOutfitsOutput {
+export function suggestOnPhone(input: SuggestionInput, requestId: string): SuggestOutfitsOutput {
     const result = suggestOutfits(input);
     if (result.kind === 'noOutfit') {
         return result;

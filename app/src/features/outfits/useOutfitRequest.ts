@@ -21,6 +21,8 @@ interface Attempt {
 export interface OutfitRequestState {
     /** The query of `result`, or the one that is pending or has no result. */
     query: OutfitQuery;
+    /** The pieces locked for the last request, whether or not it was answered. */
+    lockedIds: string[];
     /** The last answer. It survives a later request that fails. */
     result: Suggestion | NoOutfit | null;
     isPending: boolean;
@@ -90,6 +92,7 @@ export function useOutfitRequest(params: OutfitsParams['OutfitResult']): OutfitR
     const answeredQuery = isPending ? undefined : (noOutfit ?? suggestion)?.query;
     return {
         query: answeredQuery ?? attempt?.query ?? EMPTY_QUERY,
+        lockedIds: (attempt ?? suggestion)?.query.lockedIds ?? [],
         result,
         isPending: isPending || (attempt !== null && result === null && error === null),
         error,

@@ -1,10 +1,12 @@
 import { addDaysToDate } from '@lapel/domain/core/dates';
 import type { IsoDate } from '@lapel/domain/core/primitives';
+import type { ColourFamily } from '@lapel/domain/garments/colours';
+import { getTypeGrammar } from '@lapel/domain/labels/garmentName';
 import type { OutfitRequest } from '@lapel/domain/requests/outfitRequest';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/formatters';
-import { useLabels } from '../../i18n/useLanguage';
+import { useLabels, useLanguage } from '../../i18n/useLanguage';
 import { useAppSelector } from '../../store/hooks';
 import { selectDocumentsById } from '../sync/syncSelectors';
 
@@ -18,33 +20,46 @@ export interface Condition {
 
 export function useConditions(request: OutfitRequest): Condition[] {
     const { t } = useTranslation('outfits');
+    const language = useLanguage();
     const labels = useLabels();
     const garmentsById = useAppSelector((state) => selectDocumentsById(state, 'garments'));
     const getGarmentName = (id: string): string => garmentsById[id]?.name ?? t('itemRemoved');
 
+    function getColourNoun(colour: ColourFamily): string {
+        // Only German capitalises a noun inside a phrase.
+        return language === 'de' ? labels.colours[colour] : labels.colours[colour].toLowerCase();
+    }
+
     function listConditions<Value extends string>(
         field: keyof OutfitRequest,
         values: Value[],
-        getName: (value: Value) => string,
+        getLabel: (value: Value) => string,
     ): Condition[] {
         return values.map((value) => ({
             key: `${field}-${value}`,
-            label: field.startsWith('exclude')
-                ? t('request.excluded', { name: getName(value) })
-                : getName(value),
+            label: getLabel(value),
             removal: { [field]: values.filter((other) => other !== value) },
         }));
     }
 
-    return (['include', 'exclude'] as const).flatMap((mode) => [
-        ...listConditions(`${mode}GarmentIds`, request[`${mode}GarmentIds`], getGarmentName),
-        ...listConditions(`${mode}Types`, request[`${mode}Types`], (type) => labels.types[type]),
+    return [
+        ...listConditions('includeGarmentIds', request.includeGarmentIds, getGarmentName),
+        ...listConditions('includeTypes', request.includeTypes, (type) => labels.types[type]),
         ...listConditions(
-            `${mode}Colours`,
-            request[`${mode}Colours`],
+            'includeColours',
+            request.includeColours,
             (colour) => labels.colours[colour],
         ),
-    ]);
+        ...listConditions('excludeGarmentIds', request.excludeGarmentIds, (id) =>
+            t('request.excluded', { name: getGarmentName(id) }),
+        ),
+        ...listConditions('excludeTypes', request.excludeTypes, (type) =>
+            t('request.excluded', { name: getTypeGrammar(type, language).noun }),
+        ),
+        ...listConditions('excludeColours', request.excludeColours, (colour) =>
+            t('request.excluded', { name: getColourNoun(colour) }),
+        ),
+    ];
 }
 
 /** Returns a function that words a day as "Today", "Tomorrow" or its date. */

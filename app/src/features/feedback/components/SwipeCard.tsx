@@ -46,6 +46,7 @@ function AnswerStamp({ isLiked }: { isLiked: boolean }): ReactElement {
 
 export function SwipeCard({ pieces, isActive, onAnswer }: SwipeCardProps): ReactElement {
     const [aspectRatio, setAspectRatio] = useState(0.8);
+    const borderColor = useColours().brandSurface;
     const offset = useSharedValue(0);
     const panGesture = Gesture.Pan()
         .withTestId(isActive ? 'activeSwipeCard' : 'nextSwipeCard')
@@ -88,7 +89,11 @@ export function SwipeCard({ pieces, isActive, onAnswer }: SwipeCardProps): React
                     layout.height > 0 && setAspectRatio(layout.width / layout.height)
                 }
             >
-                <OutfitCollage garments={pieces} aspectRatio={aspectRatio} />
+                <OutfitCollage
+                    garments={pieces}
+                    aspectRatio={aspectRatio}
+                    style={[styles.collage, { borderColor }]}
+                />
                 <View aria-hidden style={styles.stamps}>
                     <Animated.View style={likeStyle}>
                         <AnswerStamp isLiked />
@@ -103,6 +108,7 @@ export function SwipeCard({ pieces, isActive, onAnswer }: SwipeCardProps): React
 }
 
 const styles = StyleSheet.create({
+    collage: { borderWidth: 1, borderRadius: RADIUS.sheet },
     stamps: {
         position: 'absolute',
         top: SPACING.lg,

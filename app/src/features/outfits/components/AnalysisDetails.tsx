@@ -11,6 +11,7 @@ import { SectionHeader } from '../../../components/core/SectionHeader';
 import { Text } from '../../../components/core/Text';
 import { useFormatters } from '../../../i18n/formatters';
 import { SPACING } from '../../../styles/metrics';
+import { useColours } from '../../../styles/theme';
 import { useDocument } from '../../sync/syncHooks';
 import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
 import { GapNotices } from './GapNotices';
@@ -86,7 +87,10 @@ function BestSwapCard({
 /** The score and what changed, for the footer, where they show without scrolling. */
 export function AnalysisSummary({ analysis, previousAnalysis }: AnalysisProps): ReactElement {
     return (
-        <View aria-live="polite" style={styles.summary}>
+        <View
+            aria-live="polite"
+            style={[styles.summary, styles.footerSummary, { borderColor: useColours().divider }]}
+        >
             <RatingBar rating={analysis.rating} />
             {previousAnalysis && <RatingTrend previous={previousAnalysis} current={analysis} />}
         </View>
@@ -119,6 +123,13 @@ export function AnalysisDetails({ analysis, onApplySwap }: AnalysisDetailsProps)
 
 const styles = StyleSheet.create({
     summary: { gap: SPACING.xs, marginBottom: SPACING.xs },
+    footerSummary: {
+        marginTop: -SPACING.sm,
+        marginHorizontal: -SPACING.lg,
+        paddingTop: SPACING.md,
+        paddingHorizontal: SPACING.lg,
+        borderTopWidth: 1,
+    },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     fill: { flex: 1 },
 });

@@ -104,8 +104,8 @@ export function OutfitCollage<Piece extends CollagePiece>({
         );
     }
 
-    const imageProps = onPressGarment
-        ? {}
+    const accessibilityProps = onPressGarment
+        ? ({ role: 'group', 'aria-label': t('result.pieces') } as const)
         : ({
               accessible: true,
               role: 'img',
@@ -113,7 +113,7 @@ export function OutfitCollage<Piece extends CollagePiece>({
           } as const);
     return (
         <View
-            {...imageProps}
+            {...accessibilityProps}
             style={[styles.collage, { aspectRatio, backgroundColor: colours.garmentTile }, style]}
         >
             {garments.map(renderPiece)}

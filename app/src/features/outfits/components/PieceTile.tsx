@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { playSelectionHaptic } from '../../../components/core/haptics';
-import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
-import { RADIUS } from '../../../styles/metrics';
+import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import type { DrawableGarment } from '../../wardrobe/components/GarmentImage';
 import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
@@ -15,8 +14,7 @@ const RING_PADDING = 2;
 
 interface PieceTileProps {
     role: 'radio' | 'checkbox';
-    /** Without it, the tile is an empty slot. */
-    garment?: DrawableGarment;
+    garment: DrawableGarment;
     label: string;
     caption?: string;
     size: number;
@@ -49,13 +47,7 @@ export function PieceTile({
             <View
                 style={[styles.ring, { borderColor: isSelected ? colours.primary : 'transparent' }]}
             >
-                {garment ? (
-                    <GarmentThumbnail garment={garment} size={size} />
-                ) : (
-                    <View style={[styles.empty, { height: size, borderColor: colours.outline }]}>
-                        <Icon name="plus" size={20} colour="textSecondary" />
-                    </View>
-                )}
+                <GarmentThumbnail garment={garment} size={size} />
             </View>
             {caption ? (
                 <Text
@@ -65,6 +57,7 @@ export function PieceTile({
                     numberOfLines={2}
                     maxFontSizeMultiplier={1.2}
                     isCentred
+                    style={styles.caption}
                 >
                     {caption}
                 </Text>
@@ -75,11 +68,5 @@ export function PieceTile({
 
 const styles = StyleSheet.create({
     ring: { padding: RING_PADDING, borderWidth: RING_WIDTH, borderRadius: RADIUS.card },
-    empty: {
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderWidth: 1,
-        borderStyle: 'dashed',
-        borderRadius: RADIUS.control,
-    },
+    caption: { paddingHorizontal: SPACING.xs, lineHeight: 16 },
 });

@@ -10,7 +10,7 @@ import type { ColourToken } from '../../../styles/colours';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 
-export const BAND_COLOURS: Record<RatingBand, ColourToken> = {
+const BAND_COLOURS: Record<RatingBand, ColourToken> = {
     red: 'ratingRed',
     amber: 'ratingAmber',
     green: 'ratingGreen',

@@ -2,6 +2,7 @@ import { countDaysBetween, getLocalDate } from '@lapel/domain/core/dates';
 import type { WearWeather } from '@lapel/domain/stylist/results';
 import { formatTemperature } from '@lapel/domain/weather/temperature';
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useLabels } from '../../../i18n/useLanguage';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
+import { useColours } from '../../../styles/theme';
 import { useRemainingCount } from '../../subscription/subscriptionHooks';
 import { useProfile } from '../../sync/syncHooks';
 import { selectStylistTimeZone } from '../stylistSelectors';
@@ -36,7 +38,12 @@ function RemainingCount(): ReactElement {
             style={styles.remaining}
             onPress={() => navigation.navigate('Paywall', {})}
         >
-            <Text variant="caption" colour="textSecondary" maxFontSizeMultiplier={1.3}>
+            <Text
+                variant="caption"
+                colour="textSecondary"
+                maxFontSizeMultiplier={1.15}
+                style={styles.remainingText}
+            >
                 {t('result.remaining', { count })}
             </Text>
         </Touchable>
@@ -47,6 +54,7 @@ function RemainingCount(): ReactElement {
 export function RequestChips({ query, weather, onChange }: RequestChipsProps): ReactElement {
     const { t } = useTranslation('outfits');
     const labels = useLabels();
+    const { background } = useColours();
     const { temperatureUnit } = useProfile();
     const now = useNow();
     const today = getLocalDate(
@@ -102,7 +110,7 @@ export function RequestChips({ query, weather, onChange }: RequestChipsProps): R
                             onPress={() => setIsSheetOpen(true)}
                         />
                     ))}
-                    {chipLabels.length < 2 && (
+                    {request.occasion === null && (
                         <Chip
                             icon="tune-variant"
                             label={t('request.adjust')}
@@ -110,6 +118,12 @@ export function RequestChips({ query, weather, onChange }: RequestChipsProps): R
                         />
                     )}
                 </ChipRow>
+                <LinearGradient
+                    colors={[`${background}00`, background]}
+                    start={{ x: 0, y: 0 }}
+                    end={{ x: 1, y: 0 }}
+                    style={styles.fade}
+                />
             </View>
             <RemainingCount />
             {isSheetOpen && (
@@ -130,10 +144,20 @@ export function RequestChips({ query, weather, onChange }: RequestChipsProps): R
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
     chips: { flex: 1, overflow: 'hidden', paddingHorizontal: SPACING.lg },
+    fade: {
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        right: 0,
+        width: SPACING.lg,
+        pointerEvents: 'none',
+    },
+    remainingText: { textAlign: 'right', lineHeight: 15 },
     remaining: {
+        maxWidth: 76,
         minHeight: TOUCH_TARGET_SIZE,
         justifyContent: 'center',
-        paddingLeft: SPACING.sm,
+        paddingLeft: SPACING.xs,
         paddingRight: SPACING.lg,
     },
 });

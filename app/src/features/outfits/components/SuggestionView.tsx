@@ -33,6 +33,7 @@ interface SuggestionViewProps {
     suggestion: Suggestion;
     /** The outfits that are not dismissed. */
     outfits: readonly [SuggestedOutfit, ...SuggestedOutfit[]];
+    initialLockedIds: string[];
     notices: ReactNode;
     renderHeader(lockedIds: string[]): ReactNode;
     onRegenerate(lockedIds: string[]): void;
@@ -44,6 +45,7 @@ type OpenSheet = { kind: 'swap'; garmentId?: string } | { kind: 'dismiss' };
 export function SuggestionView({
     suggestion,
     outfits,
+    initialLockedIds,
     notices,
     renderHeader,
     onRegenerate,
@@ -54,7 +56,7 @@ export function SuggestionView({
     const showUndoToast = useUndoToast();
     const { text, request, pinnedIds, isFilledFromWardrobe } = suggestion.query;
     const [pageIndex, setPageIndex] = useState(0);
-    const [lockedIds, setLockedIds] = useState(suggestion.query.lockedIds);
+    const [lockedIds, setLockedIds] = useState(initialLockedIds);
     const [sheet, setSheet] = useState<OpenSheet | null>(null);
     const openSwapSheet = (garmentId?: string): void => setSheet({ kind: 'swap', garmentId });
     const closeSheet = (): void => setSheet(null);

@@ -3,6 +3,7 @@ import type { OutfitInput } from '@lapel/domain/stylist/inputs';
 import { rankAlternatives } from '@lapel/domain/stylist/rankAlternatives';
 import type { StyledOutfit } from '@lapel/domain/stylist/results';
 import { getSlot } from '@lapel/domain/stylist/slots';
+import type { StylistGarment } from '@lapel/domain/stylist/stylistGarment';
 import type { Forecast } from '@lapel/domain/weather/forecast';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
@@ -33,6 +34,8 @@ interface SwapSheetProps {
     input: SwapInput;
     /** Defaults to the forecast of the current weather location. */
     forecast?: Forecast | null;
+    /** Offered whatever their laundry state, such as the packed pieces on a trip. */
+    assumedCleanIds?: readonly string[];
     initialGarmentId?: string;
     /** Further actions on the selected piece. */
     renderActions?(garment: Garment): ReactNode;
@@ -41,16 +44,23 @@ interface SwapSheetProps {
     onClose(): void;
 }
 
-function createOutfitInput(input: SwapInput, forecast?: Forecast | null): AppThunk<OutfitInput> {
+function createOutfitInput({
+    input,
+    forecast,
+    assumedCleanIds = [],
+}: Pick<SwapSheetProps, 'input' | 'forecast' | 'assumedCleanIds'>): AppThunk<OutfitInput> {
     return (_dispatch, getState, { services }) => {
         const state = getState();
+        const garments = selectStylistGarments(state).map((garment): StylistGarment =>
+            assumedCleanIds.includes(garment.id) ? { ...garment, laundryState: 'clean' } : garment,
+        );
         // The engine ignores tombstones, so a deleted piece goes in as one that is not clean.
         const removedGarments = selectOutfitGarments(state, input.itemIds)
             .filter(({ deletedAt }) => deletedAt !== null)
             .map((garment): Garment => ({ ...garment, deletedAt: null, laundryState: 'dirty' }));
         return {
             ...input,
-            garments: [...selectStylistGarments(state), ...removedGarments],
+            garments: [...garments, ...removedGarments],
             context: selectStylistContext(state, { now: services.clock.now(), seed: 0, forecast }),
         };
     };
@@ -60,6 +70,7 @@ function createOutfitInput(input: SwapInput, forecast?: Forecast | null): AppThu
 export function SwapSheet({
     input,
     forecast,
+    assumedCleanIds,
     initialGarmentId,
     renderActions,
     onSwap,
@@ -73,7 +84,9 @@ export function SwapSheet({
         (garment) => getSlot(garment) !== null,
     );
     const garmentsById = useAppSelector((state) => selectDocumentsById(state, 'garments'));
-    const [outfitInput] = useState(() => dispatch(createOutfitInput(input, forecast)));
+    const [outfitInput] = useState(() =>
+        dispatch(createOutfitInput({ input, forecast, assumedCleanIds })),
+    );
     const [selectedId, setSelectedId] = useState(
         (garments.find(({ id }) => id === initialGarmentId) ?? garments[0])?.id,
     );
@@ -135,7 +148,7 @@ export function SwapSheet({
                         role="radio"
                         garment={garment}
                         label={garment.name}
-                        size={52}
+                        size={48}
                         isSelected={garment.id === selectedId}
                         onPress={() => setSelectedId(garment.id)}
                     />
@@ -157,7 +170,7 @@ export function SwapSheet({
 }
 
 const styles = StyleSheet.create({
-    pieces: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+    pieces: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
     alternative: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     texts: { flex: 1, gap: 2 },
 });

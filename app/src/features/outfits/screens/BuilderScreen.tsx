@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
+import { Card } from '../../../components/core/Card';
 import { Chip, ChipRow } from '../../../components/core/Chip';
 import { StackHeader } from '../../../components/core/Header';
-import { Icon } from '../../../components/core/Icon';
 import { Screen } from '../../../components/core/Screen';
 import { SectionHeader } from '../../../components/core/SectionHeader';
 import { StateView } from '../../../components/core/StateView';
@@ -16,11 +16,11 @@ import { Text } from '../../../components/core/Text';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useLabels } from '../../../i18n/useLanguage';
 import type { ScreenProps } from '../../../navigation/routes';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { useColours } from '../../../styles/theme';
+import { SPACING } from '../../../styles/metrics';
 import { useWearOutfit } from '../../laundry/useWearOutfit';
 import { ConsentNotice } from '../../preferences/components/ConsentNotice';
 import { useProfile } from '../../sync/syncHooks';
+import type { DrawableGarment } from '../../wardrobe/components/GarmentImage';
 import { ActionRow } from '../components/ActionRow';
 import { AnalysisDetails, AnalysisSummary, type BestSwap } from '../components/AnalysisDetails';
 import { OutfitCollage } from '../components/OutfitCollage';
@@ -30,14 +30,22 @@ import { useBuilder } from '../useBuilder';
 
 const CANVAS_ASPECT_RATIO = 1.3;
 
+const OUTLINE_PIECES = (['blazer', 'shirt', 'trousers', 'loafers'] as const).map(
+    (type): DrawableGarment => ({ type, colours: ['white'], pattern: null, material: null }),
+);
+
 function EmptyCanvas(): ReactElement {
     const { t } = useTranslation('outfits');
     return (
-        <View style={[styles.canvas, { backgroundColor: useColours().surface }]}>
-            <Icon name="hanger" size={56} colour="primary" />
-            <Text variant="label" colour="textSecondary" isCentred>
-                {t('builder.hint')}
-            </Text>
+        <View style={styles.canvas}>
+            <View aria-hidden style={styles.outline}>
+                <OutfitCollage garments={OUTLINE_PIECES} aspectRatio={CANVAS_ASPECT_RATIO} />
+            </View>
+            <Card colour="primaryContainer" style={styles.hint}>
+                <Text variant="label" weight="medium" colour="primary" isCentred>
+                    {t('builder.hint')}
+                </Text>
+            </Card>
         </View>
     );
 }
@@ -178,14 +186,8 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
 }
 
 const styles = StyleSheet.create({
-    canvas: {
-        width: '100%',
-        aspectRatio: CANVAS_ASPECT_RATIO,
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: SPACING.sm,
-        padding: SPACING.xxl,
-        borderRadius: RADIUS.card,
-    },
+    canvas: { justifyContent: 'center' },
+    outline: { opacity: 0.5 },
+    hint: { position: 'absolute', left: SPACING.xxl, right: SPACING.xxl },
     requirement: { paddingVertical: 15, paddingHorizontal: SPACING.md },
 });

@@ -36,7 +36,15 @@ function isNothingUnderstood({ text, request }: OutfitQuery): boolean {
 export function OutfitResultScreen({ route }: ScreenProps<'OutfitResult'>): ReactElement {
     const { t } = useTranslation(['outfits', 'common']);
     const getErrorMessage = useErrorMessage();
-    const { query, result, isPending, error, submit, retry } = useOutfitRequest(route.params);
+    const {
+        query,
+        lockedIds: lastLockedIds,
+        result,
+        isPending,
+        error,
+        submit,
+        retry,
+    } = useOutfitRequest(route.params);
     const suggestion = !isPending && result?.kind === 'outfits' ? result : null;
     const [firstOutfit, ...otherOutfits] = useAppSelector(
         (state) => (suggestion ? selectVisibleOutfits(state, suggestion) : []),
@@ -128,6 +136,7 @@ export function OutfitResultScreen({ route }: ScreenProps<'OutfitResult'>): Reac
             key={suggestion.id}
             suggestion={suggestion}
             outfits={[firstOutfit, ...otherOutfits]}
+            initialLockedIds={lastLockedIds}
             renderHeader={renderHeader}
             onRegenerate={regenerate}
             notices={

@@ -1,4 +1,5 @@
 import { getLocalDate } from '@lapel/domain/core/dates';
+import { ignoreAppError } from '@lapel/domain/core/errors';
 import { capitaliseText } from '@lapel/domain/labels/labels';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
@@ -16,7 +17,6 @@ import { useFormatters } from '../../../i18n/formatters';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useDocument } from '../../sync/syncHooks';
-import { ignoreAppError } from '../../weather/weatherThunks';
 import { ActionRow } from '../components/ActionRow';
 import { OutfitCollage } from '../components/OutfitCollage';
 import { OutfitDetails } from '../components/OutfitDetails';

@@ -3,10 +3,11 @@ import { MAX_PROMPT_LENGTH } from '@lapel/domain/core/limits';
 import { listLiveGarments } from '@lapel/domain/laundry/wear';
 import { quickPromptSchema } from '@lapel/domain/outfits/quickPrompt';
 import { createDocument, deleteDocument, updateDocument } from '@lapel/domain/sync/change';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { Button } from '../../../components/core/Button';
@@ -53,6 +54,9 @@ export function QuickPromptEditorScreen({
     });
     const { field: pinnedField } = useController({ control, name: 'pinnedItemIds' });
     const pinnedCount = pinnedField.value.length;
+    const [isEditingText, setIsEditingText] = useState(false);
+    // While the keyboard serves the picker's search, the form makes room for the matches.
+    const isSearching = useKeyboardState(({ isVisible }) => isVisible) && !isEditingText;
     const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
     function closeEditor(): void {
@@ -100,13 +104,15 @@ export function QuickPromptEditorScreen({
             }
             footer={<Button label={t('common:save')} onPress={handleSubmit(savePrompt)} />}
         >
-            <View style={styles.fields}>
+            <View style={[styles.fields, isSearching && styles.hidden]}>
                 <FormTextField
                     control={control}
                     name="text"
                     label={t('textLabel')}
                     placeholder={t('textPlaceholder')}
                     returnKeyType="done"
+                    onFocus={() => setIsEditingText(true)}
+                    onEndEditing={() => setIsEditingText(false)}
                     invalidMessage={t('textInvalid', { max: MAX_PROMPT_LENGTH })}
                 />
                 <View>
@@ -124,5 +130,6 @@ export function QuickPromptEditorScreen({
 }
 
 const styles = StyleSheet.create({
+    hidden: { display: 'none' },
     fields: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -2,43 +2,66 @@ import { listLiveGarments } from '@lapel/domain/laundry/wear';
 import type { QuickPrompt } from '@lapel/domain/outfits/quickPrompt';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
+import { Card } from '../../../components/core/Card';
 import { StackHeader } from '../../../components/core/Header';
+import { Icon } from '../../../components/core/Icon';
 import { IconButton } from '../../../components/core/IconButton';
 import { ListRow } from '../../../components/core/ListRow';
 import { Screen } from '../../../components/core/Screen';
 import { StateView } from '../../../components/core/StateView';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
+import { RADIUS, SPACING } from '../../../styles/metrics';
+import { useColours } from '../../../styles/theme';
 import { useOpenRequest } from '../../outfits/useOpenRequest';
 import { selectDocumentsById } from '../../sync/syncSelectors';
+import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
 import { selectQuickPrompts } from '../promptsSelectors';
+
+const TILE_SIZE = 52;
 
 export function QuickPromptsScreen({ navigation }: ScreenProps<'QuickPrompts'>): ReactElement {
     const { t } = useTranslation('prompts');
+    const colours = useColours();
     const openRequest = useOpenRequest();
     const prompts = useAppSelector(selectQuickPrompts);
     const garmentsById = useAppSelector((state) => selectDocumentsById(state, 'garments'));
 
     function renderPrompt({ id, text, pinnedItemIds }: QuickPrompt): ReactElement {
-        const count = listLiveGarments(pinnedItemIds, garmentsById).length;
+        const pinnedGarments = listLiveGarments(pinnedItemIds, garmentsById);
+        const [firstGarment] = pinnedGarments;
+        const count = pinnedGarments.length;
         return (
-            <ListRow
-                key={id}
-                icon={count > 0 ? 'pin-outline' : 'lightning-bolt-outline'}
-                title={text}
-                subtitle={count > 0 ? t('pinnedCount', { count }) : t('wholeWardrobe')}
-                onPress={() => openRequest(text, pinnedItemIds)}
-                trailing={
-                    <IconButton
-                        icon="pencil-outline"
-                        label={t('editNamed', { text })}
-                        onPress={() => navigation.navigate('QuickPromptEditor', { promptId: id })}
-                    />
-                }
-            />
+            <Card key={id} style={styles.prompt}>
+                <ListRow
+                    leading={
+                        firstGarment ? (
+                            <GarmentThumbnail garment={firstGarment} size={TILE_SIZE} />
+                        ) : (
+                            <View
+                                style={[styles.tile, { backgroundColor: colours.primaryContainer }]}
+                            >
+                                <Icon name="lightning-bolt-outline" colour="primary" />
+                            </View>
+                        )
+                    }
+                    title={text}
+                    subtitle={count > 0 ? t('pinnedCount', { count }) : t('wholeWardrobe')}
+                    onPress={() => openRequest(text, pinnedItemIds)}
+                    trailing={
+                        <IconButton
+                            icon="pencil-outline"
+                            label={t('editNamed', { text })}
+                            onPress={() =>
+                                navigation.navigate('QuickPromptEditor', { promptId: id })
+                            }
+                        />
+                    }
+                />
+            </Card>
         );
     }
 
@@ -64,8 +87,20 @@ export function QuickPromptsScreen({ navigation }: ScreenProps<'QuickPrompts'>):
                     message={t('empty.message')}
                 />
             ) : (
-                <View>{prompts.map(renderPrompt)}</View>
+                <View style={styles.list}>{prompts.map(renderPrompt)}</View>
             )}
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    list: { gap: SPACING.sm },
+    prompt: { paddingVertical: 6, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+    tile: {
+        width: TILE_SIZE,
+        height: TILE_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.control,
+    },
+});

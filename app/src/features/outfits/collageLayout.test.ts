@@ -1,0 +1,51 @@
+import { GARMENT_TYPES, type GarmentType } from '@lapel/domain/garments/garmentTypes';
+import { getIllustrationAspectRatio } from '@lapel/domain/illustrations/renderGarmentSvg';
+import { array, assert, constantFrom, double, property } from 'fast-check';
+
+import { layOutCollage, type CollageFrame } from './collageLayout';
+
+function layOutTypes(types: GarmentType[], aspectRatio = 1.12): CollageFrame[] {
+    return layOutCollage(
+        types.map((type) => ({ type, aspectRatio: getIllustrationAspectRatio(type) })),
+        aspectRatio,
+    );
+}
+
+describe('layOutCollage', () => {
+    it('keeps every piece of any combination inside the collage', () => {
+        assert(
+            property(
+                array(constantFrom(...GARMENT_TYPES), { maxLength: 16 }),
+                double({ min: 0.5, max: 2, noNaN: true }),
+                (types, aspectRatio) =>
+                    layOutTypes(types, aspectRatio).every(
+                        ({ left, top, width, height }) =>
+                            width > 0 &&
+                            left >= 0 &&
+                            top >= 0 &&
+                            left + width <= 100 &&
+                            top + height <= 100,
+                    ),
+            ),
+            { seed: 1 },
+        );
+    });
+
+    it('lays the top over the waistband', () => {
+        const [bottom, top] = layOutTypes(['jeans', 'shirt']);
+        expect(top!.top).toBeLessThan(bottom!.top);
+        expect(top!.top + top!.height).toBeGreaterThan(bottom!.top);
+        expect(top!.zIndex).toBeGreaterThan(bottom!.zIndex);
+    });
+
+    it('keeps relative sizes', () => {
+        const [coat, shirt, shorts] = layOutTypes(['coat', 'shirt', 'shorts']);
+        expect(coat!.height).toBeGreaterThan(shirt!.height);
+        expect(shirt!.height).toBeGreaterThan(shorts!.height);
+    });
+
+    it('puts the shoes under the hem in a tall collage', () => {
+        const [dress, shoes] = layOutTypes(['dress', 'heels'], 0.6);
+        expect(shoes!.top).toBeGreaterThan(dress!.top + dress!.height);
+    });
+});

@@ -1,0 +1,71 @@
+import { suggestOnPhone } from '@lapel/app/src/features/outfits/requestThunks';
+import {
+    rateOutfitContract,
+    suggestOutfitsContract,
+    type SuggestOutfitsOutput,
+} from '@lapel/domain/contracts/outfits';
+import { getWeatherContract } from '@lapel/domain/contracts/weather';
+import { getCurrentUsage } from '@lapel/domain/plans/usage';
+import type { Profile } from '@lapel/domain/profile/profile';
+import type { SuggestionInput } from '@lapel/domain/stylist/inputs';
+import { rateOutfit } from '@lapel/domain/stylist/rateOutfit';
+import type { Forecast } from '@lapel/domain/weather/forecast';
+
+import { buildProfile } from './factories';
+import { buildSmallWardrobe } from './outfitFactories';
+import { renderApp, type RenderedApp } from './renderApp';
+import { createTestServices, TEST_NOW, TEST_TIME_ZONE } from './testServices';
+import type { TestStoreOptions } from './testStore';
+
+export interface StylistAppOptions extends TestStoreOptions {
+    profile?: Partial<Profile>;
+    /** Also makes its location the home city. */
+    forecast?: Forecast;
+    usedRequestCount?: number;
+    stylingNote?: string;
+}
+
+function answerRequest(
+    input: SuggestionInput,
+    requestId: string,
+    stylingNote: string | null,
+): SuggestOutfitsOutput {
+    const output = suggestOnPhone(input, requestId);
+    return output.kind === 'noOutfit'
+        ? output
+        : { ...output, outfits: output.outfits.map((outfit) => ({ ...outfit, stylingNote })) };
+}
+
+/**
+ * Renders the app for a user with AI consent and a small wardrobe. The real engine answers behind
+ * the fake callable client, and each answer reports one request more than `usedRequestCount`.
+ */
+export function renderStylistApp({
+    services = createTestServices(),
+    garments = Object.values(buildSmallWardrobe()),
+    profile,
+    forecast,
+    usedRequestCount = 0,
+    stylingNote,
+    ...documents
+}: StylistAppOptions = {}): Promise<RenderedApp> {
+    const { callableClient, accountReader } = services;
+    accountReader.setUsage({ outfitRequests: usedRequestCount });
+    callableClient.setHandler(
+        suggestOutfitsContract,
+        (input, { requestId }) => answerRequest(input, requestId, stylingNote ?? null),
+        {
+            ...getCurrentUsage(null, TEST_NOW, TEST_TIME_ZONE),
+            outfitRequests: usedRequestCount + 1,
+        },
+    );
+    callableClient.setHandler(rateOutfitContract, rateOutfit);
+    if (forecast !== undefined) {
+        callableClient.setHandler(getWeatherContract, () => forecast);
+    }
+    const homeLocation = forecast
+        ? { lat: forecast.lat, lon: forecast.lon, name: 'Home city' }
+        : null;
+    const profiles = [buildProfile({ aiConsent: true, homeLocation, ...profile })];
+    return renderApp({ ...documents, services, garments, profiles });
+}
