@@ -4,7 +4,7 @@ export const authCatalogue = defineCatalogue({
     en: {
         welcome: {
             headline: 'Wear more of what you own.',
-            message: 'Outfits from your own clean clothes, made for the weather and your plans.',
+            message: 'Outfits from your own clothes, for the weather and your plans.',
             start: 'Get started',
         },
         hasAccount: 'I already have an account',
@@ -85,7 +85,7 @@ export const authCatalogue = defineCatalogue({
     fr: {
         welcome: {
             headline: 'Redécouvrez votre penderie.',
-            message: 'Des tenues tirées de vos vêtements, selon la météo et vos projets.',
+            message: 'Des tenues avec vos vêtements, selon la météo et vos projets.',
             start: 'Commencer',
         },
         hasAccount: 'J’ai déjà un compte',

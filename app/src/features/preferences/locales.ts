@@ -52,7 +52,8 @@ export const preferencesCatalogue = defineCatalogue({
             destinationLabel: 'Where it goes',
             message: 'Nothing goes to AI or photo services until you allow it.',
             withdrawal:
-                'You can turn this off in Preferences at any time. That stops new transfers; what is already stored stays until you delete it.',
+                'Turning a service off stops new transfers; what is already stored stays until you delete it.',
+            sync: 'Either way, your pieces, outfits and trips are saved to your account, without photos.',
             allow: 'Allow',
             allowBoth: 'Allow both',
         },
@@ -138,7 +139,8 @@ export const preferencesCatalogue = defineCatalogue({
             destinationLabel: 'Destination',
             message: 'Rien n’est envoyé à l’IA ni aux services photo sans votre accord.',
             withdrawal:
-                'Vous pouvez tout désactiver dans les préférences. Les envois cessent alors ; ce qui est déjà stocké le reste jusqu’à ce que vous le supprimiez.',
+                'Désactiver un service arrête les envois ; ce qui est déjà stocké le reste jusqu’à ce que vous le supprimiez.',
+            sync: 'Dans tous les cas, vos pièces, tenues et voyages sont enregistrés sur votre compte, sans les photos.',
             allow: 'Autoriser',
             allowBoth: 'Autoriser les deux',
         },
@@ -224,7 +226,8 @@ export const preferencesCatalogue = defineCatalogue({
             destinationLabel: 'Adónde va',
             message: 'No se envía nada a la IA ni a los servicios de fotos sin tu permiso.',
             withdrawal:
-                'Puedes desactivarlo cuando quieras en Preferencias. No se enviará nada más; lo ya guardado se conserva hasta que lo elimines.',
+                'Al desactivar un servicio no se envía nada más; lo ya guardado se conserva hasta que lo elimines.',
+            sync: 'En cualquier caso, tus prendas, looks y viajes se guardan en tu cuenta, sin las fotos.',
             allow: 'Permitir',
             allowBoth: 'Permitir ambos',
         },
@@ -310,7 +313,8 @@ export const preferencesCatalogue = defineCatalogue({
             destinationLabel: 'Wohin es geht',
             message: 'Ohne deine Erlaubnis geht nichts an KI- oder Fotodienste.',
             withdrawal:
-                'Du kannst das jederzeit in den Einstellungen ausschalten. Dann wird nichts mehr gesendet; Gespeichertes bleibt, bis du es löschst.',
+                'Schaltest du einen Dienst aus, wird nichts mehr gesendet; Gespeichertes bleibt, bis du es löschst.',
+            sync: 'Deine Teile, Outfits und Reisen werden in jedem Fall in deinem Konto gespeichert, ohne Fotos.',
             allow: 'Erlauben',
             allowBoth: 'Beides erlauben',
         },
@@ -396,7 +400,8 @@ export const preferencesCatalogue = defineCatalogue({
             destinationLabel: 'Dove va',
             message: 'Nulla va all’IA o ai servizi foto senza il tuo permesso.',
             withdrawal:
-                'Puoi disattivarlo quando vuoi nelle Preferenze. Gli invii si fermano; ciò che è già salvato resta finché non lo elimini.',
+                'Disattivando un servizio gli invii si fermano; ciò che è già salvato resta finché non lo elimini.',
+            sync: 'In ogni caso, capi, outfit e viaggi vengono salvati nel tuo account, senza foto.',
             allow: 'Consenti',
             allowBoth: 'Consenti entrambi',
         },

@@ -1,3 +1,4 @@
+import { ignoreAppError } from '@lapel/domain/core/errors';
 import {
     getRemainingCount,
     getResetTimestamp,
@@ -37,6 +38,6 @@ export function useResetMessage(): string {
 export function useAccountRefresh(): void {
     const dispatch = useAppDispatch();
     useEffect(() => {
-        void Promise.allSettled([dispatch(refreshAccount())]);
+        dispatch(refreshAccount()).catch(ignoreAppError);
     }, [dispatch]);
 }

@@ -1,3 +1,4 @@
+import { ignoreAppError } from '@lapel/domain/core/errors';
 import { useCallback, useEffect } from 'react';
 
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
@@ -24,10 +25,8 @@ export function useSubscriptionTasks(): void {
     useForegroundEffect(
         useCallback(() => {
             if (isConnected) {
-                void Promise.allSettled([
-                    dispatch(refreshAccount()),
-                    dispatch(reportOfflineRequests()),
-                ]);
+                dispatch(refreshAccount()).catch(ignoreAppError);
+                dispatch(reportOfflineRequests()).catch(ignoreAppError);
             }
         }, [dispatch, isConnected]),
     );
@@ -36,14 +35,14 @@ export function useSubscriptionTasks(): void {
         if (isPlanOverdue) {
             dispatch(planExpired());
             // The subscription may have been renewed since the last read.
-            void Promise.allSettled([dispatch(refreshAccount())]);
+            dispatch(refreshAccount()).catch(ignoreAppError);
         }
     }, [dispatch, isPlanOverdue]);
 
     useEffect(
         () =>
             billing.subscribe((entitlement) => {
-                dispatch(redeemEntitlement(entitlement)).catch(console.warn);
+                dispatch(redeemEntitlement(entitlement)).catch(ignoreAppError);
             }),
         [billing, dispatch],
     );

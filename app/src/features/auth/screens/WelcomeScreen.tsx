@@ -40,7 +40,7 @@ export function WelcomeScreen(): ReactElement {
                             <LapelMark size={28} colour={colours.primary} />
                             <Text variant="heading">Lapel</Text>
                         </View>
-                        <Text role="heading" variant="display">
+                        <Text role="heading" variant="display" maxFontSizeMultiplier={1}>
                             {t('welcome.headline')}
                         </Text>
                     </View>
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     hero: { flexGrow: 1, overflow: 'hidden' },
     titles: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
     brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-    artwork: { flexGrow: 1, minHeight: 150 },
+    artwork: { flexGrow: 1, minHeight: 96 },
     fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 72 },
     message: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs },
     footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { useSignOut } from '../../auth/useSignOut';
 import { SwipeDeck } from '../../feedback/components/SwipeDeck';
-import { ConsentCard, CONSENTS } from '../../preferences/components/ConsentCard';
+import { ConsentCards } from '../../preferences/components/ConsentCard';
 import {
     AvoidColoursField,
     DressinessField,
@@ -101,10 +101,7 @@ export function OnboardingScreen(): ReactElement {
                 </>
             )}
             {step === 'dressiness' && <DressinessField onChange={saveAnswer} />}
-            {step === 'consent' &&
-                CONSENTS.map((consent) => (
-                    <ConsentCard key={consent} consent={consent} onChange={saveAnswer} />
-                ))}
+            {step === 'consent' && <ConsentCards onChange={saveAnswer} />}
             {step === 'swipe' && (
                 <SwipeDeck cardCount={SWIPE_CARD_COUNT} onComplete={finishSteps} />
             )}

@@ -42,7 +42,7 @@ export function ConsentRow({ consent, onChange }: ConsentProps): ReactElement {
 }
 
 /** The switch, with what is sent and where it goes. */
-export function ConsentCard(props: ConsentProps): ReactElement {
+function ConsentCard(props: ConsentProps): ReactElement {
     const { t } = useTranslation('preferences');
     return (
         <Card>
@@ -58,5 +58,23 @@ export function ConsentCard(props: ConsentProps): ReactElement {
                 </View>
             ))}
         </Card>
+    );
+}
+
+/** A card for each of `consents`, and what is stored whichever way the user decides. */
+export function ConsentCards({
+    consents = CONSENTS,
+    onChange,
+}: ProfileFieldProps & { consents?: readonly Consent[] }): ReactElement {
+    const { t } = useTranslation('preferences');
+    return (
+        <>
+            {consents.map((consent) => (
+                <ConsentCard key={consent} consent={consent} onChange={onChange} />
+            ))}
+            <Text variant="caption" colour="textSecondary">
+                {t('consent.sync')} {t('consent.withdrawal')}
+            </Text>
+        </>
     );
 }

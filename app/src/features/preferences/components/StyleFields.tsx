@@ -1,7 +1,7 @@
 import { COLOUR_FAMILIES } from '@lapel/domain/garments/colours';
 import { STYLE_TAGS, type Profile } from '@lapel/domain/profile/profile';
 import Slider from '@react-native-community/slider';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -56,14 +56,13 @@ export function DressinessField({ onChange }: ProfileFieldProps): ReactElement {
     const { t } = useTranslation('preferences');
     const colours = useColours();
     const { dressiness } = useProfile();
-    const [draggedLevel, setDraggedLevel] = useState<number | null>(null);
-    const shownLevel = draggedLevel ?? dressiness;
-    const { name, outfit } = DRESSINESS_LEVELS[shownLevel - 1] ?? DRESSINESS_LEVELS[0];
+    const { name, outfit } = DRESSINESS_LEVELS[dressiness - 1] ?? DRESSINESS_LEVELS[0];
 
     function saveLevel(level: number): void {
-        playSelectionHaptic();
-        onChange({ dressiness: level });
-        setDraggedLevel(null);
+        if (level !== dressiness) {
+            playSelectionHaptic();
+            onChange({ dressiness: level });
+        }
     }
 
     return (
@@ -80,8 +79,7 @@ export function DressinessField({ onChange }: ProfileFieldProps): ReactElement {
                     step={1}
                     value={dressiness}
                     tapToSeek
-                    onValueChange={setDraggedLevel}
-                    onSlidingComplete={saveLevel}
+                    onValueChange={saveLevel}
                     minimumTrackTintColor={colours.primary}
                     maximumTrackTintColor={colours.outline}
                     thumbTintColor={colours.primary}
@@ -90,7 +88,7 @@ export function DressinessField({ onChange }: ProfileFieldProps): ReactElement {
                 <View role="radiogroup" style={styles.levels}>
                     {DRESSINESS_LEVELS.map((option, index) => {
                         const level = index + 1;
-                        const isSelected = level === shownLevel;
+                        const isSelected = level === dressiness;
                         return (
                             <Touchable
                                 key={option.name}

@@ -7,7 +7,7 @@ import { Screen } from '../../../components/core/Screen';
 import { Text } from '../../../components/core/Text';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useProfile } from '../../sync/syncHooks';
-import { ConsentCard, CONSENTS } from '../components/ConsentCard';
+import { ConsentCards } from '../components/ConsentCard';
 import { useProfileUpdate } from '../useProfileUpdate';
 
 export function ConsentScreen({ navigation, route }: ScreenProps<'Consent'>): ReactElement {
@@ -49,12 +49,7 @@ export function ConsentScreen({ navigation, route }: ScreenProps<'Consent'>): Re
                 {t('consent.title')}
             </Text>
             <Text colour="textSecondary">{t('consent.message')}</Text>
-            {(requestedConsents ?? CONSENTS).map((consent) => (
-                <ConsentCard key={consent} consent={consent} onChange={changeProfile} />
-            ))}
-            <Text variant="caption" colour="textSecondary">
-                {t('consent.withdrawal')}
-            </Text>
+            <ConsentCards consents={requestedConsents} onChange={changeProfile} />
         </Screen>
     );
 }
