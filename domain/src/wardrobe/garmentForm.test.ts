@@ -69,6 +69,14 @@ describe('resolveFields', () => {
         );
     });
 
+    it('revises the estimates, but not the colour, when the type is corrected', () => {
+        expect(resolveForm({ ...analysisValues, chosen: { type: 'jeans' } })).toMatchObject({
+            material: 'denim',
+            care: [],
+            colours: ['burgundy'],
+        });
+    });
+
     it('keeps an estimate marked when the edited name only repeats it', () => {
         const fields = resolveForm({ ...analysisValues, ...typeName('Gran’s wool jumper') });
 
@@ -77,13 +85,18 @@ describe('resolveFields', () => {
 
     it('never lets an analysis replace a saved value that is not an estimate', () => {
         const garment = buildGarment({
+            type: 'cardigan',
             fit: 'slim',
             material: 'silk',
             estimatedFields: ['material'],
         });
         const values = { ...createFormValues(garment, [], 'en'), ...analysisValues };
 
-        expect(resolveForm(values)).toMatchObject({ type: 'shirt', fit: 'slim', material: 'wool' });
+        expect(resolveForm(values)).toMatchObject({
+            type: 'cardigan',
+            fit: 'slim',
+            material: 'wool',
+        });
     });
 
     it('has no type for a draft that was not analysed', () => {

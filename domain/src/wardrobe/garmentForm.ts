@@ -12,6 +12,7 @@ import {
 import {
     garmentTypeSchema,
     getTypeDefaults,
+    getTypicalMaterial,
     type GarmentType,
     type TypeDefaults,
 } from '../garments/garmentTypes';
@@ -137,9 +138,33 @@ function getNamedAttributes(values: GarmentFormValues, language: Language): Part
     return { ...pickAttributes(named, fields), ...(hasNewColour && { colours }) };
 }
 
+/** Estimates rest on the analysed type, so they are revised when the user corrects it. */
+function reviseEstimates(
+    { analysed, estimatedFields }: GarmentFormValues,
+    type: GarmentType | undefined,
+): Partial<Attributes> {
+    if (type === undefined || analysed.type === undefined || type === analysed.type) {
+        return analysed;
+    }
+    const material = getTypicalMaterial(type);
+    const isSameCategory =
+        getTypeDefaults(type).category === getTypeDefaults(analysed.type).category;
+    const revised: Partial<Attributes> = {
+        ...analysed,
+        material,
+        ...(!(isSameCategory && material === analysed.material) && { care: [] }),
+        ...(!isSameCategory && { fit: null, occasions: [] }),
+    };
+    return { ...analysed, ...pickAttributes(revised, estimatedFields) };
+}
+
 export function resolveFields(values: GarmentFormValues, language: Language): ResolvedFields {
     const entered = { ...getNamedAttributes(values, language), ...values.chosen };
-    const attributes = { ...EMPTY_ATTRIBUTES, ...values.analysed, ...entered };
+    const attributes = {
+        ...EMPTY_ATTRIBUTES,
+        ...reviseEstimates(values, entered.type),
+        ...entered,
+    };
     const type: GarmentType | null = attributes.type;
     const estimatedFields = values.estimatedFields.filter((field) => !(field in entered));
     const suggestedName =

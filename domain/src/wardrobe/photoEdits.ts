@@ -1,8 +1,8 @@
 import type { Cutout } from '../contracts/vision';
 import { IDENTITY_TRANSFORM, type GarmentPhoto, type PhotoTransform } from '../photos/garmentPhoto';
 
-export const MIN_PHOTO_SCALE = 0.4;
-export const MAX_PHOTO_SCALE = 4;
+const MIN_PHOTO_SCALE = 0.4;
+const MAX_PHOTO_SCALE = 4;
 
 export function createPhoto(id: string, garmentId: string, createdAt: number): GarmentPhoto {
     return {

@@ -73,7 +73,7 @@ export const GarmentTile = memo(function GarmentTile({
                     </View>
                 )}
             </View>
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={2} style={styles.title}>
                 {title}
             </Text>
         </Touchable>
@@ -81,8 +81,9 @@ export const GarmentTile = memo(function GarmentTile({
 });
 
 const styles = StyleSheet.create({
-    tile: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
+    tile: { gap: 6, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
     image: { aspectRatio: TILE_ASPECT_RATIO, overflow: 'hidden', borderRadius: RADIUS.control },
+    title: { lineHeight: 16 },
     ring: {
         position: 'absolute',
         width: '100%',

@@ -37,6 +37,17 @@ function DraftForm({ draft, remainingCount, onFinished }: DraftFormProps): React
         onFinished();
     }
 
+    function keepDraft(): void {
+        // Keeping a draft confirms the type that the user was asked about.
+        if (form.fields.type !== null) {
+            form.chooseAttributes({ type: form.fields.type });
+        }
+        form.save(() => {
+            playSuccessHaptic();
+            finishDraft();
+        });
+    }
+
     const deleteButton = (
         <IconButton
             icon="trash-can-outline"
@@ -58,12 +69,7 @@ function DraftForm({ draft, remainingCount, onFinished }: DraftFormProps): React
             footer={
                 <Button
                     label={t(remainingCount > 1 ? 'drafts.keepAndNext' : 'drafts.keep')}
-                    onPress={() =>
-                        form.save(() => {
-                            playSuccessHaptic();
-                            finishDraft();
-                        })
-                    }
+                    onPress={keepDraft}
                 />
             }
         >
