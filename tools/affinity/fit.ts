@@ -9,6 +9,7 @@ import { createRandomGenerator } from '@lapel/domain/core/random';
 import { GARMENT_TYPES } from '@lapel/domain/garments/garmentTypes';
 import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
 import { createBlankContext } from '@lapel/domain/stylist/context';
+import { haveSharedKeyword } from '@lapel/domain/stylist/factors/nameAffinity';
 import { listPairs, type Piece } from '@lapel/domain/stylist/piece';
 import { createScorer, sumPenalties, type Scorer } from '@lapel/domain/stylist/scorer';
 import { getSlot } from '@lapel/domain/stylist/slots';
@@ -62,6 +63,7 @@ function getControlValues(pieces: readonly Piece[], scorer: Scorer): Map<string,
     const others = findings.filter(({ factor }) => factor !== 'layers' && factor !== 'affinity');
     return new Map([
         [`size:${pieces.length}`, 1],
+        ['keyword', listPairs(pieces).filter((pair) => haveSharedKeyword(...pair)).length],
         ['penalty', 10 * sumPenalties(others)],
         ...structure.map(({ flaw, penalty }): [string, number] => [`${flaw}:${penalty}`, 1]),
     ]);

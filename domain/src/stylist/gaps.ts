@@ -1,5 +1,5 @@
 import type { Piece } from './piece';
-import type { Finding, Scorer } from './scorer';
+import { sumPenalties, type Finding, type Scorer } from './scorer';
 
 export type UnmetNeed = 'noShoes' | 'tooCold' | 'noRainLayer' | 'tooCasual' | 'tooFormal';
 
@@ -12,14 +12,14 @@ const GAP_THRESHOLDS: Record<UnmetNeed, number> = {
     tooFormal: 0.2,
 };
 
+export function getShortfall(findings: readonly Finding[], need: UnmetNeed): number {
+    return sumPenalties(findings.filter(({ flaw }) => flaw === need));
+}
+
 export function selectUnmetNeeds(findings: readonly Finding[]): UnmetNeed[] {
-    return (Object.keys(GAP_THRESHOLDS) as UnmetNeed[]).filter((need) => {
-        const penalty = findings.reduce(
-            (sum, finding) => sum + (finding.flaw === need ? finding.penalty : 0),
-            0,
-        );
-        return penalty >= GAP_THRESHOLDS[need];
-    });
+    return (Object.keys(GAP_THRESHOLDS) as UnmetNeed[]).filter(
+        (need) => getShortfall(findings, need) >= GAP_THRESHOLDS[need],
+    );
 }
 
 /** Lists the needs of the scorer's day that the outfit does not meet. */

@@ -89,7 +89,7 @@ export const DRESS_CODES: Record<Occasion, DressCode> = {
     funeral: {
         formality: 4, tolerance: 0.6, dressinessGain: 0.05, hours: [10, 16],
         favouredTypes: [...TAILORED, 'turtleneck', 'dress', 'skirt', 'dressShoes', 'flats', 'tie'],
-        discouragedTypes: [...CASUAL, 'camisole', 'sandals', 'beanie'],
+        discouragedTypes: [...CASUAL, 'camisole', 'sandals', 'beanie', 'jewellery'],
         unsuitableTypes: [...OFF_DUTY, 'eveningDress'],
     },
     sport: {

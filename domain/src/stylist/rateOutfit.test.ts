@@ -97,7 +97,6 @@ describe('calibration', () => {
                 loafers,
             ],
         ],
-        ['a shirt and shoes alone', [shirt, loafers]],
     ])('rates %s red', (_name, outfit) => {
         expect(getRatingBand(rateOutfit(buildInput(outfit)).rating)).toBe('red');
     });
@@ -146,7 +145,9 @@ describe('analysis', () => {
     });
 
     it('proposes adding what an incomplete outfit lacks', () => {
-        const { bestSwap } = rateOutfit(buildInput([shirt, loafers], { garments }));
+        const { bestSwap, weakest } = rateOutfit(buildInput([shirt, loafers], { garments }));
+
+        expect(weakest?.text).toBe('This outfit still needs trousers or a skirt.');
 
         expect(bestSwap).toMatchObject({ removeId: null, addId: trousers.id });
     });

@@ -29,6 +29,8 @@ const PAIR_CHECKS = RULES.flatMap((rules) => rules.checkPair ?? []);
 const OUTFIT_CHECKS = RULES.flatMap((rules) => rules.checkOutfit ?? []);
 const AVERAGED_PENALTIES = RULES.flatMap((rules) => rules.getAveragedPenalty ?? []);
 
+const MIN_UNCOMMON_PENALTY = 0.12;
+
 /** One term of an outfit's penalty. */
 export interface Finding {
     factor: Factor;
@@ -69,18 +71,28 @@ export function sumPenalties(findings: readonly Finding[]): number {
     return findings.reduce((sum, { penalty }) => sum + penalty, 0);
 }
 
+/** Blames the least common pair where the outfit as a whole is less common than a random one. */
+function getAffinityFinding(pieces: readonly Piece[], needs: Needs): Finding {
+    const pairs = listPairs(pieces)
+        .map((pair) => ({ pair, affinity: getTraitAffinity(...pair) }))
+        .sort((first, second) => first.affinity - second.affinity);
+    const totalAffinity = pairs.reduce((sum, { affinity }) => sum + affinity, 0);
+    const penalty = getAffinityPenalty(totalAffinity, needs);
+    const culprits =
+        totalAffinity < 0 && penalty >= MIN_UNCOMMON_PENALTY ? pairs[0]?.pair : undefined;
+    return {
+        factor: 'affinity',
+        flaw: culprits ? 'uncommonPair' : null,
+        penalty,
+        pieces: culprits ?? [],
+    };
+}
+
 function listFindings(unsortedPieces: readonly Piece[], needs: Needs): Finding[] {
     const pieces = sortByPosition(unsortedPieces);
     const layout = createLayout(unsortedPieces);
     const totalProminence = pieces.reduce((sum, { prominence }) => sum + prominence, 0);
-    const totalAffinity = listPairs(pieces).reduce(
-        (sum, pair) => sum + getTraitAffinity(...pair),
-        0,
-    );
-    const affinityPenalty = getAffinityPenalty(totalAffinity, needs);
-    const findings: Finding[] = [
-        { factor: 'affinity', flaw: null, penalty: affinityPenalty, pieces: [] },
-    ];
+    const findings = [getAffinityFinding(pieces, needs)];
     for (const { factor, checkPiece, checkPair, checkOutfit, getAveragedPenalty } of RULES) {
         const report: Report = (flaw, penalty, ...culprits) => {
             if (penalty > 0) {

@@ -48,6 +48,7 @@ const FINISHING_CLO = 0.2;
 const BEAM_WIDTH_PER_STRUCTURE = 3;
 const BEAM_WIDTH = 12;
 const FINALIST_COUNT = 3;
+const MAX_BREADTH = 8;
 const FULL_SHORTLIST_PIECE_COUNT = 60;
 const MAX_REFINEMENT_PASS_COUNT = 4;
 const PREFERRED_PIECE_BONUS = 1;
@@ -168,7 +169,8 @@ function refineCandidate<Item extends Piece>(
 /** Short lists are cheap to search, so a small wardrobe gets a wider beam in the same time. */
 function getBreadth(shortlists: ReadonlyMap<Position, readonly Piece[]>): number {
     const pieceCount = [...shortlists.values()].reduce((sum, { length }) => sum + length, 0);
-    return Math.max(1, Math.floor((FULL_SHORTLIST_PIECE_COUNT / pieceCount) ** 3));
+    const breadth = Math.floor((FULL_SHORTLIST_PIECE_COUNT / pieceCount) ** 3);
+    return Math.min(MAX_BREADTH, Math.max(1, breadth));
 }
 
 /**

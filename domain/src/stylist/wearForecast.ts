@@ -8,6 +8,7 @@ import {
 import type { IsoDate } from '../core/primitives';
 import type { DayPart, OutfitRequest } from '../requests/outfitRequest';
 import type { WeatherHour } from '../weather/forecast';
+import { isWetHour } from '../weather/outlook';
 import type { StylistContext } from './context';
 import { DRESS_CODES, OPEN_DRESS_CODE, type DressCode } from './occasions';
 import type { WearWeather } from './results';
@@ -30,7 +31,6 @@ const DAY_PART_HOURS: Record<DayPart, DressCode['hours']> = {
 };
 
 const MIN_WEAR_HOUR_COUNT = 3;
-const MIN_WET_PRECIPITATION_MM = 0.3;
 const CALM_WIND_MS = 3;
 export const STRONG_WIND_MS = 6;
 const SUNSET_HOUR = 18;
@@ -45,13 +45,6 @@ export function getFeltTempC({ tempC, windMs }: WeatherHour): number {
         Math.max(0, speedMs - CALM_WIND_MS) / (STRONG_WIND_MS - CALM_WIND_MS),
     );
     return tempC - share * Math.max(0, tempC - windChillC);
-}
-
-function isWetHour({ precipMm, symbol }: WeatherHour): boolean {
-    if (precipMm !== null) {
-        return precipMm >= MIN_WET_PRECIPITATION_MM;
-    }
-    return symbol === 'rain' || symbol === 'thunder' || symbol === 'snow';
 }
 
 interface WearPeriod {

@@ -2,7 +2,7 @@ import type { Colour } from '../../garments/colours';
 import { CLEAR_LIGHTNESS_CONTRAST, COMPLEMENTARY_HUE_DISTANCE } from '../factors/colour';
 import { getVisibleTop } from '../layout';
 import { listPairs, type Piece } from '../piece';
-import { getHueDistance } from '../shades';
+import { getHueDistance, type Shade } from '../shades';
 import type { AddClaim, Subject } from './claim';
 import type { MessageId } from './messages/en';
 import { getPalette, hasShade, type Palette, type ShadedPiece } from './palette';
@@ -15,6 +15,13 @@ const CLASSIC_COLOUR_PAIRS: readonly (readonly Colour[])[] = [
     ['denim', 'camel'], ['olive', 'cream'], ['olive', 'navy'], ['brown', 'lightBlue'],
     ['brown', 'cream'], ['grey', 'blush'], ['forest', 'camel'],
 ];
+
+function isBlueAgainstWarm(...shades: Shade[]): boolean {
+    return (
+        shades.some(({ family }) => family === 'blue' || family === 'navy') &&
+        shades.some(({ family, undertone }) => undertone === 'warm' && family !== 'white')
+    );
+}
 
 function findHarmonyClaims(
     { writer }: Subject,
@@ -43,8 +50,7 @@ function findHarmonyClaims(
         const isWarm = firstShade.undertone === 'warm';
         addPairClaim(isWarm ? 'warmColours' : 'coolColours', hasAccent && isWarm ? 0.78 : 0.55);
     } else if (
-        firstShade.undertone !== null &&
-        secondShade.undertone !== null &&
+        isBlueAgainstWarm(firstShade, secondShade) &&
         getHueDistance(firstShade, secondShade) > COMPLEMENTARY_HUE_DISTANCE
     ) {
         addPairClaim('warmAgainstCool', hasAccent ? 0.7 : 0.55);
@@ -90,7 +96,13 @@ function findPaletteClaims(
     const { mainPieces, accentPieces, isComplete, isNeutral } = palette;
     const [accent] = accentPieces;
     const otherPieces = layout.pieces.filter((piece) => piece !== accent);
-    if (accent && isComplete && otherPieces.length > 0 && otherPieces.every(isNeutral)) {
+    if (
+        accent &&
+        needs.request.occasion !== 'funeral' &&
+        isComplete &&
+        otherPieces.length > 0 &&
+        otherPieces.every(isNeutral)
+    ) {
         const isUnworn = needs.request.occasion === 'lounge' && accent.position === 'shoes';
         const salience = isUnworn ? 0 : 0.45 + 0.45 * accent.shade.intensity;
         addClaim('singleAccent', salience, { a: writer.nameWithColour(accent) });
@@ -104,7 +116,7 @@ function findPaletteClaims(
     if (hasShade(top) && hasShade(counterpart) && !top.isPatterned && !counterpart.isPatterned) {
         const contrast = top.shade.lightness - counterpart.shade.lightness;
         const [light, dark] = contrast > 0 ? [top, counterpart] : [counterpart, top];
-        if (Math.abs(contrast) >= 1.5 * CLEAR_LIGHTNESS_CONTRAST) {
+        if (Math.abs(contrast) >= 1.8 * CLEAR_LIGHTNESS_CONTRAST) {
             addClaim('lightAgainstDark', 0.62, {
                 a: writer.nameWithColour(light),
                 b: writer.nameWithColour(dark),

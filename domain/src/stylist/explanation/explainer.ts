@@ -36,6 +36,9 @@ const CLAIM_FINDERS: readonly [Factor, ClaimFinder][] = [
     ['rotation', findRotationClaims],
 ];
 
+/** Compliments on texture, taste or novelty would be tactless for a funeral. */
+const SOBER_FACTORS: readonly Factor[] = ['weather', 'colour', 'layers', 'plan'];
+
 const MIN_REASON_COUNT = 2;
 const MAX_REASON_COUNT = 3;
 const RIVALS_PER_PIECE = 2;
@@ -79,7 +82,11 @@ function getFactorMargins(
 
 function listClaims(subject: Subject): Claim[] {
     const claims: Claim[] = [];
-    for (const [factor, findClaims] of CLAIM_FINDERS) {
+    const isFuneral = subject.needs.request.occasion === 'funeral';
+    const finders = CLAIM_FINDERS.filter(
+        ([factor]) => !isFuneral || SOBER_FACTORS.includes(factor),
+    );
+    for (const [factor, findClaims] of finders) {
         findClaims(subject, (id, salience, parameters) =>
             claims.push({ factor, id, salience, parameters }),
         );
@@ -122,7 +129,7 @@ function selectClaims(claims: readonly Claim[], getBonus: (claim: Claim) => numb
 function combineReasons(merits: Reason[], faults: Reason[], rating: number): Reason[] {
     const band = getRatingBand(rating);
     if (band === 'red') {
-        return [...faults.slice(0, MIN_REASON_COUNT), ...merits];
+        return [...faults.slice(0, MIN_REASON_COUNT), ...merits.slice(0, 1)];
     }
     return band === 'green' && merits.length >= MIN_REASON_COUNT
         ? merits

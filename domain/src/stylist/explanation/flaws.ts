@@ -13,6 +13,7 @@ const FLAWS_NAMING_COLOURS: readonly Flaw[] = [
     'coloursBlur',
     'colourUnsuitable',
     'dislikedPiece',
+    'uncommonPair',
 ];
 
 function getHourParameters(flaw: Flaw, forecast: WearForecast, writer: Writer): TemplateParameters {

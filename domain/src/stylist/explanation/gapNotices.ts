@@ -1,16 +1,17 @@
 import { isAvailable } from '../../garments/garment';
 import { getLabels } from '../../labels/labels';
 import type { Candidates } from '../candidates';
-import { listUnmetNeeds, selectUnmetNeeds, type UnmetNeed } from '../gaps';
+import { getShortfall, selectUnmetNeeds, type UnmetNeed } from '../gaps';
 import { createLayout, isWearable, setPiece } from '../layout';
 import type { Piece } from '../piece';
 import type { Gap } from '../results';
-import type { Finding, Scorer } from '../scorer';
+import type { Scorer } from '../scorer';
 import { listMissingColours, listMissingTypes } from '../wishes';
 import { describeFlaw } from './flaws';
 import { createWriter } from './writer';
 
 const MAX_REMEDY_CHECK_COUNT = 5;
+const MAX_REMAINING_SHORTFALL = 0.7;
 
 function describeUnavailablePiece(piece: Piece, pieces: readonly Piece[], scorer: Scorer): string {
     const writer = createWriter(scorer.needs.context, [...pieces, piece]);
@@ -18,18 +19,14 @@ function describeUnavailablePiece(piece: Piece, pieces: readonly Piece[], scorer
     return writer.write(id, { a: writer.nameWithColour(piece) });
 }
 
-function getFlawPenalty(findings: readonly Finding[], need: UnmetNeed): number {
-    return findings.reduce((sum, { flaw, penalty }) => sum + (flaw === need ? penalty : 0), 0);
-}
-
-/** Returns the piece that is not clean and would best meet `need`, or at least halve it. */
+/** Returns the piece that is not clean and would help most with `need`. */
 function findRemedy(
     need: UnmetNeed,
     pieces: readonly Piece[],
     scorer: Scorer,
     { unavailablePieces }: Candidates,
 ): Piece | undefined {
-    const penalty = getFlawPenalty(scorer.listFindings(pieces), need);
+    const shortfall = getShortfall(scorer.listFindings(pieces), need);
     const rating = scorer.getRating(pieces);
     return unavailablePieces
         .map((piece) => ({ piece, outfit: setPiece(pieces, piece) }))
@@ -40,8 +37,8 @@ function findRemedy(
         .slice(0, MAX_REMEDY_CHECK_COUNT)
         .find(
             ({ outfit }) =>
-                !listUnmetNeeds(scorer, outfit).includes(need) ||
-                getFlawPenalty(scorer.listFindings(outfit), need) < 0.7 * penalty,
+                getShortfall(scorer.listFindings(outfit), need) <
+                MAX_REMAINING_SHORTFALL * shortfall,
         )?.piece;
 }
 
@@ -66,8 +63,8 @@ function listNeedGaps(pieces: readonly Piece[], scorer: Scorer, candidates: Cand
 
 function listRequestGaps(pieces: readonly Piece[], scorer: Scorer, candidates: Candidates): Gap[] {
     const { request, context } = scorer.needs;
-    const { language } = context.profile;
-    const labels = getLabels(language);
+    const writer = createWriter(context);
+    const labels = getLabels(context.profile.language);
     const missingTypes = listMissingTypes(pieces, request);
     const missingColours = listMissingColours(pieces, request);
     const wishes = [
@@ -82,14 +79,8 @@ function listRequestGaps(pieces: readonly Piece[], scorer: Scorer, candidates: C
             missingTypes.includes(type) || (shade && missingColours.includes(shade.family)),
     );
     const sentences = [
-        createWriter(context).write('requestUnmet', {
-            wishes: wishes
-                .map((wish) =>
-                    language === 'de'
-                        ? wish
-                        : wish.replace(/^.(?!-)/, (letter) => letter.toLowerCase()),
-                )
-                .join(', '),
+        writer.write('requestUnmet', {
+            wishes: wishes.map(writer.formatLabel).join(', '),
         }),
         ...(unavailablePiece ? [describeUnavailablePiece(unavailablePiece, pieces, scorer)] : []),
     ];

@@ -15,6 +15,7 @@ const TEXTURED_MATERIALS: readonly (Material | null)[] = [
     'velvet',
 ];
 
+const MAX_EVERYDAY_FORMALITY = 3.2;
 const MIN_IDLE_WEEK_COUNT = 3;
 const MAX_IDLE_WEEK_COUNT = 12;
 const MIN_LEARNED_LIKING = 0.9;
@@ -73,14 +74,10 @@ export function findTextureClaims(subject: Subject, addClaim: AddClaim): void {
     const smooth = materials.find((material) => SMOOTH_MATERIALS.includes(material));
     const textured = materials.find((material) => TEXTURED_MATERIALS.includes(material));
     if (smooth && textured) {
-        const { language } = needs.context.profile;
-        const nameMaterial = (material: Material): string => {
-            const label = getLabels(language).materials[material];
-            return language === 'de' ? label : label.toLowerCase();
-        };
+        const labels = getLabels(needs.context.profile.language).materials;
         addClaim('textureContrast', 0.6, {
-            smooth: nameMaterial(smooth),
-            textured: nameMaterial(textured),
+            smooth: writer.formatLabel(labels[smooth]),
+            textured: writer.formatLabel(labels[textured]),
         });
     }
 }
@@ -88,8 +85,9 @@ export function findTextureClaims(subject: Subject, addClaim: AddClaim): void {
 export function findPlanClaims(subject: Subject, addClaim: AddClaim): void {
     const { layout, writer, needs } = subject;
     const { blazer, dress, bottom, shoes } = layout;
-    const { occasion } = needs.request;
-    if (subject.hasFlaw('plan')) {
+    const isEveryday = layout.formality <= MAX_EVERYDAY_FORMALITY && shoes?.type !== 'heels';
+    const occasion = needs.request.occasion ?? (isEveryday ? 'everyday' : null);
+    if ((['plan', 'typesClash', 'seasonsClash', 'pieceTooLight'] as const).some(subject.hasFlaw)) {
         return;
     }
     const upperPiece = dress ?? blazer ?? getVisibleTop(layout);
@@ -102,7 +100,7 @@ export function findPlanClaims(subject: Subject, addClaim: AddClaim): void {
         );
     const partner = occasion === 'lounge' ? bottom : occasion === 'travel' ? shoes : lowerPiece;
     if (occasion !== null && upperPiece && partner) {
-        addClaim(occasion, occasion === 'everyday' ? 0.45 : 0.7, {
+        addClaim(occasion, occasion === 'everyday' ? 0.4 : 0.7, {
             a: writer.name(upperPiece),
             b: writer.name(partner),
         });
@@ -149,7 +147,7 @@ export function findTasteClaims(subject: Subject, addClaim: AddClaim): void {
             const style = getLabels(language).styleTags[styleTag];
             addClaim('styleMatch', 0.4 + 0.03 * piece.prominence, {
                 a: writer.nameWithColour(piece),
-                style: language === 'de' ? style : style.toLowerCase(),
+                style: writer.formatLabel(style),
             });
         }
     }

@@ -9,7 +9,7 @@ const COOL_TEMP_C = 17;
 const COLD_TEMP_C = 10;
 const MILD_TEMP_C = 18;
 const HOT_TEMP_C = 25;
-const MAX_LIGHT_TOP_CLO = 0.17;
+const MAX_LIGHT_TOP_CLO = 0.22;
 
 function findRainClaims(
     { layout, writer }: Subject,
@@ -45,7 +45,7 @@ function findLayerClaims(
         return;
     }
     const parameters = { ...writer.describeHour(coldestHour), a: writer.name(outermost) };
-    const salience = coldestHour.tempC < COLD_TEMP_C ? 0.85 : 0.6;
+    const salience = coldestHour.tempC < COLD_TEMP_C ? 0.8 : 0.6;
     const isWindy =
         (coldestHour.windMs ?? 0) >= STRONG_WIND_MS &&
         coldestHour.tempC - getFeltTempC(coldestHour) >= NOTICEABLE_WIND_CHILL_C;
@@ -53,10 +53,12 @@ function findLayerClaims(
     if (inner !== undefined && isRangeWide && warmestHour.tempC >= COOL_TEMP_C) {
         const { temp: high, hour: highHour } = writer.describeHour(warmestHour);
         addClaim('layerComesOff', 0.85, { ...parameters, high, highHour });
-    } else if (outer && isWindy) {
+    }
+    if (outer && isWindy) {
         const felt = writer.describeHour({ ...coldestHour, tempC: getFeltTempC(coldestHour) }).temp;
         addClaim('windCovered', 0.85, { ...parameters, felt });
-    } else if (inner !== undefined && inner.clo >= 0.25 && inner.position !== 'dress') {
+    }
+    if (inner !== undefined && inner.clo >= 0.25 && inner.position !== 'dress') {
         addClaim('layersWarm', salience, { ...parameters, b: writer.name(inner) });
     } else if (outermost.clo >= 0.25 && outermost.position !== 'dress') {
         addClaim('layerWarm', salience, parameters);
@@ -73,7 +75,10 @@ function findHeatClaims(
     if (outer || blazer || knit || top === null || forecast.firstWetHour !== null) {
         return;
     }
-    const isLight = top.position === 'dress' ? top.season <= 0 : top.clo <= MAX_LIGHT_TOP_CLO;
+    const isLight =
+        top.position === 'dress'
+            ? top.season <= 0
+            : top.clo <= MAX_LIGHT_TOP_CLO && top.type !== 'longSleeve';
     if (forecast.warmestHour.tempC >= HOT_TEMP_C && isLight) {
         const hottestHour = writer.describeHour(forecast.warmestHour);
         const linenPiece = pieces.find(
@@ -84,7 +89,7 @@ function findHeatClaims(
             ...hottestHour,
             a: writer.name(linenPiece ?? top),
         });
-    } else if (forecast.minTempC >= MILD_TEMP_C) {
+    } else if (forecast.minTempC >= MILD_TEMP_C && forecast.minTempC < HOT_TEMP_C) {
         const { temp } = writer.describeHour({ ...forecast.coldestHour, tempC: forecast.minTempC });
         addClaim('noLayerNeeded', 0.5, { temp });
     }

@@ -35,6 +35,8 @@ export interface Writer {
     /** The garments' own names, quoted. */
     listNames(pieces: readonly Piece[]): string;
     joinList(items: readonly string[]): string;
+    /** Returns a capitalised label as it is spelled in the middle of a sentence. */
+    formatLabel(label: string): string;
     describeHour(hour: WeatherHour): { temp: string; hour: string };
 }
 
@@ -84,6 +86,9 @@ export function createWriter(
             capitaliseText(writeFragment(id, parameters, variantIndex)),
         name: (piece) => namePiece(piece, false),
         nameWithColour: (piece) => namePiece(piece, true),
+        // German nouns keep their capital, and so does "T-shirt".
+        formatLabel: (label) =>
+            language === 'de' ? label : label.replace(/^.(?!-)/, (letter) => letter.toLowerCase()),
         nameColour: (colour) => createColourPhrase(colour, language),
         listNames(pieces) {
             const names = [

@@ -11,7 +11,7 @@ export const getClassicPairing = createTypePairLookup([
     [['skirt'], ['blouse', 'turtleneck', 'boots', 'flats'], 1],
     [['dress'], ['heels', 'sandals', 'flats', 'boots', 'jacket'], 1],
     [['eveningDress'], ['heels'], 1],
-    [['tShirt'], ['blazer', 'shorts'], 1],
+    [['tShirt'], ['blazer', 'shorts', 'trenchCoat', 'coat'], 1],
     [['trenchCoat'], ['sneakers', 'longSleeve'], 1],
     [['joggers', 'leggings'], ['hoodie', 'sweatshirt', 'runningShoes'], 1],
 ]);
@@ -35,7 +35,7 @@ const getClashPenalty = createTypePairLookup([
     [['polo'], ['skirt'], 0.04],
     [['sandals'], ['blazer'], 0.05],
     [['tie'], ['skirt', 'heels', 'flats', 'sandals', 'sneakers', 'jeans', 'jewellery'], 0.1],
-    [['belt'], ['dress', 'eveningDress', 'jumpsuit', 'skirt'], 0.025],
+    [['belt'], ['dress', 'eveningDress', 'jumpsuit', 'skirt'], 0.05],
     [['beanie'], ['blazer', 'heels', 'dressShoes', 'tie'], 0.025],
     [['hat'], ['blazer', 'tie'], 0.02],
 ]);

@@ -7,6 +7,7 @@ import type { FactorRules, Report } from './rules';
 
 const PIECE_FORMALITY_TOLERANCE = 1.2;
 const PAIR_FORMALITY_TOLERANCE = 1.5;
+const COLD_TEMP_C = 8;
 const TAILORING_FORMALITY = 3.9;
 
 export function isWhiteDress({ type, colours, pattern }: StylistGarment): boolean {
@@ -19,6 +20,15 @@ function isTaggedForOccasion({ garment }: Piece, { request }: Needs): boolean {
     return garment.occasions.includes(request.occasion ?? 'everyday');
 }
 
+function isNeededForWeather(piece: Piece, { climate }: Needs): boolean {
+    if (climate === null || !['outer', 'shoes', 'scarf', 'head'].includes(piece.position)) {
+        return false;
+    }
+    return (
+        (climate.isWet && piece.isRainproof) || (climate.coldestC < COLD_TEMP_C && piece.season > 0)
+    );
+}
+
 function checkOccasionColour(piece: Piece, { request }: Needs, report: Report): void {
     const { shade, prominence, isPatterned } = piece;
     if (shade === null) {
@@ -29,7 +39,9 @@ function checkOccasionColour(piece: Piece, { request }: Needs, report: Report): 
             (piece.type === 'shirt' || piece.type === 'blouse') && shade.family === 'white';
         const brightness = isWhiteShirt ? 0 : Math.max(0, shade.lightness - 30) / 60;
         const penalty = 0.35 * shade.intensity + 0.2 * brightness + (isPatterned ? 0.12 : 0);
-        report('colourUnsuitable', Math.max(0.5, prominence) * penalty, piece);
+        const weight =
+            piece.position === 'outer' && shade.intensity === 0 ? 0.3 : Math.max(0.5, prominence);
+        report('colourUnsuitable', weight * penalty, piece);
         report(null, shade.family === 'black' || isWhiteShirt ? 0 : 0.02);
     } else if (request.occasion === 'wedding') {
         report('colourUnsuitable', isWhiteDress(piece.garment) ? 0.9 : 0, piece);
@@ -54,7 +66,11 @@ function checkPiece(piece: Piece, needs: Needs, report: Report): void {
     if (dressCode.unsuitableTypes.includes(piece.type)) {
         report('pieceUnsuitable', piece.isAccessory ? 0.15 : 0.35, piece);
     } else if (dressCode.discouragedTypes.includes(piece.type)) {
-        report('pieceUnsuitable', piece.isAccessory ? 0.04 : 0.1, piece);
+        report(
+            isNeededForWeather(piece, needs) ? null : 'pieceUnsuitable',
+            piece.isAccessory ? 0.04 : 0.1,
+            piece,
+        );
     }
     const tolerance = Math.max(PIECE_FORMALITY_TOLERANCE, formalityTolerance);
     const excess = Math.abs(piece.formality - formality) - tolerance;
@@ -83,7 +99,7 @@ function checkTailoring(layout: Layout, needs: Needs, report: Report): void {
     if (needs.formality < TAILORING_FORMALITY) {
         return;
     }
-    report(null, blazer ? 0 : 0.08);
+    report('tooCasual', blazer ? 0 : 0.08);
     report(null, isSuited && shoes?.type === 'dressShoes' && !hasTie ? 0.025 : 0);
     report(null, blazer?.shade === bottom?.shade ? 0 : 0.015);
     report(

@@ -28,6 +28,7 @@ export type Flaw =
     | 'colourUnsuitable'
     | 'formalityClash'
     | 'typesClash'
+    | 'uncommonPair'
     | 'avoidedColour'
     | 'dislikedPiece'
     | 'wornRecently';

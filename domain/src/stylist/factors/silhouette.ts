@@ -37,6 +37,7 @@ const getLayeringPenalty = createTypePairLookup([
     [['blazer'], ['pufferJacket', 'raincoat', 'eveningDress'], 0.06],
 ]);
 
+const MIN_BULKY_CLO = 0.25;
 const UPPER_POSITIONS = ['outer', 'blazer', 'knit', 'top', 'dress'];
 
 function isUpperLayer({ position }: Piece): boolean {
@@ -58,17 +59,18 @@ export const LAYER_RULES: FactorRules = {
         } else if (first.position === 'top' && second.position === 'dress') {
             report('layersConflict', first.type === 'turtleneck' ? 0.1 : 0.5, first, second);
         } else if (isUpperLayer(first) && isUpperLayer(second)) {
-            const bulkPenalty = 0.05 * (second.volume - first.volume - 1);
+            const bulkPenalty =
+                second.clo >= MIN_BULKY_CLO ? 0.05 * (second.volume - first.volume - 1) : 0;
             const penalty = getLayeringPenalty(first, second) + Math.max(0, bulkPenalty);
             report('layersConflict', penalty, first, second);
         }
     },
     checkOutfit(layout, { formality }, report) {
         const { bottom, dress, shoes, knit, top, blazer, outer, pendingClo } = layout;
-        // A jacket or cardigan can be worn closed, so the outfit is only unfinished.
+        // The search and the builder require a whole outfit, so these only rank partial ones.
         const noTopPenalty = outer || blazer || knit ? 0.1 : 0.7;
         report('noTop', hasTop(layout) ? 0 : noTopPenalty);
-        report('noBottom', bottom || dress ? 0 : 0.7);
+        report('noBottom', bottom || dress ? 0 : 0.15);
         report('noShoes', shoes || pendingClo !== null ? 0 : 0.1);
         report(null, knit && top && blazer ? 0.02 : 0);
         report(null, blazer && outer && formality < 3.8 ? 0.02 : 0);

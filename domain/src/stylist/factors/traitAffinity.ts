@@ -1,5 +1,7 @@
 import type { Needs } from '../needs';
 import type { Piece } from '../piece';
+import { haveSharedKeyword } from './nameAffinity';
+import { haveSharedKeyword } from './nameAffinity';
 import TRAIT_AFFINITIES from './traitAffinities.json';
 
 /**
@@ -17,6 +19,7 @@ for (const [trait, row] of Object.entries(TABLE)) {
     }
 }
 
+const SHARED_KEYWORD_AFFINITY = 0.6;
 const MAX_PENALTY = 0.38;
 const GAIN = 2.4;
 
@@ -27,7 +30,7 @@ const GAIN = 2.4;
 const KNOWN_CONTEXT_WEIGHT = 0.45;
 
 export function getTraitAffinity(first: Piece, second: Piece): number {
-    let affinity = 0;
+    let affinity = haveSharedKeyword(first, second) ? SHARED_KEYWORD_AFFINITY : 0;
     for (const trait of first.traits) {
         const row = WEIGHTS.get(trait);
         for (const otherTrait of second.traits) {

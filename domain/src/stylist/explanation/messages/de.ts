@@ -79,6 +79,7 @@ export const DE_MESSAGES: Messages = {
     colourUnsuitable: '{a} {a|fällt|fallen} für den Anlass zu sehr auf.',
     formalityClash: '{a} und {b} gehören zu verschiedenen Anlässen.',
     typesClash: '{a} und {b} passen selten zusammen.',
+    uncommonPair: '{a} und {b} sind eine ungewöhnliche Kombination.',
     avoidedColour: '{a} {a|hat|haben} eine Farbe, die du lieber meidest.',
     dislikedPiece: 'Outfits mit Teilen wie {a:dat} hast du abgelehnt.',
     wornRecently: 'Du hast {a:acc} gerade erst getragen.',

@@ -32,7 +32,7 @@ export const EN_MESSAGES = {
     collarUnderKnit: 'The collar of {a} sharpens {b}.',
     blazerStructure: '{a} {a|gives|give} {b} some structure.',
     singlePattern: ['{a} {a|is|are} the only pattern, so {a|it has|they have} room to speak.', 'Plain pieces leave the pattern to {a}.'],
-    textureContrast: 'Smooth {smooth} against {textured} gives the outfit some texture.',
+    textureContrast: '{smooth} against {textured} gives the outfit some texture.',
 
     // Plan
     everyday: ['{a} and {b} are easy to wear all day.', '{a} and {b} look put together without any effort.'],
@@ -84,6 +84,7 @@ export const EN_MESSAGES = {
     colourUnsuitable: '{a} {a|draws|draw} too much attention for the occasion.',
     formalityClash: '{a} and {b} are dressed for different occasions.',
     typesClash: '{a} and {b} rarely work together.',
+    uncommonPair: '{a} and {b} are an unusual pairing.',
     avoidedColour: '{a} {a|has|have} a colour that you’d rather avoid.',
     dislikedPiece: 'You’ve turned down outfits with pieces like {a}.',
     wornRecently: 'You wore {a} very recently.',

@@ -79,6 +79,7 @@ export const ES_MESSAGES: Messages = {
     colourUnsuitable: '{a} {a|llama|llaman} demasiado la atención para la ocasión.',
     formalityClash: '{a} y {b} son para ocasiones distintas.',
     typesClash: '{a} y {b} rara vez combinan.',
+    uncommonPair: '{a} y {b} son una combinación poco habitual.',
     avoidedColour: '{a} {a|tiene|tienen} un color que prefieres evitar.',
     dislikedPiece: 'Has descartado conjuntos con prendas como {a}.',
     wornRecently: 'Te pusiste {a} hace muy poco.',

@@ -79,6 +79,7 @@ export const FR_MESSAGES: Messages = {
     colourUnsuitable: '{a} {a|attire|attirent} trop l’attention pour l’occasion.',
     formalityClash: '{a} et {b} ne sont pas du même registre.',
     typesClash: '{a} et {b} vont rarement ensemble.',
+    uncommonPair: '{a} et {b} forment une association inhabituelle.',
     avoidedColour: '{a} {a|a|ont} une couleur que vous préférez éviter.',
     dislikedPiece: 'Vous avez écarté des tenues avec des pièces comme {a}.',
     wornRecently: 'Vous avez porté {a} tout récemment.',

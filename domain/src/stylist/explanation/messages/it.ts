@@ -79,6 +79,7 @@ export const IT_MESSAGES: Messages = {
     colourUnsuitable: '{a} {a|attira|attirano} troppo l’attenzione per l’occasione.',
     formalityClash: '{a} e {b} sono per occasioni diverse.',
     typesClash: '{a} e {b} raramente stanno bene insieme.',
+    uncommonPair: '{a} e {b} sono un abbinamento insolito.',
     avoidedColour: '{a} {a|ha|hanno} un colore che preferisci evitare.',
     dislikedPiece: 'Hai scartato look con capi come {a}.',
     wornRecently: 'Hai indossato {a} da pochissimo.',
