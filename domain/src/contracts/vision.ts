@@ -4,7 +4,13 @@ import { MAX_PHOTOS_PER_GARMENT } from '../core/limits';
 import { idSchema } from '../core/primitives';
 import { garmentSchema } from '../garments/garment';
 import { garmentTypeSchema } from '../garments/garmentTypes';
+import { getCutoutKey } from '../photos/garmentPhoto';
 import { defineContract } from './contract';
+
+const photoKeySchema = idSchema.refine(
+    (photoKey) => idSchema.safeParse(getCutoutKey(photoKey)).success,
+    'Expected a key that leaves room for the suffix of its cut-out',
+);
 
 export const cutoutSchema = z.object({
     photoKey: idSchema,
@@ -16,7 +22,7 @@ export type Cutout = z.infer<typeof cutoutSchema>;
 
 export const removeBackgroundContract = defineContract({
     name: 'removeBackground',
-    input: z.object({ photoKey: idSchema }),
+    input: z.object({ photoKey: photoKeySchema }),
     output: cutoutSchema,
     requiresSignIn: true,
     consents: ['photoConsent'],
@@ -48,7 +54,7 @@ export const analyseGarmentContract = defineContract({
     input: z.object({
         garmentId: idSchema,
         /** The cover comes first. */
-        photoKeys: z.array(idSchema).min(1).max(MAX_PHOTOS_PER_GARMENT),
+        photoKeys: z.array(photoKeySchema).min(1).max(MAX_PHOTOS_PER_GARMENT),
     }),
     output: garmentAnalysisSchema,
     requiresSignIn: true,

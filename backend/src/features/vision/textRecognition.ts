@@ -1,0 +1,104 @@
+import { MODEL_FILES } from './modelFiles';
+import type { ModelRuntime } from './modelRuntime';
+import type { RgbImage } from './raster';
+import { toTextModelInput, type TextBox } from './textDetection';
+
+interface Reading {
+    text: string;
+    /** The mean probability of the characters. */
+    confidence: number;
+}
+
+const LINE_HEIGHT = 48;
+const MAX_LINE_WIDTH = 640;
+const MIN_CONFIDENCE = 0.6;
+/** How many lines are read both ways up to find the label's orientation. */
+const ORIENTATION_PROBE_COUNT = 2;
+
+function samplePixel(image: RgbImage, x: number, y: number, channel: number): number {
+    const getValue = (column: number, row: number): number => {
+        const clampedColumn = Math.min(Math.max(column, 0), image.width - 1);
+        const clampedRow = Math.min(Math.max(row, 0), image.height - 1);
+        return image.data[(clampedRow * image.width + clampedColumn) * 3 + channel] ?? 0;
+    };
+    const left = Math.floor(x);
+    const top = Math.floor(y);
+    const interpolateRow = (row: number): number =>
+        getValue(left, row) * (left + 1 - x) + getValue(left + 1, row) * (x - left);
+    return interpolateRow(top) * (top + 1 - y) + interpolateRow(top + 1) * (y - top);
+}
+
+/** Resamples `box` into an upright strip. The text runs within 90 degrees of `readingAngle`. */
+function extractLine(image: RgbImage, box: TextBox, readingAngle: number): RgbImage {
+    const width = Math.min(Math.round((box.length / box.thickness) * LINE_HEIGHT), MAX_LINE_WIDTH);
+    const angle = Math.cos(box.angle - readingAngle) < 0 ? box.angle + Math.PI : box.angle;
+    const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+    const data = new Uint8Array(width * LINE_HEIGHT * 3).map((_, offset) => {
+        const index = Math.floor(offset / 3);
+        const along = (((index % width) + 0.5) / width - 0.5) * box.length;
+        const across = ((Math.floor(index / width) + 0.5) / LINE_HEIGHT - 0.5) * box.thickness;
+        const x = box.centreX + along * cosine - across * sine - 0.5;
+        const y = box.centreY + along * sine + across * cosine - 0.5;
+        return samplePixel(image, x, y, offset % 3);
+    });
+    return { width, height: LINE_HEIGHT, channels: 3, data };
+}
+
+/** Runs the recogniser and decodes its CTC output, in which class 0 is the blank. */
+async function readLine(runtime: ModelRuntime, line: RgbImage): Promise<Reading> {
+    const alphabet = await runtime.readLines(MODEL_FILES.textAlphabet);
+    const outputs = await runtime.runModel(MODEL_FILES.textRecognition, toTextModelInput(line));
+    const { data, dims } = outputs.getTensor();
+    const classCount = dims[2] ?? data.length;
+
+    let text = '';
+    let totalProbability = 0;
+    let previousClass = 0;
+    for (let offset = 0; offset < data.length; offset += classCount) {
+        const probabilities = data.subarray(offset, offset + classCount);
+        const probability = probabilities.reduce((maximum, value) => Math.max(maximum, value));
+        const characterClass = probabilities.indexOf(probability);
+        if (characterClass !== 0 && characterClass !== previousClass) {
+            // The class after the alphabet's last character is the space.
+            text += alphabet[characterClass - 1] || ' ';
+            totalProbability += probability;
+        }
+        previousClass = characterClass;
+    }
+    return { text, confidence: totalProbability / Math.max(text.length, 1) };
+}
+
+/** Grows with both the number of characters and the confidence in them. */
+function scoreReadings(readings: Reading[]): number {
+    return readings.reduce((sum, { text, confidence }) => sum + text.length * confidence ** 4, 0);
+}
+
+/** Returns the legible lines among `boxes`, from the top of the text to its bottom. */
+export async function recogniseText(
+    runtime: ModelRuntime,
+    image: RgbImage,
+    boxes: TextBox[],
+): Promise<string[]> {
+    async function readBoxes(
+        selected: TextBox[],
+        angle: number,
+    ): Promise<(Reading & { top: number })[]> {
+        const readings = [];
+        for (const box of selected) {
+            const top = box.centreY * Math.cos(angle) - box.centreX * Math.sin(angle);
+            readings.push({ ...(await readLine(runtime, extractLine(image, box, angle))), top });
+        }
+        return readings;
+    }
+
+    const probes = boxes.slice(0, ORIENTATION_PROBE_COUNT);
+    const angle = probes[0]?.angle ?? 0;
+    const forward = await readBoxes(probes, angle);
+    const backward = await readBoxes(probes, angle + Math.PI);
+    const isForward = scoreReadings(forward) >= scoreReadings(backward);
+    const others = await readBoxes(boxes.slice(probes.length), isForward ? angle : angle + Math.PI);
+    return [...(isForward ? forward : backward), ...others]
+        .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
+        .sort((a, b) => a.top - b.top)
+        .map(({ text }) => text);
+}

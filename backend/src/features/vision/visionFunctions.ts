@@ -1,0 +1,31 @@
+import { analyseGarmentContract, removeBackgroundContract } from '@lapel/domain/contracts/vision';
+
+import { createCallable, type Callables } from '../../core/callable';
+import type { CoreDependencies } from '../../core/dependencies';
+import type { VisionDependencies } from './visionService';
+
+/** Inference occupies the instance's only JavaScript thread, so calls cannot share an instance. */
+export const VISION_RUNTIME = { memory: '2GiB', concurrency: 1 } as const;
+
+/** The service is imported on first use, so that other functions start without loading sharp. */
+export function createVisionFunctions(
+    dependencies: CoreDependencies & VisionDependencies,
+): Callables {
+    return {
+        removeBackground: createCallable(dependencies, removeBackgroundContract, {
+            runtime: VISION_RUNTIME,
+            async handle({ photoKey }, context) {
+                const { removeBackground } = await import('./visionService');
+                return removeBackground(dependencies, photoKey, context);
+            },
+        }),
+        analyseGarment: createCallable(dependencies, analyseGarmentContract, {
+            runtime: VISION_RUNTIME,
+            getCost: ({ photoKeys }) => photoKeys.length,
+            async handle(input, context) {
+                const { analyseGarment } = await import('./visionService');
+                return analyseGarment(dependencies, input, context);
+            },
+        }),
+    };
+}

@@ -1,0 +1,82 @@
+import type { Cutout, GarmentAnalysis } from '@lapel/domain/contracts/vision';
+import { getCutoutKey } from '@lapel/domain/photos/garmentPhoto';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { CallContext } from '../../core/callable';
+import { computeGarmentDescriptor, writeGarmentDescriptor } from '../scans/garmentDescriptor';
+import { renderCutout } from './cutout';
+import { decodePhoto, type Photo } from './decodePhoto';
+import { readMedia, writeWebpMedia } from './mediaRepository';
+import { withAbortSignal, type ModelRuntime } from './modelRuntime';
+import { analysePhotos } from './photoAnalysis';
+import { segmentGarment, type Segmentation } from './segmentation';
+
+export interface VisionDependencies {
+    firestore: Firestore;
+    modelRuntime: ModelRuntime;
+}
+
+interface StoredPhoto {
+    photoKey: string;
+    photo: Photo;
+}
+
+async function loadPhoto(
+    firestore: Firestore,
+    uid: string,
+    photoKey: string,
+): Promise<StoredPhoto> {
+    return {
+        photoKey,
+        photo: await decodePhoto(await readMedia(firestore, { uid, key: photoKey })),
+    };
+}
+
+async function storeCutout(
+    firestore: Firestore,
+    { uid, writeOnCommit }: CallContext,
+    { photoKey, photo }: StoredPhoto,
+    { mask, isDoubtful }: Segmentation,
+): Promise<Cutout> {
+    const bytes = await renderCutout(photo, mask);
+    const key = getCutoutKey(photoKey);
+    writeOnCommit((transaction) => writeWebpMedia(firestore, transaction, { uid, key }, bytes));
+    return { photoKey, cutoutKey: key, isDoubtful };
+}
+
+export async function removeBackground(
+    { firestore, modelRuntime }: VisionDependencies,
+    photoKey: string,
+    context: CallContext,
+): Promise<Cutout> {
+    const stored = await loadPhoto(firestore, context.uid, photoKey);
+    const runtime = withAbortSignal(modelRuntime, context.signal);
+    return storeCutout(firestore, context, stored, await segmentGarment(runtime, stored.photo));
+}
+
+/** Also stores the cut-outs and the laundry descriptor, since they share the analysis's masks. */
+export async function analyseGarment(
+    { firestore, modelRuntime }: VisionDependencies,
+    { garmentId, photoKeys }: { garmentId: string; photoKeys: string[] },
+    context: CallContext,
+): Promise<GarmentAnalysis> {
+    const { uid, signal, writeOnCommit } = context;
+    const storedPhotos = await Promise.all(photoKeys.map((key) => loadPhoto(firestore, uid, key)));
+    const { attributes, views } = await analysePhotos(
+        withAbortSignal(modelRuntime, signal),
+        storedPhotos.map(({ photo }) => photo),
+    );
+
+    const cutouts: Cutout[] = [];
+    for (const stored of storedPhotos) {
+        const view = views.find(({ photo }) => photo === stored.photo);
+        if (view) {
+            cutouts.push(await storeCutout(firestore, context, stored, view));
+        }
+    }
+    const descriptor = computeGarmentDescriptor(views);
+    writeOnCommit((transaction) =>
+        writeGarmentDescriptor(firestore, transaction, { uid, garmentId }, descriptor),
+    );
+    return { ...attributes, cutouts };
+}
