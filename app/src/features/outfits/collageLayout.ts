@@ -23,7 +23,7 @@ interface Box extends CollageFrame {
 }
 
 interface Column {
-    /** An outer or mid layer at shoulder height. */
+    /** The outermost layer, at shoulder height. */
     layer?: Box;
     /** Shoes and accessories, spread over the remaining height. */
     smallBoxes: Box[];
@@ -71,7 +71,7 @@ const LAYER_SLOTS: readonly Slot[] = ['outer', 'mid'];
 
 const GAP_CM = 7;
 const WAIST_OVERLAP_CM = 5;
-const SLEEVE_OVERLAP_CM = 12;
+const LAYER_OVERLAP_RATIO = 0.36;
 const MIN_COLUMN_HEIGHT_CM = 110;
 /** Keeps a lone piece from filling the whole collage. */
 const MIN_SCENE_HEIGHT_CM = 100;
@@ -158,30 +158,33 @@ function arrangeBoxes(items: readonly CollageItem[], shoePosition: 'beside' | 'b
     const listInSlot = (slot: Slot | null): Box[] => boxes.filter((box) => box.slot === slot);
     const shoes = listInSlot('shoes');
     const body = [...BODY_SLOTS.flatMap(listInSlot), ...(shoePosition === 'below' ? shoes : [])];
-    const layers = LAYER_SLOTS.flatMap(listInSlot);
+    const [outerLayer, ...innerLayers] = LAYER_SLOTS.flatMap(listInSlot);
 
-    const leftColumns: Column[] = layers.map((layer) => ({ layer, smallBoxes: [] }));
-    if (shoePosition === 'beside') {
-        leftColumns.push({ ...leftColumns.pop(), smallBoxes: shoes });
-    }
+    const firstColumn: Column = {
+        layer: outerLayer,
+        smallBoxes: shoePosition === 'beside' ? shoes : [],
+    };
     const columnHeight = Math.max(
         stackBody(body),
+        getUsedHeight(firstColumn),
         MIN_COLUMN_HEIGHT_CM,
-        ...leftColumns.map(getUsedHeight),
     );
-    const columns = [...leftColumns];
+    const columns = [firstColumn];
     distributeBoxes([...listInSlot('accessory'), ...listInSlot(null)], columns, columnHeight);
     columns.forEach((column) => positionColumn(column, columnHeight));
 
     const groups = columns.map(listColumnBoxes);
-    groups.splice(leftColumns.length, 0, body);
+    groups.splice(1, 0, ...innerLayers.map((layer) => [layer]), body);
     let left = 0;
     groups.forEach((group, index) => {
         const width = getMaxWidth(group);
-        group.forEach((box) => (box.left = left + (width - box.width) / 2));
-        // Two layers and the body are too wide side by side, so their sleeves overlap.
-        const isOverlapped = layers.length > 1 && index < layers.length;
-        left += width + (isOverlapped ? -SLEEVE_OVERLAP_CM : GAP_CM);
+        for (const box of group) {
+            box.left = left + (width - box.width) / 2;
+            box.zIndex += index;
+        }
+        // Two layers and the body are too wide side by side, so they are fanned out.
+        const isOverlapped = innerLayers.length > 0 && index <= innerLayers.length;
+        left += isOverlapped ? width * (1 - LAYER_OVERLAP_RATIO) : width + GAP_CM;
     });
     return boxes;
 }

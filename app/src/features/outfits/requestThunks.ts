@@ -84,7 +84,9 @@ export function waitForForecast(): AppThunk<Promise<void>> {
         try {
             await Promise.race([
                 dispatch(loadLocalForecast()),
-                new Promise((resolve) => (timer = setTimeout(resolve, FORECAST_TIMEOUT_MS))),
+                new Promise<void>((resolve) => {
+                    timer = setTimeout(() => resolve(), FORECAST_TIMEOUT_MS);
+                }),
             ]);
         } finally {
             clearTimeout(timer);

@@ -2,19 +2,17 @@ import { countDaysBetween, getLocalDate } from '@lapel/domain/core/dates';
 import type { WearWeather } from '@lapel/domain/stylist/results';
 import { formatTemperature } from '@lapel/domain/weather/temperature';
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '../../../components/core/Chip';
+import { Chip, ChipGroup } from '../../../components/core/Chip';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
 import { useNow } from '../../../hooks/useNow';
 import { useLabels } from '../../../i18n/useLanguage';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
-import { useColours } from '../../../styles/theme';
 import { useRemainingCount } from '../../subscription/subscriptionHooks';
 import { useProfile } from '../../sync/syncHooks';
 import { selectStylistTimeZone } from '../stylistSelectors';
@@ -38,12 +36,7 @@ function RemainingCount(): ReactElement {
             style={styles.remaining}
             onPress={() => navigation.navigate('Paywall', {})}
         >
-            <Text
-                variant="caption"
-                colour="textSecondary"
-                maxFontSizeMultiplier={1.15}
-                style={styles.remainingText}
-            >
+            <Text variant="caption" colour="textSecondary">
                 {t('result.remaining', { count })}
             </Text>
         </Touchable>
@@ -54,7 +47,6 @@ function RemainingCount(): ReactElement {
 export function RequestChips({ query, weather, onChange }: RequestChipsProps): ReactElement {
     const { t } = useTranslation('outfits');
     const labels = useLabels();
-    const { background } = useColours();
     const { temperatureUnit } = useProfile();
     const now = useNow();
     const today = getLocalDate(
@@ -90,42 +82,34 @@ export function RequestChips({ query, weather, onChange }: RequestChipsProps): R
 
     return (
         <View style={styles.bar}>
-            <View style={styles.chips}>
-                <ChipRow>
-                    {query.pinnedIds.length > 0 && (
-                        <Chip
-                            isTonal
-                            label={pinnedLabel}
-                            trailingIcon="close"
-                            accessibilityLabel={t('request.removeChip', { label: pinnedLabel })}
-                            onPress={() => onChange({ ...query, pinnedIds: [] })}
-                        />
-                    )}
-                    {chipLabels.map((label, index) => (
-                        <Chip
-                            key={index}
-                            isTonal
-                            label={label}
-                            accessibilityLabel={t('request.adjustChip', { label })}
-                            onPress={() => setIsSheetOpen(true)}
-                        />
-                    ))}
-                    {request.occasion === null && (
-                        <Chip
-                            icon="tune-variant"
-                            label={t('request.adjust')}
-                            onPress={() => setIsSheetOpen(true)}
-                        />
-                    )}
-                </ChipRow>
-                <LinearGradient
-                    colors={[`${background}00`, background]}
-                    start={{ x: 0, y: 0 }}
-                    end={{ x: 1, y: 0 }}
-                    style={styles.fade}
-                />
-            </View>
-            <RemainingCount />
+            <ChipGroup>
+                {query.pinnedIds.length > 0 && (
+                    <Chip
+                        isTonal
+                        label={pinnedLabel}
+                        trailingIcon="close"
+                        accessibilityLabel={t('request.removeChip', { label: pinnedLabel })}
+                        onPress={() => onChange({ ...query, pinnedIds: [] })}
+                    />
+                )}
+                {chipLabels.map((label, index) => (
+                    <Chip
+                        key={index}
+                        isTonal
+                        label={label}
+                        accessibilityLabel={t('request.adjustChip', { label })}
+                        onPress={() => setIsSheetOpen(true)}
+                    />
+                ))}
+                {request.occasion === null && (
+                    <Chip
+                        icon="tune-variant"
+                        label={t('request.adjust')}
+                        onPress={() => setIsSheetOpen(true)}
+                    />
+                )}
+                <RemainingCount />
+            </ChipGroup>
             {isSheetOpen && (
                 <RequestSheet
                     request={request}
@@ -142,22 +126,7 @@ export function RequestChips({ query, weather, onChange }: RequestChipsProps): R
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
-    chips: { flex: 1, overflow: 'hidden', paddingHorizontal: SPACING.lg },
-    fade: {
-        position: 'absolute',
-        top: 0,
-        bottom: 0,
-        right: 0,
-        width: SPACING.lg,
-        pointerEvents: 'none',
-    },
-    remainingText: { textAlign: 'right', lineHeight: 15 },
-    remaining: {
-        maxWidth: 76,
-        minHeight: TOUCH_TARGET_SIZE,
-        justifyContent: 'center',
-        paddingLeft: SPACING.xs,
-        paddingRight: SPACING.lg,
-    },
+    // The chips' touch targets already leave a margin around them.
+    bar: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
+    remaining: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', marginLeft: 'auto' },
 });

@@ -36,6 +36,7 @@ interface SuggestionViewProps {
     initialLockedIds: string[];
     notices: ReactNode;
     renderHeader(lockedIds: string[]): ReactNode;
+    renderChips(lockedIds: string[]): ReactNode;
     onRegenerate(lockedIds: string[]): void;
 }
 
@@ -48,6 +49,7 @@ export function SuggestionView({
     initialLockedIds,
     notices,
     renderHeader,
+    renderChips,
     onRegenerate,
 }: SuggestionViewProps): ReactElement {
     const { t } = useTranslation(['outfits', 'common']);
@@ -148,6 +150,7 @@ export function SuggestionView({
 
     return (
         <Screen header={renderHeader(activeLockedIds)} footer={footer}>
+            {renderChips(activeLockedIds)}
             {notices}
             <OutfitPager
                 outfits={outfits}

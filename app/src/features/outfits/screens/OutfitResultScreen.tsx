@@ -63,27 +63,30 @@ export function OutfitResultScreen({ route }: ScreenProps<'OutfitResult'>): Reac
 
     function renderHeader(lockedIds: string[]): ReactElement {
         return (
-            <>
-                <StackHeader
-                    title={capitaliseText(query.text) || (styledGarment?.name ?? defaultTitle)}
-                    trailing={
-                        firstOutfit && (
-                            <IconButton
-                                icon="autorenew"
-                                label={t('actions.regenerate')}
-                                onPress={() => regenerate(lockedIds)}
-                            />
-                        )
-                    }
-                />
-                <RequestChips
-                    query={query}
-                    weather={suggestion?.weather ?? null}
-                    onChange={(changedQuery) =>
-                        submit({ ...changedQuery, lockedIds, shownOutfits: [] })
-                    }
-                />
-            </>
+            <StackHeader
+                title={capitaliseText(query.text) || (styledGarment?.name ?? defaultTitle)}
+                trailing={
+                    firstOutfit && (
+                        <IconButton
+                            icon="autorenew"
+                            label={t('actions.regenerate')}
+                            onPress={() => regenerate(lockedIds)}
+                        />
+                    )
+                }
+            />
+        );
+    }
+
+    function renderChips(lockedIds: string[]): ReactElement {
+        return (
+            <RequestChips
+                query={query}
+                weather={suggestion?.weather ?? null}
+                onChange={(changedQuery) =>
+                    submit({ ...changedQuery, lockedIds, shownOutfits: [] })
+                }
+            />
         );
     }
 
@@ -129,7 +132,12 @@ export function OutfitResultScreen({ route }: ScreenProps<'OutfitResult'>): Reac
     }
 
     if (suggestion === null || firstOutfit === undefined) {
-        return <Screen header={renderHeader(query.lockedIds)}>{renderState()}</Screen>;
+        return (
+            <Screen header={renderHeader(query.lockedIds)}>
+                {renderChips(query.lockedIds)}
+                {renderState()}
+            </Screen>
+        );
     }
     return (
         <SuggestionView
@@ -138,6 +146,7 @@ export function OutfitResultScreen({ route }: ScreenProps<'OutfitResult'>): Reac
             outfits={[firstOutfit, ...otherOutfits]}
             initialLockedIds={lastLockedIds}
             renderHeader={renderHeader}
+            renderChips={renderChips}
             onRegenerate={regenerate}
             notices={
                 <>
