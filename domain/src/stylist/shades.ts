@@ -18,6 +18,7 @@ export interface Shade {
     intensity: number;
     /** Null for black, white and greys. */
     undertone: 'warm' | 'cool' | null;
+    classicPartners: Colour[];
 }
 
 /**
@@ -48,6 +49,15 @@ const INTENSITIES: Partial<Record<Colour, number>> = {
     fuchsia: 1,
 };
 
+// prettier-ignore
+const CLASSIC_COLOUR_PAIRS: readonly (readonly Colour[])[] = [
+    ['navy', 'camel'], ['navy', 'white'], ['navy', 'cream'], ['navy', 'beige'], ['navy', 'grey'],
+    ['navy', 'burgundy'], ['black', 'white'], ['black', 'camel'], ['black', 'cream'],
+    ['charcoal', 'camel'], ['charcoal', 'burgundy'], ['charcoal', 'lightBlue'], ['denim', 'white'],
+    ['denim', 'camel'], ['olive', 'cream'], ['olive', 'navy'], ['brown', 'lightBlue'],
+    ['brown', 'cream'], ['grey', 'blush'], ['forest', 'camel'],
+];
+
 const MIN_UNDERTONE_CHROMA = 8;
 const MAX_WARM_HUE = 115;
 
@@ -63,6 +73,9 @@ function createShade(colour: Colour): Shade {
         lightness,
         hue,
         intensity: INTENSITIES[colour] ?? 0,
+        classicPartners: CLASSIC_COLOUR_PAIRS.filter((pair) => pair.includes(colour))
+            .flat()
+            .filter((partner) => partner !== colour),
         undertone: Math.hypot(a, b) < MIN_UNDERTONE_CHROMA ? null : undertone,
     };
 }
@@ -74,6 +87,10 @@ const SHADES = Object.fromEntries(COLOURS.map((colour) => [colour, createShade(c
 
 export function getShade(colour: Colour): Shade {
     return SHADES[colour];
+}
+
+export function isClassicColourPair(first: Shade, second: Shade): boolean {
+    return first.classicPartners.includes(second.colour);
 }
 
 /** From 0 to 180 degrees. */

@@ -2,19 +2,10 @@ import type { Colour } from '../../garments/colours';
 import { CLEAR_LIGHTNESS_CONTRAST, COMPLEMENTARY_HUE_DISTANCE } from '../factors/colour';
 import { getVisibleTop } from '../layout';
 import { listPairs, type Piece } from '../piece';
-import { getHueDistance, type Shade } from '../shades';
+import { getHueDistance, isClassicColourPair, type Shade } from '../shades';
 import type { AddClaim, Subject } from './claim';
 import type { MessageId } from './messages/en';
 import { getPalette, hasShade, type Palette, type ShadedPiece } from './palette';
-
-// prettier-ignore
-const CLASSIC_COLOUR_PAIRS: readonly (readonly Colour[])[] = [
-    ['navy', 'camel'], ['navy', 'white'], ['navy', 'cream'], ['navy', 'beige'], ['navy', 'grey'],
-    ['navy', 'burgundy'], ['black', 'white'], ['black', 'camel'], ['black', 'cream'],
-    ['charcoal', 'camel'], ['charcoal', 'burgundy'], ['charcoal', 'lightBlue'], ['denim', 'white'],
-    ['denim', 'camel'], ['olive', 'cream'], ['olive', 'navy'], ['brown', 'lightBlue'],
-    ['brown', 'cream'], ['grey', 'blush'], ['forest', 'camel'],
-];
 
 function isBlueAgainstWarm(...shades: Shade[]): boolean {
     return (
@@ -38,11 +29,8 @@ function findHarmonyClaims(
         Math.min(1, first.prominence, second.prominence) - (second.position === 'shoes' ? 0.2 : 0);
     const addPairClaim = (id: MessageId, salience: number): void =>
         addClaim(id, salience * (0.5 + visibility / 2), parameters);
-    const isClassic = CLASSIC_COLOUR_PAIRS.some(
-        (pair) => pair.includes(firstShade.colour) && pair.includes(secondShade.colour),
-    );
     const hasAccent = firstShade.intensity + secondShade.intensity > 0;
-    if (isClassic) {
+    if (isClassicColourPair(firstShade, secondShade)) {
         addPairClaim('classicColours', 0.72);
     } else if (firstShade.family === secondShade.family) {
         addPairClaim('tonalColours', 0.6);

@@ -1,6 +1,6 @@
 import type { Needs } from '../needs';
 import type { Piece } from '../piece';
-import { haveSharedKeyword } from './nameAffinity';
+import { isClassicColourPair } from '../shades';
 import { haveSharedKeyword } from './nameAffinity';
 import TRAIT_AFFINITIES from './traitAffinities.json';
 
@@ -30,6 +30,11 @@ const GAIN = 2.4;
 const KNOWN_CONTEXT_WEIGHT = 0.45;
 
 export function getTraitAffinity(first: Piece, second: Piece): number {
+    // The data lists one top an outfit, so it knows nothing about layering two.
+    const positions = [first.position, second.position];
+    if (positions.includes('top') && positions.includes('knit')) {
+        return 0;
+    }
     let affinity = haveSharedKeyword(first, second) ? SHARED_KEYWORD_AFFINITY : 0;
     for (const trait of first.traits) {
         const row = WEIGHTS.get(trait);
@@ -37,7 +42,9 @@ export function getTraitAffinity(first: Piece, second: Piece): number {
             affinity += row?.get(otherTrait) ?? 0;
         }
     }
-    return affinity;
+    // The table knows only colour families, and would hold beige with black against camel.
+    const isClassic = first.shade && second.shade && isClassicColourPair(first.shade, second.shade);
+    return isClassic ? Math.max(0, affinity) : affinity;
 }
 
 /** `totalAffinity` is the sum of `getTraitAffinity` over all pairs of an outfit. */

@@ -80,7 +80,7 @@ function checkPiece(piece: Piece, { climate }: Needs, report: Report): void {
     }
     if (climate === null) {
         // Without a forecast, mid-season pieces are the safest guess.
-        report(null, (piece.position === 'outer' ? 0.09 : 0.035) * piece.season ** 2);
+        report(null, (piece.position === 'outer' ? 0.06 : 0.025) * piece.season ** 2);
         return;
     }
     const minTemp = piece.likelyMaterial === 'linen' ? LINEN_MIN_TEMP : undefined;
