@@ -23,6 +23,11 @@ export const CREDITS = {
             attribution: 'Kottek et al. 2006, Rubel et al. 2017',
             url: 'https://koeppen-geiger.vu-wien.ac.at/present.htm',
         },
+        {
+            name: 'Polyvore dataset',
+            attribution: 'xthan, WangXin93 · MIT',
+            url: 'https://github.com/WangXin93/fashion_compatibility_mcn',
+        },
     ],
     models: [
         {

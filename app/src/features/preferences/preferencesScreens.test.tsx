@@ -10,6 +10,7 @@ import { buildGarment, buildProfile } from '../../../../dev/testing/factories';
 import { buildNotification } from '../../../../dev/testing/notificationFactories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
+import { buildTrip } from '../../../../dev/testing/tripFactories';
 import { unavailableBilling } from '../../platform/unavailableBilling';
 import { selectNotifications, selectUnreadIds } from '../notifications/notificationsSelectors';
 import { addNotification, MAX_NOTIFICATION_COUNT } from '../notifications/notificationsThunks';
@@ -247,12 +248,13 @@ describe('notifications', () => {
     it.each([
         [{ screen: 'laundry', id: null }, 'Laundry'],
         [{ screen: 'plan', id: null }, 'Paywall'],
+        [{ screen: 'trip', id: 'trip' }, 'Trip'],
         [{ screen: 'trip', id: 'deleted-trip' }, 'Trips'],
     ] as const)('opens %j from a cold start at %s', async (target, routeName) => {
         const services = createTestServices();
         services.push.tap({ id: 'reminder', target });
 
-        const { navigation } = await renderApp({ services });
+        const { navigation } = await renderApp({ services, trips: [buildTrip({ id: 'trip' })] });
 
         await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe(routeName));
     });
