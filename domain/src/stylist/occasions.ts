@@ -61,7 +61,8 @@ export const DRESS_CODES: Record<Occasion, DressCode> = {
         formality: 3.4, tolerance: 0.5, dressinessGain: 0.3, hours: EVENING,
         favouredTypes: [...TAILORED, 'camisole', 'turtleneck', 'sweater', 'skirt', 'dress',
             'jumpsuit', 'loafers', 'heels', 'boots', 'jewellery'],
-        discouragedTypes: ['sweatshirt', 'shorts', 'tankTop', 'gilet', 'hat', 'eveningDress', 'tie'],
+        discouragedTypes: ['sweatshirt', 'shorts', 'tankTop', 'gilet', 'hat', 'beanie',
+            'eveningDress', 'tie'],
         unsuitableTypes: [...ATHLETIC, 'hoodie'],
     },
     date: {

@@ -9,7 +9,7 @@ import { LAYER_RULES, PROPORTION_RULES, TEXTURE_RULES } from './factors/silhouet
 import { ROTATION_RULES, TASTE_RULES } from './factors/taste';
 import { getAffinityPenalty, getTraitAffinity } from './factors/traitAffinity';
 import { WEATHER_RULES } from './factors/weather';
-import { createLayout, type Layout } from './layout';
+import { createLayout, getHiddenTop, type Layout } from './layout';
 import { createNeeds, type Needs } from './needs';
 import { listPairs, POSITIONS, sortByPosition, type Piece } from './piece';
 
@@ -78,8 +78,12 @@ function getAffinityFinding(pieces: readonly Piece[], needs: Needs): Finding {
         .sort((first, second) => first.affinity - second.affinity);
     const totalAffinity = pairs.reduce((sum, { affinity }) => sum + affinity, 0);
     const penalty = getAffinityPenalty(totalAffinity, needs);
-    const culprits =
-        totalAffinity < 0 && penalty >= MIN_UNCOMMON_PENALTY ? pairs[0]?.pair : undefined;
+    const hiddenTop = getHiddenTop(createLayout(pieces));
+    const isUncommon = totalAffinity < 0 && penalty >= MIN_UNCOMMON_PENALTY;
+    const culprits = pairs.find(
+        ({ pair, affinity }) =>
+            isUncommon && affinity < 0 && pair.every((piece) => piece !== hiddenTop),
+    )?.pair;
     return {
         factor: 'affinity',
         flaw: culprits ? 'uncommonPair' : null,

@@ -17,6 +17,7 @@ const MAX_UNPRUNED_PIECE_COUNT = 45;
 
 const REPEATED_TYPE_COST = 0.015;
 const REPEATED_LOOK_COST = 0.04;
+const CONTENDERS_PER_ENTRY = 12;
 const SEED_COST = 0.012;
 
 /** Estimates the whole-outfit penalties that `piece` tends to bring or remove. */
@@ -39,7 +40,8 @@ function pickVaried<Item extends Piece>(
     const identityHashes = new Set<number>();
     const distinctEntries = entries
         .sort((first, second) => first.cost - second.cost)
-        .filter(({ piece }) => identityHashes.size < identityHashes.add(piece.identityHash).size);
+        .filter(({ piece }) => identityHashes.size < identityHashes.add(piece.identityHash).size)
+        .slice(0, CONTENDERS_PER_ENTRY * length);
     for (const entry of distinctEntries) {
         const { type, look } = entry.piece;
         const typeCount = counts.get(type) ?? 0;

@@ -55,7 +55,7 @@ function getLayerTip({ layout, occasion, weather, isFormal, isCold }: Setting): 
         const warmLayer = outer ?? (top && knit);
         return warmLayer && !weather?.isWet ? ['warmUp', warmLayer] : null;
     }
-    if (blazer && isFormal) {
+    if (blazer && isFormal && dress === null) {
         return ['buttonBlazer', blazer];
     }
     if (layer !== null && layer === outer && (isCold || weather?.isWet)) {

@@ -6,7 +6,8 @@ import { createTypePairLookup } from './typePairs';
 export const getClassicPairing = createTypePairLookup([
     [['jeans'], ['blazer', 'shirt', 'blouse', 'loafers', 'heels', 'boots', 'coat', 'trenchCoat',
         'tShirt', 'sweater', 'sneakers', 'turtleneck'], 1],
-    [['chinos'], ['shirt', 'polo', 'loafers', 'blazer', 'sneakers'], 1],
+    [['chinos'], ['shirt', 'polo', 'sweater', 'loafers', 'blazer', 'sneakers'], 1],
+    [['loafers', 'dressShoes'], ['shirt', 'blazer'], 1],
     [['trousers'], ['shirt', 'blouse', 'turtleneck', 'loafers', 'dressShoes', 'heels'], 1],
     [['skirt'], ['blouse', 'turtleneck', 'boots', 'flats'], 1],
     [['dress'], ['heels', 'sandals', 'flats', 'boots', 'jacket'], 1],
@@ -37,7 +38,7 @@ const getClashPenalty = createTypePairLookup([
     [['tie'], ['skirt', 'heels', 'flats', 'sandals', 'sneakers', 'jeans', 'jewellery'], 0.1],
     [['belt'], ['dress', 'eveningDress', 'jumpsuit', 'skirt'], 0.05],
     [['beanie'], ['blazer', 'heels', 'dressShoes', 'tie'], 0.025],
-    [['hat'], ['blazer', 'tie'], 0.02],
+    [['hat'], ['blazer', 'tie', 'blouse', 'dress', 'heels', 'loafers'], 0.02],
 ]);
 
 const FINISHING_POSITIONS = ['bag', 'belt', 'jewellery', 'tie', 'scarf', 'sunglasses', 'head'];

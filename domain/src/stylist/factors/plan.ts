@@ -8,6 +8,7 @@ import type { FactorRules, Report } from './rules';
 const PIECE_FORMALITY_TOLERANCE = 1.2;
 const PAIR_FORMALITY_TOLERANCE = 1.5;
 const COLD_TEMP_C = 8;
+const SHIRTSLEEVES_TEMP_C = 27;
 const TAILORING_FORMALITY = 3.9;
 
 export function isWhiteDress({ type, colours, pattern }: StylistGarment): boolean {
@@ -51,6 +52,8 @@ function checkOccasionColour(piece: Piece, { request }: Needs, report: Report): 
     } else if (request.occasion === 'interview') {
         report('colourUnsuitable', 0.12 * prominence * shade.intensity ** 2, piece);
         report(null, isPatterned ? 0.02 * prominence : 0);
+        const isTailoring = piece.position === 'blazer' || piece.position === 'bottom';
+        report(null, isTailoring && shade.family === 'white' ? 0.06 : 0);
     } else if (request.occasion === 'beach') {
         report(null, shade.lightness < 35 ? 0.02 * prominence : 0);
     }
@@ -99,7 +102,8 @@ function checkTailoring(layout: Layout, needs: Needs, report: Report): void {
     if (needs.formality < TAILORING_FORMALITY) {
         return;
     }
-    report('tooCasual', blazer ? 0 : 0.08);
+    const isHot = needs.climate !== null && needs.climate.warmestC >= SHIRTSLEEVES_TEMP_C;
+    report(isHot ? null : 'tooCasual', blazer ? 0 : 0.08);
     report(null, isSuited && shoes?.type === 'dressShoes' && !hasTie ? 0.025 : 0);
     report(null, blazer?.shade === bottom?.shade ? 0 : 0.015);
     report(

@@ -1,8 +1,10 @@
 import type { Needs } from '../needs';
 import type { Piece } from '../piece';
 import { isClassicColourPair } from '../shades';
+
 import { haveSharedKeyword } from './nameAffinity';
 import TRAIT_AFFINITIES from './traitAffinities.json';
+import { createTypePairLookup } from './typePairs';
 
 /**
  * Log-odds that people put two traits in one outfit, under the alphabetically first trait.
@@ -18,6 +20,13 @@ for (const [trait, row] of Object.entries(TABLE)) {
         WEIGHTS.set(otherTrait, (WEIGHTS.get(otherTrait) ?? new Map()).set(trait, weight));
     }
 }
+
+/** Staples that the data, which is mostly womenswear, hardly contains. Set by judgement. */
+const getMenswearAffinity = createTypePairLookup([
+    [['chinos'], ['shirt', 'polo', 'sweater', 'tShirt', 'loafers', 'sneakers'], 0.3],
+    [['loafers', 'dressShoes'], ['shirt', 'blazer'], 0.3],
+    [['tie'], ['shirt'], 0.3],
+]);
 
 const SHARED_KEYWORD_AFFINITY = 0.6;
 const MAX_PENALTY = 0.38;
@@ -44,7 +53,7 @@ export function getTraitAffinity(first: Piece, second: Piece): number {
     }
     // The table knows only colour families, and would hold beige with black against camel.
     const isClassic = first.shade && second.shade && isClassicColourPair(first.shade, second.shade);
-    return isClassic ? Math.max(0, affinity) : affinity;
+    return (isClassic ? Math.max(0, affinity) : affinity) + getMenswearAffinity(first, second);
 }
 
 /** `totalAffinity` is the sum of `getTraitAffinity` over all pairs of an outfit. */

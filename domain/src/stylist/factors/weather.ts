@@ -1,6 +1,6 @@
 import type { Material } from '../../garments/attributes';
 import type { GarmentType } from '../../garments/garmentTypes';
-import type { Layout } from '../layout';
+import { getVisibleTop, type Layout } from '../layout';
 import type { Climate, Needs } from '../needs';
 import type { Piece } from '../piece';
 import type { FactorRules, Report } from './rules';
@@ -48,6 +48,7 @@ const SPARE_LAYER_TOLERANCE_CLO = 0.22;
 const HEAT_TOLERANCE_CLO = 0.18;
 const INDOOR_CLO = { min: 0.6, max: 1.15 };
 const HEAVY_BOTTOM_CLO = 0.2;
+const THIN_TOP_CLO = 0.16;
 const HOT_TEMP_C = 27;
 const COAT_TEMP_C = 11;
 const TROPICAL_TEMP_C = 24;
@@ -140,6 +141,8 @@ function checkColdDay(layout: Layout, climate: Climate, report: Report): void {
         report(null, 0.3 * Math.max(INDOOR_CLO.min - indoorClo, indoorClo - INDOOR_CLO.max));
         report(null, 0.03 * (3 - climate.coldestC) * Math.max(0, 0.6 - outer.clo));
     }
+    const isThinTop = (getVisibleTop(layout)?.clo ?? 1) < THIN_TOP_CLO;
+    report(null, isThinTop ? 0.005 * (COAT_TEMP_C - climate.coldestC) : 0);
     const expectedAccessoryCount = Math.min(3, Math.floor((9 - climate.coldestC) / 4));
     const warmAccessoryCount = accessories.filter(({ clo }) => clo > 0).length;
     report(null, 0.015 * (expectedAccessoryCount - warmAccessoryCount));
