@@ -11,9 +11,11 @@ import { Linking } from 'react-native';
 
 import { createFakePhoto, MINIMAL_JPEG } from '../../../../dev/fakes/fakePhotoServices';
 import { buildGarment, buildProfile } from '../../../../dev/testing/factories';
+import { buildWash } from '../../../../dev/testing/laundryFactories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
-import { createTestServices } from '../../../../dev/testing/testServices';
+import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import type { TestStoreOptions } from '../../../../dev/testing/testStore';
+import { buildPackingItem, buildTrip } from '../../../../dev/testing/tripFactories';
 import { buildUploadedGarment, installVision } from '../../../../dev/testing/wardrobeFactories';
 import { pickTargetChanged } from '../photos/photosSlice';
 import { selectDocuments } from '../sync/syncSelectors';
@@ -22,7 +24,8 @@ import { commitChanges, syncNow } from '../sync/syncThunks';
 const CONSENTING = [buildProfile({ aiConsent: true, photoConsent: true })];
 const HIDDEN = { includeHiddenElements: true };
 
-async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+/** Of several matches, presses the last, which is a sheet's where one is open. */
+async function pressTopControl(name: string | RegExp, role = 'button'): Promise<void> {
     const controls = await screen.findAllByRole(role, { name });
     await act(async () => fireEvent.press(controls.at(-1)!));
 }
@@ -64,9 +67,9 @@ describe('the grid', () => {
         });
 
         await enterText('Search', 'ÉCRU');
-        await pressControl('Filter and sort');
-        await pressControl('Dirty', 'checkbox');
-        await pressControl('Show 1 piece');
+        await pressTopControl('Filter and sort');
+        await pressTopControl('Dirty', 'checkbox');
+        await pressTopControl('Show 1 piece');
 
         expect(screen.getByRole('button', { name: 'Écru knit, Dirty' })).toBeOnTheScreen();
         expect(screen.queryByText(/Ecru vest|Oxford/)).toBeNull();
@@ -76,12 +79,12 @@ describe('the grid', () => {
         const app = await openWardrobe({
             garments: [buildGarment({ type: 'jeans' }), buildGarment({ type: 'shirt' })],
         });
-        await pressControl('Select pieces');
-        await pressControl('Select all');
+        await pressTopControl('Select pieces');
+        await pressTopControl('Select all');
 
-        await pressControl('Bottoms 1', 'checkbox');
-        await pressControl('Mark as…');
-        await pressControl('Dirty');
+        await pressTopControl('Bottoms 1', 'checkbox');
+        await pressTopControl('Mark as…');
+        await pressTopControl('Dirty');
 
         expect(getGarments(app).map(({ laundryState }) => laundryState)).toEqual([
             'dirty',
@@ -95,9 +98,9 @@ describe('the grid', () => {
             fireEvent(screen.getByRole('button', { name: 'Oxford' }), 'longPress'),
         );
 
-        await pressControl('Delete');
+        await pressTopControl('Delete');
         expect(getGarments(app)).toEqual([]);
-        await pressControl('Undo');
+        await pressTopControl('Undo');
 
         expect(screen.getByRole('button', { name: 'Oxford' })).toBeOnTheScreen();
     });
@@ -145,18 +148,49 @@ describe('the grid', () => {
 
     it('shows a batch as one tile that opens to each piece', async () => {
         await openWardrobe();
-        await pressControl('Add your first garment');
-        await pressControl(/^Add basics batch/);
-        await pressControl('Navy', 'checkbox');
-        await pressControl('Increase: Number of pieces');
-        await pressControl('Add 6 pieces');
+        await pressTopControl('Add your first garment');
+        await pressTopControl(/^Add basics batch/);
+        await pressTopControl('Navy', 'checkbox');
+        await pressTopControl('Increase: Number of pieces');
+        await pressTopControl('Add 6 pieces');
 
-        await pressControl('Navy socks, 6 of 6 clean');
-        await pressControl('No. 2: Clean. Change');
-        await pressControl('Dirty');
-        await pressControl('Back');
+        await pressTopControl('Navy socks, 6 of 6 clean');
+        await pressTopControl('No. 2: Clean. Change');
+        await pressTopControl('Dirty');
+        await pressTopControl('Back');
 
         expect(screen.getByRole('button', { name: 'Navy socks, 5 of 6 clean' })).toBeOnTheScreen();
+    });
+});
+
+describe('deleting a garment', () => {
+    it('takes it out of its quick prompt, suitcase and wash, and Done does not restore it', async () => {
+        const pieces = [buildGarment({ name: 'Oxford' }), buildGarment({ name: 'Breton' })];
+        const { load, garments } = buildWash(pieces, TEST_NOW);
+        const pinnedItemIds = pieces.map(({ id }) => id);
+        const trip = buildTrip();
+        const app = await renderApp({
+            garments,
+            laundryLoads: [load],
+            quickPrompts: [{ id: 'p', createdAt: 1, deletedAt: null, text: 'Work', pinnedItemIds }],
+            trips: [trip],
+            packingItems: pinnedItemIds.map((id) =>
+                buildPackingItem(trip.id, id, { packed: true }),
+            ),
+        });
+        await app.openScreen('Garment', { garmentId: pieces[0]!.id });
+
+        await pressTopControl('Delete piece');
+
+        await app.openScreen('Tabs', { screen: 'Laundry', params: { tab: 'washing' } });
+        expect(screen.queryByText('Oxford')).toBeNull();
+        await pressTopControl(/^Done/);
+        expect(getGarments(app)).toMatchObject([{ name: 'Breton', laundryState: 'clean' }]);
+        await app.openScreen('QuickPrompts');
+        expect(screen.getByText('1 pinned piece')).toBeOnTheScreen();
+        await app.openScreen('Trip', { tripId: trip.id });
+        expect(screen.getByText('Breton')).toBeOnTheScreen();
+        expect(screen.queryByText('Oxford')).toBeNull();
     });
 });
 
@@ -166,9 +200,9 @@ describe('the editor', () => {
         await app.openScreen('GarmentEditor');
 
         await enterText('Name', 'navy wool blazer');
-        await pressControl('Warmth, price and more');
+        await pressTopControl('Warmth, price and more');
         await enterText('Price', '49,90');
-        await pressControl('Save');
+        await pressTopControl('Save');
 
         expect(getGarments(app)).toMatchObject([
             { type: 'blazer', colours: ['navy'], material: 'wool', price: 49.9 },
@@ -181,9 +215,9 @@ describe('the editor', () => {
         await app.openScreen('GarmentEditor');
         await enterText('Name', name);
 
-        await pressControl('Save');
-        await pressControl('Cardigan', 'radio');
-        await pressControl('Save');
+        await pressTopControl('Save');
+        await pressTopControl('Cardigan', 'radio');
+        await pressTopControl('Save');
 
         expect(screen.getByText(`Added: ${name}`)).toBeOnTheScreen();
         expect(screen.getByRole('button', { name })).toBeOnTheScreen();
@@ -193,10 +227,10 @@ describe('the editor', () => {
         const app = await renderApp();
         await app.openScreen('GarmentEditor');
         await enterText('Name', 'jeans');
-        await pressControl('Warmth, price and more');
+        await pressTopControl('Warmth, price and more');
         await enterText('Price', '4,9,0');
 
-        await pressControl('Save');
+        await pressTopControl('Save');
 
         expect(screen.getByText('Enter a price such as 49.90.')).toBeOnTheScreen();
         expect(getGarments(app)).toEqual([]);
@@ -206,8 +240,8 @@ describe('the editor', () => {
         const app = await renderApp();
         await openEditorWithPhotos(app);
 
-        await pressControl('Back');
-        await pressControl('Discard');
+        await pressTopControl('Back');
+        await pressTopControl('Discard');
 
         expect(Object.values(app.store.getState().photos.images)).toMatchObject([
             { expiresAt: expect.any(Number) },
@@ -219,15 +253,15 @@ describe('the editor', () => {
         await openEditorWithPhotos(app, 2);
         await enterText('Name', 'jeans');
 
-        await pressControl('Photo 2', 'radio');
-        await pressControl('Set cover');
-        await pressControl('Adjust');
-        await pressControl('Move up');
-        await pressControl('Reset');
-        await pressControl('Quarter turn');
-        await pressControl('Zoom in');
-        await pressControl('Done');
-        await pressControl('Save');
+        await pressTopControl('Photo 2', 'radio');
+        await pressTopControl('Set cover');
+        await pressTopControl('Adjust');
+        await pressTopControl('Move up');
+        await pressTopControl('Reset');
+        await pressTopControl('Quarter turn');
+        await pressTopControl('Zoom in');
+        await pressTopControl('Done');
+        await pressTopControl('Save');
 
         expect(getPhotos(app)[1]).toMatchObject({
             id: getGarments(app)[0]!.coverPhotoId,
@@ -251,7 +285,7 @@ describe('the editor', () => {
         app.services.mediaStore.setIsFailing(true);
         await openEditorWithPhotos(app);
         await enterText('Name', 'Jeans');
-        await pressControl('Save');
+        await pressTopControl('Save');
         expect(screen.getByRole('button', { name: 'Jeans, Waiting to upload' })).toBeOnTheScreen();
 
         app.services.mediaStore.setIsFailing(false);
@@ -284,7 +318,7 @@ describe('analysis', () => {
         const { promise, resolve } = createDeferred();
         const { app } = await openAnalysedEditor({ beforeResponse: () => promise });
         await enterText('Name', 'jeans');
-        await pressControl('Save');
+        await pressTopControl('Save');
 
         await act(async () => resolve());
 
@@ -297,7 +331,7 @@ describe('analysis', () => {
             analysis: { typeCandidates: ['sweater', 'cardigan', 'hoodie'] },
         });
 
-        await pressControl('Hoodie', 'checkbox');
+        await pressTopControl('Hoodie', 'checkbox');
 
         expect(screen.getByLabelText('Name')).toHaveDisplayValue('Burgundy hoodie');
     });
@@ -306,7 +340,7 @@ describe('analysis', () => {
         const { app } = await openAnalysedEditor({ isDoubtful: true });
         expect(await screen.findByText(/The outline was unclear/)).toBeOnTheScreen();
 
-        await pressControl('Save');
+        await pressTopControl('Save');
 
         expect(getPhotos(app)).toMatchObject([
             { bgRemoved: false, bgRemovedKey: expect.any(String) },
@@ -317,7 +351,7 @@ describe('analysis', () => {
         const beforeResponse = jest.fn().mockRejectedValueOnce(new AppError('timeout', 'slow'));
         const { vision } = await openAnalysedEditor({ beforeResponse });
 
-        await pressControl('Try again');
+        await pressTopControl('Try again');
 
         expect(await screen.findByText('Filled in from your photos.')).toBeOnTheScreen();
         expect(vision.getCountedPhotoCount()).toBe(1);
@@ -331,11 +365,11 @@ describe('analysis', () => {
         await openEditorWithPhotos(app, 3);
         expect(await screen.findByText(/your plan has 1 left/)).toBeOnTheScreen();
 
-        await pressControl('Analyse');
+        await pressTopControl('Analyse');
         expect(app.navigation.getCurrentRoute()?.name).toBe('Paywall');
         await act(async () => app.navigation.goBack());
         await enterText('Name', 'jeans');
-        await pressControl('Save');
+        await pressTopControl('Save');
 
         expect(getPhotos(app)).toHaveLength(3);
         expect(vision.getCountedPhotoCount()).toBe(0);
@@ -345,13 +379,13 @@ describe('analysis', () => {
 describe('capture', () => {
     it('suggests the care label after the first photo, and opens the editor with both', async () => {
         await openWardrobe();
-        await pressControl('Add to wardrobe');
-        await pressControl('Take photos');
+        await pressTopControl('Add to wardrobe');
+        await pressTopControl('Take photos');
 
-        await pressControl(/^Take photo$/);
+        await pressTopControl(/^Take photo$/);
         expect(screen.getByText(/close-up of the care label/)).toBeOnTheScreen();
-        await pressControl(/^Take photo$/);
-        await pressControl('Done');
+        await pressTopControl(/^Take photo$/);
+        await pressTopControl('Done');
 
         expect(await screen.findByRole('radio', { name: 'Photo 2' })).toBeOnTheScreen();
     });
@@ -361,10 +395,10 @@ describe('capture', () => {
         const app = await renderApp({ garments: [garment] });
         await app.openScreen('GarmentEditor', { garmentId: garment.id });
 
-        await pressControl('Take photos');
-        await pressControl(/^Take photo$/);
-        await pressControl('Done');
-        await pressControl('Save');
+        await pressTopControl('Take photos');
+        await pressTopControl(/^Take photo$/);
+        await pressTopControl('Done');
+        await pressTopControl('Save');
 
         expect(getPhotos(app)).toMatchObject([{ garmentId: garment.id }]);
     });
@@ -376,8 +410,8 @@ describe('capture', () => {
         services.photoPicker.setPhotos([createFakePhoto(services.fileStorage)]);
         await openScreen('Camera', { targetScreen: 'GarmentEditor', maxCount: 5 });
 
-        await pressControl('Open Settings');
-        await pressControl('Choose from library');
+        await pressTopControl('Open Settings');
+        await pressTopControl('Choose from library');
 
         expect(openSettings).toHaveBeenCalled();
         expect(await screen.findByRole('radio', { name: 'Photo 1, cover' })).toBeOnTheScreen();
@@ -409,17 +443,17 @@ describe('bulk import', () => {
         installVision(services);
         const app = await renderApp({ services, profiles: CONSENTING });
         await app.openScreen('Import');
-        await pressControl('Choose from library');
+        await pressTopControl('Choose from library');
         expect(screen.getByText(/^Uses 2 of the 2 photo analyses/)).toBeOnTheScreen();
 
-        await pressControl('Import 4 photos');
+        await pressTopControl('Import 4 photos');
         await screen.findByText(/^Tap a piece to change it/);
-        await pressControl('Keep 2 ready pieces');
-        await pressControl('Review one by one');
+        await pressTopControl('Keep 2 ready pieces');
+        await pressTopControl('Review one by one');
         await enterText('Name', 'jeans');
-        await pressControl('Keep and continue');
+        await pressTopControl('Keep and continue');
         await enterText('Name', 'red dress');
-        await pressControl(/^Keep$/);
+        await pressTopControl(/^Keep$/);
 
         expect(screen.getByText('Nothing left to review')).toBeOnTheScreen();
         expect(getGarments(app).map(({ type }) => type)).toEqual([
