@@ -3,6 +3,12 @@ import { issueCodeContract, verifyCodeContract } from '@lapel/domain/contracts/a
 import type { Contract } from '@lapel/domain/contracts/contract';
 import { rateOutfitContract, suggestOutfitsContract } from '@lapel/domain/contracts/outfits';
 import { verifyPurchaseContract } from '@lapel/domain/contracts/subscription';
+import {
+    completeSuitcaseContract,
+    reviewSuitcaseContract,
+    seasonNoteContract,
+    tripTipsContract,
+} from '@lapel/domain/contracts/trips';
 import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
 import { analyseGarmentContract, removeBackgroundContract } from '@lapel/domain/contracts/vision';
 import {
@@ -35,6 +41,7 @@ import {
     type TestUserOptions,
 } from '../../dev/testing/emulatorUsers';
 import { buildGarment, buildProfile } from '../../dev/testing/factories';
+import { buildPackingInput, buildTrip } from '../../dev/testing/tripFactories';
 import { createFunctions, type Dependencies } from './createFunctions';
 
 interface Row {
@@ -107,6 +114,23 @@ const ROWS: Row[] = [
         contract: rateOutfitContract,
         input: { ...STYLIST_INPUT, itemIds: [GARMENT.id] },
         oversized: { garments: Array(MAX_GARMENT_COUNT + 1).fill(GARMENT) },
+    },
+    ...[completeSuitcaseContract, reviewSuitcaseContract, tripTipsContract].map((contract) => ({
+        contract,
+        input: buildPackingInput({ trip: buildTrip(), garments: [GARMENT], now: 0 }),
+        oversized: { listedIds: Array(MAX_GARMENT_COUNT + 1).fill(GARMENT.id) },
+    })),
+    {
+        contract: seasonNoteContract,
+        input: {
+            lat: 0,
+            lon: 0,
+            startDate: '2027-03-01',
+            endDate: '2027-03-30',
+            language: 'en',
+            temperatureUnit: 'celsius',
+        },
+        oversized: { endDate: '2027-03-31' },
     },
     { contract: getWeatherContract, input: { lat: 0, lon: 0 }, oversized: { lat: 91 } },
     {

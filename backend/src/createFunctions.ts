@@ -7,6 +7,7 @@ import {
     createSubscriptionFunctions,
     type SubscriptionDependencies,
 } from './features/subscription/subscriptionFunctions';
+import { createTripsFunctions } from './features/trips/tripsFunctions';
 import { createUsageFunctions } from './features/usage/usageFunctions';
 import { createVisionFunctions } from './features/vision/visionFunctions';
 import type { VisionDependencies } from './features/vision/visionService';
@@ -27,6 +28,7 @@ export function createFunctions(dependencies: Dependencies): Callables {
         ...createSubscriptionFunctions(dependencies),
         ...createUsageFunctions(dependencies),
         ...createOutfitsFunctions(dependencies),
+        ...createTripsFunctions(dependencies),
         ...createVisionFunctions(dependencies),
         ...createWeatherFunctions(dependencies),
     };

@@ -1,0 +1,48 @@
+import { countDaysBetween, getLocalDate } from '../core/dates';
+import type { Garment } from '../garments/garment';
+import { createLaundryChanges, isDueForWash } from '../laundry/stateMachine';
+import { updateDocument, type Change } from '../sync/change';
+import { listSectionGarments, listTickedGarments, type PackingSection } from './packingList';
+import { isInLaundry } from './schedule';
+import type { Trip } from './trip';
+import { countTripDays } from './tripDates';
+
+const MAX_OFFER_AGE_DAYS = 14;
+
+/** Lists the washable pieces that travelled. Where nothing was ticked, the whole list did. */
+export function listPiecesToUnpack(sections: readonly PackingSection[]): Garment[] {
+    const tickedGarments = listTickedGarments(sections);
+    return (tickedGarments.length > 0 ? tickedGarments : listSectionGarments(sections)).filter(
+        (garment) => garment.wearsPerWash !== null && !isInLaundry(garment),
+    );
+}
+
+export function isUnpackingOffered(trip: Trip, now: number): boolean {
+    const ageDays = countDaysBetween(trip.endDate, getLocalDate(now, trip.timeZone));
+    return trip.unpackedAt === null && ageDays > 0 && ageDays <= MAX_OFFER_AGE_DAYS;
+}
+
+/** Few people log every wear on holiday, so a piece that the trip could have used up counts too. */
+export function needsWashAfterTrip(garment: Garment, trip: Trip): boolean {
+    return isDueForWash(garment) || (garment.wearsPerWash ?? Infinity) <= countTripDays(trip);
+}
+
+/** Sends `washIds` to Dirty and puts the other `garments` back. */
+export function createUnpackingChanges(
+    tripId: string,
+    garments: readonly Garment[],
+    washIds: readonly string[],
+    timestamp: number,
+): Change[] {
+    return [
+        updateDocument('trips', tripId, { unpackedAt: timestamp }),
+        ...garments.flatMap((garment) =>
+            createLaundryChanges(
+                [garment],
+                washIds.includes(garment.id)
+                    ? { type: 'setState', state: 'dirty', timestamp }
+                    : { type: 'putBack' },
+            ),
+        ),
+    ];
+}
