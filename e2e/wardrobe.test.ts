@@ -13,7 +13,7 @@ import {
 import { renderGarmentPhoto } from '../dev/testing/photoFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
-import { choosePhotos, renderThreeAngles } from './support/photos';
+import { choosePhotos, renderThreeAngles, waitForAnalysis } from './support/photos';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
 
@@ -79,7 +79,10 @@ it('fills every field from three angles, removes the background and restores it'
     const page = await openWardrobe(user);
 
     await addPhotos(page, await renderThreeAngles());
-    await page.getByText('Filled in from your photos.').waitFor({ timeout: 90_000 });
+    await waitForAnalysis(
+        page.getByText('Filled in from your photos.'),
+        getButton(page, 'Try again'),
+    );
     await getButton(page, 'Save').click();
 
     const [garment] = await waitUntil(async () => {

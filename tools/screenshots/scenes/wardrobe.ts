@@ -4,11 +4,11 @@ import type { Locator, Page } from 'playwright-core';
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
 import { TEST_TIME_ZONE } from '../../../dev/testing/emulatorUsers';
 import { renderGarmentPhoto } from '../../../dev/testing/photoFactories';
-import { choosePhotos, renderThreeAngles } from '../../../e2e/support/photos';
+import { choosePhotos, renderThreeAngles, waitForAnalysis } from '../../../e2e/support/photos';
 import type { Scene } from '../scene';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
-const ANALYSIS_TIMEOUT_MS = 90_000;
+const IMPORT_TIMEOUT_MS = 90_000;
 
 function getButton(page: Page, name: string | RegExp): Locator {
     return page.getByRole('button', { name, exact: true }).last();
@@ -137,9 +137,10 @@ export const scenes: Scene[] = [
             );
             await getButton(page, t('photos:analysis.pending')).waitFor();
             await capture(page, 'analysing');
-            await page
-                .getByText(t('photos:analysis.complete'))
-                .waitFor({ timeout: ANALYSIS_TIMEOUT_MS });
+            await waitForAnalysis(
+                page.getByText(t('photos:analysis.complete')),
+                getButton(page, t('tryAgain')),
+            );
             await capture(page, 'analysed');
             await getButton(page, t('photos:adjust.action')).click();
             await getButton(page, t('photos:adjust.tiltRight')).click();
@@ -183,9 +184,7 @@ export const scenes: Scene[] = [
             await capture(page, 'import-cost');
             await startButton.click();
             await capture(page, 'import-progress');
-            await page
-                .getByText(t('wardrobe:drafts.hint'))
-                .waitFor({ timeout: ANALYSIS_TIMEOUT_MS });
+            await page.getByText(t('wardrobe:drafts.hint')).waitFor({ timeout: IMPORT_TIMEOUT_MS });
             await capture(page, 'drafts');
             await getButton(page, t('wardrobe:drafts.reviewEach')).click();
             await capture(page, 'draft-review');

@@ -595,11 +595,11 @@ export const wardrobeCatalogue = defineCatalogue({
             },
             BasicsBatch: {
                 title: 'Basics im Set',
-                subtitle: 'Socken, Unterwäsche und mehr',
+                subtitle: 'Socken, Wäsche und mehr',
             },
             GarmentEditor: {
                 title: 'Ohne Foto',
-                subtitle: 'Namen eintippen, wir zeichnen es',
+                subtitle: 'Der Name genügt',
             },
         },
         fields: {

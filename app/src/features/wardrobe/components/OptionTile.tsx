@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { playSelectionHaptic } from '../../../components/core/haptics';
 import { Text } from '../../../components/core/Text';
@@ -8,6 +8,8 @@ import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 
 const TILE_SIZE = 60;
+/** Below this window width, a grid has three columns instead of four. */
+const NARROW_WINDOW_WIDTH = 360;
 
 interface OptionTileProps {
     label: string;
@@ -18,7 +20,7 @@ interface OptionTileProps {
     children: ReactNode;
 }
 
-export const ROUND_OPTION_WIDTH = 80;
+export const ROUND_OPTION_WIDTH = 84;
 
 /** A picture with a caption, one of several to choose from. */
 export function OptionTile({
@@ -29,12 +31,13 @@ export function OptionTile({
     children,
 }: OptionTileProps): ReactElement {
     const colours = useColours();
+    const gridWidth = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? '33.3%' : '25%';
     return (
         <Touchable
             role="radio"
             aria-checked={isSelected}
             aria-label={label}
-            style={[styles.option, isRound && styles.roundOption]}
+            style={[styles.option, { width: isRound ? ROUND_OPTION_WIDTH : gridWidth }]}
             onPress={() => {
                 playSelectionHaptic();
                 onPress();
@@ -67,6 +70,9 @@ export function OptionTile({
                 weight={isSelected ? 'medium' : 'regular'}
                 colour={isSelected ? 'primary' : 'text'}
                 maxFontSizeMultiplier={1.2}
+                // A long single word shrinks instead of breaking.
+                numberOfLines={/[ -]/.test(label) ? 3 : 1}
+                adjustsFontSizeToFit
                 isCentred
                 style={styles.label}
             >
@@ -82,8 +88,7 @@ export function OptionGrid({ children }: { children: ReactNode }): ReactElement 
 
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-    option: { width: '25%', minWidth: 84, alignItems: 'center', gap: 2 },
-    roundOption: { width: ROUND_OPTION_WIDTH, minWidth: ROUND_OPTION_WIDTH },
+    option: { alignItems: 'center', gap: 2 },
     ring: { padding: 2, borderWidth: 2 },
     picture: {
         width: TILE_SIZE,

@@ -24,7 +24,7 @@ export function TileBadge({ label, icon }: TileBadgeProps): ReactElement {
     return (
         <View style={styles.area}>
             <View style={[styles.badge, { backgroundColor: useColours().overlaySurface }]}>
-                {icon && <Icon name={icon} size={14} colour="onOverlaySurface" />}
+                {icon && <Icon name={icon} size={12} colour="onOverlaySurface" />}
                 <Text
                     variant="caption"
                     weight="medium"
@@ -43,9 +43,9 @@ export function TileBadge({ label, icon }: TileBadgeProps): ReactElement {
 const styles = StyleSheet.create({
     area: {
         position: 'absolute',
-        left: 6,
-        right: 6,
-        bottom: 6,
+        left: SPACING.xs,
+        right: 2,
+        bottom: SPACING.xs,
         flexDirection: 'row',
         pointerEvents: 'none',
     },
@@ -53,9 +53,10 @@ const styles = StyleSheet.create({
         flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: SPACING.xs,
-        paddingHorizontal: SPACING.sm,
-        paddingVertical: SPACING.xs,
+        flexWrap: 'wrap',
+        columnGap: 2,
+        paddingHorizontal: 6,
+        paddingVertical: 3,
         borderRadius: RADIUS.control,
     },
     label: { flexShrink: 1, fontSize: 11, lineHeight: 15 },

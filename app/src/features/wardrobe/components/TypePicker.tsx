@@ -21,9 +21,9 @@ const CATEGORY_TYPES: Record<Category, GarmentType> = {
     basic: 'socks',
 };
 
-export function TypeIllustration({
+function TypeIllustration({
     type,
-    colour = 'lilac',
+    colour = 'denim',
 }: {
     type: GarmentType;
     colour?: Colour;
@@ -65,7 +65,7 @@ export function CategoryRings({ category, onSelect }: CategoryRingsProps): React
                 >
                     <TypeIllustration
                         type={CATEGORY_TYPES[option]}
-                        colour={option === category ? 'purple' : 'lilac'}
+                        colour={option === category ? 'purple' : undefined}
                     />
                 </OptionTile>
             ))}

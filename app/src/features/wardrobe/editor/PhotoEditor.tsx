@@ -75,7 +75,7 @@ export function PhotoEditor({ form, intake }: PhotoEditorProps): ReactElement {
                     <View style={styles.removeButton}>
                         <IconButton
                             variant="overlay"
-                            icon="trash-can-outline"
+                            icon="close"
                             label={t('removePhoto')}
                             onPress={() =>
                                 form.setValues({

@@ -1,5 +1,4 @@
 import { getLocalDate } from '@lapel/domain/core/dates';
-import { LAUNDRY_STATES } from '@lapel/domain/garments/attributes';
 import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,6 @@ import { StackHeader } from '../../../components/core/Header';
 import { IconButton } from '../../../components/core/IconButton';
 import { Screen } from '../../../components/core/Screen';
 import { SectionHeader } from '../../../components/core/SectionHeader';
-import { SegmentedControl } from '../../../components/core/SegmentedControl';
 import { Text } from '../../../components/core/Text';
 import { GarmentIllustration } from '../../../components/illustrations/GarmentIllustration';
 import { useTimeZone, useToday } from '../../../hooks/useNow';
@@ -26,6 +24,7 @@ import { selectGarmentPhotos, selectIsUploadPending } from '../../photos/photosS
 import { useDocument } from '../../sync/syncHooks';
 import { AttributeRow, formatAttribute } from '../components/AttributeRow';
 import { CareSymbolIcon } from '../components/CareSymbolIcon';
+import { LaundryStateTabs } from '../components/LaundryStateTabs';
 import { MissingGarmentScreen } from '../components/MissingGarmentScreen';
 import { TileBadge } from '../components/TileBadge';
 import { useGarmentActions } from '../useGarmentActions';
@@ -152,9 +151,8 @@ export function GarmentScreen({ navigation, route }: ScreenProps<'Garment'>): Re
             <Text role="heading" variant="title">
                 {garment.name}
             </Text>
-            <SegmentedControl
-                segments={LAUNDRY_STATES.map((value) => ({ value, label: t(`badges.${value}`) }))}
-                value={garment.laundryState}
+            <LaundryStateTabs
+                state={garment.laundryState}
                 onChange={(state) => setStateWithUndo([garment], state)}
             />
             <WearFigures garment={garment} />
