@@ -1,6 +1,7 @@
 import { ignoreAuthError } from '@lapel/backend/src/infrastructure/authErrors';
 
 import { createDemoHistory } from '../demo/demoHistory';
+import { createDemoTrip } from '../demo/demoTrip';
 import { adminAuth } from '../testing/emulatorAdmin';
 import { createTestUser, TEST_TIME_ZONE, type TestUserOptions } from '../testing/emulatorUsers';
 import { TEST_LOGINS } from '../testLogins';
@@ -20,7 +21,7 @@ export async function seedAccounts(): Promise<void> {
                 photoConsent: true,
                 homeLocation: { name: 'London', lat: 51.51, lon: -0.13 },
             },
-            documents: createDemoHistory(now, TEST_TIME_ZONE),
+            documents: { ...createDemoHistory(now, TEST_TIME_ZONE), ...createDemoTrip(now) },
             plan: 'stylist',
         },
     ];

@@ -20,6 +20,7 @@ import { NotificationBell } from '../notifications/components/NotificationBell';
 import { selectStylistGarments } from '../outfits/stylistSelectors';
 import { QuickPromptChips } from '../prompts/components/QuickPromptChips';
 import { syncNow } from '../sync/syncThunks';
+import { TravelModeCard } from '../trips/components/TravelModeCard';
 import { WeatherCard } from '../weather/components/WeatherCard';
 import { refreshWeather } from '../weather/weatherThunks';
 import { FeaturedOutfitSection } from './components/FeaturedOutfitSection';
@@ -67,6 +68,7 @@ export function HomeScreen(): ReactElement {
     return (
         <Screen header={<HomeHeader />} refresh={{ isRefreshing: isPending, onRefresh: run }}>
             <WeatherCard />
+            <TravelModeCard />
             {hasGarments && (
                 <View style={styles.request}>
                     <PromptBox />

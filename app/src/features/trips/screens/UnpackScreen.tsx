@@ -1,0 +1,69 @@
+import type { Trip } from '@lapel/domain/trips/trip';
+import { listPiecesToUnpack, needsWashAfterTrip } from '@lapel/domain/trips/unpacking';
+import { groupBatches } from '@lapel/domain/wardrobe/batches';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/core/Button';
+import { StackHeader } from '../../../components/core/Header';
+import { Screen } from '../../../components/core/Screen';
+import { Text } from '../../../components/core/Text';
+import { toggleItem } from '../../../components/core/toggleItem';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useUndoToast } from '../../sync/syncHooks';
+import { GarmentRow } from '../../wardrobe/components/GarmentRow';
+import { selectPackingSections } from '../tripsSelectors';
+import { unpackTrip } from '../tripThunks';
+
+export function UnpackScreen({ trip }: { trip: Trip }): ReactElement {
+    const { t } = useTranslation('trips');
+    const dispatch = useAppDispatch();
+    const navigation = useNavigation();
+    const showUndoToast = useUndoToast();
+    const sections = useAppSelector((state) => selectPackingSections(state, trip.id));
+    const garments = listPiecesToUnpack(sections);
+    const groups = groupBatches(garments);
+    const [washGroupIds, setWashGroupIds] = useState(() =>
+        groups.filter(({ pieces }) => needsWashAfterTrip(pieces[0], trip)).map(({ id }) => id),
+    );
+    const washIds = groups
+        .filter(({ id }) => washGroupIds.includes(id))
+        .flatMap(({ pieces }) => pieces.map(({ id }) => id));
+    const count = washIds.length;
+
+    function unpack(): void {
+        const undoChanges = dispatch(unpackTrip(trip.id, garments, washIds));
+        showUndoToast(count > 0 ? t('unpack.sent', { count }) : t('unpack.putBack'), undoChanges);
+        navigation.goBack();
+    }
+
+    return (
+        <Screen
+            header={<StackHeader title={t('unpack.title')} />}
+            footer={
+                <Button
+                    label={count > 0 ? t('unpack.send', { count }) : t('unpack.putAllBack')}
+                    onPress={unpack}
+                />
+            }
+        >
+            <Text colour="textSecondary">{t('unpack.message')}</Text>
+            <View>
+                {groups.map(({ id, pieces }) => (
+                    <GarmentRow
+                        key={id}
+                        garment={pieces[0]}
+                        subtitle={t(
+                            washGroupIds.includes(id) ? 'unpack.toLaundry' : 'unpack.toWardrobe',
+                        )}
+                        value={pieces.length > 1 ? `× ${pieces.length}` : undefined}
+                        isChecked={washGroupIds.includes(id)}
+                        onPress={() => setWashGroupIds(toggleItem(washGroupIds, id))}
+                    />
+                ))}
+            </View>
+        </Screen>
+    );
+}
