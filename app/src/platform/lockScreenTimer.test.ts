@@ -4,6 +4,7 @@ import { DeviceEventEmitter, Linking, Platform, TurboModuleRegistry } from 'reac
 
 import type { Countdown } from '../services/LockScreenTimer';
 import { createLockScreenTimer } from './lockScreenTimer';
+import { systemClock } from './systemClock';
 
 /** Only the native modules are replaced, so each library's own JavaScript and validation run. */
 const mockActivityFactory = { start: jest.fn(), getInstances: jest.fn() };
@@ -136,9 +137,8 @@ function describeOngoingNotification(): void {
             android: {},
         });
         jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValue(nativeModule);
-        jest.spyOn(Date, 'now').mockReturnValue(NOW);
+        jest.spyOn(systemClock, 'now').mockReturnValue(NOW);
     });
-    afterEach(() => jest.mocked(Date.now).mockRestore());
 
     it('shows an ongoing countdown that the system removes at zero', async () => {
         await createLockScreenTimer().setCountdowns([DARKS]);

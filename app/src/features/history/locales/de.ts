@@ -54,6 +54,7 @@ export const de = {
         confirm_one: '{{count}} Teil eintragen',
         confirm_other: '{{count}} Teile eintragen',
         tooMany: 'Ein Outfit hat höchstens {{count}} Teile.',
+        question: 'Was hast du getragen?',
     },
     insights: {
         days: '{{count}} Tage',

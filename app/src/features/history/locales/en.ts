@@ -54,6 +54,7 @@ export const en = {
         confirm_one: 'Log {{count}} piece',
         confirm_other: 'Log {{count}} pieces',
         tooMany: 'An outfit has at most {{count}} pieces.',
+        question: 'What did you wear?',
     },
     insights: {
         days: '{{count}} days',

@@ -54,6 +54,7 @@ export const es = {
         confirm_one: 'Anotar {{count}} prenda',
         confirm_other: 'Anotar {{count}} prendas',
         tooMany: 'Un look tiene como máximo {{count}} prendas.',
+        question: '¿Qué te pusiste?',
     },
     insights: {
         days: '{{count}} días',

@@ -54,6 +54,7 @@ export const fr = {
         confirm_one: 'Noter {{count}} pièce',
         confirm_other: 'Noter {{count}} pièces',
         tooMany: 'Une tenue compte au plus {{count}} pièces.',
+        question: 'Qu’avez-vous porté ?',
     },
     insights: {
         days: '{{count}} jours',

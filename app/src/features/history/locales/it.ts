@@ -54,6 +54,7 @@ export const it = {
         confirm_one: 'Registra {{count}} capo',
         confirm_other: 'Registra {{count}} capi',
         tooMany: 'Un outfit ha al massimo {{count}} capi.',
+        question: 'Cosa hai indossato?',
     },
     insights: {
         days: '{{count}} giorni',

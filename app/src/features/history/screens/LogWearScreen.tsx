@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/core/Button';
 import { StackHeader } from '../../../components/core/Header';
 import { Screen } from '../../../components/core/Screen';
+import { SectionHeader } from '../../../components/core/SectionHeader';
 import { SegmentedControl } from '../../../components/core/SegmentedControl';
 import { showToast } from '../../../components/core/ToastHost';
 import { toggleItem } from '../../../components/core/toggleItem';
@@ -101,15 +102,16 @@ export function LogWearScreen({ navigation, route }: ScreenProps<'LogWear'>): Re
                 )
             }
         >
-            {outfits.length > 0 && (
-                <View style={styles.sources}>
+            <View style={styles.sources}>
+                <SectionHeader title={t('log.question')} />
+                {outfits.length > 0 && (
                     <SegmentedControl<Source>
                         segments={SOURCES.map((value) => ({ value, label: t(`log.${value}`) }))}
                         value={source}
                         onChange={setSource}
                     />
-                </View>
-            )}
+                )}
+            </View>
             {source === 'outfits' ? (
                 <OutfitGrid outfits={outfits} hasAvailability={!isPast} onPress={logOutfit} />
             ) : (
@@ -120,5 +122,5 @@ export function LogWearScreen({ navigation, route }: ScreenProps<'LogWear'>): Re
 }
 
 const styles = StyleSheet.create({
-    sources: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+    sources: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -24,8 +24,6 @@ import { useLaundryTexts } from '../laundryTexts';
 import { useWear } from '../useWearOutfit';
 import { selectWearBasics } from '../wearThunks';
 
-const MAX_THUMBNAIL_COUNT = 2;
-
 interface BasicsSheetProps {
     cleanBasics: readonly Garment[];
     chosenIds: readonly string[];
@@ -46,21 +44,33 @@ function BasicsSheet({
     function renderGroup({ id, pieces }: GarmentGroup): ReactElement {
         const pieceIds = pieces.map((piece) => piece.id);
         const otherIds = chosenIds.filter((chosenId) => !pieceIds.includes(chosenId));
+        const count = chosenIds.length - otherIds.length;
+        const max = Math.min(pieces.length, maxCount - otherIds.length);
+        const setCount = (newCount: number): void =>
+            onChange([...otherIds, ...pieceIds.slice(0, Math.min(newCount, max))]);
         return (
-            <GarmentRow
-                key={id}
-                garment={pieces[0]}
-                subtitle={t('basics.cleanCount', { count: pieces.length })}
-                trailing={
-                    <Stepper
-                        label={pieces[0].name}
-                        value={chosenIds.length - otherIds.length}
-                        min={0}
-                        max={Math.min(pieces.length, maxCount - otherIds.length)}
-                        onChange={(count) => onChange([...otherIds, ...pieceIds.slice(0, count)])}
-                    />
-                }
-            />
+            <View key={id}>
+                <GarmentRow
+                    garment={pieces[0]}
+                    subtitle={t('basics.cleanCount', { count: pieces.length })}
+                    isChecked={count > 0}
+                    onPress={() => setCount(count > 0 ? 0 : 1)}
+                />
+                {count > 0 && pieces.length > 1 && (
+                    <View style={styles.quantity}>
+                        <Text variant="label" colour="textSecondary">
+                            {t('basics.quantity')}
+                        </Text>
+                        <Stepper
+                            label={pieces[0].name}
+                            value={count}
+                            min={1}
+                            max={max}
+                            onChange={setCount}
+                        />
+                    </View>
+                )}
+            </View>
         );
     }
 
@@ -116,13 +126,7 @@ export function WearBasics({
             <ListRow
                 title={t('basics.title')}
                 subtitle={groups.map(formatBatchName).join(', ') || t('basics.none')}
-                leading={
-                    <View style={styles.thumbnails}>
-                        {groups.slice(0, MAX_THUMBNAIL_COUNT).map(({ id, pieces }) => (
-                            <GarmentThumbnail key={id} garment={pieces[0]} size={40} />
-                        ))}
-                    </View>
-                }
+                leading={basics[0] && <GarmentThumbnail garment={basics[0]} />}
                 icon={groups.length === 0 ? 'basket-outline' : undefined}
                 onPress={wear ? undefined : () => setIsSheetOpen(true)}
             />
@@ -140,5 +144,11 @@ export function WearBasics({
 }
 
 const styles = StyleSheet.create({
-    thumbnails: { flexDirection: 'row', gap: SPACING.xs },
+    quantity: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        gap: SPACING.md,
+        marginBottom: SPACING.sm,
+    },
 });

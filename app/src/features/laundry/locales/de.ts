@@ -13,6 +13,7 @@ export const de = {
         explanation: 'Sie landen in der Schmutzwäsche, sobald du das Outfit trägst.',
         noneClean: 'Keines deiner Basics ist sauber.',
         cleanCount: 'Sauber: {{count}}',
+        quantity: 'Anzahl',
     },
     batch: {
         name: '{{name}} × {{count}}',
@@ -113,8 +114,8 @@ export const de = {
         finishedTitle: 'Deine Wäsche ist fertig',
         finishedBody_one: '{{name}}, {{count}} Teil. Tippe auf Fertig, sobald es draußen ist.',
         finishedBody_other: '{{name}}, {{count}} Teile. Tippe auf Fertig, sobald sie draußen sind.',
-        notificationsOff:
-            'Mitteilungen sind aus. Lapel kann dir nicht Bescheid geben, wenn die Wäsche fertig ist.',
+        notificationsOff: 'Ohne Mitteilungen kein Hinweis am Ende.',
+        turnOn: 'Erlauben',
     },
     stock: {
         left: {

@@ -11,6 +11,7 @@ export const en = {
         explanation: 'They go to Dirty as soon as you wear the outfit.',
         noneClean: 'None of your basics is clean.',
         cleanCount: 'Clean: {{count}}',
+        quantity: 'How many',
     },
     batch: {
         name: '{{name}} × {{count}}',
@@ -111,7 +112,8 @@ export const en = {
         finishedTitle: 'Your wash is ready',
         finishedBody_one: '{{name}}, {{count}} piece. Tap Done in Laundry once it is out.',
         finishedBody_other: '{{name}}, {{count}} pieces. Tap Done in Laundry once they are out.',
-        notificationsOff: 'Notifications are off, so Lapel can’t alert you when the wash ends.',
+        notificationsOff: 'Notifications are off, so no alert will sound.',
+        turnOn: 'Turn on',
     },
     stock: {
         left: {

@@ -11,6 +11,7 @@ export const es = {
         explanation: 'Pasan a la ropa sucia en cuanto te pones el look.',
         noneClean: 'No tienes ningún básico limpio.',
         cleanCount: 'Limpios: {{count}}',
+        quantity: 'Cantidad',
     },
     batch: {
         name: '{{name}} × {{count}}',
@@ -111,8 +112,8 @@ export const es = {
         finishedTitle: 'Tu colada ha terminado',
         finishedBody_one: '{{name}}, {{count}} prenda. Confírmalo cuando la saques.',
         finishedBody_other: '{{name}}, {{count}} prendas. Confírmalo cuando las saques.',
-        notificationsOff:
-            'Las notificaciones están desactivadas y Lapel no puede avisarte cuando termine.',
+        notificationsOff: 'Sin notificaciones no habrá aviso al terminar.',
+        turnOn: 'Activar',
     },
     stock: {
         left: {

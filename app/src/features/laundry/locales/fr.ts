@@ -11,6 +11,7 @@ export const fr = {
         explanation: 'Ils passent au linge sale dès que vous portez la tenue.',
         noneClean: 'Aucun de vos basiques n’est propre.',
         cleanCount: 'Propres : {{count}}',
+        quantity: 'Quantité',
     },
     batch: {
         name: '{{name}} × {{count}}',
@@ -111,8 +112,8 @@ export const fr = {
         finishedTitle: 'Votre lessive est terminée',
         finishedBody_one: '{{name}}, {{count}} pièce. Touchez Terminé une fois le linge sorti.',
         finishedBody_other: '{{name}}, {{count}} pièces. Touchez Terminé une fois le linge sorti.',
-        notificationsOff:
-            'Les notifications sont désactivées : Lapel ne peut pas vous prévenir de la fin du lavage.',
+        notificationsOff: 'Notifications désactivées : pas d’alerte à la fin.',
+        turnOn: 'Activer',
     },
     stock: {
         left: {

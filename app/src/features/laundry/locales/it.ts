@@ -13,6 +13,7 @@ export const it = {
         explanation: 'Passano tra i panni sporchi appena indossi l’outfit.',
         noneClean: 'Nessuno dei tuoi capi base è pulito.',
         cleanCount: 'Puliti: {{count}}',
+        quantity: 'Quantità',
     },
     batch: {
         name: '{{name}} × {{count}}',
@@ -113,7 +114,8 @@ export const it = {
         finishedTitle: 'Il bucato è pronto',
         finishedBody_one: '{{name}}, {{count}} capo. Conferma quando l’hai tirato fuori.',
         finishedBody_other: '{{name}}, {{count}} capi. Conferma quando li hai tirati fuori.',
-        notificationsOff: 'Le notifiche sono disattivate: Lapel non può avvisarti a fine lavaggio.',
+        notificationsOff: 'Senza notifiche non riceverai l’avviso.',
+        turnOn: 'Attiva',
     },
     stock: {
         left: {
