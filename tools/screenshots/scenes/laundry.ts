@@ -1,0 +1,97 @@
+import { addDaysToDate, getLocalDate, MINUTE_MS } from '@lapel/domain/core/dates';
+import type { Garment } from '@lapel/domain/garments/garment';
+
+import { createDemoHistory } from '../../../dev/demo/demoHistory';
+import { TEST_TIME_ZONE, type SyncedDocuments } from '../../../dev/testing/emulatorUsers';
+import { buildWash } from '../../../dev/testing/laundryFactories';
+import { buildPackingItem, buildTrip } from '../../../dev/testing/tripFactories';
+import type { Scene } from '../scene';
+
+const WASHING_NAMES = ['Black T-shirt', 'Black leggings', 'Forest green polo'];
+const DIRTY_NAMES = ['Sage linen shirt', 'Burgundy cable knit', 'Navy wool blazer'];
+
+function createLaundryDocuments(elapsedMin: number): SyncedDocuments {
+    const now = Date.now();
+    const history = createDemoHistory(now, TEST_TIME_ZONE);
+    const isWashing = ({ name }: Garment): boolean => WASHING_NAMES.includes(name);
+    const wash = buildWash(history.garments.filter(isWashing), now - elapsedMin * MINUTE_MS);
+    const otherGarments = history.garments
+        .filter((garment) => !isWashing(garment))
+        .map((garment): Garment =>
+            DIRTY_NAMES.includes(garment.name)
+                ? {
+                      ...garment,
+                      laundryState: 'dirty',
+                      wearCountSinceWash: garment.wearsPerWash ?? 1,
+                  }
+                : garment,
+        );
+    const startDate = addDaysToDate(getLocalDate(now, TEST_TIME_ZONE), 3);
+    const trip = buildTrip({ startDate, endDate: addDaysToDate(startDate, 3) });
+    return {
+        ...history,
+        garments: [...wash.garments, ...otherGarments],
+        laundryLoads: [wash.load],
+        trips: [trip],
+        packingItems: [buildPackingItem(trip.id, 'demo-sage-linen-shirt')],
+    };
+}
+
+export const scenes: Scene[] = [
+    {
+        name: 'laundry',
+        async run({ openApp, capture, t }) {
+            const page = await openApp({ documents: createLaundryDocuments(13) });
+            await page.getByText(t('laundry:review.yesterday')).scrollIntoViewIfNeeded();
+            await capture(page, 'home-review');
+
+            await page
+                .getByText(t('laundry:summary.dirty', { count: 10 }))
+                .scrollIntoViewIfNeeded();
+            await capture(page, 'home-summary');
+
+            await page.getByRole('tab', { name: t('tabs.Laundry'), exact: true }).click();
+            await page.getByText('White T-shirt').waitFor();
+            await capture(page, 'dirty');
+
+            await page.getByText(t('selectAll')).first().click();
+            await capture(page, 'dirty-selected');
+
+            await page.mouse.wheel(0, 2000);
+            await page.getByText('Burgundy cable knit').click();
+            await capture(page, 'dirty-warning');
+
+            await page.getByText(t('laundry:actions.startWash', { count: 4 })).click();
+            await page.getByText(t('laundry:start.confirm')).waitFor();
+            await capture(page, 'start-wash');
+
+            await page.evaluate('previewServices.push.setIsPermitted(false)');
+            await page.getByText(t('laundry:start.confirm')).click();
+            await capture(page, 'started-notifications-off');
+            await page.getByText(t('laundry:tabs.washing', { count: 7 })).click();
+            await capture(page, 'in-wash');
+
+            await page.getByText(t('laundry:tabs.worn', { count: 3 })).click();
+            await capture(page, 'being-worn');
+
+            await page.getByRole('tab', { name: t('tabs.Outfits'), exact: true }).click();
+            await page.getByRole('button', { name: 'Little black dress' }).click();
+            await page.getByText(t('laundry:basics.title')).scrollIntoViewIfNeeded();
+            await capture(page, 'outfit-basics');
+            await page.getByText(t('laundry:basics.title')).click();
+            await capture(page, 'basics-sheet');
+        },
+    },
+    {
+        name: 'laundry-ended',
+        async run({ openApp, capture, t }) {
+            const { garments = [], laundryLoads } = createLaundryDocuments(50);
+            const washingGarments = garments.filter(
+                ({ laundryState }) => laundryState === 'washing',
+            );
+            const page = await openApp({ documents: { garments: washingGarments, laundryLoads } });
+            await page.getByRole('tab', { name: t('tabs.Laundry'), exact: true }).click();
+            await capture(page, 'ended-and-empty');
+        },
+    },
+];
