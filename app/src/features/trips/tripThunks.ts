@@ -53,6 +53,7 @@ export function saveTrip(form: TripForm, trip: Trip | undefined): AppThunk<strin
             commitChanges([
                 updateDocument('trips', trip.id, {
                     ...Object.fromEntries(changedFields),
+                    ...(endDate > trip.endDate && { unpackedAt: null }),
                     ...(changedDates.length > 0 && { days, startDate, endDate }),
                 }),
                 ...deleteChosenOutfits(getState(), trip.id, changedDates, now),

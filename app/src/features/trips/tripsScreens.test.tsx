@@ -282,9 +282,9 @@ describe('Travel Mode', () => {
                 .getByLabelText('Travel Mode: Lisbon')
                 .props.onChange({ nativeEvent: { value: true } }),
         );
-        expect(screen.getByRole('switch', { checked: true })).toHaveAccessibleName(
-            'Travel Mode: Lisbon',
-        );
+        await openScreen('Tabs', { screen: 'Home' });
+        expect(screen.getByText('Lisbon · In 3 days')).toBeOnTheScreen();
+        expect(screen.queryByText(/^Auckland · /)).not.toBeOnTheScreen();
     });
 
     it('gives way to the home weather when its trip is deleted, which asks first', async () => {

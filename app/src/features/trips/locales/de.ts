@@ -1,6 +1,6 @@
 export const de = {
-    dayCount_one: '{{count}} Tag',
-    dayCount_other: '{{count}} Tage',
+    dayCount_one: '{{count}}\u00a0Tag',
+    dayCount_other: '{{count}}\u00a0Tage',
     moreDays_one: '{{days}} und {{count}} weiterer Tag',
     moreDays_other: '{{days}} und {{count}} weitere Tage',
     outfitSummary_one: '{{pieceCount}} Teile für {{count}} Outfit',

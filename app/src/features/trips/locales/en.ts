@@ -1,6 +1,6 @@
 export const en = {
-    dayCount_one: '{{count}} day',
-    dayCount_other: '{{count}} days',
+    dayCount_one: '{{count}}\u00a0day',
+    dayCount_other: '{{count}}\u00a0days',
     moreDays_one: '{{days}} and {{count}} more day',
     moreDays_other: '{{days}} and {{count}} more days',
     outfitSummary_one: '{{pieceCount}} pieces make {{count}} outfit',

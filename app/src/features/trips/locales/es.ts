@@ -1,6 +1,6 @@
 export const es = {
-    dayCount_one: '{{count}} día',
-    dayCount_other: '{{count}} días',
+    dayCount_one: '{{count}}\u00a0día',
+    dayCount_other: '{{count}}\u00a0días',
     moreDays_one: '{{days}} y {{count}} día más',
     moreDays_other: '{{days}} y {{count}} días más',
     outfitSummary_one: '{{pieceCount}} prendas para {{count}} look',

@@ -1,6 +1,6 @@
 export const fr = {
-    dayCount_one: '{{count}} jour',
-    dayCount_other: '{{count}} jours',
+    dayCount_one: '{{count}}\u00a0jour',
+    dayCount_other: '{{count}}\u00a0jours',
     moreDays_one: '{{days}} et {{count}} autre jour',
     moreDays_other: '{{days}} et {{count}} autres jours',
     outfitSummary_one: '{{pieceCount}} pièces pour {{count}} tenue',

@@ -1,6 +1,6 @@
 export const it = {
-    dayCount_one: '{{count}} giorno',
-    dayCount_other: '{{count}} giorni',
+    dayCount_one: '{{count}}\u00a0giorno',
+    dayCount_other: '{{count}}\u00a0giorni',
     moreDays_one: '{{days}} e {{count}} altro giorno',
     moreDays_other: '{{days}} e altri {{count}} giorni',
     outfitSummary_one: '{{pieceCount}} capi per {{count}} outfit',
