@@ -15,6 +15,7 @@ import { useToday } from '../../hooks/useNow';
 import type { TabParams } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../styles/metrics';
+import { ScanButton } from '../scans/components/ScanButton';
 import { useSyncRefresh } from '../sync/syncHooks';
 import { LaundryFooter } from './components/LaundryFooter';
 import { LaundryGroupRow, LaundrySectionRow } from './components/LaundryRows';
@@ -136,7 +137,7 @@ export function LaundryScreen({
                     icon="bell-off-outline"
                     message={t('timer.notificationsOff')}
                     action={{
-                        label: t('common:openSettings'),
+                        label: t('timer.turnOn'),
                         onPress() {
                             setIsPermissionDenied(false);
                             void Linking.openSettings();
@@ -165,7 +166,7 @@ export function LaundryScreen({
     return (
         <Screen
             hasOwnList
-            header={<TabHeader title={t('common:tabs.Laundry')} />}
+            header={<TabHeader title={t('common:tabs.Laundry')} trailing={<ScanButton />} />}
             footer={
                 rows.length > 0 && (tab !== 'washing' || selectedGarments.length > 0) ? (
                     <LaundryFooter

@@ -1,5 +1,6 @@
 import type { Routes } from '../../navigation/routes';
+import { LaundryScanScreen } from './LaundryScanScreen';
 
-export type ScansParams = Record<never, never>;
+export type ScansParams = { LaundryScan: undefined };
 
-export const scansRoutes: Routes<ScansParams> = {};
+export const scansRoutes: Routes<ScansParams> = { LaundryScan: LaundryScanScreen };

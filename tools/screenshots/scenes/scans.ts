@@ -1,0 +1,108 @@
+import type { ScanMatch } from '@lapel/domain/contracts/scans';
+import type { Garment } from '@lapel/domain/garments/garment';
+import type { Page } from 'playwright-core';
+
+import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
+import { renderPilePhoto } from '../../../dev/testing/pileFactories';
+import { buildMatch } from '../../../dev/testing/scanFactories';
+import { pressButton } from '../../../e2e/support/controls';
+import { choosePhotos } from '../../../e2e/support/photos';
+import type { Scene, SceneContext } from '../scene';
+
+const CONSENTS = { aiConsent: true, photoConsent: true };
+const SCAN_URL = '**/scanLaundry';
+
+/** The scene sets the result, so that one list shows every kind of row. */
+const ROWS: [name: string, state: Garment['laundryState'], match: Partial<ScanMatch>][] = [
+    ['Burgundy cable knit', 'worn', { confidence: 0.95 }],
+    ['Sage linen shirt', 'clean', { confidence: 0.7 }],
+    ['Forest green polo', 'washing', { confidence: 0.65 }],
+    ['White T-shirt', 'clean', { confidence: 0.35 }],
+    ['Navy socks', 'clean', { basis: 'colour', confidence: 0.2, count: 2 }],
+];
+
+async function openScan(page: Page, t: SceneContext['t']): Promise<void> {
+    await page.getByRole('tab', { name: t('tabs.Laundry'), exact: true }).click();
+    await pressButton(page, t('scans:open'));
+    await page.getByText(t('scans:title')).waitFor();
+}
+
+export const scenes: Scene[] = [
+    {
+        name: 'scan',
+        async run({ openApp, capture, t }) {
+            const garments = createDemoWardrobe(Date.now()).map((garment): Garment => ({
+                ...garment,
+                laundryState: ROWS.find(([name]) => name === garment.name)?.[1] ?? 'clean',
+            }));
+            const rows = ROWS.flatMap(([name, , match]) =>
+                garments
+                    .filter((garment) => garment.name === name)
+                    .slice(0, 1)
+                    .map((garment) => ({ garment, match })),
+            );
+            const pile = await renderPilePhoto(rows.map(({ garment }) => garment));
+            const page = await openApp({ profile: CONSENTS, documents: { garments } });
+            const pickPile = (): Promise<void> =>
+                choosePhotos(page, page.getByText(t('photos:chooseFromLibrary')), [pile]);
+            const answerScan = (matches: ScanMatch[]): Promise<unknown> =>
+                page.route(SCAN_URL, (route) =>
+                    route.fulfill({ json: { result: { output: { matches }, usage: null } } }),
+                );
+
+            await openScan(page, t);
+            await capture(page, 'introduction');
+
+            await page.route(SCAN_URL, async (route) => {
+                await capture(page, 'scanning');
+                await route.abort();
+            });
+            await pickPile();
+            await page.getByText(t('scans:failedTitle')).waitFor();
+            await capture(page, 'failed');
+
+            await answerScan([]);
+            await pressButton(page, t('tryAgain'));
+            await page.getByText(t('scans:noMatch.title')).waitFor();
+            await capture(page, 'no-match');
+
+            await answerScan(rows.map(({ garment, match }) => buildMatch(garment, match)));
+            await pressButton(page, t('scans:useAnotherPhoto'));
+            await pickPile();
+            await page.getByText(t('scans:result.title')).waitFor();
+            await capture(page, 'checklist');
+            await page.getByRole('checkbox', { name: 'Navy socks' }).click();
+            await page.getByText(t('scans:row.inWash')).scrollIntoViewIfNeeded();
+            await capture(page, 'checklist-count');
+
+            await pressButton(page, t('scans:result.addMissed'));
+            await capture(page, 'missed-piece');
+            await pressButton(page, t('done'));
+            await pressButton(page, t('scans:result.confirm', { count: 4 }));
+            await page.getByText(t('undo')).waitFor();
+            await capture(page, 'confirmed');
+
+            await page.context().setOffline(true);
+            await pressButton(page, t('scans:open'));
+            await capture(page, 'offline');
+        },
+    },
+    {
+        name: 'scan-refused',
+        async run({ openApp, capture, t }) {
+            const documents = { garments: createDemoWardrobe(Date.now()).slice(0, 3) };
+            const page = await openApp({ documents, usage: { laundryScans: 1 } });
+            await openScan(page, t);
+            await page.getByText(t('scans:introduction.seePlans')).waitFor();
+            await capture(page, 'consent-off-and-limit');
+        },
+    },
+    {
+        name: 'scan-empty',
+        async run({ openApp, capture, t }) {
+            const page = await openApp({ profile: CONSENTS });
+            await openScan(page, t);
+            await capture(page, 'empty');
+        },
+    },
+];
