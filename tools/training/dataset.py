@@ -4,14 +4,12 @@ import csv
 import zlib
 from collections import Counter
 from dataclasses import dataclass
-from functools import cached_property
 from pathlib import Path
 
 import torch
 from torch import Tensor
 
 CROP_SIZE = 224
-SCENE_SIZE = 192
 UNLABELLED = -1
 
 LABEL_CATEGORIES = {
@@ -71,7 +69,7 @@ HOLDOUT_MODULUS = 4
 class Photos:
     """Parallel tensors with one row per photo. Class tensors hold an index or UNLABELLED."""
 
-    input_paths: list[Path]
+    crops: Tensor
     labels: Tensor
     subtypes: Tensor
     patterns: Tensor
@@ -79,26 +77,9 @@ class Photos:
     contributor_sizes: Tensor
     is_holdout: Tensor
 
-    @cached_property
-    def crops(self) -> Tensor:
-        """RGB and the garment mask, as bytes."""
-        return self.read_images(".crop", CROP_SIZE, 4)
-
-    def read_images(self, suffix: str, size: int, channel_count: int) -> Tensor:
-        """Read the raw files that prepareInputs.ts wrote, as bytes shaped (N, H, W, C)."""
-        images = torch.empty((len(self.input_paths), size, size, channel_count), dtype=torch.uint8)
-        for image, path in zip(images, self.input_paths, strict=True):
-            pixels = bytearray(path.with_suffix(suffix).read_bytes())
-            image.copy_(torch.frombuffer(pixels, dtype=torch.uint8).view_as(image))
-        return images
-
     def get_crops(self, indices: Tensor) -> Tensor:
-        return to_float_images(self.crops[indices])
-
-
-def to_float_images(images: Tensor) -> Tensor:
-    """Convert bytes shaped (N, H, W, C) to floats in the range 0..1 shaped (N, C, H, W)."""
-    return images.permute(0, 3, 1, 2).float().div_(255)
+        """Return float RGBA crops in the range 0..1, shaped (N, 4, CROP_SIZE, CROP_SIZE)."""
+        return self.crops[indices].permute(0, 3, 1, 2).float().div_(255)
 
 
 def read_rows(path: Path) -> list[dict[str, str]]:
@@ -115,7 +96,7 @@ def is_holdout_contributor(contributor: str, photo_count: int) -> bool:
     return is_selected and photo_count <= MAX_HOLDOUT_CONTRIBUTOR_SIZE
 
 
-def load_photos(data_directory: Path, input_directory: Path) -> Photos:
+def load_photos(data_directory: Path, crop_directory: Path) -> Photos:
     """Load the rows whose split is `train`. The evaluation split is never read."""
     rows = [row for row in read_rows(data_directory / "labels.csv") if row["split"] == "train"]
     photo_ids = [Path(row["file"]).stem for row in rows]
@@ -128,9 +109,14 @@ def load_photos(data_directory: Path, input_directory: Path) -> Photos:
         values = [annotations.get(photo_id, {}).get(column, "") for photo_id in photo_ids]
         return encode_classes(values, classes)
 
+    crops = torch.empty((len(rows), CROP_SIZE, CROP_SIZE, 4), dtype=torch.uint8)
+    for crop, photo_id in zip(crops, photo_ids, strict=True):
+        pixels = bytearray((crop_directory / f"{photo_id}.crop").read_bytes())
+        crop.copy_(torch.frombuffer(pixels, dtype=torch.uint8).view_as(crop))
+
     contributors = [row["contributor"] for row in rows]
     return Photos(
-        input_paths=[input_directory / photo_id for photo_id in photo_ids],
+        crops=crops,
         labels=encode_classes([row["label"] for row in rows], LABELS),
         subtypes=encode_annotations("subtype", SUBTYPES),
         patterns=encode_annotations("pattern", PATTERNS),

@@ -1,4 +1,4 @@
-"""Converts the four checkpoints to the two ONNX models and the manifest that the backend loads."""
+"""Combines three checkpoints into the ONNX model and the manifest that the backend loads."""
 
 import argparse
 import hashlib
@@ -8,8 +8,7 @@ from pathlib import Path
 import torch
 from torch import Tensor, nn
 
-from dataset import COLOURS, CROP_SIZE, LABELS, PATTERNS, SCENE_SIZE, SUBTYPES
-from mask_network import MaskNetwork
+from dataset import COLOURS, CROP_SIZE, LABELS, PATTERNS, SUBTYPES
 from networks import (
     COLOUR_INPUT_SIZE,
     PATTERN_INPUT_SIZE,
@@ -20,7 +19,7 @@ from networks import (
     resize_crops,
 )
 
-OUTPUT_NAMES = ["labels", "subtypes", "patterns", "colours", "typeFeatures", "patternFeatures"]
+OUTPUT_NAMES = ["labels", "subtypes", "patterns", "colours"]
 
 
 class GarmentClassifier(nn.Module):
@@ -33,60 +32,43 @@ class GarmentClassifier(nn.Module):
         self.colour_network = ColourNetwork()
 
     def forward(self, crop: Tensor) -> tuple[Tensor, ...]:
-        """Return the tensors of OUTPUT_NAMES: four of probabilities, then two of features."""
+        """Return the class probabilities in the order of OUTPUT_NAMES."""
         crops = torch.cat([crop, crop.flip(3)])
-        labels, subtypes, type_features = self.type_network(resize_crops(crops, TYPE_INPUT_SIZE))
-        patterns, pattern_features = self.pattern_network(resize_crops(crops, PATTERN_INPUT_SIZE))
+        labels, subtypes = self.type_network(resize_crops(crops, TYPE_INPUT_SIZE))
+        patterns = self.pattern_network(resize_crops(crops, PATTERN_INPUT_SIZE))
         colours = self.colour_network(resize_crops(crops, COLOUR_INPUT_SIZE))
-        probabilities = [
-            logits.mean(0).softmax(0) for logits in (labels, subtypes, patterns, colours)
-        ]
-        return (*probabilities, type_features.mean(0), pattern_features.mean(0))
-
-
-def export_model(model: nn.Module, size: int, output_names: list[str], path: Path) -> str:
-    """Write `model` for one RGBA input of `size` pixels, and return the file's SHA-256."""
-    torch.onnx.export(
-        model.eval(),
-        (torch.rand(1, 4, size, size),),
-        path,
-        input_names=["image"],
-        output_names=output_names,
-        opset_version=17,
-        dynamo=False,
-    )
-    return hashlib.sha256(path.read_bytes()).hexdigest()
+        return tuple(logits.mean(0).softmax(0) for logits in (labels, subtypes, patterns, colours))
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    for task in ["type", "pattern", "colour", "mask"]:
-        parser.add_argument(f"{task}_checkpoint", type=Path)
-    parser.add_argument("output_directory", type=Path)
+    for name in ["type_checkpoint", "pattern_checkpoint", "colour_checkpoint", "output_directory"]:
+        parser.add_argument(name, type=Path)
     arguments = parser.parse_args()
 
-    classifier = GarmentClassifier()
+    classifier = GarmentClassifier().eval()
     classifier.type_network.load_state_dict(torch.load(arguments.type_checkpoint))
     classifier.pattern_network.load_state_dict(torch.load(arguments.pattern_checkpoint))
     classifier.colour_network.load_state_dict(torch.load(arguments.colour_checkpoint))
-    mask_network = MaskNetwork()
-    mask_network.load_state_dict(torch.load(arguments.mask_checkpoint))
-    mask_model = nn.Sequential(mask_network, nn.Sigmoid())
 
-    directory = arguments.output_directory
+    model_path = arguments.output_directory / "garment-classifier.onnx"
+    torch.onnx.export(
+        classifier,
+        (torch.rand(1, 4, CROP_SIZE, CROP_SIZE),),
+        model_path,
+        input_names=["crop"],
+        output_names=OUTPUT_NAMES,
+        opset_version=17,
+        dynamo=False,
+    )
     manifest = {
-        "classifierSha256": export_model(
-            classifier, CROP_SIZE, OUTPUT_NAMES, directory / "garment-classifier.onnx"
-        ),
-        "maskSha256": export_model(
-            mask_model, SCENE_SIZE, ["mask"], directory / "garment-mask.onnx"
-        ),
+        "classifierSha256": hashlib.sha256(model_path.read_bytes()).hexdigest(),
         "labels": LABELS,
         "subtypes": SUBTYPES,
         "patterns": PATTERNS,
         "colours": COLOURS,
     }
-    (directory / "manifest.json").write_text(json.dumps(manifest, indent=4) + "\n")
+    model_path.with_name("manifest.json").write_text(json.dumps(manifest, indent=4) + "\n")
 
 
 if __name__ == "__main__":

@@ -1,7 +1,7 @@
 """Derives the backend's segmentation model from U²-Netp. No weight is changed.
 
-At its native 320 pixels U²-Netp takes over two seconds in WebAssembly. A 224-pixel input, read at
-the second side output, needs a quarter of the operations: the last decoder stage is half of them.
+As published, U²-Netp takes over two seconds in WebAssembly. This model accepts any square input
+and ends at the second side output, because the last decoder stage is half of the operations.
 """
 
 import argparse
@@ -11,7 +11,6 @@ from pathlib import Path
 import onnx
 
 SOURCE_SHA256 = "309c8469258dda742793dce0ebea8e6dd393174f89934733ecc8b14c76f4ddd8"
-INPUT_SIZE = 224
 SIDE_OUTPUT_INDEX = 2
 
 
@@ -27,7 +26,7 @@ def main() -> None:
     model = onnx.load_from_string(source)
     for value in [*model.graph.input, *model.graph.output]:
         for dimension in value.type.tensor_type.shape.dim[2:]:
-            dimension.dim_value = INPUT_SIZE
+            dimension.dim_param = "size"
     pruned = onnx.utils.Extractor(model).extract_model(
         [model.graph.input[0].name], [model.graph.output[SIDE_OUTPUT_INDEX].name]
     )

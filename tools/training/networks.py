@@ -64,11 +64,11 @@ class TypeNetwork(nn.Module):
         self.label_head = nn.Linear(192, len(LABELS))
         self.subtype_head = nn.Linear(192, len(SUBTYPES))
 
-    def forward(self, crops: Tensor) -> tuple[Tensor, Tensor, Tensor]:
-        """Return label logits, subtype logits and the pooled features."""
+    def forward(self, crops: Tensor) -> tuple[Tensor, Tensor]:
+        """Return label logits and subtype logits."""
         features = self.body(normalise_crops(crops, contrast_floor=0.1)).mean((2, 3))
         dropped = self.dropout(features)
-        return self.label_head(dropped), self.subtype_head(dropped), features
+        return self.label_head(dropped), self.subtype_head(dropped)
 
 
 class PatternNetwork(nn.Module):
@@ -85,15 +85,15 @@ class PatternNetwork(nn.Module):
         self.dropout = nn.Dropout(0.2)
         self.head = nn.Linear(160, len(PATTERNS))
 
-    def forward(self, crops: Tensor) -> tuple[Tensor, Tensor]:
-        """Return pattern logits and the pooled features."""
+    def forward(self, crops: Tensor) -> Tensor:
         feature_map = self.body(normalise_crops(crops, contrast_floor=0.5))
         mask = functional.avg_pool2d(crops[:, 3:], 16)
         # The mean describes all-over patterns; the maximum detects a single print.
         features = torch.cat(
             [compute_masked_mean(feature_map, mask).flatten(1), feature_map.amax((2, 3)) / 4], 1
         )
-        return self.head(self.dropout(features)), features
+        logits: Tensor = self.head(self.dropout(features))
+        return logits
 
 
 class ColourNetwork(nn.Module):

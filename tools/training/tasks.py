@@ -29,7 +29,7 @@ from networks import (
 from synthetic import PATTERN_RENDERERS, render_colour, render_pattern
 
 BATCH_SIZE = 64
-SYNTHETIC_COUNT = 12
+SYNTHETIC_COUNT = 8
 
 CATEGORIES = sorted(set(LABEL_CATEGORIES.values()))
 CATEGORY_INDICES = torch.tensor([CATEGORIES.index(name) for name in LABEL_CATEGORIES.values()])
@@ -81,7 +81,7 @@ class TypeTask:
     def compute_batch_loss(self) -> Tensor:
         indices = sample_indices(self.weights, BATCH_SIZE)
         crops = warp_crops(self.photos.get_crops(indices), TYPE_INPUT_SIZE)
-        label_logits, subtype_logits, _ = self.network(corrupt_crops(recolour_crops(crops)))
+        label_logits, subtype_logits = self.network(corrupt_crops(recolour_crops(crops)))
         labels = self.photos.labels[indices]
         label_loss = functional.cross_entropy(label_logits, labels, label_smoothing=0.1)
         subtype_loss = functional.cross_entropy(
@@ -95,7 +95,7 @@ class TypeTask:
     def score_holdout(self) -> dict[str, float]:
         indices = get_holdout_indices(self.photos, self.photos.labels)
         crops = resize_crops(self.photos.get_crops(indices), TYPE_INPUT_SIZE)
-        label_logits, subtype_logits, _ = self.network(crops)
+        label_logits, subtype_logits = self.network(crops)
         predicted, labels = label_logits.argmax(1), self.photos.labels[indices]
         subtypes = restrict_subtypes(subtype_logits, labels).argmax(1)
         return {
@@ -109,7 +109,8 @@ class PatternTask:
     def __init__(self, photos: Photos, is_training: Tensor) -> None:
         self.photos = photos
         self.network = PatternNetwork()
-        self.weights = compute_sample_weights(photos.patterns, is_training, 0.35)
+        # Not balanced: the annotations already over-represent patterned garments.
+        self.weights = compute_sample_weights(photos.patterns, is_training, 0.0)
         self.solid_weights = self.weights * (photos.patterns == PATTERNS.index("solid"))
 
     def compute_batch_loss(self) -> Tensor:
@@ -120,12 +121,12 @@ class PatternTask:
         for row, pattern in enumerate(random.choices(list(PATTERN_RENDERERS), k=SYNTHETIC_COUNT)):
             crops[row] = render_pattern(crops[row], pattern)
             patterns[row] = PATTERNS.index(pattern)
-        logits, _ = self.network(recolour_crops(crops))
+        logits = self.network(recolour_crops(crops))
         return functional.cross_entropy(logits, patterns, label_smoothing=0.1)
 
     def score_holdout(self) -> dict[str, float]:
         indices = get_holdout_indices(self.photos, self.photos.patterns)
-        logits, _ = self.network(resize_crops(self.photos.get_crops(indices), PATTERN_INPUT_SIZE))
+        logits = self.network(resize_crops(self.photos.get_crops(indices), PATTERN_INPUT_SIZE))
         return {"pattern": compute_accuracy(logits.argmax(1), self.photos.patterns[indices])}
 
 

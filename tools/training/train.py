@@ -1,4 +1,4 @@
-"""Trains one of the four networks from scratch, or continues from a checkpoint."""
+"""Trains one of the three networks from scratch, or continues from a checkpoint."""
 
 import argparse
 import random
@@ -10,7 +10,6 @@ import torch
 from torch import Tensor
 
 from dataset import Photos, load_photos
-from mask_task import MaskTask
 from optimiser import Optimiser
 from tasks import ColourTask, PatternTask, Task, TypeTask
 
@@ -18,7 +17,6 @@ TASKS: dict[str, Callable[[Photos, Tensor], Task]] = {
     "type": TypeTask,
     "pattern": PatternTask,
     "colour": ColourTask,
-    "mask": MaskTask,
 }
 WARMUP_STEP_COUNT = 50
 REPORT_COUNT = 10
@@ -28,7 +26,7 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("task", choices=TASKS)
     parser.add_argument("data_directory", type=Path, help="contains labels.csv")
-    parser.add_argument("input_directory", type=Path, help="written by prepareInputs.ts")
+    parser.add_argument("crop_directory", type=Path, help="written by prepareCrops.ts")
     parser.add_argument("checkpoint", type=Path, help="output file")
     parser.add_argument("--minutes", type=float, required=True, help="length of the schedule")
     parser.add_argument("--threads", type=int, default=2)
@@ -75,7 +73,7 @@ def main() -> None:
     torch.manual_seed(arguments.seed)
     random.seed(arguments.seed)
 
-    photos = load_photos(arguments.data_directory, arguments.input_directory)
+    photos = load_photos(arguments.data_directory, arguments.crop_directory)
     is_training = ~photos.is_holdout | arguments.include_holdout
     print(f"{is_training.sum()} training photos, {photos.is_holdout.sum()} holdout photos")
     task = TASKS[arguments.task](photos, is_training)

@@ -23,10 +23,6 @@ export interface Classification {
     subtypes: Float32Array;
     patterns: Float32Array;
     colours: Float32Array;
-    /** Pooled activations that describe shape and construction, whatever the colour. */
-    typeFeatures: Float32Array;
-    /** Pooled activations that describe the texture, whatever the colour. */
-    patternFeatures: Float32Array;
 }
 
 export interface Rankings {
@@ -64,8 +60,6 @@ export async function classifyCrop(
         subtypes: outputs.getTensor('subtypes').data,
         patterns: outputs.getTensor('patterns').data,
         colours: outputs.getTensor('colours').data,
-        typeFeatures: outputs.getTensor('typeFeatures').data,
-        patternFeatures: outputs.getTensor('patternFeatures').data,
     };
 }
 

@@ -9,8 +9,8 @@ const ENCODINGS = [
     { quality: 50, alphaQuality: 50 },
     { quality: 10, alphaQuality: 0 },
 ];
-/** The blur radius that removes the 320-pixel mask's stair steps, per pixel of the longer side. */
-const SMOOTHING_RATIO = 1 / 260;
+/** The blur radius that removes the enlarged mask's stair steps, per pixel of the longer side. */
+const SMOOTHING_RATIO = 1 / 220;
 /** Above 128, which moves the edge inwards and drops the fringe of background colour. */
 const EDGE_LEVEL = 165;
 

@@ -10,7 +10,10 @@ export interface MediaAddress {
     key: string;
 }
 
-function getMediaReference(firestore: Firestore, { uid, key }: MediaAddress): DocumentReference {
+export function getMediaReference(
+    firestore: Firestore,
+    { uid, key }: MediaAddress,
+): DocumentReference {
     return getUserReference(firestore, uid).collection('media').doc(key);
 }
 

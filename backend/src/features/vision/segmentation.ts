@@ -1,16 +1,8 @@
 import type { Photo } from './decodePhoto';
-import { cleanMask, isMaskDoubtful } from './maskCleanup';
+import { cleanMask, getUncertainty, isMaskDoubtful } from './maskCleanup';
 import { MODEL_FILES, type ModelFile } from './modelFiles';
 import type { ModelRuntime } from './modelRuntime';
-import {
-    getMaskCoverage,
-    joinAlpha,
-    resizeRaster,
-    toPlanarFloats,
-    type Mask,
-    type RgbaImage,
-    type RgbImage,
-} from './raster';
+import { getMaskCoverage, resizeRaster, toPlanarFloats, type Mask, type RgbImage } from './raster';
 
 export interface Segmentation {
     /** Has the size of the photo. */
@@ -19,16 +11,11 @@ export interface Segmentation {
     isDoubtful: boolean;
 }
 
-export interface SaliencyModel {
-    file: ModelFile;
-    /** Side of the square input and output. */
-    size: number;
-}
-
-/** Side of the mask network's input. It equals `SCENE_SIZE` in tools/training. */
-export const SCENE_SIZE = 192;
-
-const SALIENCY_MODEL: SaliencyModel = { file: MODEL_FILES.segmentation, size: 224 };
+/** At the smaller size the model finds whole garments; at the larger it rejects more background. */
+const FIRST_PASS_SIZE = 224;
+const SECOND_PASS_SIZE = 320;
+/** About a quarter of the training photos exceed it and get the second pass. */
+const MAX_FIRST_PASS_UNCERTAINTY = 0.12;
 const CHANNEL_MEANS = [0.485, 0.456, 0.406];
 const CHANNEL_DEVIATIONS = [0.229, 0.224, 0.225];
 
@@ -40,7 +27,8 @@ function getMaximum(values: Float32Array): number {
 export async function computeSaliency(
     runtime: ModelRuntime,
     image: RgbImage,
-    { file, size } = SALIENCY_MODEL,
+    size = FIRST_PASS_SIZE,
+    file: ModelFile = MODEL_FILES.segmentation,
 ): Promise<Mask> {
     const planes = toPlanarFloats(await resizeRaster(image, size, size));
     const brightest = getMaximum(planes);
@@ -64,12 +52,16 @@ export async function computeSaliency(
     };
 }
 
-/** Returns the mask network's input: the whole photo, with `saliency` in alpha. */
-export async function composeScene(image: RgbImage, saliency: Mask): Promise<RgbaImage> {
-    return joinAlpha(
-        await resizeRaster(image, SCENE_SIZE, SCENE_SIZE),
-        await resizeRaster(saliency, SCENE_SIZE, SCENE_SIZE),
-    );
+/** Averages in a second, slower pass where the first one is unsure. */
+async function computeGarmentSaliency(runtime: ModelRuntime, image: RgbImage): Promise<Mask> {
+    const first = await computeSaliency(runtime, image);
+    if (getUncertainty(first, cleanMask(first)) <= MAX_FIRST_PASS_UNCERTAINTY) {
+        return first;
+    }
+    const second = await computeSaliency(runtime, image, SECOND_PASS_SIZE);
+    const enlarged = await resizeRaster(first, SECOND_PASS_SIZE, SECOND_PASS_SIZE);
+    const data = second.data.map((value, index) => (value + (enlarged.data[index] ?? 0)) / 2);
+    return { ...second, data };
 }
 
 /** Separates the garment from its background. A photo that is already cut out keeps its alpha. */
@@ -78,7 +70,7 @@ export async function segmentGarment(runtime: ModelRuntime, photo: Photo): Promi
     if (existingMask) {
         return { mask: existingMask, isDoubtful: getMaskCoverage(existingMask) === 0 };
     }
-    const saliency = await computeSaliency(runtime, image);
+    const saliency = await computeGarmentSaliency(runtime, image);
     const mask = cleanMask(saliency);
     return {
         mask: await resizeRaster(mask, image.width, image.height),

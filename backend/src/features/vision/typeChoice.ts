@@ -10,7 +10,7 @@ export interface TypeChoice {
 }
 
 /** Chosen on the holdout contributors; see the model card. */
-const MIN_SURE_PROBABILITY = 0.7;
+const MIN_SURE_PROBABILITY = 0.6;
 
 /** Divides a label's probability among its types, the likeliest first. */
 function scoreTypes(label: Scored<Label>, subtypes: Rankings['subtypes']): Scored<GarmentType>[] {

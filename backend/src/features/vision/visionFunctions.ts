@@ -22,9 +22,9 @@ export function createVisionFunctions(
         analyseGarment: createCallable(dependencies, analyseGarmentContract, {
             runtime: VISION_RUNTIME,
             getCost: ({ photoKeys }) => photoKeys.length,
-            async handle(input, context) {
+            async handle({ photoKeys }, context) {
                 const { analyseGarment } = await import('./visionService');
-                return analyseGarment(dependencies, input, context);
+                return analyseGarment(dependencies, photoKeys, context);
             },
         }),
     };

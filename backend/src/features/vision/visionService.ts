@@ -3,7 +3,7 @@ import { getCutoutKey } from '@lapel/domain/photos/garmentPhoto';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../../core/callable';
-import { computeGarmentDescriptor, writeGarmentDescriptor } from '../scans/garmentDescriptor';
+import { storePhotoDescriptor } from '../scans/descriptorRepository';
 import { renderCutout } from './cutout';
 import { decodePhoto, type Photo } from './decodePhoto';
 import { readMedia, writeWebpMedia } from './mediaRepository';
@@ -32,6 +32,7 @@ async function loadPhoto(
     };
 }
 
+/** Also stores the descriptor that laundry scans match against. */
 async function storeCutout(
     firestore: Firestore,
     { uid, writeOnCommit }: CallContext,
@@ -41,6 +42,11 @@ async function storeCutout(
     const bytes = await renderCutout(photo, mask);
     const key = getCutoutKey(photoKey);
     writeOnCommit((transaction) => writeWebpMedia(firestore, transaction, { uid, key }, bytes));
+    await storePhotoDescriptor(
+        firestore,
+        { uid, writeOnCommit },
+        { photoKey, image: photo.image, mask },
+    );
     return { photoKey, cutoutKey: key, isDoubtful };
 }
 
@@ -54,13 +60,13 @@ export async function removeBackground(
     return storeCutout(firestore, context, stored, await segmentGarment(runtime, stored.photo));
 }
 
-/** Also stores the cut-outs and the laundry descriptor, since they share the analysis's masks. */
+/** Also stores the cut-outs and their descriptors, since they share the analysis's masks. */
 export async function analyseGarment(
     { firestore, modelRuntime }: VisionDependencies,
-    { garmentId, photoKeys }: { garmentId: string; photoKeys: string[] },
+    photoKeys: string[],
     context: CallContext,
 ): Promise<GarmentAnalysis> {
-    const { uid, signal, writeOnCommit } = context;
+    const { uid, signal } = context;
     const storedPhotos = await Promise.all(photoKeys.map((key) => loadPhoto(firestore, uid, key)));
     const { attributes, views } = await analysePhotos(
         withAbortSignal(modelRuntime, signal),
@@ -74,9 +80,5 @@ export async function analyseGarment(
             cutouts.push(await storeCutout(firestore, context, stored, view));
         }
     }
-    const descriptor = computeGarmentDescriptor(views);
-    writeOnCommit((transaction) =>
-        writeGarmentDescriptor(firestore, transaction, { uid, garmentId }, descriptor),
-    );
     return { ...attributes, cutouts };
 }
