@@ -2,6 +2,7 @@ import { checkSessionContract, deleteAccountContract } from '@lapel/domain/contr
 import { issueCodeContract, verifyCodeContract } from '@lapel/domain/contracts/auth';
 import type { Contract } from '@lapel/domain/contracts/contract';
 import { rateOutfitContract, suggestOutfitsContract } from '@lapel/domain/contracts/outfits';
+import { scanLaundryContract } from '@lapel/domain/contracts/scans';
 import { verifyPurchaseContract } from '@lapel/domain/contracts/subscription';
 import {
     completeSuitcaseContract,
@@ -132,6 +133,7 @@ const ROWS: Row[] = [
         },
         oversized: { endDate: '2027-03-31' },
     },
+    { contract: scanLaundryContract, input: { photoKey: FOREIGN_PHOTO_KEY }, hasPhotoKey: true },
     { contract: getWeatherContract, input: { lat: 0, lon: 0 }, oversized: { lat: 91 } },
     {
         contract: searchCitiesContract,

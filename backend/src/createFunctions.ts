@@ -3,6 +3,7 @@ import { createAccountFunctions } from './features/account/accountFunctions';
 import { createAuthFunctions } from './features/auth/authFunctions';
 import type { AuthDependencies } from './features/auth/authService';
 import { createOutfitsFunctions } from './features/outfits/outfitsFunctions';
+import { createScansFunctions } from './features/scans/scansFunctions';
 import {
     createSubscriptionFunctions,
     type SubscriptionDependencies,
@@ -30,6 +31,7 @@ export function createFunctions(dependencies: Dependencies): Callables {
         ...createOutfitsFunctions(dependencies),
         ...createTripsFunctions(dependencies),
         ...createVisionFunctions(dependencies),
+        ...createScansFunctions(dependencies),
         ...createWeatherFunctions(dependencies),
     };
 }
