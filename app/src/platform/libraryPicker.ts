@@ -4,9 +4,22 @@ import {
     launchImageLibraryAsync,
     type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { ImageSource } from '../services/ImageEncoder';
 import type { PhotoPicker } from '../services/PhotoPicker';
+
+const IOS_DISMISSAL_DURATION_MS = 600;
+
+/**
+ * On iOS the result arrives while the picker is still closing. A `Modal` under it that unmounts
+ * then is never dismissed, and blocks every touch.
+ */
+async function waitForDismissal(): Promise<void> {
+    if (Platform.OS === 'ios') {
+        await new Promise<void>((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+    }
+}
 
 function listSources({ assets }: ImagePickerResult): ImageSource[] {
     return (assets ?? []).map(({ uri, width, height }) => ({ uri, width, height }));
@@ -26,6 +39,8 @@ export const libraryPicker: PhotoPicker = {
             return listSources(result);
         } catch (error) {
             throw new AppError('photoUnsupported', `The picker failed: ${String(error)}`);
+        } finally {
+            await waitForDismissal();
         }
     },
     async getPendingPhotos() {

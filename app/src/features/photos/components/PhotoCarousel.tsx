@@ -131,7 +131,7 @@ export function PhotoStrip({
                             styles.thumbnail,
                             {
                                 backgroundColor: colours.garmentTile,
-                                borderColor: isSelected ? colours.primary : colours.garmentTile,
+                                borderColor: isSelected ? colours.tileAccent : colours.garmentTile,
                             },
                         ]}
                     >
