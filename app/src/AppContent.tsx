@@ -1,5 +1,7 @@
+import { ignoreAppError } from '@lapel/domain/core/errors';
 import { NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, type ReactElement, type Ref } from 'react';
+import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { ConfirmProvider } from './components/core/ConfirmProvider';
@@ -32,6 +34,15 @@ interface AppContentProps {
 
 export function AppContent({ store, services, navigationRef }: AppContentProps): ReactElement {
     const theme = useTheme();
+    useEffect(() => {
+        // redux-persist writes on a timer, which stops in the background, where the app may be ended.
+        const subscription = AppState.addEventListener('change', (status) => {
+            if (status !== 'active') {
+                store.persistState().catch(ignoreAppError);
+            }
+        });
+        return () => subscription.remove();
+    }, [store]);
     return (
         <ServicesContext value={services}>
             <Provider store={store}>

@@ -1,5 +1,6 @@
 import type { Language } from '@lapel/domain/core/language';
 import type { IsoDate } from '@lapel/domain/core/primitives';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getLocales } from 'expo-localization';
 
 import { useLanguage } from './useLanguage';
@@ -36,25 +37,33 @@ function getLocaleTag(language: Language): string {
 
 function createFormatters(language: Language): Formatters {
     const localeTag = getLocaleTag(language);
-    return {
+    // Hermes builds a native formatter on each `toLocale…` call, which is too slow for a list.
+    const getDateFormat = weakMapMemoize(
         // A calendar date has no zone, so it is read and written in UTC.
-        formatDate: (date, style) =>
-            new Date(date).toLocaleDateString(localeTag, {
-                ...DATE_STYLES[style],
-                timeZone: 'UTC',
-            }),
-        formatTime: (timestamp, timeZone) =>
-            new Date(timestamp).toLocaleTimeString(localeTag, {
+        (style: keyof typeof DATE_STYLES) =>
+            new Intl.DateTimeFormat(localeTag, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+    );
+    const getTimeFormat = weakMapMemoize(
+        (timeZone: string) =>
+            new Intl.DateTimeFormat(localeTag, {
                 hour: '2-digit',
                 minute: '2-digit',
                 hourCycle: 'h23',
                 timeZone,
             }),
-        formatNumber: (value, fractionDigitCount) =>
-            value.toLocaleString(localeTag, {
+    );
+    const getNumberFormat = weakMapMemoize(
+        (fractionDigitCount: number) =>
+            new Intl.NumberFormat(localeTag, {
                 minimumFractionDigits: fractionDigitCount,
                 maximumFractionDigits: fractionDigitCount,
             }),
+    );
+    return {
+        formatDate: (date, style) => getDateFormat(style).format(new Date(date)),
+        formatTime: (timestamp, timeZone) => getTimeFormat(timeZone).format(timestamp),
+        formatNumber: (value, fractionDigitCount) =>
+            getNumberFormat(fractionDigitCount).format(value),
     };
 }
 

@@ -65,7 +65,8 @@ export function RootNavigator(): ReactElement {
     const stage = useAppSelector(selectStage);
     const routes = Object.entries(ROUTES_BY_STAGE[stage]) as [keyof RootParams, ComponentType][];
     return (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        // On iOS 26 a swipe anywhere would go back, also one on a swipe card or a slider.
+        <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
             {routes.map(([name, component]) => (
                 <Stack.Screen key={name} name={name} component={component} />
             ))}

@@ -86,6 +86,8 @@ const styles = StyleSheet.create({
         fontWeight: 'normal',
         fontSize: 11,
         lineHeight: 16,
-        marginHorizontal: -4,
+        // The label may use the tab's padding, which "Wardrobe" needs at 320 points.
+        maxWidth: '120%',
+        marginHorizontal: -5,
     },
 });

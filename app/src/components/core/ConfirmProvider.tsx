@@ -7,12 +7,13 @@ import {
     type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Question {
     title: string;
@@ -45,6 +46,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
         return new Promise((resolve) => setRequest({ ...question, resolve }));
     }, []);
 
+    useAnnouncement(request?.title);
+
     function submitAnswer(isConfirmed: boolean): void {
         request?.resolve(isConfirmed);
         setRequest(null);
@@ -52,17 +55,26 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
     return (
         <ConfirmContext value={confirm}>
-            {children}
+            {/* Paper's dialog does not keep a screen reader from the screen behind it. */}
+            <View collapsable={false} aria-hidden={request !== null} style={styles.app}>
+                {children}
+            </View>
             {request && (
                 <Portal>
                     <Dialog visible onDismiss={() => submitAnswer(false)} style={styles.dialog}>
                         <View role="alertdialog" style={styles.content}>
-                            <Text role="heading" variant="heading">
-                                {request.title}
-                            </Text>
-                            {request.message ? (
-                                <Text colour="textSecondary">{request.message}</Text>
-                            ) : null}
+                            <ScrollView
+                                alwaysBounceVertical={false}
+                                style={styles.question}
+                                contentContainerStyle={styles.texts}
+                            >
+                                <Text role="heading" variant="heading">
+                                    {request.title}
+                                </Text>
+                                {request.message ? (
+                                    <Text colour="textSecondary">{request.message}</Text>
+                                ) : null}
+                            </ScrollView>
                             <Button
                                 variant={request.isDestructive ? 'danger' : 'primary'}
                                 label={request.confirmLabel}
@@ -83,7 +95,15 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 }
 
 const styles = StyleSheet.create({
-    dialog: { borderRadius: RADIUS.sheet },
-    content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+    app: { flex: 1 },
+    dialog: { maxHeight: '90%', borderRadius: RADIUS.sheet },
+    question: { flexGrow: 0 },
+    texts: { gap: SPACING.sm },
+    content: {
+        flexShrink: 1,
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.xl,
+        paddingBottom: SPACING.md,
+    },
     confirmButton: { marginTop: SPACING.md },
 });

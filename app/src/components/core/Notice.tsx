@@ -8,6 +8,7 @@ import type { Action } from './action';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
     info: { background: 'primaryContainer', foreground: 'primary', icon: 'information-outline' },
@@ -29,6 +30,7 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps): ReactElement {
     const { background, foreground, icon: toneIcon } = TONES[tone];
+    useAnnouncement(tone === 'error' ? message : undefined);
     return (
         <View style={[styles.notice, { backgroundColor: useColours()[background] }]}>
             <Icon name={icon ?? toneIcon} size={22} colour={foreground} />

@@ -2,7 +2,9 @@ import BottomSheet, {
     BottomSheetBackdrop,
     BottomSheetScrollView,
     type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
@@ -20,15 +22,32 @@ interface SheetProps {
     children: ReactNode;
 }
 
+/** The library's own parts are screen reader stops with English labels. Close replaces them. */
+const NOT_ACCESSIBLE = {
+    accessible: false,
+    accessibilityRole: null,
+    accessibilityLabel: null,
+};
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
     return (
         <BottomSheetBackdrop
             {...props}
+            {...NOT_ACCESSIBLE}
+            accessibilityHint={null}
             appearsOnIndex={0}
             disappearsOnIndex={-1}
-            accessible={false}
         />
     );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+    const backgroundColor = useColours().surfaceRaised;
+    return <View style={[style, styles.background, { backgroundColor }]} />;
+}
+
+function Handle(): ReactElement {
+    return <View style={[styles.handle, { backgroundColor: useColours().outline }]} />;
 }
 
 /**
@@ -37,23 +56,22 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
  */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     const { t } = useTranslation();
-    const colours = useColours();
+    const navigation = useNavigation();
     const insets = useSafeAreaInsets();
     useEffect(() => Keyboard.dismiss(), []);
+    // A tap on a notification opens another screen, which the modal would cover.
+    useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
     return (
         <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-            <GestureHandlerRootView style={styles.fill}>
+            <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
                 <BottomSheet
-                    accessible={false}
+                    {...NOT_ACCESSIBLE}
                     enablePanDownToClose
                     topInset={insets.top + SPACING.xl}
                     onClose={onClose}
                     backdropComponent={Backdrop}
-                    backgroundStyle={{
-                        backgroundColor: colours.surfaceRaised,
-                        borderRadius: RADIUS.sheet,
-                    }}
-                    handleIndicatorStyle={{ backgroundColor: colours.outline }}
+                    backgroundComponent={Background}
+                    handleComponent={Handle}
                 >
                     <BottomSheetScrollView
                         contentContainerStyle={[
@@ -77,6 +95,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    background: { borderRadius: RADIUS.sheet, pointerEvents: 'none' },
+    handle: { width: 32, height: 4, alignSelf: 'center', margin: 10, borderRadius: RADIUS.full },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
     header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
 });

@@ -15,7 +15,8 @@ export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
     return (
         <View style={styles.target}>
             <PaperSwitch
-                aria-label={label}
+                // The native switch ignores `aria-label`.
+                accessibilityLabel={label}
                 value={isOn}
                 onValueChange={(value) => {
                     playSelectionHaptic();

@@ -27,6 +27,8 @@ export function Text({
     return (
         <NativeText
             maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+            // Unlike `View`, the native `Text` ignores `aria-live`.
+            accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
             style={[
                 TEXT_STYLES[variant],
                 { color: colours[colour] },

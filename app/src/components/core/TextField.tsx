@@ -1,11 +1,12 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../styles/metrics';
 import { useColours } from '../../styles/theme';
 import { TEXT_STYLES } from '../../styles/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
     label: string;
@@ -45,7 +46,9 @@ export function TextField({
                     aria-label={label}
                     maxFontSizeMultiplier={2}
                     placeholderTextColor={colours.textSecondary}
-                    selectionColor={colours.brandSurface}
+                    // iOS draws its caret in this colour, and Android only the highlight.
+                    selectionColor={Platform.OS === 'ios' ? colours.primary : colours.brandSurface}
+                    selectionHandleColor={colours.primary}
                     cursorColor={colours.primary}
                     style={[styles.input, { color: colours.text }]}
                     onFocus={(event) => {
@@ -73,6 +76,7 @@ export function FieldMessage({
     error?: string;
     hint?: string;
 }): ReactElement | null {
+    useAnnouncement(error);
     if (error) {
         return (
             <Text variant="caption" colour="error" role="alert">

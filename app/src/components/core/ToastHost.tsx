@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -35,6 +37,8 @@ function ToastContent({ message, action }: ToastContentProps): ReactElement {
             </Text>
             {action && (
                 <Touchable
+                    // The toast's swipe would otherwise take over a tap that moves by 2 points.
+                    cancelable={false}
                     style={styles.action}
                     onPress={() => {
                         Toast.hide();
@@ -57,13 +61,20 @@ const TOAST_CONFIG: ToastConfig = {
 /** Clears the tab bar and a footer's main button. */
 const BOTTOM_OFFSET = 140;
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 export function ToastHost(): ReactElement {
+    const insets = useSafeAreaInsets();
+    // The library's own keyboard avoidance works only on iOS, and would cover the footer.
+    const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+    const isMotionReduced = useReducedMotion();
     return (
         <Toast
             config={TOAST_CONFIG}
             type="message"
             position="bottom"
-            bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+            bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+            animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
         />
     );
 }
