@@ -1,9 +1,19 @@
 const path = require('node:path');
 
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const permissionTexts = require('./locales/en.json').ios;
 
 const BRAND_COLOUR = '#6A0DAD';
 const LANGUAGES = ['en', 'fr', 'es', 'de', 'it'];
+
+/** expo-notifications and expo-widgets add the push entitlement, but every notification is local. */
+function withoutPushEntitlement(config) {
+    return withEntitlementsPlist(config, (entitlementsConfig) => {
+        delete entitlementsConfig.modResults['aps-environment'];
+        return entitlementsConfig;
+    });
+}
 
 /** Paths are relative to `projectRoot`, so that another Expo project can extend this one. */
 module.exports = ({ projectRoot }, applicationId = 'app.lapel') => {
@@ -43,6 +53,8 @@ module.exports = ({ projectRoot }, applicationId = 'app.lapel') => {
             ],
         },
         plugins: [
+            // The first plugin's changes are applied last.
+            withoutPushEntitlement,
             [
                 'expo-widgets',
                 {
@@ -58,7 +70,8 @@ module.exports = ({ projectRoot }, applicationId = 'app.lapel') => {
                     backgroundColor: BRAND_COLOUR,
                 },
             ],
-            ['expo-localization', { supportedLocales: LANGUAGES }],
+            // A phone set to Arabic or Hebrew would otherwise mirror the English screens.
+            ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
             [
                 'expo-camera',
                 {
