@@ -42,11 +42,11 @@ function roundToTenth(value: number): number {
 }
 
 function createHour({ lat, lon }: Coordinates, time: number): WeatherHour {
-    const place = `${lat},${lon}`;
-    const cloudiness = getNoise(`cloud ${place}`, time, 8 * HOUR_MS);
+    const locationKey = `${lat},${lon}`;
+    const cloudiness = getNoise(`cloud ${locationKey}`, time, 8 * HOUR_MS);
     const solarHour = time / HOUR_MS + lon / 15;
     const dailyCurve = Math.cos((2 * Math.PI * (solarHour - WARMEST_SOLAR_HOUR)) / 24);
-    const anomalyC = 8 * (getNoise(`temperature ${place}`, time, 2 * DAY_MS) - 0.5);
+    const anomalyC = 8 * (getNoise(`temperature ${locationKey}`, time, 2 * DAY_MS) - 0.5);
     const tempC = roundToTenth(
         getSeasonalTempC(lat, time) + anomalyC + dailyCurve * (5 - 3 * cloudiness),
     );
@@ -56,7 +56,7 @@ function createHour({ lat, lon }: Coordinates, time: number): WeatherHour {
         time,
         tempC,
         precipMm,
-        windMs: roundToTenth(1 + 6 * getNoise(`wind ${place}`, time, 12 * HOUR_MS)),
+        windMs: roundToTenth(1 + 6 * getNoise(`wind ${locationKey}`, time, 12 * HOUR_MS)),
         symbol: getSymbol(cloudiness, precipMm, tempC),
     };
 }

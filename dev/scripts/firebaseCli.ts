@@ -25,7 +25,7 @@ export async function startFirebaseCli(
     addCleanup(() => rm(temporaryDirectory, { recursive: true, force: true }));
 
     return new Promise((resolve, reject) => {
-        const fail = (cause: string): void =>
+        const rejectStart = (cause: string): void =>
             reject(new SetupError(`${cause}. See the logs in ${directory}`));
         const cli = startChild(
             'firebase',
@@ -39,7 +39,7 @@ export async function startFirebaseCli(
                 onLine(line) {
                     onLine(stripVTControlCharacters(line));
                     if (line.includes('Failed to load function definition')) {
-                        fail('The backend failed to load');
+                        rejectStart('The backend failed to load');
                     } else if (line.includes('All emulators ready')) {
                         resolve(cli);
                     }
@@ -47,6 +47,6 @@ export async function startFirebaseCli(
             },
         );
         addCleanup(cli.stop);
-        cli.exitCode.then((code) => fail(`The emulators exited with code ${code}`), reject);
+        cli.exitCode.then((code) => rejectStart(`The emulators exited with code ${code}`), reject);
     });
 }

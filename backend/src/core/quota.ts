@@ -1,8 +1,8 @@
 import { CLIENT_TIMEOUT_MS } from '@lapel/domain/contracts/contract';
 import { DAY_MS } from '@lapel/domain/core/dates';
-import { AppError } from '@lapel/domain/core/errors';
 import type { Plan } from '@lapel/domain/plans/plans';
 import {
+    assertCostAllowed,
     getCurrentUsage,
     getRemainingCount,
     usageSchema,
@@ -103,16 +103,7 @@ export function reserveQuota(
             0,
             getRemainingCount(plan, state.usage, counter) - reservedCount,
         );
-        if (cost > remainingCount) {
-            throw new AppError(
-                'limitReached',
-                `${counter}: cost ${cost} exceeds ${remainingCount}`,
-                {
-                    counter,
-                    remainingCount,
-                },
-            );
-        }
+        assertCostAllowed(counter, cost, remainingCount);
         const reservation = { requestId, counter, cost, expiresAt: now + RESERVATION_LIFETIME_MS };
         transaction.set(state.usageReference, {
             ...state.usage,

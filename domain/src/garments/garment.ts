@@ -17,6 +17,7 @@ import { colourSchema } from './colours';
 import { garmentTypeSchema, getTypeDefaults } from './garmentTypes';
 
 export const MAX_COLOUR_COUNT = 3;
+export const MAX_WEARS_PER_WASH = 99;
 
 export const ANALYSED_FIELDS = [
     'type',
@@ -48,7 +49,7 @@ export const garmentSchema = documentSchema.extend({
     formality: levelSchema,
     isWaterResistant: z.boolean(),
     /** Null for pieces that are not laundered, such as shoes and bags. */
-    wearsPerWash: z.number().int().min(1).max(99).nullable(),
+    wearsPerWash: z.number().int().min(1).max(MAX_WEARS_PER_WASH).nullable(),
     price: z.number().min(0).max(1_000_000).nullable(),
     isBasic: z.boolean(),
     /** Shared by the pieces of one basics batch. */
@@ -89,9 +90,21 @@ export function createGarment(fields: NewGarment): Garment {
     };
 }
 
+/** False for a tombstone and for a draft. */
+export function isInWardrobe({
+    deletedAt,
+    isDraft,
+}: Pick<Garment, 'deletedAt' | 'isDraft'>): boolean {
+    return deletedAt === null && !isDraft;
+}
+
+export function isInLaundry({ laundryState }: Pick<Garment, 'laundryState'>): boolean {
+    return laundryState === 'dirty' || laundryState === 'washing';
+}
+
 /** Whether the garment may be suggested or chosen in the builder. */
 export function isAvailable(
     garment: Pick<Garment, 'laundryState' | 'deletedAt' | 'isDraft'>,
 ): boolean {
-    return garment.laundryState === 'clean' && garment.deletedAt === null && !garment.isDraft;
+    return garment.laundryState === 'clean' && isInWardrobe(garment);
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../core/dates';
+import { clampValue } from '../core/numbers';
 import type { Garment } from '../garments/garment';
 import { createDocument, deleteDocument, updateDocument, type Change } from '../sync/change';
 import type { LaundryLoad } from './laundryLoad';
@@ -31,7 +32,7 @@ export function listWashes(loads: readonly LaundryLoad[], garmentsById: Garments
 
 /** Rounds up, so that 0 means that the timer has ended. */
 export function getRemainingMinutes({ load, endsAt }: Wash, now: number): number {
-    return Math.min(load.durationMin, Math.max(0, Math.ceil((endsAt - now) / MINUTE_MS)));
+    return clampValue(Math.ceil((endsAt - now) / MINUTE_MS), 0, load.durationMin);
 }
 
 /** Returns no change where none of `garments` is dirty. */

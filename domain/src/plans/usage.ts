@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { addDaysToDate, getLocalDate, getLocalTimestamp } from '../core/dates';
+import { AppError } from '../core/errors';
 import { dateSchema, timeZoneSchema } from '../core/primitives';
 import { PLAN_LIMITS, type Plan } from './plans';
 
@@ -45,4 +46,14 @@ export function getCurrentUsage(storedUsage: Usage | null, now: number, timeZone
 
 export function getRemainingCount(plan: Plan, usage: Usage, counter: Counter): number {
     return Math.max(0, PLAN_LIMITS[plan][counter] - usage[counter]);
+}
+
+/** Throws `limitReached` if `cost` exceeds `remainingCount`. */
+export function assertCostAllowed(counter: Counter, cost: number, remainingCount: number): void {
+    if (cost > remainingCount) {
+        throw new AppError('limitReached', `${counter}: cost ${cost} exceeds ${remainingCount}`, {
+            counter,
+            remainingCount,
+        });
+    }
 }

@@ -1,7 +1,7 @@
 import type { Language } from '../core/language';
 import { MAX_REQUEST_LENGTH } from '../core/limits';
 import type { IsoDate } from '../core/primitives';
-import type { Garment } from '../garments/garment';
+import { isInWardrobe, type Garment } from '../garments/garment';
 import { findMentions } from './interpretation/mentions';
 import { findOccasion } from './interpretation/occasion';
 import { createNameIndex, isNameWord, markNamedGarments } from './interpretation/ownPieces';
@@ -24,9 +24,7 @@ export interface RequestContext {
 /** Reads a typed or dictated request. Text that it does not understand leaves the fields empty. */
 export function parseOutfitRequest(text: string, context: RequestContext): OutfitRequest {
     const { language, today } = context;
-    const garments = context.garments.filter(
-        ({ deletedAt, isDraft }) => deletedAt === null && !isDraft,
-    );
+    const garments = context.garments.filter(isInWardrobe);
     const nameIndex = createNameIndex(garments, language);
     const vocabularyTerms = matchTerms(splitWords(text.slice(0, MAX_REQUEST_LENGTH)), {
         language,

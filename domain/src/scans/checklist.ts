@@ -1,5 +1,5 @@
 import type { ScanMatch } from '../contracts/scans';
-import type { Garment } from '../garments/garment';
+import { isInWardrobe, type Garment } from '../garments/garment';
 import { groupBatches, type GarmentGroup } from '../wardrobe/batches';
 
 /** From this confidence a match by photo is ticked for the user. */
@@ -22,7 +22,7 @@ export interface ChecklistEntry extends GarmentGroup {
 export function isScannable(
     garment: Pick<Garment, 'deletedAt' | 'isDraft' | 'wearsPerWash'>,
 ): boolean {
-    return garment.deletedAt === null && !garment.isDraft && garment.wearsPerWash !== null;
+    return isInWardrobe(garment) && garment.wearsPerWash !== null;
 }
 
 export function isPreselected({ basis, confidence }: ScanMatch): boolean {

@@ -1,5 +1,7 @@
+import { MAX_WEARS_PER_WASH } from '../garments/garment';
 import type { GarmentType } from '../garments/garmentTypes';
 import { listNeededTypes } from '../laundry/basics';
+import { getGroupId } from '../wardrobe/batches';
 import type { Itinerary } from './itinerary';
 import type { PackingGarment } from './packingInput';
 import { isInLaundry, type Schedule } from './schedule';
@@ -46,7 +48,10 @@ export function findBasicShortfalls(
     return [...countRequiredBasics(itinerary, schedule)].flatMap(([type, wearCount]) => {
         const owned = itinerary.input.garments.filter((garment) => garment.type === type);
         const isDaily = type !== 'pyjamas' && type !== 'swimwear';
-        const wearsPerWash = Math.min(...owned.map((garment) => garment.wearsPerWash ?? 1), 99);
+        const wearsPerWash = Math.min(
+            ...owned.map((garment) => garment.wearsPerWash ?? 1),
+            MAX_WEARS_PER_WASH,
+        );
         const requiredCount =
             isDaily && owned.length > 0 ? Math.ceil(wearCount / wearsPerWash) : wearCount;
         const listedCount = owned.filter(({ id }) => listedIds.includes(id)).length;
@@ -58,7 +63,7 @@ export function findBasicShortfalls(
             .sort(
                 (first, second) =>
                     Number(isInLaundry(first)) - Number(isInLaundry(second)) ||
-                    (first.batchId ?? first.id).localeCompare(second.batchId ?? second.id) ||
+                    getGroupId(first).localeCompare(getGroupId(second)) ||
                     first.id.localeCompare(second.id),
             )
             .slice(0, requiredCount - listedCount);

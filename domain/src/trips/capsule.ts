@@ -42,7 +42,7 @@ function getRoomCostPerWear(itinerary: Itinerary, piece: PackingPiece): number {
     );
 }
 
-function listUsers(schedule: Schedule, piece: PackingPiece): Activity[] {
+function listActivitiesWithPiece(schedule: Schedule, piece: PackingPiece): Activity[] {
     return [...schedule.keys()].filter((activity) => schedule.get(activity)?.includes(piece));
 }
 
@@ -55,7 +55,7 @@ function rescheduleWithout(
 ): Schedule | null {
     const newSchedule = new Map(schedule);
     let loss = 0;
-    for (const activity of listUsers(schedule, piece)) {
+    for (const activity of listActivitiesWithPiece(schedule, piece)) {
         const pieces = chooseOutfit(itinerary, newSchedule, activity, otherPieces);
         if (pieces === null) {
             return null;
@@ -97,8 +97,8 @@ export function buildCapsule(
 
     const additions = [...suitcase]
         .filter((piece) => !listedPieces.includes(piece))
-        .map((piece) => ({ piece, userCount: listUsers(schedule, piece).length }))
-        .sort((first, second) => first.userCount - second.userCount);
+        .map((piece) => ({ piece, activityCount: listActivitiesWithPiece(schedule, piece).length }))
+        .sort((first, second) => first.activityCount - second.activityCount);
     for (const { piece } of additions) {
         const otherPieces = candidates.filter((other) => other !== piece && suitcase.has(other));
         const newSchedule = rescheduleWithout(itinerary, schedule, piece, otherPieces);

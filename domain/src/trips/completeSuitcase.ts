@@ -50,12 +50,12 @@ export function completeSuitcase(input: PackingInput): Completion {
     const pieces = suitcase
         .filter((piece) => !listedPieces.includes(piece))
         .map((piece) => {
-            const users = itinerary.activities.filter((activity) =>
+            const activitiesWithPiece = itinerary.activities.filter((activity) =>
                 schedule.get(activity)?.includes(piece),
             );
             return {
                 garmentId: piece.garment.id,
-                dates: [...new Set(users.map(({ date }) => date))],
+                dates: [...new Set(activitiesWithPiece.map(({ date }) => date))],
             };
         });
     const basics = findBasicShortfalls(itinerary, schedule, input.listedIds)

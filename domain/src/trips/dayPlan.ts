@@ -1,6 +1,6 @@
 import type { Occasion } from '../garments/attributes';
 import type { OutfitRequest } from '../requests/outfitRequest';
-import { EMPTY_REQUEST } from '../requests/outfitRequest';
+import { EMPTY_REQUEST, isEveningOccasion } from '../requests/outfitRequest';
 import { parseOutfitRequest, type RequestContext } from '../requests/parseOutfitRequest';
 
 export const MAX_ACTIVITIES_PER_DAY = 3;
@@ -14,10 +14,9 @@ export interface PlannedActivity {
 
 const SEPARATOR_PATTERN =
     /((?:\s*[,;+&/\n]\s*|\s+(?=(?:then|and|puis|et|ensuite|luego|y|dann|danach|und|poi|e)\s))(?:(?:then|and|puis|et|ensuite|luego|y|dann|danach|und|poi|e)\s+)*)/i;
-const EVENING_OCCASIONS: readonly (Occasion | null)[] = ['dinner', 'date', 'party'];
 
 function isEvening({ occasion, dayPart }: OutfitRequest): boolean {
-    return dayPart === null ? EVENING_OCCASIONS.includes(occasion) : dayPart === 'evening';
+    return dayPart === null ? isEveningOccasion(occasion) : dayPart === 'evening';
 }
 
 function needsOwnOutfit(clause: OutfitRequest, previous: OutfitRequest): boolean {
@@ -36,8 +35,8 @@ function splitPlan(plan: string, context: RequestContext): PlannedActivity[] {
         const text = parts[index] ?? '';
         const request = parseOutfitRequest(text, context);
         const previous = activities.at(-1);
-        const hasRoom = activities.length < MAX_ACTIVITIES_PER_DAY;
-        if (previous === undefined || (hasRoom && needsOwnOutfit(request, previous.request))) {
+        const isBelowLimit = activities.length < MAX_ACTIVITIES_PER_DAY;
+        if (previous === undefined || (isBelowLimit && needsOwnOutfit(request, previous.request))) {
             activities.push({ text, request });
         } else {
             previous.text += `${parts[index - 1] ?? ''}${text}`;

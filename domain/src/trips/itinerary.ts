@@ -5,6 +5,7 @@ import type { StylistContext } from '../stylist/context';
 import { preparePieces, type Piece } from '../stylist/piece';
 import { createScorer, type Scorer } from '../stylist/scorer';
 import { getWearForecast } from '../stylist/wearForecast';
+import { getGroupId } from '../wardrobe/batches';
 import { createTypicalHours, getTypicalWeather, SNOW_TEMP_C, type TypicalWeather } from './climate';
 import type { ActivityInput, PackingGarment, PackingInput } from './packingInput';
 import { countTripDays, isBeyondForecast } from './tripDates';
@@ -48,10 +49,11 @@ function createDayContext(context: StylistContext, date: IsoDate): StylistContex
 
 /** Removing one piece of a batch also rules out its identical pieces. */
 function listAddableIds({ garments, removedIds }: PackingInput): Set<string> {
-    const getKey = ({ batchId, id }: PackingGarment): string => batchId ?? id;
-    const removedKeys = new Set(garments.filter(({ id }) => removedIds.includes(id)).map(getKey));
+    const removedGroupIds = new Set(
+        garments.filter(({ id }) => removedIds.includes(id)).map(getGroupId),
+    );
     return new Set(
-        garments.filter((garment) => !removedKeys.has(getKey(garment))).map(({ id }) => id),
+        garments.filter((garment) => !removedGroupIds.has(getGroupId(garment))).map(({ id }) => id),
     );
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getLocalDate } from '../core/dates';
 import { MAX_GARMENT_COUNT, MAX_PROMPT_LENGTH, MAX_TRIP_DAY_COUNT } from '../core/limits';
 import { dateSchema, idSchema, type IsoDate } from '../core/primitives';
-import { garmentSchema, type Garment } from '../garments/garment';
+import { garmentSchema, isInWardrobe, type Garment } from '../garments/garment';
 import { itemIdsSchema, type Outfit } from '../outfits/outfit';
 import { outfitRequestSchema } from '../requests/outfitRequest';
 import { stylistContextSchema, type StylistContext } from '../stylist/context';
@@ -97,7 +97,7 @@ export function createPackingInput(sources: PackingSources): PackingInput {
         items.filter(isIncluded).flatMap(({ garmentId }) => garmentId ?? []);
     return {
         garments: sources.garments
-            .filter(({ deletedAt, isDraft }) => deletedAt === null && !isDraft)
+            .filter(isInWardrobe)
             .map((garment) => packingGarmentSchema.parse(garment)),
         // What was worn at home lately does not matter at the destination.
         context: { ...context, timeZone: trip.timeZone, recentOutfits: [] },

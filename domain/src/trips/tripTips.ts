@@ -50,10 +50,12 @@ function listRewearTips(itinerary: Itinerary, schedule: Schedule, activity: Acti
     const laterActivities = activities.slice(activities.indexOf(activity) + 1);
     return findByPosition(schedule.get(activity) ?? [], REWORN_POSITIONS).flatMap(
         (piece): Tip[] => {
-            const users = laterActivities.filter((other) => schedule.get(other)?.includes(piece));
-            const next = users.find(({ date }) => date > activity.date);
+            const activitiesWithPiece = laterActivities.filter((other) =>
+                schedule.get(other)?.includes(piece),
+            );
+            const next = activitiesWithPiece.find(({ date }) => date > activity.date);
             if (next === undefined) {
-                return users.length === 0 ? [{ id: 'lastWear', piece }] : [];
+                return activitiesWithPiece.length === 0 ? [{ id: 'lastWear', piece }] : [];
             }
             const dayCount = next.dayIndex - activity.dayIndex;
             return next.washCycleIndex === activity.washCycleIndex

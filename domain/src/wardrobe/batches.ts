@@ -20,7 +20,7 @@ export interface GarmentGroup {
     pieces: [Garment, ...Garment[]];
 }
 
-export function getGroupId({ id, batchId }: Garment): string {
+export function getGroupId({ id, batchId }: Pick<Garment, 'id' | 'batchId'>): string {
     return batchId ?? id;
 }
 

@@ -1,4 +1,5 @@
 import type { Cutout } from '../contracts/vision';
+import { clampValue } from '../core/numbers';
 import { IDENTITY_TRANSFORM, type GarmentPhoto, type PhotoTransform } from '../photos/garmentPhoto';
 
 const MIN_PHOTO_SCALE = 0.4;
@@ -31,17 +32,17 @@ export function isIdentityTransform({ x, y, scale, rotation }: PhotoTransform): 
     return x === 0 && y === 0 && scale === 1 && rotation === 0;
 }
 
-function clampValue(value: number, min: number, max: number): number {
-    return Math.round(Math.min(max, Math.max(min, value)) * 1000) / 1000;
+function clampAndRound(value: number, min: number, max: number): number {
+    return Math.round(clampValue(value, min, max) * 1000) / 1000;
 }
 
 /** Keeps part of the photo inside its tile, and brings `rotation` into [0, 360). */
-export function normalizeTransform({ x, y, scale, rotation }: PhotoTransform): PhotoTransform {
-    const clampedScale = clampValue(scale, MIN_PHOTO_SCALE, MAX_PHOTO_SCALE);
+export function clampTransform({ x, y, scale, rotation }: PhotoTransform): PhotoTransform {
+    const clampedScale = clampAndRound(scale, MIN_PHOTO_SCALE, MAX_PHOTO_SCALE);
     const maxOffset = Math.max(0.5, clampedScale / 2);
     return {
-        x: clampValue(x, -maxOffset, maxOffset),
-        y: clampValue(y, -maxOffset, maxOffset),
+        x: clampAndRound(x, -maxOffset, maxOffset),
+        y: clampAndRound(y, -maxOffset, maxOffset),
         scale: clampedScale,
         rotation: ((Math.round(rotation) % 360) + 360) % 360,
     };

@@ -1,8 +1,7 @@
 import { verifyPurchaseContract } from '@lapel/domain/contracts/subscription';
 import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
-import { AppError } from '@lapel/domain/core/errors';
 import { getActivePlan, type Account, type Plan } from '@lapel/domain/plans/plans';
-import { getRemainingCount, type Counter, type Usage } from '@lapel/domain/plans/usage';
+import { assertCostAllowed, getRemainingCount, type Counter } from '@lapel/domain/plans/usage';
 
 import { i18n } from '../../i18n/i18n';
 import type { Entitlement } from '../../services/Billing';
@@ -18,21 +17,11 @@ import {
     serverTimeReceived,
 } from './subscriptionSlice';
 
-function assertRemainingCount(plan: Plan, usage: Usage, counter: Counter, cost: number): void {
-    const remainingCount = getRemainingCount(plan, usage, counter);
-    if (cost > remainingCount) {
-        throw new AppError('limitReached', `${counter}: cost ${cost} exceeds ${remainingCount}`, {
-            counter,
-            remainingCount,
-        });
-    }
-}
-
 /** Throws `limitReached` without a round trip. Skip it on a retry, which may already be counted. */
 export function assertAllowance(counter: Counter, cost = 1): AppThunk {
     return (_dispatch, getState, { services }) => {
         const usage = selectUsage(getState(), services.clock.now());
-        assertRemainingCount(selectPlan(getState()), usage, counter, cost);
+        assertCostAllowed(counter, cost, getRemainingCount(selectPlan(getState()), usage, counter));
     };
 }
 
@@ -41,7 +30,9 @@ export function countOfflineRequest(requestId: string): AppThunk {
     return (dispatch, getState) => {
         const state = getState();
         if (!state.subscription.offlineRequestIds.includes(requestId)) {
-            assertRemainingCount(selectPlan(state), selectOfflineUsage(state), 'outfitRequests', 1);
+            const usage = selectOfflineUsage(state);
+            const remainingCount = getRemainingCount(selectPlan(state), usage, 'outfitRequests');
+            assertCostAllowed('outfitRequests', 1, remainingCount);
             dispatch(offlineRequestCounted(requestId));
         }
     };

@@ -43,10 +43,10 @@ export function useTripTexts(): TripTexts {
     }
 
     function describeUse(trip: Trip, { garments }: PackingRow, tips: readonly TripTip[]): string {
-        const users = tips.filter(({ outfit }) =>
+        const tipsWithPiece = tips.filter(({ outfit }) =>
             garments.some(({ id }) => outfit?.itemIds.includes(id)),
         );
-        const dates = [...new Set(users.map(({ date }) => date))];
+        const dates = [...new Set(tipsWithPiece.map(({ date }) => date))];
         const isDaily = dates.length > 2 && dates.length === countTripDays(trip);
         return isDaily ? t('packing.everyDay') : capitaliseText(formatDays(trip, dates));
     }

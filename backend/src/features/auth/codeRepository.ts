@@ -52,7 +52,7 @@ function addExpiry(record: CodeRecord, now: number): CodeRecord & { expiresAt: T
     return { ...record, expiresAt: Timestamp.fromMillis(now + DAY_MS) };
 }
 
-function assertReached(retryAt: number, now: number, reason: ErrorReason): void {
+function assertRetryAllowed(retryAt: number, now: number, reason: ErrorReason): void {
     if (now < retryAt) {
         const retryAfterSeconds = Math.ceil((retryAt - now) / 1000);
         throw new AppError(reason, `Retry after ${retryAfterSeconds} s`, { retryAfterSeconds });
@@ -61,7 +61,7 @@ function assertReached(retryAt: number, now: number, reason: ErrorReason): void 
 
 function assertBelowDailyLimit(timestamps: number[], limit: number, now: number): void {
     if (timestamps.length >= limit) {
-        assertReached(Math.min(...timestamps) + DAY_MS, now, 'tooManyAttempts');
+        assertRetryAllowed(Math.min(...timestamps) + DAY_MS, now, 'tooManyAttempts');
     }
 }
 
@@ -78,7 +78,7 @@ export async function saveCode(
         assertBelowDailyLimit(record.issueTimestamps, DAILY_ISSUE_LIMIT, now);
         const lastIssuedAt = record.issueTimestamps.at(-1);
         if (record.codeHash !== null && lastIssuedAt !== undefined) {
-            assertReached(lastIssuedAt + CODE_COOLDOWN_SECONDS * 1000, now, 'codeCooldown');
+            assertRetryAllowed(lastIssuedAt + CODE_COOLDOWN_SECONDS * 1000, now, 'codeCooldown');
         }
         const issueTimestamps = [...record.issueTimestamps, now];
         transaction.set(

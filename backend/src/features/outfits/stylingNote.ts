@@ -10,7 +10,7 @@ import { STYLING_TIPS, type StylingTipId } from './stylingTips';
 
 type Tip = readonly [id: StylingTipId, a: Piece, b?: Piece];
 
-interface Setting {
+interface OutfitConditions {
     layout: Layout;
     occasion: Occasion | null;
     weather: WearWeather | null;
@@ -24,7 +24,7 @@ const COLD_TEMP_C = 8;
 const WARM_TEMP_C = 20;
 const MAX_TIP_COUNT = 3;
 
-function getTopTip({ layout, occasion, isFormal }: Setting): Tip | null {
+function getTopTip({ layout, occasion, isFormal }: OutfitConditions): Tip | null {
     const { top, knit, bottom } = layout;
     const visibleTop = getVisibleTop(layout);
     if (visibleTop === null || bottom === null) {
@@ -47,7 +47,13 @@ function getTopTip({ layout, occasion, isFormal }: Setting): Tip | null {
         : ['tuckFront', visibleTop, bottom];
 }
 
-function getLayerTip({ layout, occasion, weather, isFormal, isCold }: Setting): Tip | null {
+function getLayerTip({
+    layout,
+    occasion,
+    weather,
+    isFormal,
+    isCold,
+}: OutfitConditions): Tip | null {
     const { outer, blazer, knit, top, dress } = layout;
     const layer = blazer ?? (knit?.type === 'cardigan' ? knit : outer);
     const visibleTop = getVisibleTop(layout);
@@ -74,14 +80,16 @@ function getLayerTip({ layout, occasion, weather, isFormal, isCold }: Setting): 
     return top?.type === 'shirt' && isWarm ? ['rollSleeves', top] : null;
 }
 
-function getLegTip({ layout, occasion, isFormal, isCold }: Setting): Tip | null {
+function getLegTip({ layout, occasion, isFormal, isCold }: OutfitConditions): Tip | null {
     const { bottom, dress, shoes } = layout;
-    const skirted = [dress, bottom].find((piece) => ['dress', 'skirt'].includes(piece?.type ?? ''));
+    const skirtOrDress = [dress, bottom].find((piece) =>
+        ['dress', 'skirt'].includes(piece?.type ?? ''),
+    );
     if (shoes === null || occasion === 'lounge' || occasion === 'outdoors') {
         return null;
     }
-    if (skirted && isCold) {
-        return ['addTights', skirted, shoes];
+    if (skirtOrDress && isCold) {
+        return ['addTights', skirtOrDress, shoes];
     }
     const isCuffable =
         (bottom?.type === 'jeans' || bottom?.type === 'chinos') && shoes.type !== 'heels';
@@ -90,7 +98,7 @@ function getLegTip({ layout, occasion, isFormal, isCold }: Setting): Tip | null 
         : null;
 }
 
-function getAccessoryTip({ layout, occasion }: Setting): Tip | null {
+function getAccessoryTip({ layout, occasion }: OutfitConditions): Tip | null {
     const { accessories, bottom, shoes, top } = layout;
     const findAccessory = (type: Piece['type']): Piece | undefined =>
         accessories.find((accessory) => accessory.type === type);
@@ -123,7 +131,7 @@ export function writeStylingNote(
 ): string {
     const pieces = preparePieces(garments.filter(({ id }) => itemIds.includes(id)));
     const layout = createLayout(pieces);
-    const setting: Setting = {
+    const conditions: OutfitConditions = {
         layout,
         weather,
         occasion: request.occasion,
@@ -133,7 +141,7 @@ export function writeStylingNote(
     };
     const writer = createWriter(context, pieces);
     return [getTopTip, getLayerTip, getLegTip, getAccessoryTip]
-        .map((getTip) => getTip(setting))
+        .map((getTip) => getTip(conditions))
         .filter((tip) => tip !== null)
         .slice(0, MAX_TIP_COUNT)
         .map(([id, a, b]) =>

@@ -3,7 +3,7 @@ import { MAX_OUTFIT_ITEM_COUNT } from '../../core/limits';
 import { getColourFamily, type ColourFamily } from '../../garments/colours';
 import type { Garment } from '../../garments/garment';
 import type { GarmentType } from '../../garments/garmentTypes';
-import type { OutfitRequest } from '../outfitRequest';
+import { MAX_EXCLUDED_GARMENT_COUNT, type OutfitRequest } from '../outfitRequest';
 import { isQualified, type Mention } from './mentions';
 import { findRequestedGarment, listMatchingGarments } from './ownPieces';
 
@@ -11,9 +11,6 @@ type PieceFields = Pick<
     OutfitRequest,
     `${'include' | 'exclude'}${'Types' | 'Colours' | 'GarmentIds'}`
 >;
-
-/** The limit of `excludeGarmentIds` in `outfitRequestSchema`. */
-const MAX_EXCLUDED_GARMENT_COUNT = 100;
 
 function listKeys<Key>(polarities: ReadonlyMap<Key, boolean>, isIncluded: boolean): Key[] {
     return [...polarities].filter(([, value]) => value === isIncluded).map(([key]) => key);

@@ -4,13 +4,11 @@ import { parseISO } from 'date-fns/parseISO';
 import type { IsoDate } from '../../core/primitives';
 import type { Occasion } from '../../garments/attributes';
 import { findAdjacentIndex, hasMarker, isTimeTerm, type Term } from '../matching/term';
-import type { DayPart } from '../outfitRequest';
+import { isEveningOccasion, MAX_DAY_OFFSET, type DayPart } from '../outfitRequest';
 import { listCandidates, type Candidate } from './candidates';
 
-const MAX_DAY_OFFSET = 366;
 const SUNDAY = 0;
 const SATURDAY = 6;
-const EVENING_OCCASIONS: readonly Occasion[] = ['dinner', 'date', 'party'];
 
 /** "not tonight", but not "no tonight", which corrects what came before. */
 function isNegatedTime(terms: readonly Term[], index: number): boolean {
@@ -91,7 +89,7 @@ export function findDayPart(
     occasion: Candidate<Occasion> | null,
 ): DayPart | null {
     const namedParts = listCandidates(terms, (term) => term.dayPart);
-    const isEvening = occasion !== null && EVENING_OCCASIONS.includes(occasion.value);
+    const isEvening = isEveningOccasion(occasion?.value ?? null);
     const hours = listCandidates(terms, (_, index) => getClockHour(terms, index, isEvening));
     const namedPart = chooseCandidate(namedParts, terms, occasion);
     const hour = chooseCandidate(hours, terms, occasion);

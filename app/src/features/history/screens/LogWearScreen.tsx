@@ -1,5 +1,5 @@
 import { MAX_OUTFIT_ITEM_COUNT } from '@lapel/domain/core/limits';
-import type { Garment } from '@lapel/domain/garments/garment';
+import { isInLaundry, type Garment } from '@lapel/domain/garments/garment';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,9 +29,8 @@ const SOURCES = ['outfits', 'pieces'] as const;
 type Source = (typeof SOURCES)[number];
 
 /** What was worn on a past day may be in the laundry by now. */
-function isLoggable({ isDraft, category, laundryState }: Garment, isPast: boolean): boolean {
-    const isInWardrobe = laundryState === 'clean' || laundryState === 'worn';
-    return !isDraft && category !== 'basic' && (isPast || isInWardrobe);
+function isLoggable(garment: Garment, isPast: boolean): boolean {
+    return !garment.isDraft && garment.category !== 'basic' && (isPast || !isInLaundry(garment));
 }
 
 export function LogWearScreen({ navigation, route }: ScreenProps<'LogWear'>): ReactElement {

@@ -3,7 +3,7 @@ import {
     type GarmentPhoto,
     type PhotoTransform,
 } from '@lapel/domain/photos/garmentPhoto';
-import { normalizeTransform } from '@lapel/domain/wardrobe/photoEdits';
+import { clampTransform } from '@lapel/domain/wardrobe/photoEdits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -53,11 +53,11 @@ export function PhotoAdjuster({ photo, onClose }: PhotoAdjusterProps): ReactElem
 
     function applyStep(field: keyof PhotoTransform, step: number): void {
         const current = transform.get();
-        transform.set(normalizeTransform({ ...current, [field]: current[field] + step }));
+        transform.set(clampTransform({ ...current, [field]: current[field] + step }));
     }
 
     function constrainTransform(): void {
-        transform.set(normalizeTransform(transform.get()));
+        transform.set(clampTransform(transform.get()));
     }
 
     function handleGestureEnd(): void {
@@ -104,7 +104,7 @@ export function PhotoAdjuster({ photo, onClose }: PhotoAdjusterProps): ReactElem
             ],
         };
     });
-    const closeAdjuster = (): void => onClose(normalizeTransform(transform.get()));
+    const closeAdjuster = (): void => onClose(clampTransform(transform.get()));
 
     return (
         <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={closeAdjuster}>

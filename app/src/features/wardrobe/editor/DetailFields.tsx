@@ -1,3 +1,4 @@
+import { MAX_WEARS_PER_WASH } from '@lapel/domain/garments/garment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,6 @@ import { Switch } from '../../../components/core/Switch';
 import type { GarmentForm } from './useGarmentForm';
 
 const LEVELS = [1, 2, 3, 4, 5] as const;
-const MAX_WEARS_PER_WASH = 99;
 
 /** The price, and the fields that follow from the type. They stay folded until asked for. */
 export function DetailFields({ form }: { form: GarmentForm }): ReactElement {

@@ -58,10 +58,12 @@ export function ForecastCard({
     const { t } = useTranslation('weather');
     const navigation = useNavigation();
     const { temperatureUnit } = useProfile();
-    const place = location.name ?? t('position.current');
+    const locationName = location.name ?? t('position.current');
     const title = (
         <Text weight="semiBold" numberOfLines={2} style={styles.titleText}>
-            {hours[0] ? `${place}, ${formatTemperature(hours[0].tempC, temperatureUnit)}` : place}
+            {hours[0]
+                ? `${locationName}, ${formatTemperature(hours[0].tempC, temperatureUnit)}`
+                : locationName}
         </Text>
     );
     return (
