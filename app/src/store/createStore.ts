@@ -8,7 +8,8 @@ import { createSyncScheduler } from '../features/sync/syncScheduler';
 import { syncOwner } from '../features/sync/syncThunks';
 import type { Services } from '../services/Services';
 import { deviceChanged } from './deviceSlice';
-import { loadPersistConfig } from './persistence';
+import { updateSnapshot } from './documentSnapshot';
+import { loadPersistConfig, STORE_FORMAT_VERSION } from './persistence';
 import { rootReducer, type RootState } from './rootReducer';
 import { sessionGuard } from './sessionGuard';
 import type { AppDispatch, ThunkContext } from './types';
@@ -37,6 +38,8 @@ export async function createStore(services: Services): Promise<AppStore> {
     }
 
     async function persistState(): Promise<void> {
+        // Without a new snapshot, the documents stay in redux-persist's value.
+        await Promise.allSettled([snapshotScheduler.run()]);
         await persistor.flush();
         if (store.getState().device.hasStorageFailed) {
             throw new AppError('storageFailed', 'Cannot write the state to keyValueStorage');
@@ -44,6 +47,9 @@ export async function createStore(services: Services): Promise<AppStore> {
     }
 
     const syncScheduler = createSyncScheduler((): Promise<void> => store.dispatch(syncOwner()));
+    const snapshotScheduler = createSyncScheduler((): Promise<void> =>
+        store.dispatch(updateSnapshot(STORE_FORMAT_VERSION)),
+    );
     const extraArgument: ThunkContext = { services, syncScheduler, persistState };
     const store = configureStore({
         reducer: persistReducer(
@@ -62,6 +68,15 @@ export async function createStore(services: Services): Promise<AppStore> {
         const startedPersistor = persistStore(store, null, () => resolve(startedPersistor));
     });
 
+    let lastCursor: number | null | undefined;
+    const unsubscribeFromStore = store.subscribe(() => {
+        const { cursor } = store.getState().documents;
+        if (cursor !== lastCursor) {
+            lastCursor = cursor;
+            snapshotScheduler.request();
+        }
+    });
+
     store.dispatch(deviceChanged({ timeZone: services.clock.getTimeZone() }));
     const unsubscribeFromAuth = services.auth.subscribe((user) => {
         store.dispatch(authUserChanged(user));
@@ -78,7 +93,9 @@ export async function createStore(services: Services): Promise<AppStore> {
     function dispose(): void {
         unsubscribeFromAuth();
         unsubscribeFromConnectivity();
+        unsubscribeFromStore();
         syncScheduler.stop();
+        snapshotScheduler.stop();
     }
 
     return { ...store, persistState, dispose };

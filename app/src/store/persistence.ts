@@ -12,6 +12,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { restoreDocuments, toStoredDocuments, type StoredDocuments } from './documentSnapshot';
 import type { RootState } from './rootReducer';
 
 export const STORE_FORMAT_VERSION = 1;
@@ -20,13 +21,16 @@ export const STORE_FORMAT_VERSION = 1;
 const MIGRATIONS: MigrationManifest = {};
 
 /** The envelope only: documents were validated when written, and there can be thousands. */
-const storedStateSchema = z
-    .looseObject({
-        _persist: z.looseObject({ version: z.number().max(STORE_FORMAT_VERSION) }),
-        documents: z.looseObject({ collections: z.looseObject({}), cursor: z.number().nullable() }),
-        outbox: z.looseObject({ pending: z.array(z.unknown()), rejected: z.array(z.unknown()) }),
-    })
-    .optional();
+const storedStateSchema = z.looseObject({
+    _persist: z.object({ version: z.number().max(STORE_FORMAT_VERSION), rehydrated: z.boolean() }),
+    session: z.looseObject({ owner: z.looseObject({ uid: z.string() }).nullable() }),
+    documents: z.object({
+        cursor: z.number().nullable(),
+        snapshotCursor: z.number(),
+        recentEntries: z.custom<StoredDocuments['recentEntries']>(Array.isArray),
+    }),
+    outbox: z.looseObject({ pending: z.array(z.unknown()), rejected: z.array(z.unknown()) }),
+});
 
 function persistFields<Key extends keyof RootState>(
     key: Key,
@@ -38,6 +42,23 @@ function persistFields<Key extends keyof RootState>(
         null,
         { whitelist: [key] },
     );
+}
+
+async function readState(config: PersistConfig<RootState>): Promise<PersistedState> {
+    const storedValue = await getStoredState(config);
+    if (storedValue === undefined) {
+        return undefined;
+    }
+    const storedState = storedStateSchema.parse(storedValue);
+    const { version } = storedState._persist;
+    const documents = await restoreDocuments(config.storage, storedState.documents, {
+        uid: storedState.session.owner?.uid,
+        version,
+    });
+    // A snapshot in an earlier format has to be written again.
+    const snapshotCursor = version === STORE_FORMAT_VERSION ? documents.snapshotCursor : 0;
+    const state = { ...storedState, documents: { ...documents, snapshotCursor } };
+    return createMigrate(MIGRATIONS)(state, STORE_FORMAT_VERSION);
 }
 
 /**
@@ -54,14 +75,16 @@ export async function loadPersistConfig(
         storage,
         timeout: 0,
         blacklist: ['syncStatus'],
-        transforms: [persistFields('device', ['language']), persistFields('session', ['owner'])],
+        transforms: [
+            persistFields('device', ['language']),
+            persistFields('session', ['owner']),
+            createTransform(toStoredDocuments, null, { whitelist: ['documents'] }),
+        ],
         stateReconciler: autoMergeLevel2,
     };
     try {
-        const storedState = (await getStoredState(config)) as PersistedState;
-        const migratedState = await createMigrate(MIGRATIONS)(storedState, STORE_FORMAT_VERSION);
-        storedStateSchema.parse(migratedState);
-        return { ...config, getStoredState: async () => migratedState };
+        const state = await readState(config);
+        return { ...config, getStoredState: async () => state };
     } catch (error) {
         throw new AppError('storageFailed', `Cannot read the stored state: ${String(error)}`);
     }

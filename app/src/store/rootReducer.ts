@@ -5,7 +5,7 @@ import { onboardingSlice } from '../features/onboarding/onboardingSlice';
 import { outfitsSlice } from '../features/outfits/outfitsSlice';
 import { photosSlice } from '../features/photos/photosSlice';
 import { subscriptionSlice } from '../features/subscription/subscriptionSlice';
-import { documentsSlice } from '../features/sync/documentsSlice';
+import { documentsReducer } from '../features/sync/documentsSlice';
 import { outboxSlice } from '../features/sync/outboxSlice';
 import { syncStatusSlice } from '../features/sync/syncStatusSlice';
 import { tripsSlice } from '../features/trips/tripsSlice';
@@ -15,7 +15,7 @@ import { deviceSlice } from './deviceSlice';
 const combinedReducer = combineSlices(
     deviceSlice,
     sessionSlice,
-    documentsSlice,
+    { documents: documentsReducer },
     outboxSlice,
     syncStatusSlice,
     onboardingSlice,

@@ -1,5 +1,5 @@
 import { COLLECTION_NAMES, type CollectionName } from '@lapel/domain/sync/collections';
-import { createAction, createSlice, original } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type {
     DocumentEntry,
@@ -15,22 +15,28 @@ export interface DocumentsState {
     collections: Record<CollectionName, DocumentsById>;
     /** Every revision up to this one has been read. Null before the first pull. */
     cursor: number | null;
+    /** The phone's stored snapshot has every revision up to this one: see `documentSnapshot`. */
+    snapshotCursor: number;
 }
 
+export const EMPTY_COLLECTIONS = Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [name, {}]),
+) as DocumentsState['collections'];
+
 const initialState: DocumentsState = {
-    collections: Object.fromEntries(
-        COLLECTION_NAMES.map((name) => [name, {}]),
-    ) as DocumentsState['collections'],
+    collections: EMPTY_COLLECTIONS,
     cursor: null,
+    snapshotCursor: 0,
 };
 
 export const documentsPulled = createAction<PullResult>('sync/documentsPulled');
 export const operationPushed = createAction<PushResult & { operationId: string }>(
     'sync/operationPushed',
 );
+export const snapshotStored = createAction<number>('sync/snapshotStored');
 
-/** Copies each changed collection once; drafting thousands of documents in Immer is slow. */
-function mergeEntries(
+/** Keeps the higher revision of each document, and copies each changed collection once. */
+export function mergeEntries(
     collections: DocumentsState['collections'],
     entries: DocumentEntry[],
 ): DocumentsState['collections'] {
@@ -49,29 +55,24 @@ function mergeEntries(
     return { ...collections, ...changedCollections };
 }
 
-export const documentsSlice = createSlice({
-    name: 'documents',
-    initialState,
-    reducers: {},
-    extraReducers(builder) {
-        builder
-            .addCase(documentsPulled, (draft, { payload }) => {
-                const state = original(draft) ?? draft;
-                return payload.cursor === state.cursor
-                    ? state
-                    : {
-                          collections: mergeEntries(state.collections, payload.entries),
-                          cursor: payload.cursor,
-                      };
-            })
-            .addCase(operationPushed, (draft, { payload }) => {
-                const { collections, cursor } = original(draft) ?? draft;
-                // With no other phone's revision in between, the next pull has nothing to query.
-                const isNextRevision = cursor !== null && payload.revision === cursor + 1;
-                return {
-                    collections: mergeEntries(collections, payload.entries),
-                    cursor: isNextRevision ? payload.revision : cursor,
-                };
-            });
-    },
-});
+/** Not a `createSlice` reducer: Immer would traverse and freeze thousands of documents. */
+export function documentsReducer(
+    state: DocumentsState = initialState,
+    action: UnknownAction,
+): DocumentsState {
+    if (documentsPulled.match(action) && action.payload.cursor !== state.cursor) {
+        const { entries, cursor } = action.payload;
+        return { ...state, collections: mergeEntries(state.collections, entries), cursor };
+    }
+    if (operationPushed.match(action)) {
+        const { entries, revision } = action.payload;
+        // With no other phone's revision in between, the next pull has nothing to query.
+        const isNextRevision = state.cursor !== null && revision === state.cursor + 1;
+        return {
+            ...state,
+            collections: mergeEntries(state.collections, entries),
+            cursor: isNextRevision ? revision : state.cursor,
+        };
+    }
+    return snapshotStored.match(action) ? { ...state, snapshotCursor: action.payload } : state;
+}
