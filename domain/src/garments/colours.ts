@@ -72,6 +72,8 @@ export function getColourHex(colour: Colour): string {
     return PALETTE[colour].hex;
 }
 
+const labsByColour: Partial<Record<Colour, Lab>> = {};
+
 export function getColourLab(colour: Colour): Lab {
-    return convert.hex.lab.raw(PALETTE[colour].hex);
+    return (labsByColour[colour] ??= convert.hex.lab.raw(PALETTE[colour].hex));
 }

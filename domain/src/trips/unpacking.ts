@@ -18,8 +18,11 @@ export function listPiecesToUnpack(sections: readonly PackingSection[]): Garment
 }
 
 export function isUnpackingOffered(trip: Trip, now: number): boolean {
+    if (trip.unpackedAt !== null) {
+        return false;
+    }
     const ageDays = countDaysBetween(trip.endDate, getLocalDate(now, trip.timeZone));
-    return trip.unpackedAt === null && ageDays > 0 && ageDays <= MAX_OFFER_AGE_DAYS;
+    return ageDays > 0 && ageDays <= MAX_OFFER_AGE_DAYS;
 }
 
 /** Few people log every wear on holiday, so a piece that the trip could have used up counts too. */

@@ -17,7 +17,7 @@ import { SPACING } from '../../styles/metrics';
 import { LaundrySummaryCard } from '../laundry/components/LaundrySummaryCard';
 import { WearReviewCard } from '../laundry/components/WearReviewCard';
 import { NotificationBell } from '../notifications/components/NotificationBell';
-import { selectStylistGarments } from '../outfits/stylistSelectors';
+import { selectHasStylistGarments } from '../outfits/stylistSelectors';
 import { QuickPromptChips } from '../prompts/components/QuickPromptChips';
 import { syncNow } from '../sync/syncThunks';
 import { TravelModeCard } from '../trips/components/TravelModeCard';
@@ -61,7 +61,7 @@ export function HomeScreen(): ReactElement {
     const { t } = useTranslation(['home', 'outfits']);
     const dispatch = useAppDispatch();
     const navigation = useNavigation();
-    const hasGarments = useAppSelector((state) => selectStylistGarments(state).length > 0);
+    const hasGarments = useAppSelector(selectHasStylistGarments);
     const { run, isPending } = useAsyncAction(() =>
         Promise.all([dispatch(syncNow()), dispatch(refreshWeather())]),
     );

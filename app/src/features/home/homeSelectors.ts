@@ -5,7 +5,7 @@ import type { NoOutfit } from '@lapel/domain/stylist/results';
 
 import type { RootState } from '../../store/rootReducer';
 import { selectVisibleOutfits } from '../outfits/outfitsSelectors';
-import { selectStylistGarments } from '../outfits/stylistSelectors';
+import { selectHasStylistGarments } from '../outfits/stylistSelectors';
 import type { Suggestion } from '../outfits/suggestion';
 import { selectDocument, selectDocuments, selectProfile } from '../sync/syncSelectors';
 
@@ -14,6 +14,13 @@ export type FeaturedOutfit =
     | { kind: 'worn'; outfit: Outfit }
     | { kind: 'suggestion'; suggestion: Suggestion; outfit: SuggestedOutfit }
     | NoOutfit;
+
+/** Whether `featured` is Today's outfit in any of its states, and not the user's own choice. */
+export function isDailyOutfit(featured: FeaturedOutfit): boolean {
+    return featured.kind === 'suggestion'
+        ? featured.suggestion.origin === 'daily'
+        : ['loading', 'dismissed', 'noOutfit'].includes(featured.kind);
+}
 
 function selectFeaturedSuggestion(
     state: RootState,
@@ -39,7 +46,7 @@ function selectFeaturedDailyOutfit(state: RootState, today: IsoDate): FeaturedOu
  * outfit. Compare results with `shallowEqual`.
  */
 export function selectFeaturedOutfit(state: RootState, today: IsoDate): FeaturedOutfit {
-    if (selectStylistGarments(state).length === 0) {
+    if (!selectHasStylistGarments(state)) {
         return { kind: 'emptyWardrobe' };
     }
     const [wear] = selectDocuments(state, 'wears')

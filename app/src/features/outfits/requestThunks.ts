@@ -13,9 +13,9 @@ import { parseOutfitRequest } from '@lapel/domain/requests/parseOutfitRequest';
 import type { SuggestionInput } from '@lapel/domain/stylist/inputs';
 import type { NoOutfit } from '@lapel/domain/stylist/results';
 import { canFormOutfit } from '@lapel/domain/stylist/slots';
+import { isStylable } from '@lapel/domain/stylist/stylistGarment';
 import { suggestOutfits } from '@lapel/domain/stylist/suggestOutfits';
 
-import { selectLanguage } from '../../i18n/useLanguage';
 import { assertConsents, callFunction } from '../../store/callFunction';
 import { createId } from '../../store/createId';
 import type { RootState } from '../../store/rootReducer';
@@ -62,11 +62,15 @@ export function createQuery({
         const packedGarments = listLiveGarments(selectPackedGarmentIds(state, now), garmentsById);
         const isPackedSet =
             pinnedGarments.length === 0 && canFormOutfit(packedGarments.filter(isAvailable));
-        const request = parseOutfitRequest(text, {
-            language: selectLanguage(state),
-            today: getLocalDate(now, selectStylistTimeZone(state, now)),
-            garments: selectDocuments(state, 'garments'),
-        });
+        // Today's outfit has no text, so the start of the app does not build the parser's indexes.
+        const request =
+            text === ''
+                ? EMPTY_REQUEST
+                : parseOutfitRequest(text, {
+                      language: selectProfile(state).language,
+                      today: getLocalDate(now, selectStylistTimeZone(state, now)),
+                      garments: selectDocuments(state, 'garments'),
+                  });
         return {
             ...EMPTY_QUERY,
             text,
@@ -194,7 +198,7 @@ export function refreshDailyOutfit(): AppThunk<Promise<void>> {
             forecast?.lat,
             forecast?.lon,
             query.pinnedIds.length,
-            selectStylistGarments(state).length,
+            selectDocuments(state, 'garments').filter(isStylable).length,
         ].join();
         if (!aiConsent || selectIsDailyOutfitCurrent(state, date, inputKey)) {
             return;

@@ -1,10 +1,11 @@
 import { createStylistContext, type StylistContext } from '@lapel/domain/stylist/context';
-import { toStylistGarments } from '@lapel/domain/stylist/stylistGarment';
+import { isStylable, toStylistGarments } from '@lapel/domain/stylist/stylistGarment';
 import type { Forecast } from '@lapel/domain/weather/forecast';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../../store/rootReducer';
 import { selectDocuments, selectProfile } from '../sync/syncSelectors';
+import { selectGarments } from '../wardrobe/wardrobeSelectors';
 import { selectLocalForecast } from '../weather/weatherSelectors';
 
 export interface StylistContextOptions {
@@ -14,10 +15,11 @@ export interface StylistContextOptions {
     forecast?: Forecast | null;
 }
 
-export const selectStylistGarments = createSelector(
-    (state: RootState) => selectDocuments(state, 'garments'),
-    toStylistGarments,
-);
+export const selectStylistGarments = createSelector(selectGarments, toStylistGarments);
+
+export function selectHasStylistGarments(state: RootState): boolean {
+    return selectDocuments(state, 'garments').some(isStylable);
+}
 
 /** Returns a new object on each call, so call it in a thunk or an event, not in `useAppSelector`. */
 export function selectStylistContext(
