@@ -38,6 +38,12 @@ describe('layOutCollage', () => {
         expect(top!.zIndex).toBeGreaterThan(bottom!.zIndex);
     });
 
+    it('centres an outfit of only top, bottom and shoes', () => {
+        for (const { left, width } of layOutTypes(['shirt', 'jeans', 'sneakers'])) {
+            expect(left + width / 2).toBeCloseTo(50);
+        }
+    });
+
     it('keeps relative sizes', () => {
         const [coat, shirt, shorts] = layOutTypes(['coat', 'shirt', 'shorts']);
         expect(coat!.height).toBeGreaterThan(shirt!.height);

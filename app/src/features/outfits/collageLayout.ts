@@ -209,9 +209,16 @@ function fitBoxes(
     return { scale, frames };
 }
 
-/** Returns one frame for each item, from the arrangement that draws the pieces largest. */
+/**
+ * Returns one frame for each item, from the arrangement that draws the pieces largest. Without a
+ * layer or an accessory to balance them, shoes beside the body would push it off centre.
+ */
 export function layOutCollage(items: readonly CollageItem[], aspectRatio: number): CollageFrame[] {
     const beside = fitBoxes(arrangeBoxes(items, 'beside'), aspectRatio);
     const below = fitBoxes(arrangeBoxes(items, 'below'), aspectRatio);
-    return below.scale > beside.scale ? below.frames : beside.frames;
+    const hasSidePiece = items.some((item) => {
+        const slot = getSlotInOutfit(item, items);
+        return slot === null || !(slot === 'shoes' || BODY_SLOTS.includes(slot));
+    });
+    return !hasSidePiece || below.scale > beside.scale ? below.frames : beside.frames;
 }
