@@ -132,6 +132,16 @@ describe('the calendar', () => {
         expect(screen.getByText('Item removed')).toBeOnTheScreen();
     });
 
+    it('offers the way back to today in place of today’s outfit in an earlier month', async () => {
+        await renderOutfits('Calendar');
+
+        await pressControl('button', 'Previous month');
+        expect(screen.queryByText('Nothing logged for this day.')).toBeNull();
+
+        await pressControl('button', 'Back to today');
+        expect(screen.getByText('Nothing logged for this day.')).toBeOnTheScreen();
+    });
+
     it('removes an outfit from a day', async () => {
         const app = await renderOutfits('Calendar');
 

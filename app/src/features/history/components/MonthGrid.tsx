@@ -3,7 +3,7 @@ import { getMonthStart, listMonthWeeks } from '@lapel/domain/history/calendar';
 import type { Wear } from '@lapel/domain/outfits/outfit';
 import { useNavigation } from '@react-navigation/native';
 import { getCalendars } from 'expo-localization';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -85,11 +85,16 @@ const DayCell = memo(function DayCell({ date, today, wears = [] }: DayCellProps)
     );
 });
 
-export function MonthGrid({ today }: { today: IsoDate }): ReactElement {
+interface MonthGridProps {
+    today: IsoDate;
+    monthStart: IsoDate;
+    onChangeMonth(monthStart: IsoDate): void;
+}
+
+export function MonthGrid({ today, monthStart, onChangeMonth }: MonthGridProps): ReactElement {
     const { t } = useTranslation('history');
     const { formatDate } = useFormatters();
     const wearsByDate = useAppSelector(selectWearsByDate);
-    const [monthStart, setMonthStart] = useState(getMonthStart(today));
     const nextMonthStart = getMonthStart(monthStart, 1);
     const weeks = listMonthWeeks(monthStart, FIRST_WEEKDAY);
 
@@ -107,7 +112,7 @@ export function MonthGrid({ today }: { today: IsoDate }): ReactElement {
                 <IconButton
                     icon="chevron-left"
                     label={t('calendar.previousMonth')}
-                    onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
+                    onPress={() => onChangeMonth(getMonthStart(monthStart, -1))}
                 />
                 <Text role="heading" weight="semiBold" isCentred style={styles.cell}>
                     {formatDate(monthStart, 'monthYear')}
@@ -116,7 +121,7 @@ export function MonthGrid({ today }: { today: IsoDate }): ReactElement {
                     icon="chevron-right"
                     label={t('calendar.nextMonth')}
                     isDisabled={nextMonthStart > today}
-                    onPress={() => setMonthStart(nextMonthStart)}
+                    onPress={() => onChangeMonth(nextMonthStart)}
                 />
             </View>
             <View aria-hidden style={styles.week}>

@@ -1,5 +1,9 @@
-import type { ReactElement } from 'react';
+import { getMonthStart } from '@lapel/domain/history/calendar';
+import { capitaliseText } from '@lapel/domain/labels/labels';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../../components/core/Button';
 import { SectionHeader } from '../../../components/core/SectionHeader';
 import { useToday } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/formatters';
@@ -7,13 +11,27 @@ import { DayWears } from './DayWears';
 import { MonthGrid } from './MonthGrid';
 
 export function WearCalendar(): ReactElement {
+    const { t } = useTranslation('history');
     const { formatDate } = useFormatters();
     const today = useToday();
+    const currentMonthStart = getMonthStart(today);
+    const [monthStart, setMonthStart] = useState(currentMonthStart);
     return (
         <>
-            <MonthGrid today={today} />
-            <SectionHeader title={formatDate(today, 'full')} />
-            <DayWears date={today} />
+            <MonthGrid today={today} monthStart={monthStart} onChangeMonth={setMonthStart} />
+            {monthStart === currentMonthStart ? (
+                <>
+                    <SectionHeader title={capitaliseText(formatDate(today, 'full'))} />
+                    <DayWears date={today} />
+                </>
+            ) : (
+                <Button
+                    variant="tonal"
+                    icon="calendar-today"
+                    label={t('calendar.backToToday')}
+                    onPress={() => setMonthStart(currentMonthStart)}
+                />
+            )}
         </>
     );
 }

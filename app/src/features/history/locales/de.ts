@@ -33,6 +33,7 @@ export const de = {
     calendar: {
         previousMonth: 'Vorheriger Monat',
         nextMonth: 'Nächster Monat',
+        backToToday: 'Zurück zu heute',
         day_one: '{{date}}, {{count}} Outfit',
         day_other: '{{date}}, {{count}} Outfits',
         emptyDay: 'Für diesen Tag ist nichts eingetragen.',

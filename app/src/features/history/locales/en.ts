@@ -33,6 +33,7 @@ export const en = {
     calendar: {
         previousMonth: 'Previous month',
         nextMonth: 'Next month',
+        backToToday: 'Back to today',
         day_one: '{{date}}, {{count}} outfit',
         day_other: '{{date}}, {{count}} outfits',
         emptyDay: 'Nothing logged for this day.',

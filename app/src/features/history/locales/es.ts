@@ -33,6 +33,7 @@ export const es = {
     calendar: {
         previousMonth: 'Mes anterior',
         nextMonth: 'Mes siguiente',
+        backToToday: 'Volver a hoy',
         day_one: '{{date}}, {{count}} look',
         day_other: '{{date}}, {{count}} looks',
         emptyDay: 'No hay nada anotado este día.',

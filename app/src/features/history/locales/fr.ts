@@ -33,6 +33,7 @@ export const fr = {
     calendar: {
         previousMonth: 'Mois précédent',
         nextMonth: 'Mois suivant',
+        backToToday: 'Revenir à aujourd’hui',
         day_one: '{{date}}, {{count}} tenue',
         day_other: '{{date}}, {{count}} tenues',
         emptyDay: 'Rien de noté ce jour-là.',

@@ -33,6 +33,7 @@ export const it = {
     calendar: {
         previousMonth: 'Mese precedente',
         nextMonth: 'Mese successivo',
+        backToToday: 'Torna a oggi',
         day_one: '{{date}}, {{count}} outfit',
         day_other: '{{date}}, {{count}} outfit',
         emptyDay: 'Niente di registrato per questo giorno.',
