@@ -24,6 +24,11 @@ export const CREDITS = {
             url: 'https://koeppen-geiger.vu-wien.ac.at/present.htm',
         },
         {
+            name: 'Timezone Boundary Builder',
+            attribution: 'Evan Siroky, © OpenStreetMap contributors · ODbL',
+            url: 'https://github.com/evansiroky/timezone-boundary-builder',
+        },
+        {
             name: 'Polyvore dataset',
             attribution: 'xthan, WangXin93 · MIT',
             url: 'https://github.com/WangXin93/fashion_compatibility_mcn',
@@ -49,7 +54,7 @@ export const CREDITS = {
     design: [
         {
             name: 'Poppins',
-            attribution: 'Indian Type Foundry · SIL OFL 1.1',
+            attribution: 'The Poppins Project Authors · SIL OFL 1.1',
             url: 'https://github.com/itfoundry/Poppins',
         },
         {

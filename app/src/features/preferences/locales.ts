@@ -41,7 +41,7 @@ export const preferencesCatalogue = defineCatalogue({
             photoConsent: {
                 title: 'Photo services',
                 summary: 'Cut-outs and photo backup',
-                sent: 'Photos of your clothes, without location tags. With AI analysis on, we also analyse them when you ask.',
+                sent: 'Photos of your clothes, without location tags. With AI analysis on, we also analyse the ones you add.',
                 destination:
                     'Your account, on our servers at Google Firebase. While this is off, photos stay on this phone.',
             },
@@ -128,7 +128,7 @@ export const preferencesCatalogue = defineCatalogue({
             photoConsent: {
                 title: 'Services photo',
                 summary: 'Détourage et sauvegarde',
-                sent: 'Les photos de vos vêtements, sans données de lieu. Avec l’analyse par IA, nous les analysons aussi à votre demande.',
+                sent: 'Les photos de vos vêtements, sans données de lieu. Avec l’analyse par IA, nous analysons aussi celles que vous ajoutez.',
                 destination:
                     'Votre compte, sur nos serveurs chez Google Firebase. Sinon, les photos restent sur ce téléphone.',
             },
@@ -215,7 +215,7 @@ export const preferencesCatalogue = defineCatalogue({
             photoConsent: {
                 title: 'Servicios de fotos',
                 summary: 'Recortes y copia de tus fotos',
-                sent: 'Las fotos de tu ropa, sin datos de ubicación. Con el análisis con IA, también las analizamos cuando lo pides.',
+                sent: 'Las fotos de tu ropa, sin datos de ubicación. Con el análisis con IA, también analizamos las que añades.',
                 destination:
                     'A tu cuenta, en nuestros servidores de Google Firebase. Si está desactivado, las fotos se quedan en este móvil.',
             },
@@ -302,7 +302,7 @@ export const preferencesCatalogue = defineCatalogue({
             photoConsent: {
                 title: 'Fotodienste',
                 summary: 'Freistellen und Sichern',
-                sent: 'Fotos deiner Kleidung, ohne Standortdaten. Mit KI-Analyse werten wir sie auf Wunsch auch aus.',
+                sent: 'Fotos deiner Kleidung, ohne Standortdaten. Mit KI-Analyse werten wir neue Fotos auch aus.',
                 destination:
                     'In dein Konto auf unseren Servern bei Google Firebase. Solange das aus ist, bleiben Fotos auf diesem Handy.',
             },
@@ -389,7 +389,7 @@ export const preferencesCatalogue = defineCatalogue({
             photoConsent: {
                 title: 'Servizi foto',
                 summary: 'Scontorno e backup',
-                sent: 'Le foto dei tuoi capi, senza dati di posizione. Con l’analisi con IA le analizziamo anche, quando lo chiedi.',
+                sent: 'Le foto dei tuoi capi, senza dati di posizione. Con l’analisi con IA analizziamo anche quelle che aggiungi.',
                 destination:
                     'Al tuo account, sui nostri server presso Google Firebase. Se è disattivato, le foto restano su questo telefono.',
             },
