@@ -190,6 +190,19 @@ describe('the weather card', () => {
         expect(openUrl).toHaveBeenCalledWith('https://open-meteo.com/');
     });
 
+    it('says so when the phone cannot open the source’s link', async () => {
+        jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No browser'));
+        const logError = jest.spyOn(console, 'error').mockImplementation();
+        await renderHome(createWeatherServices());
+
+        await userEvent.press(
+            await screen.findByRole('link', { name: 'Weather data by Open-Meteo.com' }),
+        );
+
+        expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+        logError.mockRestore();
+    });
+
     it.each([
         ['23', Date.UTC(2027, 2, 27, 23), ['00:00', '02:00', '03:00']],
         ['25', Date.UTC(2027, 9, 30, 22), ['00:00', '01:00', '01:00']],

@@ -15,8 +15,9 @@ import { Notice } from '../../../components/core/Notice';
 import { Skeleton } from '../../../components/core/Skeleton';
 import { Text } from '../../../components/core/Text';
 import { useNow } from '../../../hooks/useNow';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { SPACING } from '../../../styles/metrics';
-import { ForecastCredit } from '../../weather/components/ForecastCredit';
+import { ForecastAttribution } from '../../weather/components/ForecastAttribution';
 import { useForecast } from '../../weather/useForecast';
 import { useTripTexts } from '../useTripTexts';
 import { DayForecast } from './DayForecast';
@@ -49,7 +50,7 @@ function TripForecast({ trip, now }: { trip: Trip; now: number }): ReactElement 
                     <DayForecast key={date} trip={trip} date={date} forecast={forecast} now={now} />
                 ))}
             </ScrollView>
-            <ForecastCredit forecast={forecast} isStale={status === 'stale'} />
+            <ForecastAttribution forecast={forecast} isStale={status === 'stale'} />
         </>
     );
 }
@@ -80,7 +81,7 @@ export function TripSummary({ trip, sections, tips }: TripSummaryProps): ReactEl
                 <View style={styles.titles}>
                     <Text weight="semiBold">{formatRange(trip)}</Text>
                     <Text variant="caption" colour="textSecondary">
-                        {facts.filter(Boolean).join(' · ')}
+                        {joinDetails(facts)}
                     </Text>
                 </View>
                 {remainingDates.length > 0 && (

@@ -15,7 +15,7 @@ import { useFormatters } from '../../../i18n/formatters';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { useProfile } from '../../sync/syncHooks';
 import type { WeatherLocation } from '../weatherSelectors';
-import { ForecastCredit } from './ForecastCredit';
+import { ForecastAttribution } from './ForecastAttribution';
 import { HourlyStrip } from './HourlyStrip';
 
 const SKELETON_COLUMN_COUNT = 6;
@@ -87,7 +87,7 @@ export function ForecastCard({
                 <OutlookText forecast={forecast} now={now} />
             </View>
             <HourlyStrip forecast={forecast} hours={hours} now={now} />
-            <ForecastCredit forecast={forecast} isStale={isStale} />
+            <ForecastAttribution forecast={forecast} isStale={isStale} />
         </Card>
     );
 }

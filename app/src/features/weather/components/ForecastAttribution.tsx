@@ -7,6 +7,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useTimeZone, useToday } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/formatters';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
@@ -14,16 +15,17 @@ import { TEXT_STYLES } from '../../../styles/typography';
 
 const ATTRIBUTION_URL = 'https://open-meteo.com/';
 
-interface ForecastCreditProps {
+interface ForecastAttributionProps {
     forecast: Forecast;
     isStale: boolean;
 }
 
 /** The link that the data's licence requires wherever a forecast is shown, and the forecast's age. */
-export function ForecastCredit({ forecast, isStale }: ForecastCreditProps): ReactElement {
+export function ForecastAttribution({ forecast, isStale }: ForecastAttributionProps): ReactElement {
     const { t } = useTranslation('weather');
     const { formatTime } = useFormatters();
     const timeZone = useTimeZone();
+    const openLink = useAsyncAction(() => Linking.openURL(ATTRIBUTION_URL));
     const isFromToday = getLocalDate(forecast.fetchedAt, timeZone) === useToday();
     return (
         <View style={styles.row}>
@@ -40,7 +42,7 @@ export function ForecastCredit({ forecast, isStale }: ForecastCreditProps): Reac
             <Touchable
                 role="link"
                 aria-label={t('attribution')}
-                onPress={() => void Linking.openURL(ATTRIBUTION_URL)}
+                onPress={() => openLink.run()}
                 style={styles.link}
             >
                 <Text variant="caption" colour="textSecondary" maxFontSizeMultiplier={1.4}>
