@@ -70,6 +70,17 @@ export function getErrorReason(error: unknown): ErrorReason {
     return error instanceof AppError ? error.reason : 'internal';
 }
 
+const REFUSAL_REASONS: readonly ErrorReason[] = [
+    'limitReached',
+    'aiConsentRequired',
+    'photoConsentRequired',
+];
+
+/** Whether a higher plan or a consent would lift `error`. */
+export function isRefusal(error: unknown): boolean {
+    return REFUSAL_REASONS.includes(getErrorReason(error));
+}
+
 /** A `catch` handler for background work: drops an expected failure and rethrows any other. */
 export function ignoreAppError(error: unknown): void {
     if (!(error instanceof AppError)) {

@@ -13,6 +13,7 @@ import { uploadPendingPhotos } from '../photos/transferThunks';
 import { reportOfflineRequests } from '../subscription/subscriptionThunks';
 import { selectUnsyncedOperationCount } from '../sync/syncSelectors';
 import { syncNow } from '../sync/syncThunks';
+import { selectCanReachServer } from './sessionSelectors';
 import { userDataCleared } from './sessionSlice';
 
 /** Runs `authenticate`, and undoes it if this phone holds the data of another uid. */
@@ -62,8 +63,7 @@ export function requestCode(email: string): AppThunk<Promise<number>> {
 /** Tries to send everything that is waiting, then counts what still exists only on this phone. */
 export function drainOutbox(): AppThunk<Promise<{ operationCount: number; photoCount: number }>> {
     return async (dispatch, getState) => {
-        const { device, session } = getState();
-        if (device.isOnline && session.status === 'signedIn') {
+        if (selectCanReachServer(getState())) {
             await Promise.allSettled([
                 dispatch(uploadPendingPhotos()),
                 dispatch(reportOfflineRequests()),

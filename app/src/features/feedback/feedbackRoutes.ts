@@ -1,5 +1,5 @@
 import type { Routes } from '../../navigation/routes';
-import { StyleSwipeScreen } from './StyleSwipeScreen';
+import { StyleSwipeScreen } from './screens/StyleSwipeScreen';
 
 export type FeedbackParams = { StyleSwipe: undefined };
 

@@ -5,8 +5,9 @@ import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../../store/rootReducer';
-import { selectGarments, selectWears } from '../laundry/laundrySelectors';
+import { selectWears } from '../laundry/laundrySelectors';
 import { selectDocuments } from '../sync/syncSelectors';
+import { selectGarments } from '../wardrobe/wardrobeSelectors';
 
 const selectOutfits = (state: RootState): readonly Outfit[] => selectDocuments(state, 'outfits');
 

@@ -4,22 +4,19 @@ import type { Garment } from '@lapel/domain/garments/garment';
 import { listLowStock } from '@lapel/domain/laundry/stock';
 import { getTripNeeds } from '@lapel/domain/laundry/tripNeeds';
 import { DEFAULT_WASH_DURATION_MIN, listWashes } from '@lapel/domain/laundry/washes';
-import { findWearReview, type GarmentsById } from '@lapel/domain/laundry/wear';
+import { findWearReview } from '@lapel/domain/laundry/wear';
 import type { Wear } from '@lapel/domain/outfits/outfit';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../../store/rootReducer';
 import { selectDocuments, selectDocumentsById } from '../sync/syncSelectors';
+import { selectGarments, selectGarmentsById } from '../wardrobe/wardrobeSelectors';
 
 export type LaundryTab = Exclude<LaundryState, 'clean'>;
 
 /** How often the remaining time of a wash is read from the clock. */
 export const TIMER_REFRESH_MS = 10_000;
 
-export const selectGarments = (state: RootState): readonly Garment[] =>
-    selectDocuments(state, 'garments');
-export const selectGarmentsById = (state: RootState): GarmentsById =>
-    selectDocumentsById(state, 'garments');
 export const selectWears = (state: RootState): readonly Wear[] => selectDocuments(state, 'wears');
 const selectToday = (_state: RootState, today: IsoDate): IsoDate => today;
 

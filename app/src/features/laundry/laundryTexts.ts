@@ -12,6 +12,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { getFormatters } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
+import { joinDetails } from '../../i18n/joinDetails';
 import { selectLanguage } from '../../i18n/useLanguage';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/rootReducer';
@@ -31,10 +32,6 @@ export interface LaundryTexts {
     formatTripNeed(need: TripNeed, today: IsoDate): string;
     formatLowStock(stock: LowStock, today: IsoDate): string;
     formatSorting(washCount: number, putBackCount: number): string;
-}
-
-export function joinDetails(details: (string | false | null | undefined)[]): string {
-    return details.filter(Boolean).join(' · ');
 }
 
 function createLaundryTexts(language: Language, timeZone: string): LaundryTexts {

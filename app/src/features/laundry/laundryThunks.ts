@@ -1,19 +1,17 @@
 import { DAY_MS, getLocalDate } from '@lapel/domain/core/dates';
 import { createMidnightChanges } from '@lapel/domain/laundry/stateMachine';
 import type { Wash } from '@lapel/domain/laundry/washes';
-import type { InAppNotification } from '@lapel/domain/notifications/notification';
 
 import { i18n } from '../../i18n/i18n';
 import { selectLanguage } from '../../i18n/useLanguage';
 import type { RootState } from '../../store/rootReducer';
 import type { AppThunk } from '../../store/types';
-import { addNotification } from '../notifications/notificationsThunks';
+import { addNotification, type NotificationContent } from '../notifications/notificationsThunks';
 import { selectDocumentsById } from '../sync/syncSelectors';
 import { commitChanges, syncNow } from '../sync/syncThunks';
-import { selectGarments, selectLowStock, selectWashes } from './laundrySelectors';
+import { selectGarments } from '../wardrobe/wardrobeSelectors';
+import { selectLowStock, selectWashes } from './laundrySelectors';
 import { selectLaundryTexts } from './laundryTexts';
-
-type Announcement = Pick<InAppNotification, 'id' | 'title' | 'body' | 'target'>;
 
 const TARGET = { screen: 'laundry', id: null } as const;
 
@@ -24,7 +22,7 @@ function getWashNotificationId(loadId: string): string {
     return `wash-${loadId}`;
 }
 
-function createWashAnnouncement(state: RootState, { load, garments }: Wash): Announcement {
+function createWashAnnouncement(state: RootState, { load, garments }: Wash): NotificationContent {
     const t = i18n.getFixedT(selectLanguage(state), 'laundry');
     const name = selectLaundryTexts(state).formatLoadName(garments);
     return {
@@ -80,7 +78,7 @@ export function requestTimerPermission(): AppThunk<Promise<boolean>> {
 }
 
 /** Lists the ended washes and the shortages that the in-app list has not had yet. */
-export function selectNewAnnouncements(state: RootState, now: number): Announcement[] {
+export function selectNewAnnouncements(state: RootState, now: number): NotificationContent[] {
     const today = getLocalDate(now, state.device.timeZone);
     const knownById = selectDocumentsById(state, 'notifications');
     return [

@@ -33,8 +33,8 @@ export function useWearOutfit(): (outfit: Outfit, options?: WearOptions) => Wear
     };
 }
 
-/** The record of `outfitId` being worn on `date`, which defaults to today. */
-export function useWear(outfitId: string, date?: IsoDate): Wear | undefined {
+/** The record of `outfitId` being worn today. */
+export function useWear(outfitId: string): Wear | undefined {
     const today = useToday();
-    return useDocument('wears', getWearId(outfitId, date ?? today));
+    return useDocument('wears', getWearId(outfitId, today));
 }

@@ -14,21 +14,18 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNow } from '../../hooks/useNow';
 import { createId } from '../../store/createId';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { RootState } from '../../store/rootReducer';
 import { useDocument } from '../sync/syncHooks';
-import { selectDocuments } from '../sync/syncSelectors';
+import { selectGarments } from '../wardrobe/wardrobeSelectors';
 import { analyseOutfit, storeAnalysis } from './outfitThunks';
 
-const selectCleanGarments = createSelector(
-    (state: RootState) => selectDocuments(state, 'garments'),
-    (garments) =>
-        garments
-            .filter((garment) => isAvailable(garment) && getSlot(garment) !== null)
-            .sort(
-                (first, second) =>
-                    GARMENT_TYPES.indexOf(first.type) - GARMENT_TYPES.indexOf(second.type) ||
-                    second.createdAt - first.createdAt,
-            ),
+const selectCleanGarments = createSelector(selectGarments, (garments) =>
+    garments
+        .filter((garment) => isAvailable(garment) && getSlot(garment) !== null)
+        .sort(
+            (first, second) =>
+                GARMENT_TYPES.indexOf(first.type) - GARMENT_TYPES.indexOf(second.type) ||
+                second.createdAt - first.createdAt,
+        ),
 );
 
 /** Each edit gives a new `id`, so that it never overwrites an outfit that was saved before it. */

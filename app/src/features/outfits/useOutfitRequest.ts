@@ -1,4 +1,4 @@
-import { getErrorReason } from '@lapel/domain/core/errors';
+import { isRefusal } from '@lapel/domain/core/errors';
 import type { NoOutfit } from '@lapel/domain/stylist/results';
 import { useEffect, useRef, useState } from 'react';
 
@@ -30,11 +30,6 @@ export interface OutfitRequestState {
     submit(query: OutfitQuery): void;
     /** Repeats the last request with its `requestId`, so that it is never counted twice. */
     retry(): void;
-}
-
-/** Whether `error` is answered by the paywall or the consent explanation. */
-export function isRefusal(error: unknown): boolean {
-    return ['limitReached', 'aiConsentRequired'].includes(getErrorReason(error));
 }
 
 /** Runs the request that `params` describe, or opens a stored suggestion, and then its follow-ups. */

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters';
 import { useLabels, useLanguage } from '../../i18n/useLanguage';
 import { useAppSelector } from '../../store/hooks';
-import { selectDocumentsById } from '../sync/syncSelectors';
+import { selectGarmentsById } from '../wardrobe/wardrobeSelectors';
 
 /** One type, colour or piece that a request includes or excludes. */
 export interface Condition {
@@ -22,7 +22,7 @@ export function useConditions(request: OutfitRequest): Condition[] {
     const { t } = useTranslation('outfits');
     const language = useLanguage();
     const labels = useLabels();
-    const garmentsById = useAppSelector((state) => selectDocumentsById(state, 'garments'));
+    const garmentsById = useAppSelector(selectGarmentsById);
     const getGarmentName = (id: string): string => garmentsById[id]?.name ?? t('itemRemoved');
 
     function getColourNoun(colour: ColourFamily): string {

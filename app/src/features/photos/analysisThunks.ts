@@ -4,6 +4,7 @@ import {
     type Cutout,
     type GarmentAnalysis,
 } from '@lapel/domain/contracts/vision';
+import type { Counter } from '@lapel/domain/plans/usage';
 import { updateDocument } from '@lapel/domain/sync/change';
 import { getCutoutFields } from '@lapel/domain/wardrobe/photoEdits';
 
@@ -11,6 +12,8 @@ import { assertConsents, callFunction } from '../../store/callFunction';
 import type { AppThunk } from '../../store/types';
 import { commitChanges } from '../sync/syncThunks';
 import { downloadImage, uploadPhoto } from './transferThunks';
+
+export const ANALYSIS_COUNTER: Counter = 'lifetimeGarmentPhotosAnalysed';
 
 /** `photoIds` starts with the cover. Reuse `requestId` for a retry, so that it is counted once. */
 export function analysePhotos(

@@ -7,16 +7,13 @@ import { selectLanguage } from '../../i18n/useLanguage';
 import type { ImageSource } from '../../services/ImageEncoder';
 import { createId } from '../../store/createId';
 import type { AppThunk } from '../../store/types';
+import { selectCanReachServer } from '../auth/sessionSelectors';
 import { selectDocument, selectDocumentsById, selectProfile } from '../sync/syncSelectors';
 import { commitChanges } from '../sync/syncThunks';
 import { assertWardrobeCapacity } from '../wardrobe/wardrobeThunks';
 import { analysePhotos, removeBackground, saveCutouts } from './analysisThunks';
 import { storePhoto } from './photoFileThunks';
-import {
-    selectCanReachServer,
-    selectImportProgress,
-    selectNextImportItem,
-} from './photosSelectors';
+import { selectImportProgress, selectNextImportItem } from './photosSelectors';
 import { importCleared, importItemChanged, importStarted, type ImportItem } from './photosSlice';
 
 /** After this many failures, other than a lost connection, a photo is left to fill in by hand. */

@@ -6,6 +6,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../../store/rootReducer';
 import { selectDocuments, selectDocumentsById, selectProfile } from '../sync/syncSelectors';
+import { selectGarments, selectGarmentsById } from '../wardrobe/wardrobeSelectors';
 import type { ImportItem, LocalImage } from './photosSlice';
 
 /** Outlasts the Undo toast, and a server call that was under way. */
@@ -21,8 +22,6 @@ export interface PhotoDeletion {
 const selectImagesByKey = (state: RootState): RootState['photos']['images'] => state.photos.images;
 const selectPhotos = (state: RootState): readonly GarmentPhoto[] =>
     selectDocuments(state, 'garmentPhotos');
-const selectGarmentsById = (state: RootState): Readonly<Record<string, Garment | undefined>> =>
-    selectDocumentsById(state, 'garments');
 
 export const selectImages = createSelector(selectImagesByKey, (images): LocalImage[] =>
     Object.values(images).filter((image) => image !== undefined),
@@ -67,10 +66,6 @@ const selectDeviceOnlyGarmentIds = createSelector(
 
 export function selectIsUploadPending(state: RootState, garmentId: string): boolean {
     return selectProfile(state).photoConsent && selectDeviceOnlyGarmentIds(state).has(garmentId);
-}
-
-export function selectCanReachServer(state: RootState): boolean {
-    return state.device.isOnline && state.session.status === 'signedIn';
 }
 
 /** Photos that are deleted, belong to a deleted garment or were never saved, and still have data. */
@@ -122,12 +117,10 @@ export function selectNextImportItem(
 }
 
 /** Imported pieces that await review, in the order of their import. */
-export const selectDrafts = createSelector(
-    (state: RootState) => selectDocuments(state, 'garments'),
-    (garments): Garment[] =>
-        garments
-            .filter(({ isDraft }) => isDraft)
-            .sort((first, second) => first.createdAt - second.createdAt),
+export const selectDrafts = createSelector(selectGarments, (garments): Garment[] =>
+    garments
+        .filter(({ isDraft }) => isDraft)
+        .sort((first, second) => first.createdAt - second.createdAt),
 );
 
 export interface ImportProgress {

@@ -7,6 +7,7 @@ import type { ImageSource } from '../../services/ImageEncoder';
 import { assertConsents } from '../../store/callFunction';
 import { createId } from '../../store/createId';
 import type { AppThunk, ThunkContext } from '../../store/types';
+import { selectCanReachServer } from '../auth/sessionSelectors';
 import { selectDocument, selectProfile } from '../sync/syncSelectors';
 import { commitChanges, requestSync, syncConsent, syncNow } from '../sync/syncThunks';
 import {
@@ -18,7 +19,6 @@ import {
     trimCache,
 } from './photoFileThunks';
 import {
-    selectCanReachServer,
     selectDeviceOnlyPhotos,
     selectPhotoDeletions,
     type PhotoDeletion,

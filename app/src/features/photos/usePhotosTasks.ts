@@ -4,18 +4,18 @@ import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/rootReducer';
 import type { AppThunk } from '../../store/types';
+import { selectCanReachServer } from '../auth/sessionSelectors';
 import { createSyncScheduler, type SyncScheduler } from '../sync/syncScheduler';
 import { selectProfile } from '../sync/syncSelectors';
 import { processImportItems, storeImportItems } from './importThunks';
 import { reconcileFiles } from './photoFileThunks';
 import {
-    selectCanReachServer,
     selectDeviceOnlyPhotoCount,
     selectNextImportItem,
     selectPhotoDeletions,
 } from './photosSelectors';
-import { usePickRecovery } from './picking';
 import { deleteExpiredPhotos, uploadPendingPhotos } from './transferThunks';
+import { usePickRecovery } from './usePickRecovery';
 
 /**
  * Runs a task, one run at a time and with retries, each time `selectTrigger` returns a new truthy

@@ -31,7 +31,7 @@ export function usePurchase(): Purchase {
     const getErrorMessage = useErrorMessage();
     const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
-    async function redeem(entitlement: Entitlement | null): Promise<void> {
+    async function redeemAndClose(entitlement: Entitlement | null): Promise<void> {
         const plan = entitlement === null ? 'free' : await dispatch(redeemEntitlement(entitlement));
         if (plan === 'free') {
             setFailureMessage(t('nothingToRestore'));
@@ -54,12 +54,12 @@ export function usePurchase(): Purchase {
         setFailureMessage(null);
         return billing
             .purchase(productId)
-            .then((entitlement) => entitlement && redeem(entitlement))
+            .then((entitlement) => entitlement && redeemAndClose(entitlement))
             .catch(showFailure);
     });
     const restoring = useAsyncAction(() => {
         setFailureMessage(null);
-        return billing.restore().then(redeem).catch(showFailure);
+        return billing.restore().then(redeemAndClose).catch(showFailure);
     });
 
     return {

@@ -5,6 +5,7 @@ import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCanReachServer } from '../auth/sessionSelectors';
 import { planExpired } from './subscriptionSlice';
 import { redeemEntitlement, refreshAccount, reportOfflineRequests } from './subscriptionThunks';
 
@@ -14,8 +15,7 @@ export function useSubscriptionTasks(): void {
     const { billing } = useServices();
     const now = useNow();
     const isConnected = useAppSelector(
-        ({ session, device, syncStatus }) =>
-            session.status === 'signedIn' && device.isOnline && syncStatus.failure === null,
+        (state) => selectCanReachServer(state) && state.syncStatus.failure === null,
     );
     const isPlanOverdue = useAppSelector(
         ({ subscription: { plan, planExpiresAt } }) =>

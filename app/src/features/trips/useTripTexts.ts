@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNow, useTimeZone } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n/formatters';
+import { joinDetails } from '../../i18n/joinDetails';
 
 const DAYS_PER_WEEK = 7;
 const MAX_NAMED_DAY_COUNT = 3;
@@ -89,12 +90,10 @@ export function useTripTexts(): TripTexts {
             const laundry = describeLaundry(trip, row);
             const isAddedByApp =
                 !row.isPacked && row.items.every(({ addedBy }) => addedBy === 'app');
-            return [
+            return joinDetails([
                 laundry || (isAddedByApp && t('packing.addedForYou')),
                 describeUse(trip, row, tips),
-            ]
-                .filter(Boolean)
-                .join(' · ');
+            ]);
         },
     };
 }

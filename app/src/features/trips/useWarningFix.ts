@@ -11,7 +11,7 @@ import type { IconName } from '../../components/core/Icon';
 import { useLabels } from '../../i18n/useLanguage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useUndoToast } from '../sync/syncHooks';
-import { selectDocumentsById } from '../sync/syncSelectors';
+import { selectGarmentsById } from '../wardrobe/wardrobeSelectors';
 import { addGarments, addTextItem, removeItems } from './packingThunks';
 import { useTripTexts } from './useTripTexts';
 
@@ -47,7 +47,7 @@ export function useWarningFix(trip: Trip): (warning: Warning) => WarningFix {
     const showUndoToast = useUndoToast();
     const labels = useLabels();
     const { formatDays } = useTripTexts();
-    const garmentsById = useAppSelector((state) => selectDocumentsById(state, 'garments'));
+    const garmentsById = useAppSelector(selectGarmentsById);
 
     function describeShortage(warning: Shortage): { message: string; reminder: string } {
         if (warning.kind === 'tooFewBasics') {

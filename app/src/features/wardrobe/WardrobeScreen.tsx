@@ -13,6 +13,7 @@ import { IconButton } from '../../components/core/IconButton';
 import { Screen } from '../../components/core/Screen';
 import { StateView } from '../../components/core/StateView';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../styles/metrics';
@@ -119,10 +120,10 @@ function FilledWardrobe({ garments, onAdd }: { garments: Garment[]; onAdd(): voi
     ) : (
         <TabHeader
             title={t('common:tabs.Wardrobe')}
-            subtitle={[
+            subtitle={joinDetails([
                 t('common:pieceCount', { count: garments.length }),
                 t('cleanCount', { count: countCleanPieces(garments) }),
-            ].join(' · ')}
+            ])}
             trailing={
                 <>
                     <IconButton

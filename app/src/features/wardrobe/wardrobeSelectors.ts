@@ -1,15 +1,25 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import { countWearDays } from '@lapel/domain/history/insights';
+import type { GarmentsById } from '@lapel/domain/laundry/wear';
 import { groupBatches } from '@lapel/domain/wardrobe/batches';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../../store/rootReducer';
-import { selectDocuments } from '../sync/syncSelectors';
+import { selectDocuments, selectDocumentsById } from '../sync/syncSelectors';
+
+/** The live garments, drafts included. */
+export function selectGarments(state: RootState): readonly Garment[] {
+    return selectDocuments(state, 'garments');
+}
+
+/** Tombstones included. */
+export function selectGarmentsById(state: RootState): GarmentsById {
+    return selectDocumentsById(state, 'garments');
+}
 
 /** The live garments without the drafts, which wait in their own queue. */
-export const selectWardrobe = createSelector(
-    (state: RootState) => selectDocuments(state, 'garments'),
-    (garments): Garment[] => garments.filter(({ isDraft }) => !isDraft),
+export const selectWardrobe = createSelector(selectGarments, (garments): Garment[] =>
+    garments.filter(({ isDraft }) => !isDraft),
 );
 
 export const selectPiecesByBatchId = createSelector(

@@ -18,7 +18,7 @@ interface CitySearchResult {
     retry(): void;
 }
 
-interface Response {
+interface SearchResponse {
     query: string;
     cities: City[];
     error: unknown;
@@ -32,7 +32,7 @@ export function useCitySearch(text: string): CitySearchResult {
     const typedQuery = text.trim();
     const [query] = useDebounce(typedQuery, DEBOUNCE_MS);
     const [retryCount, setRetryCount] = useState(0);
-    const [response, setResponse] = useState<Response | null>(null);
+    const [response, setResponse] = useState<SearchResponse | null>(null);
 
     useEffect(() => {
         if (query.length < MIN_QUERY_LENGTH) {

@@ -1,3 +1,4 @@
+import { ignoreAppError } from '@lapel/domain/core/errors';
 import type { Coordinates } from '@lapel/domain/core/primitives';
 import type { Forecast } from '@lapel/domain/weather/forecast';
 import { isForecastFresh } from '@lapel/domain/weather/forecastCache';
@@ -6,7 +7,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectForecast } from './weatherSelectors';
-import { ignoreAppError, loadForecast } from './weatherThunks';
+import { loadForecast } from './weatherThunks';
 
 export interface ForecastResult {
     /** While `status` is `loading`, the cached forecast if there is one. */

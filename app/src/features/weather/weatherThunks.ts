@@ -1,5 +1,5 @@
 import { findNearestCityContract, getWeatherContract } from '@lapel/domain/contracts/weather';
-import { AppError } from '@lapel/domain/core/errors';
+import { ignoreAppError } from '@lapel/domain/core/errors';
 import type { Language } from '@lapel/domain/core/language';
 import type { Coordinates } from '@lapel/domain/core/primitives';
 import type { City, Forecast } from '@lapel/domain/weather/forecast';
@@ -24,13 +24,6 @@ import {
 
 /** Fetches in flight by location key, so that Home and a request share one call. */
 const pendingFetchesByServices = new WeakMap<Services, Map<string, Promise<void>>>();
-
-/** The app works without weather, so an expected failure only leaves the state as it was. */
-export function ignoreAppError(error: unknown): void {
-    if (!(error instanceof AppError)) {
-        throw error;
-    }
-}
 
 function fetchForecast(coordinates: Coordinates): AppThunk<Promise<void>> {
     return async (dispatch, _getState, { services }) => {

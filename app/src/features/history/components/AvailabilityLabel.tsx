@@ -9,7 +9,7 @@ import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
-import { selectGarmentsById } from '../../laundry/laundrySelectors';
+import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 
 const APPEARANCES = {
     ready: { icon: 'check-circle-outline', colour: 'success' },

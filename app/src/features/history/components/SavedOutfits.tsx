@@ -11,7 +11,7 @@ import { StateView } from '../../../components/core/StateView';
 import { Text } from '../../../components/core/Text';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
-import { selectGarmentsById } from '../../laundry/laundrySelectors';
+import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 import { selectSavedOutfits } from '../historySelectors';
 import { OutfitGrid } from './OutfitGrid';
 

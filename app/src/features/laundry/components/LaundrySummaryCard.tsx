@@ -9,16 +9,17 @@ import { Card } from '../../../components/core/Card';
 import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { useNow, useTimeZone } from '../../../hooks/useNow';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
+import { selectGarments } from '../../wardrobe/wardrobeSelectors';
 import {
-    selectGarments,
     selectGarmentsByTab,
     selectLowStock,
     selectWashes,
     TIMER_REFRESH_MS,
 } from '../laundrySelectors';
-import { joinDetails, useLaundryTexts } from '../laundryTexts';
+import { useLaundryTexts } from '../laundryTexts';
 
 /** Home's line on the laundry. An empty wardrobe has none. */
 export function LaundrySummaryCard(): ReactElement | null {

@@ -13,10 +13,11 @@ import { Stepper } from '../../../components/core/Stepper';
 import { Text } from '../../../components/core/Text';
 import { useNow, useTimeZone } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/formatters';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { selectLastDurationMin, TIMER_REFRESH_MS } from '../laundrySelectors';
-import { joinDetails, useLaundryTexts } from '../laundryTexts';
+import { useLaundryTexts } from '../laundryTexts';
 import { LoadWarningNotice } from './LoadWarningNotice';
 
 const PRESET_DURATIONS_MIN = [15, 30, 45, 60, 90, 120];

@@ -20,11 +20,11 @@ const TRACK_ALPHA_HEX = '33';
 
 /** The card is dark in both schemes, like the Live Activity. */
 const TOKENS_BY_SCHEME = {
-    light: { ground: 'inverseSurface', text: 'onInverseSurface', accent: 'inversePrimary' },
-    dark: { ground: 'surfaceRaised', text: 'text', accent: 'primary' },
+    light: { background: 'inverseSurface', text: 'onInverseSurface', accent: 'inversePrimary' },
+    dark: { background: 'surfaceRaised', text: 'text', accent: 'primary' },
 } as const;
 
-function useCardTokens(): Record<'ground' | 'text' | 'accent', ColourToken> {
+function useCardTokens(): Record<'background' | 'text' | 'accent', ColourToken> {
     return TOKENS_BY_SCHEME[useColorScheme() === 'dark' ? 'dark' : 'light'];
 }
 
@@ -78,7 +78,7 @@ export function WashCard({ wash }: { wash: Wash }): ReactElement {
     const isEnded = remainingMin === 0;
     const name = texts.formatLoadName(wash.garments);
     return (
-        <Card colour={tokens.ground} style={styles.card}>
+        <Card colour={tokens.background} style={styles.card}>
             <TimerRing remainingMin={remainingMin} durationMin={wash.load.durationMin} />
             <View style={styles.texts}>
                 <Text weight="semiBold" colour={tokens.text}>
@@ -100,7 +100,7 @@ export function WashCard({ wash }: { wash: Wash }): ReactElement {
                 <Text
                     variant="label"
                     weight="medium"
-                    colour={isEnded ? tokens.ground : tokens.text}
+                    colour={isEnded ? tokens.background : tokens.text}
                     maxFontSizeMultiplier={1.4}
                 >
                     {t('common:done')}

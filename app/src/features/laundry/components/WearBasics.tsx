@@ -1,5 +1,4 @@
 import { MAX_OUTFIT_ITEM_COUNT } from '@lapel/domain/core/limits';
-import type { IsoDate } from '@lapel/domain/core/primitives';
 import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
 import { listLiveGarments } from '@lapel/domain/laundry/wear';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
@@ -19,7 +18,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { GarmentRow } from '../../wardrobe/components/GarmentRow';
 import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
-import { selectGarments, selectGarmentsById } from '../laundrySelectors';
+import { selectGarments, selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 import { useLaundryTexts } from '../laundryTexts';
 import { useWear } from '../useWearOutfit';
 import { selectWearBasics } from '../wearThunks';
@@ -87,25 +86,18 @@ function BasicsSheet({
 
 interface WearBasicsProps {
     outfit: Pick<Outfit, 'id' | 'itemIds'>;
-    /** Defaults to today. */
-    date?: IsoDate;
     /** Undefined until the user changes them. Pass the same value to `useWearOutfit`. */
     basicIds: readonly string[] | undefined;
     onChange(basicIds: string[]): void;
 }
 
 /** The basics that an outfit will take, or took. Renders nothing for a wardrobe without basics. */
-export function WearBasics({
-    outfit,
-    date,
-    basicIds,
-    onChange,
-}: WearBasicsProps): ReactElement | null {
+export function WearBasics({ outfit, basicIds, onChange }: WearBasicsProps): ReactElement | null {
     const { t } = useTranslation('laundry');
     const { formatBatchName } = useLaundryTexts();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const today = useToday();
-    const wear = useWear(outfit.id, date);
+    const wear = useWear(outfit.id);
     const isOutsideOutfit = ({ id }: Garment): boolean => !outfit.itemIds.includes(id);
     const ownedBasics = useAppSelector(selectGarments).filter(
         (garment) => garment.isBasic && isOutsideOutfit(garment),
@@ -114,7 +106,7 @@ export function WearBasics({
         (state) =>
             wear
                 ? listLiveGarments(wear.itemIds, selectGarmentsById(state)).filter(isOutsideOutfit)
-                : selectWearBasics(state, outfit.itemIds, date ?? today, basicIds),
+                : selectWearBasics(state, outfit.itemIds, today, basicIds),
         shallowEqual,
     );
     if (ownedBasics.length === 0) {

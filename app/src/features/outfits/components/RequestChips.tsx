@@ -10,6 +10,7 @@ import { Chip, ChipGroup } from '../../../components/core/Chip';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
 import { useNow } from '../../../hooks/useNow';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { useLabels } from '../../../i18n/useLanguage';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
@@ -68,7 +69,7 @@ export function RequestChips({ query, weather, onChange }: RequestChipsProps): R
                       request.dayPart && labels.dayParts[request.dayPart],
                   ];
         const temperature = weather && formatTemperature(weather.minTempC, temperatureUnit);
-        return [...timeParts, temperature].filter(Boolean).join(' · ');
+        return joinDetails([...timeParts, temperature]);
     }
 
     const chipLabels = [

@@ -1,4 +1,4 @@
-import { getErrorReason } from '@lapel/domain/core/errors';
+import { getErrorReason, isRefusal } from '@lapel/domain/core/errors';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { StateView } from '../../../components/core/StateView';
 import { useErrorMessage } from '../../../hooks/useErrorHandler';
 import { useRemainingCount } from '../../subscription/subscriptionHooks';
 import { useProfile } from '../../sync/syncHooks';
-import { isRefusal } from '../useOutfitRequest';
 import { ConsentOffView } from './ConsentOffView';
 
 interface RequestFailureViewProps {

@@ -19,8 +19,8 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { AppThunk } from '../../../store/types';
 import { SPACING } from '../../../styles/metrics';
 import { useProfile } from '../../sync/syncHooks';
-import { selectDocumentsById } from '../../sync/syncSelectors';
 import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
+import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 import { selectStylistContext, selectStylistGarments } from '../stylistSelectors';
 import { selectOutfitGarments, useOutfitGarments } from '../useOutfitGarments';
 import { PieceTile } from './PieceTile';
@@ -83,7 +83,7 @@ export function SwapSheet({
     const garments = useOutfitGarments(input.itemIds).filter(
         (garment) => getSlot(garment) !== null,
     );
-    const garmentsById = useAppSelector((state) => selectDocumentsById(state, 'garments'));
+    const garmentsById = useAppSelector(selectGarmentsById);
     const [outfitInput] = useState(() =>
         dispatch(createOutfitInput({ input, forecast, assumedCleanIds })),
     );

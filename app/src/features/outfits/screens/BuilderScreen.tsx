@@ -65,7 +65,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
     );
     const header = <StackHeader title={t('actions.build')} />;
 
-    function wear(): void {
+    function wearAndOpenOutfit(): void {
         if (wearOutfit(outfit).kind !== 'unavailable') {
             allowLeaving();
             navigation.replace('Outfit', { outfitId: outfit.id });
@@ -104,7 +104,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
                         analysis={analysis}
                         previousAnalysis={builder.previousAnalysis}
                     />
-                    <Button label={t('actions.wear')} onPress={wear} />
+                    <Button label={t('actions.wear')} onPress={wearAndOpenOutfit} />
                 </>
             ) : (
                 <Button
@@ -122,7 +122,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
                                 variant="text"
                                 icon="tshirt-crew-outline"
                                 label={t('actions.wear')}
-                                onPress={wear}
+                                onPress={wearAndOpenOutfit}
                             />
                         )}
                         <SaveButton outfit={outfit} />

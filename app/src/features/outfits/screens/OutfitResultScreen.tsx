@@ -1,3 +1,4 @@
+import { isRefusal } from '@lapel/domain/core/errors';
 import { capitaliseText } from '@lapel/domain/labels/labels';
 import { MAX_SHOWN_OUTFIT_COUNT } from '@lapel/domain/stylist/inputs';
 import type { NoOutfit } from '@lapel/domain/stylist/results';
@@ -22,7 +23,7 @@ import { RequestFailureView } from '../components/RequestFailureView';
 import { SuggestionView } from '../components/SuggestionView';
 import { selectVisibleOutfits } from '../outfitsSelectors';
 import type { OutfitQuery } from '../suggestion';
-import { isRefusal, useOutfitRequest } from '../useOutfitRequest';
+import { useOutfitRequest } from '../useOutfitRequest';
 
 function isNothingUnderstood({ text, request }: OutfitQuery): boolean {
     return (
@@ -53,7 +54,7 @@ export function OutfitResultScreen({ route }: ScreenProps<'OutfitResult'>): Reac
     const styledGarment = useDocument('garments', query.lockedIds[0]);
     const defaultTitle = t(suggestion?.origin === 'daily' ? 'titles.daily' : 'titles.outfit');
 
-    function regenerate(lockedIds: string[]): void {
+    function regenerateOutfits(lockedIds: string[]): void {
         const shownOutfits = [
             ...query.shownOutfits,
             ...(suggestion?.outfits.map(({ itemIds }) => itemIds) ?? []),
@@ -70,7 +71,7 @@ export function OutfitResultScreen({ route }: ScreenProps<'OutfitResult'>): Reac
                         <IconButton
                             icon="autorenew"
                             label={t('actions.regenerate')}
-                            onPress={() => regenerate(lockedIds)}
+                            onPress={() => regenerateOutfits(lockedIds)}
                         />
                     )
                 }
@@ -125,7 +126,7 @@ export function OutfitResultScreen({ route }: ScreenProps<'OutfitResult'>): Reac
                 message={t('states.dismissedMessage')}
                 action={{
                     label: t('actions.regenerate'),
-                    onPress: () => regenerate(query.lockedIds),
+                    onPress: () => regenerateOutfits(query.lockedIds),
                 }}
             />
         );
@@ -147,7 +148,7 @@ export function OutfitResultScreen({ route }: ScreenProps<'OutfitResult'>): Reac
             initialLockedIds={lastLockedIds}
             renderHeader={renderHeader}
             renderChips={renderChips}
-            onRegenerate={regenerate}
+            onRegenerate={regenerateOutfits}
             notices={
                 <>
                     {error !== null && !isRefusal(error) && (

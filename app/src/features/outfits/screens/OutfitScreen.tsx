@@ -16,6 +16,7 @@ import { useTimeZone } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/formatters';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectCanReachServer } from '../../auth/sessionSelectors';
 import { useDocument } from '../../sync/syncHooks';
 import { ActionRow } from '../components/ActionRow';
 import { OutfitCollage } from '../components/OutfitCollage';
@@ -30,14 +31,12 @@ import { useOutfitWear } from '../useOutfitWear';
 
 function useStylingNote({ id, source }: Outfit): string | null | undefined {
     const dispatch = useAppDispatch();
-    const isConnected = useAppSelector(
-        ({ device, session }) => device.isOnline && session.status === 'signedIn',
-    );
+    const canReachServer = useAppSelector(selectCanReachServer);
     useEffect(() => {
-        if (isConnected && source === 'request') {
+        if (canReachServer && source === 'request') {
             dispatch(loadStylingNote(id)).catch(ignoreAppError);
         }
-    }, [dispatch, id, isConnected, source]);
+    }, [dispatch, id, canReachServer, source]);
     return useAppSelector((state) => selectStylingNote(state, id));
 }
 

@@ -18,7 +18,8 @@ import { Screen } from '../../../components/core/Screen';
 import { Text } from '../../../components/core/Text';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
-import { PhotoImage, TILE_ASPECT_RATIO, useLocalImage } from './PhotoImage';
+import { useLocalImage } from '../useLocalImage';
+import { PhotoImage, TILE_ASPECT_RATIO } from './PhotoImage';
 
 /** Each button adds its `step` to one field of the transform. */
 const BUTTON_ROWS = [

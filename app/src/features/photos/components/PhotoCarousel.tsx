@@ -7,7 +7,8 @@ import { Icon } from '../../../components/core/Icon';
 import { Touchable } from '../../../components/core/Touchable';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
-import { PhotoImage, TILE_ASPECT_RATIO, TILE_INSET_STYLE, useLocalImage } from './PhotoImage';
+import { useLocalImage } from '../useLocalImage';
+import { PhotoImage, TILE_ASPECT_RATIO, TILE_INSET_STYLE } from './PhotoImage';
 
 interface PhotoFrameProps {
     photo: GarmentPhoto | undefined;

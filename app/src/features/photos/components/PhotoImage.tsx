@@ -1,15 +1,12 @@
-import type { GarmentPhoto, PhotoTransform } from '@lapel/domain/photos/garmentPhoto';
-import { getDisplayedKey, isIdentityTransform } from '@lapel/domain/wardrobe/photoEdits';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { PhotoTransform } from '@lapel/domain/photos/garmentPhoto';
+import { isIdentityTransform } from '@lapel/domain/wardrobe/photoEdits';
+import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useServices } from '../../../services/ServicesContext';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useColours } from '../../../styles/theme';
 import { getFullSizeName, getThumbnailName } from '../photoFileThunks';
-import { selectCanReachServer, selectDisplayedImage } from '../photosSelectors';
 import type { LocalImage } from '../photosSlice';
-import { queueDownload } from '../transferThunks';
 
 /** Width divided by height. Transforms are made and drawn in a frame of this shape. */
 export const TILE_ASPECT_RATIO = 0.82;
@@ -23,47 +20,8 @@ export const TILE_INSET_STYLE = {
     right: '8%',
 } as const;
 
-const DOWNLOAD_RETRY_DELAY_MS = 20_000;
-
 export function hasTransparency(image: LocalImage): boolean {
     return image.format === 'webp';
-}
-
-/** Returns the image to draw for `photo`, and downloads it while this phone lacks it. */
-export function useLocalImage(
-    photo: GarmentPhoto | undefined,
-    isLarge = false,
-): LocalImage | undefined {
-    const dispatch = useAppDispatch();
-    const [failureCount, setFailureCount] = useState(0);
-    const photoId = photo?.id;
-    const missingKey = useAppSelector((state) => {
-        if (photo === undefined || !selectCanReachServer(state)) {
-            return null;
-        }
-        const key = getDisplayedKey(photo);
-        const image = state.photos.images[key];
-        const isOnServer = key !== photo.id || photo.remoteKey !== null;
-        return isOnServer && (!image || (isLarge && image.byteCount === null)) ? key : null;
-    });
-    useEffect(() => {
-        if (photoId === undefined || missingKey === null) {
-            return undefined;
-        }
-        const controller = new AbortController();
-        let retryTimer: ReturnType<typeof setTimeout> | undefined;
-        dispatch(queueDownload(photoId, missingKey, controller.signal)).catch(() => {
-            if (!controller.signal.aborted) {
-                const delayMs = DOWNLOAD_RETRY_DELAY_MS * (failureCount + 1);
-                retryTimer = setTimeout(() => setFailureCount(failureCount + 1), delayMs);
-            }
-        });
-        return () => {
-            controller.abort();
-            clearTimeout(retryTimer);
-        };
-    }, [dispatch, photoId, missingKey, failureCount]);
-    return useAppSelector((state) => selectDisplayedImage(state, photo));
 }
 
 /** Covers a tile with the whole photo, so that a transform can reveal its cropped sides. */

@@ -22,14 +22,14 @@ import { useColours } from '../../../styles/theme';
 import { ConsentNotice } from '../../preferences/components/ConsentNotice';
 import { useRemainingCount } from '../../subscription/subscriptionHooks';
 import { useProfile } from '../../sync/syncHooks';
+import { ANALYSIS_COUNTER } from '../analysisThunks';
 import { TILE_ASPECT_RATIO } from '../components/PhotoImage';
 import { startImport } from '../importThunks';
 import { selectQueuedAnalysisCount } from '../photosSelectors';
-import { pickPhotos } from '../picking';
+import { pickPhotos } from '../pickThunks';
 
 const PREVIEW_COUNT = 8;
 const { consents } = analyseGarmentContract;
-const counter = 'lifetimeGarmentPhotosAnalysed';
 
 function SourcePreviews({ sources }: { sources: ImageSource[] }): ReactElement {
     const colours = useColours();
@@ -64,7 +64,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     const profile = useProfile();
     const isOnline = useAppSelector((state) => state.device.isOnline);
     const queuedCount = useAppSelector(selectQueuedAnalysisCount);
-    const remainingCount = Math.max(0, useRemainingCount(counter) - queuedCount);
+    const remainingCount = Math.max(0, useRemainingCount(ANALYSIS_COUNTER) - queuedCount);
     const pickedSources = route.params?.sources ?? [];
     const sources = pickedSources.slice(0, MAX_PHOTOS_PER_IMPORT);
     const hasConsent = consents.every((consent) => profile[consent]);
@@ -153,7 +153,8 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
                     message={t('import.overLimit', { count: sources.length - analysisCount })}
                     action={{
                         label: t('seePlans'),
-                        onPress: () => navigation.navigate('Paywall', { counter }),
+                        onPress: () =>
+                            navigation.navigate('Paywall', { counter: ANALYSIS_COUNTER }),
                     }}
                 />
             )}

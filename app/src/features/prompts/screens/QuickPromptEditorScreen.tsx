@@ -23,8 +23,8 @@ import { createId } from '../../../store/createId';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { useDocument, useUndoToast } from '../../sync/syncHooks';
-import { selectDocumentsById } from '../../sync/syncSelectors';
 import { commitChanges } from '../../sync/syncThunks';
+import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 import { PinnedPiecePicker } from '../components/PinnedPiecePicker';
 
 const formSchema = z.object({
@@ -42,7 +42,7 @@ export function QuickPromptEditorScreen({
     const { clock } = useServices();
     const showUndoToast = useUndoToast();
     const prompt = useDocument('quickPrompts', route.params.promptId);
-    const garmentsById = useAppSelector((state) => selectDocumentsById(state, 'garments'));
+    const garmentsById = useAppSelector(selectGarmentsById);
     const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(formSchema),
         defaultValues: {

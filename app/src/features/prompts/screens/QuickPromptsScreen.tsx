@@ -17,8 +17,8 @@ import { useAppSelector } from '../../../store/hooks';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import { useOpenRequest } from '../../outfits/useOpenRequest';
-import { selectDocumentsById } from '../../sync/syncSelectors';
 import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
+import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 import { selectQuickPrompts } from '../promptsSelectors';
 
 const TILE_SIZE = 52;
@@ -28,7 +28,7 @@ export function QuickPromptsScreen({ navigation }: ScreenProps<'QuickPrompts'>):
     const colours = useColours();
     const openRequest = useOpenRequest();
     const prompts = useAppSelector(selectQuickPrompts);
-    const garmentsById = useAppSelector((state) => selectDocumentsById(state, 'garments'));
+    const garmentsById = useAppSelector(selectGarmentsById);
 
     function renderPrompt({ id, text, pinnedItemIds }: QuickPrompt): ReactElement {
         const pinnedGarments = listLiveGarments(pinnedItemIds, garmentsById);

@@ -33,7 +33,7 @@ export function UnpackScreen({ trip }: { trip: Trip }): ReactElement {
         .flatMap(({ pieces }) => pieces.map(({ id }) => id));
     const count = washIds.length;
 
-    function unpack(): void {
+    function confirmUnpacking(): void {
         const undoChanges = dispatch(unpackTrip(trip.id, garments, washIds));
         showUndoToast(count > 0 ? t('unpack.sent', { count }) : t('unpack.putBack'), undoChanges);
         navigation.goBack();
@@ -45,7 +45,7 @@ export function UnpackScreen({ trip }: { trip: Trip }): ReactElement {
             footer={
                 <Button
                     label={count > 0 ? t('unpack.send', { count }) : t('unpack.putAllBack')}
-                    onPress={unpack}
+                    onPress={confirmUnpacking}
                 />
             }
         >

@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/core/ListRow';
 import { Sheet } from '../../../components/core/Sheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../../store/hooks';
-import { pickPhotos } from '../../photos/picking';
+import { pickPhotos } from '../../photos/pickThunks';
 import { SourceButtons } from './SourceButtons';
 
 const OPTIONS = [

@@ -41,14 +41,14 @@ interface CareSymbolIconProps {
 }
 
 export function CareSymbolIcon({ symbol, colour = 'text' }: CareSymbolIconProps): ReactElement {
-    const ink = useColours()[colour];
+    const strokeColour = useColours()[colour];
     const { path, text } = DRAWINGS[symbol];
     return (
         <Svg aria-hidden width={36} height={36} viewBox="0 0 32 32">
             <Path
                 d={path}
                 fill="none"
-                stroke={ink}
+                stroke={strokeColour}
                 strokeWidth={1.5}
                 strokeLinecap="round"
                 strokeLinejoin="round"
@@ -57,7 +57,7 @@ export function CareSymbolIcon({ symbol, colour = 'text' }: CareSymbolIconProps)
                 <Text
                     x={16}
                     y={22.5}
-                    fill={ink}
+                    fill={strokeColour}
                     fontSize={11}
                     fontFamily={FONT_FAMILIES.medium}
                     textAnchor="middle"

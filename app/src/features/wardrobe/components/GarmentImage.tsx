@@ -16,9 +16,9 @@ import {
     PhotoImage,
     TILE_ASPECT_RATIO,
     TILE_INSET_STYLE,
-    useLocalImage,
 } from '../../photos/components/PhotoImage';
 import { selectDisplayedImage } from '../../photos/photosSelectors';
+import { useLocalImage } from '../../photos/useLocalImage';
 import { useDocument } from '../../sync/syncHooks';
 import { selectDocument } from '../../sync/syncSelectors';
 

@@ -17,8 +17,6 @@ interface GarmentPickerProps {
     garments: readonly Garment[];
     selectedIds: readonly string[];
     onToggle(garment: Garment): void;
-    /** Replaces the default subtitle: the type, and the laundry state unless it is clean. */
-    getSubtitle?(garment: Garment): string;
 }
 
 /** A searchable list of checkboxes. It fills a `Screen` that has `hasOwnList`. */
@@ -26,7 +24,6 @@ export function GarmentPicker({
     garments,
     selectedIds,
     onToggle,
-    getSubtitle,
 }: GarmentPickerProps): ReactElement {
     const { t } = useTranslation(['wardrobe', 'common']);
     const language = useLanguage();
@@ -37,7 +34,7 @@ export function GarmentPicker({
         [garments, filter, language],
     );
 
-    function getDefaultSubtitle({ type, laundryState }: Garment): string {
+    function getSubtitle({ type, laundryState }: Garment): string {
         return laundryState === 'clean'
             ? labels.types[type]
             : `${labels.types[type]} · ${t(`common:laundryStates.${laundryState}`)}`;
@@ -66,7 +63,7 @@ export function GarmentPicker({
                 renderItem={({ item }) => (
                     <GarmentRow
                         garment={item}
-                        subtitle={(getSubtitle ?? getDefaultSubtitle)(item)}
+                        subtitle={getSubtitle(item)}
                         isChecked={selectedIds.includes(item.id)}
                         onPress={() => onToggle(item)}
                     />

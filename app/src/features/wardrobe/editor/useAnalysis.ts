@@ -1,5 +1,5 @@
 import { analyseGarmentContract } from '@lapel/domain/contracts/vision';
-import { getErrorReason, type ErrorReason } from '@lapel/domain/core/errors';
+import { isRefusal } from '@lapel/domain/core/errors';
 import {
     getAnalysisValues,
     getCoverPhotoId,
@@ -13,16 +13,11 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { createId } from '../../../store/createId';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { analysePhotos, saveCutouts } from '../../photos/analysisThunks';
+import { analysePhotos, ANALYSIS_COUNTER, saveCutouts } from '../../photos/analysisThunks';
 import { useRemainingCount } from '../../subscription/subscriptionHooks';
 import { assertAllowance } from '../../subscription/subscriptionThunks';
 import { useProfile } from '../../sync/syncHooks';
 import type { GarmentForm } from './useGarmentForm';
-
-export const ANALYSIS_COUNTER = 'lifetimeGarmentPhotosAnalysed';
-
-/** These open the paywall or the explanation. Any other failure is shown beside the button. */
-const REFUSALS: ErrorReason[] = ['limitReached', 'aiConsentRequired', 'photoConsentRequired'];
 
 export interface Analysis {
     hasConsent: boolean;
@@ -89,7 +84,8 @@ export function useAnalysis(form: GarmentForm): Analysis {
     const action = useAsyncAction(
         () =>
             analyseForm().catch((error: unknown) => {
-                if (!REFUSALS.includes(getErrorReason(error))) {
+                // A refusal opens the paywall or the explanation. Other failures show inline.
+                if (!isRefusal(error)) {
                     throw error;
                 }
                 handleError(error);

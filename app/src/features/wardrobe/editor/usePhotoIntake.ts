@@ -11,7 +11,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { createId } from '../../../store/createId';
 import { useAppDispatch } from '../../../store/hooks';
 import { discardUnsavedPhotos, storePhoto } from '../../photos/photoFileThunks';
-import { pickPhotos } from '../../photos/picking';
+import { pickPhotos } from '../../photos/pickThunks';
 import type { GarmentForm } from './useGarmentForm';
 
 export interface PhotoIntake {

@@ -24,11 +24,10 @@ interface WeatherIconProps {
     /** Null draws a thermometer: the provider gave only a temperature. */
     symbol: WeatherSymbol | null;
     isNight?: boolean;
-    size?: number;
 }
 
 /** Decorative. The word for a symbol is `t('weather:symbols.<symbol>')`. */
-export function WeatherIcon({ symbol, isNight, size }: WeatherIconProps): ReactElement {
+export function WeatherIcon({ symbol, isNight }: WeatherIconProps): ReactElement {
     const icons = isNight ? NIGHT_ICONS : DAY_ICONS;
-    return <Icon name={symbol ? icons[symbol] : 'thermometer'} size={size} colour="primary" />;
+    return <Icon name={symbol ? icons[symbol] : 'thermometer'} colour="primary" />;
 }

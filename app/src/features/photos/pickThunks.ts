@@ -1,8 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-
 import type { ImageSource } from '../../services/ImageEncoder';
-import { useAppDispatch } from '../../store/hooks';
 import type { AppThunk } from '../../store/types';
 import { pickTargetChanged, type PhotoTarget } from './photosSlice';
 
@@ -26,7 +22,7 @@ export function pickPhotos(
     };
 }
 
-function takePendingPick(): AppThunk<Promise<PendingPick | null>> {
+export function takePendingPick(): AppThunk<Promise<PendingPick | null>> {
     return async (dispatch, getState, { services }) => {
         const target = getState().photos.pickTarget;
         if (target === null) {
@@ -36,20 +32,4 @@ function takePendingPick(): AppThunk<Promise<PendingPick | null>> {
         const sources = await services.photoPicker.getPendingPhotos();
         return sources.length > 0 ? { target, sources } : null;
     };
-}
-
-/** Reopens the screen of a pick that outlived the app's process, with the picked photos. */
-export function usePickRecovery(): void {
-    const dispatch = useAppDispatch();
-    const navigation = useNavigation();
-    useEffect(() => {
-        dispatch(takePendingPick()).then((pick) => {
-            if (pick?.target.screen === 'GarmentEditor') {
-                const { garmentId } = pick.target;
-                navigation.navigate('GarmentEditor', { garmentId, sources: pick.sources });
-            } else if (pick) {
-                navigation.navigate('Import', { sources: pick.sources });
-            }
-        }, console.warn);
-    }, [dispatch, navigation]);
 }

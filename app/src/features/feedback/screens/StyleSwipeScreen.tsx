@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StackHeader } from '../../components/core/Header';
-import { Screen } from '../../components/core/Screen';
-import { StateView } from '../../components/core/StateView';
-import { Text } from '../../components/core/Text';
-import type { ScreenProps } from '../../navigation/routes';
-import { SwipeDeck } from './components/SwipeDeck';
+import { StackHeader } from '../../../components/core/Header';
+import { Screen } from '../../../components/core/Screen';
+import { StateView } from '../../../components/core/StateView';
+import { Text } from '../../../components/core/Text';
+import type { ScreenProps } from '../../../navigation/routes';
+import { SwipeDeck } from '../components/SwipeDeck';
 
 const CARD_COUNT = 12;
 
