@@ -50,6 +50,7 @@ export function Chip({
                 weight="medium"
                 colour={contentColour}
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
                 style={styles.label}
             >
                 {label}

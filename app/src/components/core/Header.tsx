@@ -52,7 +52,12 @@ export function TabHeader({ title, overline, subtitle, trailing }: TabHeaderProp
         <View style={styles.tabHeader}>
             <View style={styles.tabTitles}>
                 {overline ? (
-                    <Text variant="label" colour="textSecondary" numberOfLines={1}>
+                    <Text
+                        variant="label"
+                        colour="textSecondary"
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                    >
                         {overline}
                     </Text>
                 ) : null}

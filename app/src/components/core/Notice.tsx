@@ -48,7 +48,13 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
                     onPress={() => action.onPress()}
                     style={styles.action}
                 >
-                    <Text variant="label" weight="semiBold" colour={foreground} isCentred>
+                    <Text
+                        variant="label"
+                        weight="semiBold"
+                        colour={foreground}
+                        maxFontSizeMultiplier={1.4}
+                        isCentred
+                    >
                         {action.label}
                     </Text>
                 </Touchable>

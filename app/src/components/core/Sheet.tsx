@@ -63,7 +63,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
     return (
         <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-            <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+            {/* The root takes the initial keyboard focus, while the controls are still off screen. */}
+            <GestureHandlerRootView
+                tabIndex={-1}
+                style={styles.fill}
+                onAccessibilityEscape={onClose}
+            >
                 <BottomSheet
                     {...NOT_ACCESSIBLE}
                     enablePanDownToClose

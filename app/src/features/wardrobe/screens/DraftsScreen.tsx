@@ -112,12 +112,6 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
             header={<StackHeader title={t('drafts.title')} trailing={discardButton} />}
             footer={footer}
         >
-            <View style={styles.status}>
-                <ImportProgressView />
-                <Text variant="label" colour="textSecondary">
-                    {t(pendingIds.size > 0 ? 'drafts.pendingHint' : 'drafts.hint')}
-                </Text>
-            </View>
             <FlashList
                 data={drafts}
                 numColumns={GRID_COLUMN_COUNT}
@@ -126,6 +120,14 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
                 contentContainerStyle={GRID_CONTENT_STYLE}
                 ListHeaderComponent={ImportFailures}
                 ListHeaderComponentStyle={failures.length > 0 && styles.failures}
+                ListHeaderComponent={
+                    <View style={styles.status}>
+                        <ImportProgressView />
+                        <Text variant="label" colour="textSecondary">
+                            {t(pendingIds.size > 0 ? 'drafts.pendingHint' : 'drafts.hint')}
+                        </Text>
+                    </View>
+                }
                 ListEmptyComponent={
                     <View style={styles.skeletons}>
                         {Array.from({ length: GRID_COLUMN_COUNT }, (_, index) => (
@@ -151,7 +153,7 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-    status: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+    status: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
     failures: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
     skeletons: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
     skeleton: { flex: 1, aspectRatio: TILE_ASPECT_RATIO },
