@@ -16,7 +16,7 @@ import { VARIANTS, type Variant } from './variants';
 const ANIMATION_DURATION_MS = 700;
 
 function createSceneContext(variant: Variant, capture: SceneContext['capture']): SceneContext {
-    const { width, height, isDark, language } = variant;
+    const { width, height, isDark, language, hasLargeText } = variant;
     return {
         language,
         t: i18n.t,
@@ -28,6 +28,12 @@ function createSceneContext(variant: Variant, capture: SceneContext['capture']):
                 isDark,
                 locale: language === 'en' ? 'en-GB' : language,
                 ...options,
+                async prepare(page: Page) {
+                    if (hasLargeText) {
+                        await page.addInitScript({ path: join(__dirname, 'largeText.js') });
+                    }
+                    await options?.prepare?.(page);
+                },
             };
             if (user === null) {
                 return openPage(pageOptions);

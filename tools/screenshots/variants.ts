@@ -5,6 +5,8 @@ export interface Variant {
     height: number;
     isDark: boolean;
     language: Language;
+    /** Approximates a system text size of 200%. */
+    hasLargeText?: boolean;
 }
 
 const LARGE_PHONE = { width: 430, height: 932 };
@@ -15,4 +17,5 @@ export const VARIANTS: Record<string, Variant> = {
     'dark-430': { ...LARGE_PHONE, isDark: true, language: 'en' },
     'light-320': { ...SMALL_PHONE, isDark: false, language: 'en' },
     'dark-320-de': { ...SMALL_PHONE, isDark: true, language: 'de' },
+    'large-text': { width: 375, height: 812, isDark: false, language: 'en', hasLargeText: true },
 };
