@@ -36,6 +36,8 @@ export function callFunction<Input, Output>(
         }
         if (contract.consents.length > 0) {
             await dispatch(syncConsent());
+            // The user or another phone may have withdrawn a consent during the sync.
+            assertConsents(getState(), contract.consents);
         }
         try {
             return await dispatch(sendCall(contract, input, requestId));

@@ -291,6 +291,18 @@ describe('callFunction', () => {
         expect(services.callableClient.calls).toEqual([]);
     });
 
+    it('sends nothing if the consent is withdrawn while the profile syncs', async () => {
+        const { store, services } = await createTestStore();
+        services.callableClient.setHandler(removeBackgroundContract, () => CUTOUT);
+        store.dispatch(updateProfile({ photoConsent: true }));
+
+        const call = store.dispatch(callFunction(removeBackgroundContract, { photoKey: 'photo' }));
+        store.dispatch(updateProfile({ photoConsent: false }));
+
+        await expect(call).rejects.toMatchObject({ reason: 'photoConsentRequired' });
+        expect(services.callableClient.calls).toEqual([]);
+    });
+
     it('syncs a consent just given before it calls', async () => {
         const { store, services } = await createTestStore();
         let serverProfile;
