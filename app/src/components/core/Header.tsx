@@ -29,6 +29,7 @@ export function StackHeader({ title, trailing, onBack }: StackHeaderProps): Reac
                 role={title ? 'heading' : undefined}
                 variant="heading"
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
                 isCentred
                 style={styles.stackTitle}
             >

@@ -38,21 +38,37 @@ export function ListRow({
 }: ListRowProps): ReactElement {
     const isCheckbox = isChecked !== undefined;
     const hasChevron = onPress !== undefined && !isCheckbox && !isDestructive && !trailing;
+    // Beside a value or a control, larger text would break in the middle of a word.
+    const maxFontScale = value || trailing ? 1.6 : 2;
     const content = (
         <>
             {icon ? <Icon name={icon} colour={isDestructive ? 'error' : 'primary'} /> : leading}
             <View style={styles.texts}>
-                <Text weight="medium" colour={isDestructive ? 'error' : 'text'}>
+                <Text
+                    weight="medium"
+                    colour={isDestructive ? 'error' : 'text'}
+                    maxFontSizeMultiplier={maxFontScale}
+                >
                     {title}
                 </Text>
                 {subtitle ? (
-                    <Text variant="label" colour="textSecondary">
+                    <Text
+                        variant="label"
+                        colour="textSecondary"
+                        maxFontSizeMultiplier={maxFontScale}
+                    >
                         {subtitle}
                     </Text>
                 ) : null}
             </View>
             {value ? (
-                <Text variant="label" colour="textSecondary" numberOfLines={2} style={styles.value}>
+                <Text
+                    variant="label"
+                    colour="textSecondary"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={maxFontScale}
+                    style={styles.value}
+                >
                     {value}
                 </Text>
             ) : null}

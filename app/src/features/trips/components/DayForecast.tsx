@@ -63,7 +63,12 @@ export function DayForecast({ trip, date, forecast, now }: DayForecastProps): Re
                     colour="textSecondary"
                 />
             )}
-            <Text variant="label" weight="medium" colour={summary ? 'text' : 'textSecondary'}>
+            <Text
+                variant="label"
+                weight="medium"
+                colour={summary ? 'text' : 'textSecondary'}
+                maxFontSizeMultiplier={1.4}
+            >
                 {temperatures ? `${temperatures.high} / ${temperatures.low}` : '–'}
             </Text>
         </View>

@@ -89,7 +89,12 @@ export function TripSummary({ trip, sections, tips }: TripSummaryProps): ReactEl
                         <View style={styles.switch}>
                             <TravelModeSwitch trip={trip} />
                         </View>
-                        <Text aria-hidden variant="caption" colour="textSecondary">
+                        <Text
+                            aria-hidden
+                            variant="caption"
+                            colour="textSecondary"
+                            maxFontSizeMultiplier={1.4}
+                        >
                             {t('travelMode.title')}
                         </Text>
                     </View>
