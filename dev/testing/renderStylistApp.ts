@@ -1,14 +1,13 @@
-import { suggestOnPhone } from '@lapel/app/src/features/outfits/requestThunks';
 import {
     rateOutfitContract,
     suggestOutfitsContract,
-    type SuggestOutfitsOutput,
+    toSuggestOutfitsOutput,
 } from '@lapel/domain/contracts/outfits';
 import { getWeatherContract } from '@lapel/domain/contracts/weather';
 import { getCurrentUsage } from '@lapel/domain/plans/usage';
 import type { Profile } from '@lapel/domain/profile/profile';
-import type { SuggestionInput } from '@lapel/domain/stylist/inputs';
 import { rateOutfit } from '@lapel/domain/stylist/rateOutfit';
+import { suggestOutfits } from '@lapel/domain/stylist/suggestOutfits';
 import type { Forecast } from '@lapel/domain/weather/forecast';
 
 import { buildProfile } from './factories';
@@ -23,17 +22,6 @@ export interface StylistAppOptions extends TestStoreOptions {
     forecast?: Forecast;
     usedRequestCount?: number;
     stylingNote?: string;
-}
-
-function answerRequest(
-    input: SuggestionInput,
-    requestId: string,
-    stylingNote: string | null,
-): SuggestOutfitsOutput {
-    const output = suggestOnPhone(input, requestId);
-    return output.kind === 'noOutfit'
-        ? output
-        : { ...output, outfits: output.outfits.map((outfit) => ({ ...outfit, stylingNote })) };
 }
 
 /**
@@ -53,7 +41,8 @@ export function renderStylistApp({
     accountReader.setUsage({ outfitRequests: usedRequestCount });
     callableClient.setHandler(
         suggestOutfitsContract,
-        (input, { requestId }) => answerRequest(input, requestId, stylingNote ?? null),
+        (input, { requestId }) =>
+            toSuggestOutfitsOutput(suggestOutfits(input), requestId, () => stylingNote ?? null),
         {
             ...getCurrentUsage(null, TEST_NOW, TEST_TIME_ZONE),
             outfitRequests: usedRequestCount + 1,

@@ -1,6 +1,5 @@
 import { useLaundryTasks } from '../features/laundry/useLaundryTasks';
 import { useNotificationsTasks } from '../features/notifications/useNotificationsTasks';
-import { useOutfitsTasks } from '../features/outfits/useOutfitsTasks';
 import { usePhotosTasks } from '../features/photos/usePhotosTasks';
 import { useSubscriptionTasks } from '../features/subscription/useSubscriptionTasks';
 import { useSyncTasks } from '../features/sync/useSyncTasks';
@@ -11,7 +10,6 @@ import { useWeatherTasks } from '../features/weather/useWeatherTasks';
 export function BackgroundTasks(): null {
     useLaundryTasks();
     useNotificationsTasks();
-    useOutfitsTasks();
     usePhotosTasks();
     useSubscriptionTasks();
     useSyncTasks();

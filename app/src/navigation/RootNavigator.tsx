@@ -4,7 +4,6 @@ import type { ComponentType, ReactElement } from 'react';
 import { authRoutes } from '../features/auth/authRoutes';
 import { feedbackRoutes } from '../features/feedback/feedbackRoutes';
 import { historyRoutes } from '../features/history/historyRoutes';
-import { laundryRoutes } from '../features/laundry/laundryRoutes';
 import { notificationsRoutes } from '../features/notifications/notificationsRoutes';
 import { onboardingRoutes } from '../features/onboarding/onboardingRoutes';
 import { outfitsRoutes } from '../features/outfits/outfitsRoutes';
@@ -34,7 +33,6 @@ const ROUTES_BY_STAGE = {
         RejectedOperations: RejectedOperationsScreen,
         ...feedbackRoutes,
         ...historyRoutes,
-        ...laundryRoutes,
         ...notificationsRoutes,
         ...outfitsRoutes,
         ...photosRoutes,

@@ -5,7 +5,6 @@ import type { ComponentType } from 'react';
 import type { AuthParams } from '../features/auth/authRoutes';
 import type { FeedbackParams } from '../features/feedback/feedbackRoutes';
 import type { HistoryParams } from '../features/history/historyRoutes';
-import type { LaundryParams } from '../features/laundry/laundryRoutes';
 import type { NotificationsParams } from '../features/notifications/notificationsRoutes';
 import type { OnboardingParams } from '../features/onboarding/onboardingRoutes';
 import type { OutfitsParams } from '../features/outfits/outfitsRoutes';
@@ -36,7 +35,6 @@ export type RootParams = CoreParams &
     AuthParams &
     FeedbackParams &
     HistoryParams &
-    LaundryParams &
     NotificationsParams &
     OnboardingParams &
     OutfitsParams &

@@ -50,3 +50,21 @@ export function callFunction<Input, Output>(
         }
     };
 }
+
+/** Where the server cannot be reached, answers with `runLocally`: the same engine on the phone. */
+export function callFunctionOrRunLocally<Input, Output>(
+    contract: Contract<Input, Output>,
+    runLocally: (input: Input) => Output,
+    input: Input,
+): AppThunk<Promise<Output>> {
+    return async (dispatch) => {
+        try {
+            return await dispatch(callFunction(contract, input));
+        } catch (error) {
+            if (getErrorReason(error) !== 'offline') {
+                throw error;
+            }
+            return runLocally(input);
+        }
+    };
+}

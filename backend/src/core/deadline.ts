@@ -10,7 +10,7 @@ export async function runWithDeadline<Result>(
     const deadline = startedAt + SERVER_DEADLINE_MS;
     const controller = new AbortController();
     const timeoutError = new AppError('timeout', `No result within ${SERVER_DEADLINE_MS} ms`);
-    let timer: NodeJS.Timeout | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<never>((_resolve, reject) => {
         timer = setTimeout(() => {
             reject(timeoutError);

@@ -8,6 +8,8 @@ import {
     outfitAnalysisSchema,
     styledOutfitSchema,
     suggestionSchema,
+    type SuggestionResult,
+    type WearWeather,
 } from '../stylist/results';
 import { defineContract } from './contract';
 
@@ -25,7 +27,7 @@ export type SuggestedOutfit = z.infer<typeof suggestedOutfitSchema>;
 const MAX_REQUEST_ID_PREFIX_LENGTH = 120;
 
 /** A retried request yields the same ids, online and offline. */
-export function getSuggestedOutfitId(requestId: string, outfitIndex: number): string {
+function getSuggestedOutfitId(requestId: string, outfitIndex: number): string {
     return `${requestId.slice(0, MAX_REQUEST_ID_PREFIX_LENGTH)}-${outfitIndex}`;
 }
 
@@ -34,6 +36,23 @@ export const suggestOutfitsOutputSchema = z.discriminatedUnion('kind', [
     noOutfitSchema,
 ]);
 export type SuggestOutfitsOutput = z.infer<typeof suggestOutfitsOutputSchema>;
+
+/** Gives each outfit of `result` its id and its note. */
+export function toSuggestOutfitsOutput(
+    result: SuggestionResult,
+    requestId: string,
+    writeNote: (itemIds: string[], weather: WearWeather | null) => string | null = () => null,
+): SuggestOutfitsOutput {
+    if (result.kind === 'noOutfit') {
+        return result;
+    }
+    const outfits = result.outfits.map((outfit, index) => ({
+        ...outfit,
+        id: getSuggestedOutfitId(requestId, index),
+        stylingNote: writeNote(outfit.itemIds, result.weather),
+    }));
+    return { ...result, outfits };
+}
 
 export const suggestOutfitsContract = defineContract({
     name: 'suggestOutfits',

@@ -77,3 +77,12 @@ const labsByColour: Partial<Record<Colour, Lab>> = {};
 export function getColourLab(colour: Colour): Lab {
     return (labsByColour[colour] ??= convert.hex.lab.raw(PALETTE[colour].hex));
 }
+
+/** The CIE76 colour difference. A `lightnessWeight` below 1 discounts folds and shadows. */
+export function getLabDistance(first: Lab, second: Lab, lightnessWeight = 1): number {
+    return Math.sqrt(
+        ((first[0] - second[0]) * lightnessWeight) ** 2 +
+            (first[1] - second[1]) ** 2 +
+            (first[2] - second[2]) ** 2,
+    );
+}

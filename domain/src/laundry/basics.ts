@@ -1,4 +1,4 @@
-import { getColourLab } from '../garments/colours';
+import { getColourLab, getLabDistance } from '../garments/colours';
 import { isAvailable, type Garment } from '../garments/garment';
 import type { GarmentType } from '../garments/garmentTypes';
 
@@ -36,14 +36,12 @@ export function listNeededTypes(
     return hasType(SOCK_SHOE_TYPES) ? ['socks', 'underwear', 'bra'] : ['underwear', 'bra'];
 }
 
-function getColourDistance(first: Garment, second: Garment | undefined): number {
+function getMainColourDistance(first: Garment, second: Garment | undefined): number {
     const [firstColour, secondColour] = [first.colours[0], second?.colours[0]];
     if (firstColour === undefined || secondColour === undefined) {
         return 0;
     }
-    const [lightness, a, b] = getColourLab(firstColour);
-    const [otherLightness, otherA, otherB] = getColourLab(secondColour);
-    return Math.hypot(lightness - otherLightness, a - otherA, b - otherB);
+    return getLabDistance(getColourLab(firstColour), getColourLab(secondColour));
 }
 
 /** Socks follow sports shoes, and otherwise the trousers or skirt. */
@@ -68,7 +66,7 @@ export function chooseBasics({
     const reference = findColourReference(pieces);
     const compareBasics = (first: Garment, second: Garment): number =>
         Number(packedIds.has(second.id)) - Number(packedIds.has(first.id)) ||
-        getColourDistance(first, reference) - getColourDistance(second, reference) ||
+        getMainColourDistance(first, reference) - getMainColourDistance(second, reference) ||
         (first.lastWornAt ?? 0) - (second.lastWornAt ?? 0) ||
         first.id.localeCompare(second.id);
     return listNeededTypes(pieces, cleanBasics)

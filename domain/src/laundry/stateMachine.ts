@@ -116,20 +116,28 @@ export function isDueForWash({ wearsPerWash, wearCountSinceWash }: Garment): boo
     return wearsPerWash !== null && wearCountSinceWash >= wearsPerWash;
 }
 
-/** Sends the worn pieces in `washIds` to Dirty and puts the other worn pieces back. */
+/** Sends the pieces in `washIds` to Dirty, whatever their state, and puts the other worn pieces back. */
+export function createWashOrPutBackChanges(
+    garments: readonly Garment[],
+    washIds: readonly string[],
+    timestamp: number,
+): Change[] {
+    return garments.flatMap((garment) =>
+        createLaundryChanges(
+            [garment],
+            washIds.includes(garment.id)
+                ? { type: 'setState', state: 'dirty', timestamp }
+                : { type: 'putBack' },
+        ),
+    );
+}
+
+/** `createWashOrPutBackChanges` for the pieces that are still worn. */
 export function createSortingChanges(
     garments: readonly Garment[],
     washIds: readonly string[],
     timestamp: number,
 ): Change[] {
-    return garments
-        .filter(({ laundryState }) => laundryState === 'worn')
-        .flatMap((garment) =>
-            createLaundryChanges(
-                [garment],
-                washIds.includes(garment.id)
-                    ? { type: 'setState', state: 'dirty', timestamp }
-                    : { type: 'putBack' },
-            ),
-        );
+    const wornGarments = garments.filter(({ laundryState }) => laundryState === 'worn');
+    return createWashOrPutBackChanges(wornGarments, washIds, timestamp);
 }

@@ -1,6 +1,6 @@
 import { countDaysBetween, getLocalDate } from '../core/dates';
 import type { Garment } from '../garments/garment';
-import { createLaundryChanges, isDueForWash } from '../laundry/stateMachine';
+import { createWashOrPutBackChanges, isDueForWash } from '../laundry/stateMachine';
 import { updateDocument, type Change } from '../sync/change';
 import { listSectionGarments, listTickedGarments, type PackingSection } from './packingList';
 import { isInLaundry } from './schedule';
@@ -39,13 +39,6 @@ export function createUnpackingChanges(
 ): Change[] {
     return [
         updateDocument('trips', tripId, { unpackedAt: timestamp }),
-        ...garments.flatMap((garment) =>
-            createLaundryChanges(
-                [garment],
-                washIds.includes(garment.id)
-                    ? { type: 'setState', state: 'dirty', timestamp }
-                    : { type: 'putBack' },
-            ),
-        ),
+        ...createWashOrPutBackChanges(garments, washIds, timestamp),
     ];
 }

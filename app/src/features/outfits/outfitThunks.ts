@@ -1,6 +1,5 @@
 import { rateOutfitContract } from '@lapel/domain/contracts/outfits';
 import { getLocalDate } from '@lapel/domain/core/dates';
-import { getErrorReason } from '@lapel/domain/core/errors';
 import type { FeedbackTag } from '@lapel/domain/outfits/feedback';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { EMPTY_REQUEST, type OutfitRequest } from '@lapel/domain/requests/outfitRequest';
@@ -8,7 +7,7 @@ import { rateOutfit } from '@lapel/domain/stylist/rateOutfit';
 import type { OutfitAnalysis, StyledOutfit } from '@lapel/domain/stylist/results';
 import { createDocument, updateDocument, type Change } from '@lapel/domain/sync/change';
 
-import { callFunction } from '../../store/callFunction';
+import { callFunctionOrRunLocally } from '../../store/callFunction';
 import { createId } from '../../store/createId';
 import type { RootState } from '../../store/rootReducer';
 import type { AppThunk } from '../../store/types';
@@ -89,14 +88,7 @@ export function analyseOutfit(
         // A fixed seed gives the same outfit the same score each time.
         const context = selectStylistContext(state, { now: services.clock.now(), seed: 0 });
         const input = { itemIds, request, context, garments: selectStylistGarments(state) };
-        try {
-            return await dispatch(callFunction(rateOutfitContract, input));
-        } catch (error) {
-            if (getErrorReason(error) !== 'offline') {
-                throw error;
-            }
-            return rateOutfit(input);
-        }
+        return dispatch(callFunctionOrRunLocally(rateOutfitContract, rateOutfit, input));
     };
 }
 

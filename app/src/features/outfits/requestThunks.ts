@@ -1,6 +1,6 @@
 import {
-    getSuggestedOutfitId,
     suggestOutfitsContract,
+    toSuggestOutfitsOutput,
     type SuggestOutfitsOutput,
 } from '@lapel/domain/contracts/outfits';
 import { getLocalDate } from '@lapel/domain/core/dates';
@@ -112,17 +112,8 @@ function selectInput(
     };
 }
 
-export function suggestOnPhone(input: SuggestionInput, requestId: string): SuggestOutfitsOutput {
-    const result = suggestOutfits(input);
-    if (result.kind === 'noOutfit') {
-        return result;
-    }
-    const outfits = result.outfits.map((outfit, index) => ({
-        ...outfit,
-        id: getSuggestedOutfitId(requestId, index),
-        stylingNote: null,
-    }));
-    return { ...result, outfits };
+function suggestOnPhone(input: SuggestionInput, requestId: string): SuggestOutfitsOutput {
+    return toSuggestOutfitsOutput(suggestOutfits(input), requestId);
 }
 
 /** Throws the reason that opens the consent explanation or the paywall. */

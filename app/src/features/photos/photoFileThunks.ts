@@ -1,5 +1,5 @@
 import { AppError } from '@lapel/domain/core/errors';
-import { MAX_MEDIA_BASE64_LENGTH, MAX_PHOTO_PIXEL_COUNT } from '@lapel/domain/core/limits';
+import { MAX_MEDIA_BYTE_COUNT, MAX_PHOTO_PIXEL_COUNT } from '@lapel/domain/core/limits';
 import {
     chooseImageFormat,
     getImageFileName,
@@ -11,8 +11,6 @@ import type { AppThunk } from '../../store/types';
 import { selectDocumentsById } from '../sync/syncSelectors';
 import { DELETION_DELAY_MS, selectImages } from './photosSelectors';
 import { imagesChanged, imagesRemoved, imageStored, type LocalImage } from './photosSlice';
-
-const MAX_FILE_BYTE_COUNT = (MAX_MEDIA_BASE64_LENGTH / 4) * 3;
 
 /** Bounds the full-size files that the server also has. Thumbnails are kept, for offline use. */
 export const MAX_CACHE_BYTE_COUNT = 150_000_000;
@@ -80,11 +78,11 @@ export function storePhoto(source: ImageSource, photoId: string): AppThunk<Promi
         for (const encoding of PHOTO_ENCODINGS) {
             const options = { ...encoding, format };
             const { uri } = await services.imageEncoder.encodeImage(source.uri, options);
-            if ((await dispatch(storeImage(uri, image))) <= MAX_FILE_BYTE_COUNT) {
+            if ((await dispatch(storeImage(uri, image))) <= MAX_MEDIA_BYTE_COUNT) {
                 return;
             }
         }
-        throw new AppError('photoUnsupported', `${photoId} exceeds ${MAX_FILE_BYTE_COUNT} bytes`);
+        throw new AppError('photoUnsupported', `${photoId} exceeds ${MAX_MEDIA_BYTE_COUNT} bytes`);
     };
 }
 

@@ -1,11 +1,10 @@
-import type { Contract } from '@lapel/domain/contracts/contract';
 import {
     completeSuitcaseContract,
     reviewSuitcaseContract,
     seasonNoteContract,
     tripTipsContract,
 } from '@lapel/domain/contracts/trips';
-import { getErrorReason, ignoreAppError } from '@lapel/domain/core/errors';
+import { ignoreAppError } from '@lapel/domain/core/errors';
 import { hashText } from '@lapel/domain/core/random';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import type { StyledOutfit } from '@lapel/domain/stylist/results';
@@ -19,7 +18,7 @@ import { listDatesBeyondForecast } from '@lapel/domain/trips/tripDates';
 import { getTripTips } from '@lapel/domain/trips/tripTips';
 import { shallowEqual } from 'react-redux';
 
-import { assertConsents, callFunction } from '../../store/callFunction';
+import { assertConsents, callFunction, callFunctionOrRunLocally } from '../../store/callFunction';
 import type { RootState } from '../../store/rootReducer';
 import type { AppThunk } from '../../store/types';
 import { selectStylistContext } from '../outfits/stylistSelectors';
@@ -78,24 +77,6 @@ function selectPackingInput(state: RootState, trip: Trip, now: number): PackingI
     });
 }
 
-/** Offline, the phone runs the same engine as the server. */
-function runEngine<Output>(
-    contract: Contract<PackingInput, Output>,
-    runLocally: (input: PackingInput) => Output,
-    input: PackingInput,
-): AppThunk<Promise<Output>> {
-    return async (dispatch) => {
-        try {
-            return await dispatch(callFunction(contract, input));
-        } catch (error) {
-            if (getErrorReason(error) !== 'offline') {
-                throw error;
-            }
-            return runLocally(input);
-        }
-    };
-}
-
 export function completeTripSuitcase(
     trip: Trip,
 ): AppThunk<Promise<{ addedCount: number; undoChanges: Change[] }>> {
@@ -103,7 +84,7 @@ export function completeTripSuitcase(
         await dispatch(loadWeather(trip));
         const input = selectPackingInput(getState(), trip, services.clock.now());
         const { additions } = await dispatch(
-            runEngine(completeSuitcaseContract, completeSuitcase, input),
+            callFunctionOrRunLocally(completeSuitcaseContract, completeSuitcase, input),
         );
         const garmentIds = additions.map(({ garmentId }) => garmentId);
         return {
@@ -123,8 +104,8 @@ export function refreshAdvice(trip: Trip): AppThunk<Promise<void>> {
         const input = selectPackingInput(state, trip, now);
         const suitcaseInput = { ...input, listedIds: selectSuitcaseIds(state, trip, now) };
         const [{ tips }, { warnings }] = await Promise.all([
-            dispatch(runEngine(tripTipsContract, getTripTips, suitcaseInput)),
-            dispatch(runEngine(reviewSuitcaseContract, reviewSuitcase, input)),
+            dispatch(callFunctionOrRunLocally(tripTipsContract, getTripTips, suitcaseInput)),
+            dispatch(callFunctionOrRunLocally(reviewSuitcaseContract, reviewSuitcase, input)),
         ]);
         const latestTrip = selectDocument(getState(), 'trips', trip.id);
         if (latestTrip && selectAdviceSourceHash(getState(), latestTrip, now) === sourceHash) {

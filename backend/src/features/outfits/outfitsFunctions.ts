@@ -1,7 +1,7 @@
 import {
-    getSuggestedOutfitId,
     rateOutfitContract,
     suggestOutfitsContract,
+    toSuggestOutfitsOutput,
     type StylingNote,
     type SuggestOutfitsOutput,
 } from '@lapel/domain/contracts/outfits';
@@ -19,24 +19,20 @@ function handleSuggestion(
     input: SuggestionInput,
     { uid, plan, requestId, now, writeOnCommit }: CallContext,
 ): SuggestOutfitsOutput {
-    const result = suggestOutfits(input);
-    if (result.kind === 'noOutfit') {
-        return result;
+    const output = toSuggestOutfitsOutput(suggestOutfits(input), requestId, (itemIds, weather) =>
+        plan === 'stylist' ? writeStylingNote(input, itemIds, weather) : null,
+    );
+    if (output.kind === 'noOutfit') {
+        return output;
     }
-    const outfits = result.outfits.map((outfit, index) => ({
-        ...outfit,
-        id: getSuggestedOutfitId(requestId, index),
-        stylingNote:
-            plan === 'stylist' ? writeStylingNote(input, outfit.itemIds, result.weather) : null,
-    }));
     const notes = getAccountReference(firestore, uid).collection('stylingNotes');
-    for (const { id, stylingNote } of outfits) {
+    for (const { id, stylingNote } of output.outfits) {
         if (stylingNote !== null) {
             const note: StylingNote = { text: stylingNote, createdAt: now };
             writeOnCommit((transaction) => transaction.set(notes.doc(id), note));
         }
     }
-    return { ...result, outfits };
+    return output;
 }
 
 export function createOutfitsFunctions(dependencies: CoreDependencies): Callables {

@@ -1,5 +1,0 @@
-import type { Routes } from '../../navigation/routes';
-
-export type LaundryParams = Record<never, never>;
-
-export const laundryRoutes: Routes<LaundryParams> = {};
