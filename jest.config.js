@@ -6,6 +6,8 @@ const nodeProject = {
     testEnvironment: 'node',
     transform: { '\\.tsx?$': '@swc/jest' },
     modulePathIgnorePatterns: ['/dist/'],
+    // Looking up a global in Jest's sandbox is slow enough to dominate numeric loops.
+    sandboxInjectedGlobals: ['Math'],
 };
 
 module.exports = {

@@ -19,7 +19,7 @@ export interface Candidate {
     garment: DescribedGarment;
     /** The garment's signature that is closest to the region's. */
     signature: Signature;
-    features: number[];
+    features: Float32Array;
     probability: number;
 }
 
@@ -84,23 +84,26 @@ function getPairFeatures(
     closest: Signature,
     distances: number[],
     { scales }: MatchModel,
-): number[] {
+): Float32Array {
     const penalties = litSignature.map((value, index) =>
         getPenalty(value - (closest[index] ?? 0), scales[index] ?? 1),
     );
     const meanPenalty = penalties.reduce((sum, penalty) => sum + penalty) / SIGNATURE_LENGTH;
     const medianDistance = distances[Math.floor(distances.length / 2)] ?? 0;
-    return [
-        ...penalties.map((penalty) => -penalty),
+    const otherFeatures = [
         meanPenalty * (region.shapeFeatures[0] ?? 0),
         (medianDistance - (distances[0] ?? 0)) / 4,
         ...region.shapeFeatures,
         1,
     ];
+    const features = new Float32Array(SIGNATURE_LENGTH + otherFeatures.length);
+    penalties.forEach((penalty, index) => (features[index] = -penalty));
+    features.set(otherFeatures, SIGNATURE_LENGTH);
+    return features;
 }
 
 /** A softmax over the feature vectors and "none of these", whose score is 0. */
-export function getProbabilities(featureVectors: number[][], weights: number[]): number[] {
+export function getProbabilities(featureVectors: Float32Array[], weights: number[]): number[] {
     const odds = featureVectors.map((features) => {
         let score = 0;
         for (let index = 0; index < weights.length; index++) {
