@@ -1,12 +1,12 @@
 import { getColourFamily } from '../garments/colours';
-import { isAvailable } from '../garments/garment';
+import { isAvailable, isInWardrobe } from '../garments/garment';
 import type { OutfitRequest } from '../requests/outfitRequest';
 import { isWhiteDress } from './factors/plan';
 import type { StylistInput } from './inputs';
 import { canWearTogether, createLayout } from './layout';
 import { preparePieces, type Piece } from './piece';
 import { canFillSlot, listMissingSlots } from './slots';
-import { isOfTypes } from './wishes';
+import { isOfTypes } from './inclusions';
 
 /** The wardrobe, divided by the hard constraints. */
 export interface Candidates {
@@ -56,9 +56,7 @@ function selectPinnedPieces(pieces: Piece[], input: StylistInput): Piece[] {
 }
 
 export function filterCandidates(input: StylistInput): Candidates {
-    const ownedPieces = preparePieces(
-        input.garments.filter((garment) => garment.deletedAt === null && !garment.isDraft),
-    );
+    const ownedPieces = preparePieces(input.garments.filter(isInWardrobe));
     const allowedPieces = selectPinnedPieces(
         ownedPieces.filter((piece) => !isExcluded(piece, input.request)),
         input,

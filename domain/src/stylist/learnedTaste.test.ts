@@ -11,8 +11,9 @@ const pieces = [buildPiece('hoodie', 'red'), buildPiece('jeans', 'black')];
 it('halves the suggestions that simulated users dislike within 30 entries', () => {
     const rates = [1, 2].map(simulateLearning);
 
-    const sum = (key: 'before' | 'after') => rates.reduce((total, rate) => total + rate[key], 0);
-    expect(sum('after')).toBeLessThan(sum('before') / 2);
+    const sumRates = (key: 'before' | 'after') =>
+        rates.reduce((total, rate) => total + rate[key], 0);
+    expect(sumRates('after')).toBeLessThan(sumRates('before') / 2);
 });
 
 it('lets wear feedback outweigh a swipe', () => {

@@ -59,7 +59,7 @@ function listJudgedTraits({ kind, tags, pieces }: FeedbackEntry): Trait[] {
         : traits;
 }
 
-/** Logistic regression, so that a trait is not blamed for the company that it kept. */
+/** Logistic regression, which separates the effects of traits that occur together. */
 function fitTraitWeights(feedback: readonly FeedbackEntry[]): Map<Trait, number> {
     const parametersByTrait = new Map<Trait, { weight: number }>();
     const examples = feedback.map((entry, index): Example => {

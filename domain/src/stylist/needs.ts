@@ -1,3 +1,4 @@
+import { clampValue } from '../core/numbers';
 import type { OutfitRequest } from '../requests/outfitRequest';
 import type { StylistContext } from './context';
 import { learnTaste, type LearnedTaste } from './learnedTaste';
@@ -38,16 +39,12 @@ const SPORT_TEMP_GAIN_C = 9;
 const INDOOR_TEMPS_C = { min: 19, max: 27 };
 const FROST_ONSET_C = 6;
 
-function clamp(value: number, min: number, max: number): number {
-    return Math.min(max, Math.max(min, value));
-}
-
 /** The UTCI clothing model, which is nearly flat below 0 °C and so gets a term for frost. */
 function getTargetClo(tempC: number): number {
-    const modelTempC = clamp(tempC, -10, 35);
+    const modelTempC = clampValue(tempC, -10, 35);
     const modelClo =
         1.372 - 0.01866 * modelTempC - 0.0004849 * modelTempC ** 2 - 0.000009333 * modelTempC ** 3;
-    const frostClo = 0.016 * clamp(FROST_ONSET_C - tempC, 0, 22);
+    const frostClo = 0.016 * clampValue(FROST_ONSET_C - tempC, 0, 22);
     return Math.max(0.3, modelClo + frostClo);
 }
 
@@ -75,7 +72,7 @@ function getClimate(
         (request.warmth ? REQUESTED_TEMP_SHIFTS_C[request.warmth] : 0) +
         (request.occasion === 'sport' ? SPORT_TEMP_GAIN_C : 0);
     const adjustTemp = (tempC: number): number =>
-        (isIndoors ? clamp(tempC, INDOOR_TEMPS_C.min, INDOOR_TEMPS_C.max) : tempC) + shiftC;
+        (isIndoors ? clampValue(tempC, INDOOR_TEMPS_C.min, INDOOR_TEMPS_C.max) : tempC) + shiftC;
     const coldestC = adjustTemp(lowC);
     const warmestC = adjustTemp(highC);
     return {
@@ -100,7 +97,7 @@ export function createNeeds(context: StylistContext, request: OutfitRequest): Ne
         context,
         request,
         dressCode,
-        formality: clamp(formality, 1, 4.5),
+        formality: clampValue(formality, 1, 4.5),
         formalityTolerance: request.formality ? REQUESTED_FORMALITY_TOLERANCE : dressCode.tolerance,
         forecast,
         climate: getClimate(forecast, request, taste),

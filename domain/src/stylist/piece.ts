@@ -1,3 +1,4 @@
+import { clampValue } from '../core/numbers';
 import { hashText } from '../core/random';
 import type { Fit, Material, Pattern } from '../garments/attributes';
 import { getColourFamily, type ColourFamily } from '../garments/colours';
@@ -209,9 +210,9 @@ function preparePiece<Source extends StylistGarment>(
         isPatterned: pattern !== null && pattern !== 'solid' && type !== 'sunglasses',
         likelyMaterial,
         clo: typeClo * cloFactor * (1 + CLO_GAIN_PER_WARMTH_LEVEL * warmthOffset),
-        formality: Math.min(5, Math.max(1, garment.formality + formalityShift)),
+        formality: clampValue(garment.formality + formalityShift, 1, 5),
         volume: FIT_VOLUMES[garment.fit ?? (type === 'leggings' ? 'slim' : 'regular')],
-        season: Math.min(1, Math.max(-1, season)),
+        season: clampValue(season, -1, 1),
         isRainproof: garment.isWaterResistant && material !== 'suede',
         traits: listTraits(garment),
     };
@@ -242,4 +243,14 @@ export function sortByPosition<Item extends Piece>(pieces: readonly Item[]): Ite
 /** Returns the material only where it may be stated as a fact: set, and not estimated. */
 export function getKnownMaterial({ garment }: Piece): Material | null {
     return garment.estimatedFields.includes('material') ? null : garment.material;
+}
+
+/** Returns a filter that accepts one piece of each batch, and none of the batches of `seenPieces`. */
+export function createBatchFilter(seenPieces: readonly Piece[] = []): (piece: Piece) => boolean {
+    const seenHashes = new Set(seenPieces.map(({ identityHash }) => identityHash));
+    return ({ identityHash }) => {
+        const isNew = !seenHashes.has(identityHash);
+        seenHashes.add(identityHash);
+        return isNew;
+    };
 }

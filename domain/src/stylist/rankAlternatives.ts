@@ -2,7 +2,7 @@ import { createExplainer } from './explanation/explainer';
 import { createHistory } from './history';
 import type { OutfitInput } from './inputs';
 import { canWearTogether, createLayout } from './layout';
-import type { Piece } from './piece';
+import { createBatchFilter, type Piece } from './piece';
 import type { StyledOutfit } from './results';
 import { canFillSlot, getSlotInOutfit } from './slots';
 import { prepareOutfit, type PreparedOutfit } from './styleOutfit';
@@ -33,15 +33,15 @@ export function rankReplacements(
             ? piece.position === replacedPiece.position
             : slot !== null && canFillSlot(piece, slot);
     // An identical piece of the same batch is an alternative only to one that is not clean.
-    const seenHashes = new Set(
-        replacedPiece.garment.laundryState === 'clean' ? [replacedPiece.identityHash] : [],
+    const isFirstOfBatch = createBatchFilter(
+        replacedPiece.garment.laundryState === 'clean' ? [replacedPiece] : [],
     );
     return candidates.usablePieces
         .filter(
             (piece) =>
                 isInSlot(piece) && !keptPieces.some((kept) => kept.position === piece.position),
         )
-        .filter(({ identityHash }) => seenHashes.size < seenHashes.add(identityHash).size)
+        .filter(isFirstOfBatch)
         .map((piece) => ({ piece, pieces: [...keptPieces, piece] }))
         .filter(
             (replacement) =>

@@ -12,7 +12,7 @@ import { convertToRating, sumPenalties, type Finding } from './scorer';
 import { prepareOutfit, type PreparedOutfit } from './styleOutfit';
 import { toWearWeather } from './wearForecast';
 
-interface Change {
+interface OutfitEdit {
     removedPiece: Piece | null;
     addedPiece: Piece | null;
     rating: number;
@@ -30,7 +30,7 @@ function getFactorScores(findings: readonly Finding[]): Record<Factor, number> {
     return Object.fromEntries(entries) as Record<Factor, number>;
 }
 
-function listChanges(outfit: PreparedOutfit): Change[] {
+function listOutfitEdits(outfit: PreparedOutfit): OutfitEdit[] {
     const { candidates, scorer, pieces } = outfit;
     const swaps = pieces.flatMap((removedPiece) =>
         rankReplacements(outfit, removedPiece)
@@ -57,7 +57,7 @@ function listChanges(outfit: PreparedOutfit): Change[] {
 
 function findBestSwap(outfit: PreparedOutfit): OutfitAnalysis['bestSwap'] {
     const { scorer, pieces } = outfit;
-    const [best] = listChanges(outfit).sort((first, second) => second.rating - first.rating);
+    const [best] = listOutfitEdits(outfit).sort((first, second) => second.rating - first.rating);
     if (best === undefined || best.rating < scorer.getRating(pieces) + MIN_SWAP_RATING_GAIN) {
         return null;
     }
@@ -73,7 +73,7 @@ function findBestSwap(outfit: PreparedOutfit): OutfitAnalysis['bestSwap'] {
         addId: addedPiece?.garment.id ?? null,
         rating: roundRating(best.rating),
         text: writer.write(messageId, {
-            ...(removedPiece && { a: writer.name(removedPiece) }),
+            ...(removedPiece && { a: writer.namePiece(removedPiece) }),
             ...(addedPiece && { b: writer.nameWithColour(addedPiece) }),
         }),
     };

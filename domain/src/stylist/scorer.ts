@@ -80,15 +80,15 @@ function getAffinityFinding(pieces: readonly Piece[], needs: Needs): Finding {
     const penalty = getAffinityPenalty(totalAffinity, needs);
     const hiddenTop = getHiddenTop(createLayout(pieces));
     const isUncommon = totalAffinity < 0 && penalty >= MIN_UNCOMMON_PENALTY;
-    const culprits = pairs.find(
+    const flawedPieces = pairs.find(
         ({ pair, affinity }) =>
             isUncommon && affinity < 0 && pair.every((piece) => piece !== hiddenTop),
     )?.pair;
     return {
         factor: 'affinity',
-        flaw: culprits ? 'uncommonPair' : null,
+        flaw: flawedPieces ? 'uncommonPair' : null,
         penalty,
-        pieces: culprits ?? [],
+        pieces: flawedPieces ?? [],
     };
 }
 
@@ -98,9 +98,9 @@ function listFindings(unsortedPieces: readonly Piece[], needs: Needs): Finding[]
     const totalProminence = pieces.reduce((sum, { prominence }) => sum + prominence, 0);
     const findings = [getAffinityFinding(pieces, needs)];
     for (const { factor, checkPiece, checkPair, checkOutfit, getAveragedPenalty } of RULES) {
-        const report: Report = (flaw, penalty, ...culprits) => {
+        const report: Report = (flaw, penalty, ...flawedPieces) => {
             if (penalty > 0) {
-                const pieces = culprits.filter((piece) => piece !== undefined);
+                const pieces = flawedPieces.filter((piece) => piece !== undefined);
                 findings.push({ factor, flaw, penalty, pieces });
             }
         };

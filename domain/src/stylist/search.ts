@@ -1,3 +1,4 @@
+import { clampValue } from '../core/numbers';
 import { createLayout, isWearable, setPiece, type Layout } from './layout';
 import { POSITIONS, type Piece, type Position } from './piece';
 import type { Scorer } from './scorer';
@@ -114,8 +115,8 @@ function runBeam<Item extends Piece>(search: Search<Item>): Candidate<Item>[] {
         beam = selectBeam(candidates, widthPerStructure, 2 * width);
     });
 
-    const dressedCandidates = beam.map(({ pieces }) => evaluate(pieces, null));
-    const shodCandidates = selectBeam(dressedCandidates, widthPerStructure, width).flatMap(
+    const layeredCandidates = beam.map(({ pieces }) => evaluate(pieces, null));
+    const candidatesWithShoes = selectBeam(layeredCandidates, widthPerStructure, width).flatMap(
         ({ pieces }) => {
             const extensions = listExtensions(pieces, 'shoes');
             const options = extensions.length > 0 ? extensions : [pieces];
@@ -126,7 +127,7 @@ function runBeam<Item extends Piece>(search: Search<Item>): Candidate<Item>[] {
             );
         },
     );
-    return selectBeam(shodCandidates, 2 * breadth, breadth * FINALIST_COUNT);
+    return selectBeam(candidatesWithShoes, 2 * breadth, breadth * FINALIST_COUNT);
 }
 
 /** Adds, replaces or removes one piece at a time until nothing improves. Accessories enter here. */
@@ -170,7 +171,7 @@ function refineCandidate<Item extends Piece>(
 function getBreadth(shortlists: ReadonlyMap<Position, readonly Piece[]>): number {
     const pieceCount = [...shortlists.values()].reduce((sum, { length }) => sum + length, 0);
     const breadth = Math.floor((FULL_SHORTLIST_PIECE_COUNT / pieceCount) ** 3);
-    return Math.min(MAX_BREADTH, Math.max(1, breadth));
+    return clampValue(breadth, 1, MAX_BREADTH);
 }
 
 /**

@@ -98,10 +98,3 @@ export function getHueDistance(first: Shade, second: Shade): number {
     const distance = Math.abs(first.hue - second.hue);
     return Math.min(distance, 360 - distance);
 }
-
-/** The CIE76 colour difference. */
-export function getColourDistance({ lab: first }: Shade, { lab: second }: Shade): number {
-    return Math.sqrt(
-        (first[0] - second[0]) ** 2 + (first[1] - second[1]) ** 2 + (first[2] - second[2]) ** 2,
-    );
-}

@@ -1,4 +1,4 @@
-import type { Piece, Position } from './piece';
+import { createBatchFilter, type Piece, type Position } from './piece';
 import type { Scorer } from './scorer';
 
 const SHORTLIST_LENGTHS: Partial<Record<Position, number>> = {
@@ -17,7 +17,7 @@ const MAX_UNPRUNED_PIECE_COUNT = 45;
 
 const REPEATED_TYPE_COST = 0.015;
 const REPEATED_LOOK_COST = 0.04;
-const CONTENDERS_PER_ENTRY = 12;
+const CANDIDATES_PER_ENTRY = 12;
 const SEED_COST = 0.012;
 
 /** Estimates the whole-outfit penalties that `piece` tends to bring or remove. */
@@ -32,16 +32,16 @@ function estimateOutfitPenalty(piece: Piece, { needs }: Scorer): number {
     return penalty;
 }
 
-function pickVaried<Item extends Piece>(
+function selectVariedPieces<Item extends Piece>(
     entries: { piece: Item; cost: number }[],
     length: number,
 ): Item[] {
     const counts = new Map<string, number>();
-    const identityHashes = new Set<number>();
+    const isFirstOfBatch = createBatchFilter();
     const distinctEntries = entries
         .sort((first, second) => first.cost - second.cost)
-        .filter(({ piece }) => identityHashes.size < identityHashes.add(piece.identityHash).size)
-        .slice(0, CONTENDERS_PER_ENTRY * length);
+        .filter(({ piece }) => isFirstOfBatch(piece))
+        .slice(0, CANDIDATES_PER_ENTRY * length);
     for (const entry of distinctEntries) {
         const { type, look } = entry.piece;
         const typeCount = counts.get(type) ?? 0;
@@ -86,7 +86,10 @@ export function createShortlists<Item extends Piece>(
         const length = SHORTLIST_LENGTHS[position] ?? ACCESSORY_SHORTLIST_LENGTH;
         shortlists.set(
             position,
-            pickVaried(entries, pieces.length > MAX_UNPRUNED_PIECE_COUNT ? length : Infinity),
+            selectVariedPieces(
+                entries,
+                pieces.length > MAX_UNPRUNED_PIECE_COUNT ? length : Infinity,
+            ),
         );
     }
     for (const piece of lockedPieces) {

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { garmentSchema, type Garment } from '../garments/garment';
+import { garmentSchema, isInWardrobe, type Garment } from '../garments/garment';
 import { getSlot } from './slots';
 
 /** The fields that the engine reads. A whole `Garment` is assignable to it. */
@@ -29,7 +29,7 @@ export type StylistGarment = z.infer<typeof stylistGarmentSchema>;
 
 /** Whether the garment can be a visible piece of an outfit, once it is clean. */
 export function isStylable(garment: Garment): boolean {
-    return garment.deletedAt === null && !garment.isDraft && getSlot(garment) !== null;
+    return isInWardrobe(garment) && getSlot(garment) !== null;
 }
 
 /** Copies the fields by hand, because parsing 2,000 garments takes a phone tens of milliseconds. */

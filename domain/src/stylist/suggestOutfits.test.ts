@@ -22,13 +22,13 @@ const loafers = buildPiece('loafers', 'brown');
 const boots = buildPiece('boots', 'black', { material: 'leather' });
 const wardrobe = [shirt, tShirt, blouse, sweater, jeans, trousers, skirt, coat, loafers, boots];
 
-function suggest(overrides: Partial<SuggestionInput>) {
+function getSuggestion(overrides: Partial<SuggestionInput>) {
     const context = buildStylistContext({ hours: buildHours([20]) });
     return suggestOutfits({ garments: wardrobe, request: buildRequest(), context, ...overrides });
 }
 
 function listOutfits(overrides: Partial<SuggestionInput>) {
-    const result = suggest(overrides);
+    const result = getSuggestion(overrides);
     if (result.kind === 'noOutfit') {
         throw new Error(`Expected an outfit, got: ${result.message}`);
     }
@@ -39,7 +39,7 @@ function getBestOutfit(overrides: Partial<SuggestionInput>) {
     return listOutfits(overrides)[0]!;
 }
 
-function soil(garments: Garment[], ...dirtyGarments: Garment[]): Garment[] {
+function markDirty(garments: Garment[], ...dirtyGarments: Garment[]): Garment[] {
     return garments.map((garment) =>
         dirtyGarments.includes(garment) ? { ...garment, laundryState: 'dirty' } : garment,
     );
@@ -52,7 +52,9 @@ describe('weather', () => {
             request: buildRequest({ occasion: 'dinner', dayOffset: 1 }),
         };
 
-        expect(suggest(input)).toMatchObject({ weather: { date: '2027-01-13', minTempC: 8 } });
+        expect(getSuggestion(input)).toMatchObject({
+            weather: { date: '2027-01-13', minTempC: 8 },
+        });
         expect(getBestOutfit(input).itemIds).toContain(coat.id);
     });
 
@@ -70,7 +72,9 @@ describe('weather', () => {
             now: STYLIST_NOW + 15 * HOUR_MS,
         });
 
-        expect(suggest({ context, request: buildRequest({ occasion: 'work' }) })).toMatchObject({
+        expect(
+            getSuggestion({ context, request: buildRequest({ occasion: 'work' }) }),
+        ).toMatchObject({
             weather: { date: '2027-01-13' },
         });
     });
@@ -94,7 +98,7 @@ describe('weather', () => {
 
     it('gives the warmest outfit in a frost and says that the coat is in the laundry', () => {
         const { itemIds, gaps } = getBestOutfit({
-            garments: soil([shirt, tShirt, sweater, jeans, skirt, coat, loafers, boots], coat),
+            garments: markDirty([shirt, tShirt, sweater, jeans, skirt, coat, loafers, boots], coat),
             context: buildStylistContext({ hours: buildHours([-5]) }),
         });
 
@@ -165,13 +169,13 @@ describe('variety', () => {
             dismissedOutfits: [[shirt.id, jeans.id, loafers.id]],
         });
 
-        expect(suggest({ garments: [shirt, jeans, loafers], context })).toMatchObject({
+        expect(getSuggestion({ garments: [shirt, jeans, loafers], context })).toMatchObject({
             cause: 'exhausted',
         });
     });
 
     it('gives the same result for the same input', () => {
-        expect(suggest({})).toEqual(suggest({}));
+        expect(getSuggestion({})).toEqual(getSuggestion({}));
     });
 });
 
@@ -221,7 +225,7 @@ describe('priorities', () => {
         });
         const request = buildRequest({ excludeColours: ['white'] });
 
-        expect(suggest({ garments: [stripedTop, jeans, loafers], request })).toMatchObject({
+        expect(getSuggestion({ garments: [stripedTop, jeans, loafers], request })).toMatchObject({
             missingSlots: ['top'],
         });
     });
@@ -238,7 +242,7 @@ describe('gaps', () => {
     it('says that a requested piece is in the laundry', () => {
         const request = buildRequest({ includeGarmentIds: [skirt.id] });
 
-        expect(getBestOutfit({ garments: soil(wardrobe, skirt), request }).gaps).toEqual([
+        expect(getBestOutfit({ garments: markDirty(wardrobe, skirt), request }).gaps).toEqual([
             { kind: 'pieceUnavailable', text: 'The navy skirt is in the laundry.' },
         ]);
     });
@@ -252,8 +256,8 @@ describe('gaps', () => {
     });
 
     it('names the pinned pieces when all are dirty', () => {
-        const result = suggest({
-            garments: soil(wardrobe, shirt, jeans),
+        const result = getSuggestion({
+            garments: markDirty(wardrobe, shirt, jeans),
             pinnedIds: [shirt.id, jeans.id],
         });
 
@@ -266,7 +270,7 @@ describe('gaps', () => {
     });
 
     it('names the slots that two pinned tops leave open and offers to fill them', () => {
-        expect(suggest({ pinnedIds: [shirt.id, tShirt.id] })).toMatchObject({
+        expect(getSuggestion({ pinnedIds: [shirt.id, tShirt.id] })).toMatchObject({
             cause: 'missingSlots',
             missingSlots: ['bottom', 'shoes'],
             canFillFromWardrobe: true,
@@ -280,14 +284,16 @@ describe('gaps', () => {
     });
 
     it('names the laundry when no bottom is clean', () => {
-        expect(suggest({ garments: soil([shirt, jeans, loafers], jeans) })).toMatchObject({
+        expect(
+            getSuggestion({ garments: markDirty([shirt, jeans, loafers], jeans) }),
+        ).toMatchObject({
             message:
                 'There isn’t enough to make this outfit. It still needs a bottom. Not clean right now: “denim jeans”.',
         });
     });
 
     it('explains an empty wardrobe', () => {
-        expect(suggest({ garments: [] })).toMatchObject({
+        expect(getSuggestion({ garments: [] })).toMatchObject({
             missingSlots: ['top', 'bottom', 'shoes'],
         });
     });

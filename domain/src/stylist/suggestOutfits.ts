@@ -9,7 +9,7 @@ import type { SuggestionResult } from './results';
 import { createScorer, type Scorer } from './scorer';
 import { searchOutfit, type SearchResult } from './search';
 import { toWearWeather } from './wearForecast';
-import { getWishCost, isRequested } from './wishes';
+import { getInclusionCost, isRequested } from './inclusions';
 
 const MAX_OUTFIT_COUNT = 3;
 
@@ -51,7 +51,7 @@ function searchDistinctOutfits(
             lockedPieces,
             getPieceCost: history.getPieceCost,
             getOutfitCost: (layout) =>
-                history.getOutfitCost(layout) + getWishCost(layout.pieces, request),
+                history.getOutfitCost(layout) + getInclusionCost(layout.pieces, request),
             isPreferred: (piece) => isRequested(piece, request),
         });
         if (result === null || history.isBanned(createLayout(result.pieces))) {
@@ -69,8 +69,8 @@ function searchDistinctOutfits(
         history.addShown(result.pieces, SIBLING_PIECE_COST);
     }
     // The first stays first: it is the best once the request and recent outfits are counted.
-    const runnersUp = results.splice(1).sort((first, second) => second.rating - first.rating);
-    return [...results, ...runnersUp];
+    const laterResults = results.splice(1).sort((first, second) => second.rating - first.rating);
+    return [...results, ...laterResults];
 }
 
 /** Returns up to three outfits that differ in their main pieces, or says why there is none. */

@@ -1,7 +1,7 @@
 import { createLayout, type Layout } from '../stylist/layout';
 import type { Position } from '../stylist/piece';
 import { searchOutfit } from '../stylist/search';
-import { getWishCost, isRequested } from '../stylist/wishes';
+import { getInclusionCost, isRequested } from '../stylist/inclusions';
 import { listPiecesById, type Activity, type Itinerary, type PackingPiece } from './itinerary';
 import type { PackingGarment } from './packingInput';
 
@@ -108,7 +108,7 @@ export function getPlanCost({ request }: Activity, { pieces }: Pick<Layout, 'pie
     const missingIds = request.includeGarmentIds.filter(
         (id) => !pieces.some(({ garment }) => garment.id === id),
     );
-    return getWishCost(pieces, request) + MISSING_NAMED_PIECE_COST * missingIds.length;
+    return getInclusionCost(pieces, request) + MISSING_NAMED_PIECE_COST * missingIds.length;
 }
 
 function hasBareKnit({ knit, top, dress }: Layout): boolean {

@@ -148,7 +148,7 @@ export function getTripTips(input: PackingInput): TripTips {
             ...generalTips,
         ];
         lastIndexes.set(tip.id, index);
-        const a = tip.piece && writer.name(tip.piece);
+        const a = tip.piece && writer.namePiece(tip.piece);
         return writeTripMessage(language, tip.id, { a, count: `${tip.dayCount}` });
     }
 

@@ -146,8 +146,8 @@ export function writeStylingNote(
         .slice(0, MAX_TIP_COUNT)
         .map(([id, a, b]) =>
             fillTemplate(STYLING_TIPS[id][context.profile.language], {
-                a: writer.name(a),
-                b: b && writer.name(b),
+                a: writer.namePiece(a),
+                b: b && writer.namePiece(b),
             }),
         )
         .join(' ');

@@ -57,8 +57,8 @@ function findEchoClaims({ layout, visiblePieces, writer }: Subject, addClaim: Ad
         if (echo !== undefined) {
             const [follower, leader] = print.isAccessory ? [print, echo] : [echo, print];
             addClaim('colourEcho', echo.shade.colour === 'black' ? 0.55 : 0.82, {
-                a: writer.name(follower),
-                b: writer.name(leader),
+                a: writer.namePiece(follower),
+                b: writer.namePiece(leader),
                 colour: writer.nameColour(echo.shade.colour),
             });
         }
@@ -68,11 +68,14 @@ function findEchoClaims({ layout, visiblePieces, writer }: Subject, addClaim: Ad
         ({ type, shade }) => (type === 'belt' || type === 'bag') && shade === shoes?.shade,
     );
     if (shoes !== null && leather !== undefined) {
-        addClaim('accessoryEcho', 0.52, { a: writer.name(leather), b: writer.name(shoes) });
+        addClaim('accessoryEcho', 0.52, {
+            a: writer.namePiece(leather),
+            b: writer.namePiece(shoes),
+        });
     }
     const isSuit = hasShade(blazer) && bottom?.type === 'trousers' && bottom.shade === blazer.shade;
     if (isSuit && !blazer.isPatterned && !bottom.isPatterned) {
-        addClaim('matchingSuit', 0.8, { a: writer.name(blazer), b: writer.name(bottom) });
+        addClaim('matchingSuit', 0.8, { a: writer.namePiece(blazer), b: writer.namePiece(bottom) });
     }
 }
 

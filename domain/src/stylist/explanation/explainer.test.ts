@@ -17,7 +17,7 @@ import { MESSAGES } from './writer';
 const shorts = buildPiece('shorts', 'beige');
 const sandals = buildPiece('sandals', 'tan');
 
-function explain(garments: Garment[], context: StylistContext): string {
+function getExplanation(garments: Garment[], context: StylistContext): string {
     const itemIds = garments.map(({ id }) => id);
     const { headline, reasons } = styleOutfit({
         garments,
@@ -36,14 +36,14 @@ describe('sentences', () => {
         const context = buildStylistContext({ ...hotDay, profile: { language } });
 
         expect(
-            explain([buildPiece('tShirt', 'red', { name }), shorts, sandals], context),
+            getExplanation([buildPiece('tShirt', 'red', { name }), shorts, sandals], context),
         ).toContain(name);
     });
 
     it('state a material that the user set', () => {
         const shirt = buildPiece('shirt', 'white', { material: 'linen' });
 
-        expect(explain([shirt, shorts, sandals], hotDay)).toContain('linen');
+        expect(getExplanation([shirt, shorts, sandals], hotDay)).toContain('linen');
     });
 
     it('never state an estimated material', () => {
@@ -52,14 +52,16 @@ describe('sentences', () => {
             estimatedFields: ['material'],
         });
 
-        expect(explain([shirt, shorts, sandals], hotDay)).not.toContain('linen');
+        expect(getExplanation([shirt, shorts, sandals], hotDay)).not.toContain('linen');
     });
 
     it('do not praise a print that a sweater hides', () => {
         const tShirt = buildPiece('tShirt', 'red', { pattern: 'striped' });
         const outfit = [buildPiece('sweater', 'navy'), tShirt, buildPiece('chinos', 'beige')];
 
-        expect(explain(outfit, buildStylistContext())).not.toMatch(/T-shirt|stripes|\bred\b/i);
+        expect(getExplanation(outfit, buildStylistContext())).not.toMatch(
+            /T-shirt|stripes|\bred\b/i,
+        );
     });
 
     it('use the user’s temperature unit', () => {
@@ -68,7 +70,9 @@ describe('sentences', () => {
             profile: { temperatureUnit: 'fahrenheit' },
         });
 
-        expect(explain([buildPiece('tShirt', 'red'), shorts, sandals], context)).toContain('86°');
+        expect(getExplanation([buildPiece('tShirt', 'red'), shorts, sandals], context)).toContain(
+            '86°',
+        );
     });
 });
 

@@ -1,3 +1,4 @@
+import { clampValue } from '../../core/numbers';
 import { isAvailable } from '../../garments/garment';
 import type { Factor, Reason } from '../../outfits/outfit';
 import { getRatingBand, roundRating } from '../../outfits/rating';
@@ -37,11 +38,11 @@ const CLAIM_FINDERS: readonly [Factor, ClaimFinder][] = [
 ];
 
 /** Compliments on texture, taste or novelty would be tactless for a funeral. */
-const SOBER_FACTORS: readonly Factor[] = ['weather', 'colour', 'layers', 'plan'];
+const FUNERAL_FACTORS: readonly Factor[] = ['weather', 'colour', 'layers', 'plan'];
 
 const MIN_REASON_COUNT = 2;
 const MAX_REASON_COUNT = 3;
-const RIVALS_PER_PIECE = 2;
+const ALTERNATIVES_PER_PIECE = 2;
 const MAX_MARGIN_BONUS = 0.2;
 const REPEATED_MESSAGE_DISCOUNT = 0.12;
 const REPEATED_PIECE_DISCOUNT = 0.1;
@@ -57,16 +58,16 @@ function getFactorMargins(
     scorer: Scorer,
     { usablePieces }: Candidates,
 ): Map<Factor, number> {
-    const rivalOutfits = pieces
+    const alternativeOutfits = pieces
         .filter(({ isAccessory }) => !isAccessory)
         .flatMap((piece) => {
-            const rivals = usablePieces.filter(
-                (rival) => rival.position === piece.position && rival !== piece,
+            const alternatives = usablePieces.filter(
+                (alternative) => alternative.position === piece.position && alternative !== piece,
             );
-            const step = Math.ceil(rivals.length / RIVALS_PER_PIECE);
-            return rivals
+            const step = Math.ceil(alternatives.length / ALTERNATIVES_PER_PIECE);
+            return alternatives
                 .filter((_, index) => index % step === 0)
-                .map((rival) => setPiece(pieces, rival));
+                .map((alternative) => setPiece(pieces, alternative));
         });
     const margins = new Map<Factor, number>();
     const addPenalties = (terms: readonly Finding[], weight: number): void =>
@@ -74,8 +75,8 @@ function getFactorMargins(
             margins.set(factor, (margins.get(factor) ?? 0) + weight * penalty),
         );
     addPenalties(findings, -1);
-    rivalOutfits.forEach((outfit) =>
-        addPenalties(scorer.listFindings(outfit), 1 / rivalOutfits.length),
+    alternativeOutfits.forEach((outfit) =>
+        addPenalties(scorer.listFindings(outfit), 1 / alternativeOutfits.length),
     );
     return margins;
 }
@@ -84,7 +85,7 @@ function listClaims(subject: Subject): Claim[] {
     const claims: Claim[] = [];
     const isFuneral = subject.needs.request.occasion === 'funeral';
     const finders = CLAIM_FINDERS.filter(
-        ([factor]) => !isFuneral || SOBER_FACTORS.includes(factor),
+        ([factor]) => !isFuneral || FUNERAL_FACTORS.includes(factor),
     );
     for (const [factor, findClaims] of finders) {
         findClaims(subject, (id, salience, parameters) =>
@@ -126,16 +127,23 @@ function selectClaims(claims: readonly Claim[], getBonus: (claim: Claim) => numb
 }
 
 /** The lower the rating, the more of the explanation goes to what is wrong. */
-function combineReasons(merits: Reason[], faults: Reason[], rating: number): Reason[] {
+function combineReasons(
+    positiveReasons: Reason[],
+    negativeReasons: Reason[],
+    rating: number,
+): Reason[] {
     const band = getRatingBand(rating);
     if (band === 'red') {
-        return [...faults.slice(0, MIN_REASON_COUNT), ...merits.slice(0, 1)];
+        return [...negativeReasons.slice(0, MIN_REASON_COUNT), ...positiveReasons.slice(0, 1)];
     }
-    return band === 'green' && merits.length >= MIN_REASON_COUNT
-        ? merits
+    return band === 'green' && positiveReasons.length >= MIN_REASON_COUNT
+        ? positiveReasons
         : [
-              ...merits.slice(0, faults.length > 0 ? MIN_REASON_COUNT : undefined),
-              ...faults.slice(0, 1),
+              ...positiveReasons.slice(
+                  0,
+                  negativeReasons.length > 0 ? MIN_REASON_COUNT : undefined,
+              ),
+              ...negativeReasons.slice(0, 1),
           ];
 }
 
@@ -179,10 +187,10 @@ export function createExplainer(
         const claims = selectClaims(
             listClaims(subject),
             ({ factor, id }) =>
-                Math.min(MAX_MARGIN_BONUS, Math.max(0, 2 * (margins.get(factor) ?? 0))) -
+                clampValue(2 * (margins.get(factor) ?? 0), 0, MAX_MARGIN_BONUS) -
                 REPEATED_MESSAGE_DISCOUNT * (useCounts.get(id) ?? 0),
         );
-        const merits = claims.map(({ factor, id, parameters }): Reason => {
+        const positiveReasons = claims.map(({ factor, id, parameters }): Reason => {
             const useCount = useCounts.get(id) ?? 0;
             useCounts.set(id, useCount + 1);
             return {
@@ -192,10 +200,10 @@ export function createExplainer(
         });
 
         const gaps = listGapNotices(pieces, namedPieces, scorer, candidates);
-        const faults = describeFlaws(findings, needs, writer).filter(
+        const negativeReasons = describeFlaws(findings, needs, writer).filter(
             ({ text }) => !gaps.some((gap) => gap.text.startsWith(text)),
         );
-        const reasons = combineReasons(merits, faults, rating);
+        const reasons = combineReasons(positiveReasons, negativeReasons, rating);
         const fillers = reasons.length < MIN_REASON_COUNT ? describeAvailability(subject) : [];
         return {
             itemIds: pieces.map(({ garment }) => garment.id),

@@ -35,7 +35,7 @@ export function describeFlaw(
         return null;
     }
     const [a, b] = pieces.map(
-        FLAWS_NAMING_COLOURS.includes(flaw) ? writer.nameWithColour : writer.name,
+        FLAWS_NAMING_COLOURS.includes(flaw) ? writer.nameWithColour : writer.namePiece,
     );
     const isSnow = flaw === 'noRainLayer' && forecast?.firstWetHour?.symbol === 'snow';
     return writer.write(isSnow ? 'noSnowLayer' : flaw, {

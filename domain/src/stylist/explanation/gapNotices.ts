@@ -6,7 +6,7 @@ import { createLayout, isWearable, setPiece } from '../layout';
 import type { Piece } from '../piece';
 import type { Gap } from '../results';
 import type { Scorer } from '../scorer';
-import { listMissingColours, listMissingTypes } from '../wishes';
+import { listMissingColours, listMissingTypes } from '../inclusions';
 import { describeFlaw } from './flaws';
 import { createWriter } from './writer';
 

@@ -31,7 +31,10 @@ export function findProportionClaims({ layout, writer }: Subject, addClaim: AddC
     const loosePiece = pieces.find(({ volume }) => volume > 0);
     const slimPiece = pieces.find(({ volume }) => volume < 0);
     if (loosePiece && slimPiece) {
-        addClaim('volumeBalanced', 0.62, { a: writer.name(slimPiece), b: writer.name(loosePiece) });
+        addClaim('volumeBalanced', 0.62, {
+            a: writer.namePiece(slimPiece),
+            b: writer.namePiece(loosePiece),
+        });
     }
 }
 
@@ -41,11 +44,14 @@ export function findLayerClaims({ layout, writer, hasFlaw }: Subject, addClaim: 
         return;
     }
     if (knit?.type === 'sweater' && top?.type === 'shirt') {
-        addClaim('collarUnderKnit', 0.55, { a: writer.name(top), b: writer.name(knit) });
+        addClaim('collarUnderKnit', 0.55, { a: writer.namePiece(top), b: writer.namePiece(knit) });
     }
     const softLayer = getVisibleTop(layout);
     if (blazer && softLayer && softLayer.formality <= 3 && blazer.formality > softLayer.formality) {
-        addClaim('blazerStructure', 0.5, { a: writer.name(blazer), b: writer.name(softLayer) });
+        addClaim('blazerStructure', 0.5, {
+            a: writer.namePiece(blazer),
+            b: writer.namePiece(softLayer),
+        });
     }
 }
 
@@ -65,7 +71,7 @@ export function findTextureClaims(subject: Subject, addClaim: AddClaim): void {
         isPatternKnown &&
         layout.pieces.length > 2
     ) {
-        addClaim('singlePattern', print.isAccessory ? 0.4 : 0.6, { a: writer.name(print) });
+        addClaim('singlePattern', print.isAccessory ? 0.4 : 0.6, { a: writer.namePiece(print) });
     }
 
     const materials = listMainPieces(subject)
@@ -101,19 +107,25 @@ export function findPlanClaims(subject: Subject, addClaim: AddClaim): void {
     const partner = occasion === 'lounge' ? bottom : occasion === 'travel' ? shoes : lowerPiece;
     if (occasion !== null && upperPiece && partner) {
         addClaim(occasion, occasion === 'everyday' ? 0.4 : 0.7, {
-            a: writer.name(upperPiece),
-            b: writer.name(partner),
+            a: writer.namePiece(upperPiece),
+            b: writer.namePiece(partner),
         });
     }
     const smartPiece = [blazer, shoes].find((piece) => piece !== null && piece.formality >= 3.5);
     if (smartPiece && bottom?.type === 'jeans') {
-        addClaim('jeansDressedUp', 0.58, { a: writer.name(smartPiece), b: writer.name(bottom) });
+        addClaim('jeansDressedUp', 0.58, {
+            a: writer.namePiece(smartPiece),
+            b: writer.namePiece(bottom),
+        });
     }
     const tailoredPiece = [blazer, dress, bottom].find(
         (piece) => piece !== null && piece.formality >= 3,
     );
     if (tailoredPiece && shoes?.type === 'sneakers' && tailoredPiece.type !== 'chinos') {
-        addClaim('dressedDown', 0.55, { a: writer.name(shoes), b: writer.name(tailoredPiece) });
+        addClaim('dressedDown', 0.55, {
+            a: writer.namePiece(shoes),
+            b: writer.namePiece(tailoredPiece),
+        });
     }
 }
 
@@ -125,7 +137,7 @@ export function findAffinityClaims(subject: Subject, addClaim: AddClaim): void {
     );
     const isSound = !(['affinity', 'colour', 'plan'] as const).some(subject.hasFlaw);
     if (base && partner && isSound) {
-        addClaim('classicPieces', 0.3, { a: writer.name(partner), b: writer.name(base) });
+        addClaim('classicPieces', 0.3, { a: writer.namePiece(partner), b: writer.namePiece(base) });
     }
 }
 
@@ -160,7 +172,7 @@ export function findRotationClaims(subject: Subject, addClaim: AddClaim): void {
             const id = weekCount > MAX_IDLE_WEEK_COUNT ? 'idleForMonths' : 'idleForWeeks';
             const salience =
                 0.3 + 0.1 * Math.min(1, piece.prominence) + 0.025 * Math.min(weekCount, 12);
-            addClaim(id, salience, { a: subject.writer.name(piece), count: `${weekCount}` });
+            addClaim(id, salience, { a: subject.writer.namePiece(piece), count: `${weekCount}` });
         }
     }
 }

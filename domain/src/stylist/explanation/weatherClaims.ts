@@ -21,11 +21,11 @@ function findRainClaims(
     if (firstWetHour === null || !outer?.isRainproof) {
         return;
     }
-    const parameters = { ...writer.describeHour(firstWetHour), a: writer.name(outer) };
+    const parameters = { ...writer.describeHour(firstWetHour), a: writer.namePiece(outer) };
     if (firstWetHour.symbol === 'snow') {
         addClaim('snowCovered', 1, parameters);
     } else if (shoes?.isRainproof) {
-        addClaim('rainAndPuddles', 1, { ...parameters, b: writer.name(shoes) });
+        addClaim('rainAndPuddles', 1, { ...parameters, b: writer.namePiece(shoes) });
     } else {
         addClaim('rainCovered', 1, parameters);
     }
@@ -44,7 +44,7 @@ function findLayerClaims(
     if (outermost === undefined || coldestHour.tempC > MILD_TEMP_C + 2) {
         return;
     }
-    const parameters = { ...writer.describeHour(coldestHour), a: writer.name(outermost) };
+    const parameters = { ...writer.describeHour(coldestHour), a: writer.namePiece(outermost) };
     const salience = coldestHour.tempC < COLD_TEMP_C ? 0.8 : 0.6;
     const isWindy =
         (coldestHour.windMs ?? 0) >= STRONG_WIND_MS &&
@@ -59,7 +59,7 @@ function findLayerClaims(
         addClaim('windCovered', 0.85, { ...parameters, felt });
     }
     if (inner !== undefined && inner.clo >= 0.25 && inner.position !== 'dress') {
-        addClaim('layersWarm', salience, { ...parameters, b: writer.name(inner) });
+        addClaim('layersWarm', salience, { ...parameters, b: writer.namePiece(inner) });
     } else if (outermost.clo >= 0.25 && outermost.position !== 'dress') {
         addClaim('layerWarm', salience, parameters);
     }
@@ -87,7 +87,7 @@ function findHeatClaims(
 
         addClaim(linenPiece ? 'linenInHeat' : 'lightInHeat', 0.85, {
             ...hottestHour,
-            a: writer.name(linenPiece ?? top),
+            a: writer.namePiece(linenPiece ?? top),
         });
     } else if (forecast.minTempC >= MILD_TEMP_C && forecast.minTempC < HOT_TEMP_C) {
         const { temp } = writer.describeHour({ ...forecast.coldestHour, tempC: forecast.minTempC });

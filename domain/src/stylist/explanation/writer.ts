@@ -29,7 +29,7 @@ export interface Writer {
     /** Returns text for the middle of a sentence. */
     writeFragment(id: MessageId, parameters?: TemplateParameters): string;
     /** "The blazer", with as much more as tells it from the other mentioned pieces. */
-    name(piece: Piece): Phrase;
+    namePiece(piece: Piece): Phrase;
     nameWithColour(piece: Piece): Phrase;
     nameColour(colour: Colour): Phrase;
     /** The garments' own names, quoted. */
@@ -63,12 +63,12 @@ export function createWriter(
         return fillTemplate(bindPunctuation(template), parameters);
     }
 
-    function namePiece(piece: Piece, isColourShown: boolean): Phrase {
-        const namesakes = mentionedPieces.filter(
+    function createPiecePhrase(piece: Piece, isColourShown: boolean): Phrase {
+        const sameTypePieces = mentionedPieces.filter(
             (other) => other !== piece && other.type === piece.type,
         );
-        const isAmbiguous = namesakes.some(({ shade }) => shade === piece.shade);
-        const detail = isColourShown || namesakes.length > 0 ? 'colour' : 'type';
+        const isAmbiguous = sameTypePieces.some(({ shade }) => shade === piece.shade);
+        const detail = isColourShown || sameTypePieces.length > 0 ? 'colour' : 'type';
         return createGarmentPhrase(piece.garment, isAmbiguous ? 'name' : detail, language);
     }
 
@@ -84,8 +84,8 @@ export function createWriter(
         joinList,
         write: (id, parameters, variantIndex) =>
             capitaliseText(writeFragment(id, parameters, variantIndex)),
-        name: (piece) => namePiece(piece, false),
-        nameWithColour: (piece) => namePiece(piece, true),
+        namePiece: (piece) => createPiecePhrase(piece, false),
+        nameWithColour: (piece) => createPiecePhrase(piece, true),
         // German nouns keep their capital, and so does "T-shirt".
         formatLabel: (label) =>
             language === 'de' ? label : label.replace(/^.(?!-)/, (letter) => letter.toLowerCase()),

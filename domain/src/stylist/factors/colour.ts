@@ -1,7 +1,8 @@
+import { getLabDistance } from '../../garments/colours';
 import { getHiddenTop, getVisibleTop, type Layout } from '../layout';
 import type { Needs } from '../needs';
 import type { Piece } from '../piece';
-import { getColourDistance, getHueDistance, type Shade } from '../shades';
+import { getHueDistance, type Shade } from '../shades';
 import type { FactorRules, Report } from './rules';
 
 export const ANALOGOUS_HUE_DISTANCE = 35;
@@ -62,10 +63,10 @@ function checkPair(first: Piece, second: Piece, { request }: Needs, report: Repo
         report(flaw, weight * getClashPenalty(firstShade, secondShade), first, second);
     }
     // A strong colour competes with a print unless it repeats one of the print's colours.
-    const rivalIntensity =
+    const competingIntensity =
         (first.isPatterned ? secondShade.intensity : 0) +
         (second.isPatterned ? firstShade.intensity : 0);
-    report(null, isEcho ? 0 : 0.05 * weight * rivalIntensity);
+    report(null, isEcho ? 0 : 0.05 * weight * competingIntensity);
     checkLeather(first, second, report);
 }
 
@@ -77,7 +78,7 @@ function checkNeighbours(upper: Piece | null, lower: Piece | null, report: Repor
     if (upper.shade === lower.shade) {
         const isSuit = upper.position === 'blazer' && lower.type === 'trousers';
         report(null, isSuit || upper.shade.colour === 'black' ? 0 : 0.035);
-    } else if (getColourDistance(upper.shade, lower.shade) < NEAR_MISS_DISTANCE) {
+    } else if (getLabDistance(upper.shade.lab, lower.shade.lab) < NEAR_MISS_DISTANCE) {
         report('coloursBlur', upper.shade.lightness > 70 ? 0.03 : 0.05, upper, lower);
     }
 }

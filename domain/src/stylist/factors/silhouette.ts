@@ -47,7 +47,7 @@ function isUpperLayer({ position }: Piece): boolean {
 export const LAYER_RULES: FactorRules = {
     factor: 'layers',
     checkPiece({ position, isAccessory }, _needs, report) {
-        // Every optional piece has to earn its place.
+        // An optional piece is added only where another factor gains more than this.
         if (isAccessory || position === 'blazer' || position === 'outer') {
             report(null, 0.005);
         }

@@ -7,7 +7,7 @@ import { getPosition, type Piece, type Position } from './piece';
 const MISSING_TYPE_COST = 3;
 const MISSING_COLOUR_COST = 1.5;
 const MINOR_COLOUR_COST = 0.3;
-const SPLIT_WISH_COST = 0.2;
+const SPLIT_INCLUSION_COST = 0.2;
 
 /** Types that a word for another type also covers: "no dress" rules out an evening dress. */
 const BROADER_TYPES: Partial<Record<GarmentType, GarmentType>> = {
@@ -65,7 +65,7 @@ export function listMissingColours(
 }
 
 /** Returns the search cost of leaving out types and colours that the request includes. */
-export function getWishCost(pieces: readonly Piece[], request: OutfitRequest): number {
+export function getInclusionCost(pieces: readonly Piece[], request: OutfitRequest): number {
     const { includeTypes, includeColours } = request;
     if (includeTypes.length + includeColours.length === 0) {
         return 0;
@@ -84,7 +84,7 @@ export function getWishCost(pieces: readonly Piece[], request: OutfitRequest): n
     return (
         MISSING_TYPE_COST * listMissingTypes(pieces, request).length +
         MISSING_COLOUR_COST * listMissingColours(pieces, request).length +
-        (isSplit ? SPLIT_WISH_COST : 0) +
+        (isSplit ? SPLIT_INCLUSION_COST : 0) +
         (includeTypes.length === 0 ? MINOR_COLOUR_COST * minorColours.length : 0)
     );
 }
