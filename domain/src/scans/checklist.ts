@@ -3,7 +3,7 @@ import { isInWardrobe, type Garment } from '../garments/garment';
 import { groupBatches, type GarmentGroup } from '../wardrobe/batches';
 
 /** From this confidence a match by photo is ticked for the user. */
-export const MIN_PRESELECTED_CONFIDENCE = 0.4;
+export const MIN_PRESELECTED_CONFIDENCE = 0.35;
 
 export type ChecklistSection = 'recognised' | 'possible' | 'added' | 'unchanged';
 

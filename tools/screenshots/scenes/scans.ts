@@ -17,7 +17,7 @@ const ROWS: [name: string, state: Garment['laundryState'], match: Partial<ScanMa
     ['Burgundy cable knit', 'worn', { confidence: 0.95 }],
     ['Sage linen shirt', 'clean', { confidence: 0.7 }],
     ['Forest green polo', 'washing', { confidence: 0.65 }],
-    ['White T-shirt', 'clean', { confidence: 0.35 }],
+    ['White T-shirt', 'clean', { confidence: 0.25 }],
     ['Navy socks', 'clean', { basis: 'colour', confidence: 0.2, count: 2 }],
 ];
 
