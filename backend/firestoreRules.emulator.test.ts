@@ -153,14 +153,14 @@ describe.each(COLLECTION_NAMES)('fields of %s', (name) => {
         owner = await createOwner();
     });
 
-    function write(fields: Fields): Promise<void> {
+    function writeFields(fields: Fields): Promise<void> {
         return writeDocument(owner, `users/{uid}/${name}/${sample.id}`, { revision: 1, ...fields });
     }
 
     async function listAcceptedKeys(candidateKeys: string[], getFields: (key: string) => Fields) {
         const acceptedKeys = [];
         for (const key of candidateKeys) {
-            if (await isAllowed(write(getFields(key)))) {
+            if (await isAllowed(writeFields(getFields(key)))) {
                 acceptedKeys.push(key);
             }
         }
@@ -185,7 +185,7 @@ describe.each(COLLECTION_NAMES)('fields of %s', (name) => {
     const boundedKeys = keys.filter((key) => getMaxSize(key) !== undefined);
 
     it('accepts every key of the schema', async () => {
-        await assertSucceeds(write(schema.parse(sample)));
+        await assertSucceeds(writeFields(schema.parse(sample)));
     });
 
     it('accepts null exactly where the schema does', async () => {
@@ -220,11 +220,11 @@ describe.each(COLLECTION_NAMES)('fields of %s', (name) => {
     });
 
     it('refuses an unknown field', async () => {
-        await assertFails(write({ ...sample, plan: 'stylist' }));
+        await assertFails(writeFields({ ...sample, plan: 'stylist' }));
     });
 
     it("refuses an id that is not the document's", async () => {
-        await assertFails(write({ ...sample, id: 'other' }));
+        await assertFails(writeFields({ ...sample, id: 'other' }));
     });
 });
 

@@ -28,7 +28,7 @@ const countedContract = defineContract({
     counter: 'outfitRequests',
 });
 
-async function setUp(
+async function createFixture(
     definition: Partial<CallableDefinition<object, string>> = {},
     { usage, ...userOptions }: TestUserOptions = {},
     contract = countedContract,
@@ -66,13 +66,16 @@ const LIMIT_REACHED = {
 
 describe('quota', () => {
     it('counts a successful call and returns the counters', async () => {
-        const { call } = await setUp();
+        const { call } = await createFixture();
 
         expect(await call()).toMatchObject({ output: 'answer', usage: { outfitRequests: 1 } });
     });
 
     it('refuses a call at the limit without running or counting it', async () => {
-        const { call, handle, readCount } = await setUp({}, { usage: { outfitRequests: 3 } });
+        const { call, handle, readCount } = await createFixture(
+            {},
+            { usage: { outfitRequests: 3 } },
+        );
 
         await expect(call()).rejects.toMatchObject(LIMIT_REACHED);
         expect(handle).not.toHaveBeenCalled();
@@ -80,7 +83,7 @@ describe('quota', () => {
     });
 
     it('lets one of five parallel calls take the last use', async () => {
-        const { call, readCount } = await setUp({}, { usage: { outfitRequests: 2 } });
+        const { call, readCount } = await createFixture({}, { usage: { outfitRequests: 2 } });
 
         const outcomes = await Promise.all(
             Array.from({ length: 5 }, () =>
@@ -96,19 +99,25 @@ describe('quota', () => {
     });
 
     it('names the remaining count when the cost exceeds it', async () => {
-        const { call } = await setUp({ getCost: () => 3 }, { usage: { outfitRequests: 2 } });
+        const { call } = await createFixture(
+            { getCost: () => 3 },
+            { usage: { outfitRequests: 2 } },
+        );
 
         await expect(call()).rejects.toMatchObject({ details: { remainingCount: 1 } });
     });
 
     it('counts the whole cost of a call', async () => {
-        const { call } = await setUp({ getCost: () => 2 });
+        const { call } = await createFixture({ getCost: () => 2 });
 
         expect((await call()).usage?.outfitRequests).toBe(2);
     });
 
     it('does not count an output that is not counted', async () => {
-        const { call } = await setUp({ isCounted: () => false }, { usage: { outfitRequests: 2 } });
+        const { call } = await createFixture(
+            { isCounted: () => false },
+            { usage: { outfitRequests: 2 } },
+        );
 
         await call();
 
@@ -116,7 +125,7 @@ describe('quota', () => {
     });
 
     it('frees the reservation of a failed call', async () => {
-        const { call, handle } = await setUp({}, { usage: { outfitRequests: 2 } });
+        const { call, handle } = await createFixture({}, { usage: { outfitRequests: 2 } });
         handle.mockRejectedValueOnce(new AppError('photoMissing', 'No photo'));
 
         await expect(call()).rejects.toMatchObject({ details: { reason: 'photoMissing' } });
@@ -125,7 +134,7 @@ describe('quota', () => {
     });
 
     it('lets the reservation of a crashed call expire', async () => {
-        const { uid, call, clock } = await setUp({}, { usage: { outfitRequests: 2 } });
+        const { uid, call, clock } = await createFixture({}, { usage: { outfitRequests: 2 } });
         const crashedCall = { uid, requestId: 'crashed', now: NOON, timeZone: 'UTC' };
         await reserveQuota(
             adminFirestore,
@@ -140,13 +149,13 @@ describe('quota', () => {
     });
 
     it('stays at the limit when the phone moves to a zone where the date has advanced', async () => {
-        const { call } = await setUp({}, { usage: { outfitRequests: 3 } });
+        const { call } = await createFixture({}, { usage: { outfitRequests: 3 } });
 
         await expect(call({ timeZone: 'Pacific/Kiritimati' })).rejects.toMatchObject(LIMIT_REACHED);
     });
 
     it('resets the daily count at local midnight', async () => {
-        const { call, clock } = await setUp({}, { usage: { outfitRequests: 3 } });
+        const { call, clock } = await createFixture({}, { usage: { outfitRequests: 3 } });
 
         clock.now = Date.parse('2027-03-11T00:00:00Z');
 
@@ -154,14 +163,14 @@ describe('quota', () => {
     });
 
     it('leaves 0 uses, not a negative count, once a subscription expires', async () => {
-        const { uid, call } = await setUp({}, { usage: { outfitRequests: 30 } });
+        const { uid, call } = await createFixture({}, { usage: { outfitRequests: 30 } });
         await seedAccount(uid, { plan: 'stylist', planExpiresAt: NOON });
 
         await expect(call()).rejects.toMatchObject(LIMIT_REACHED);
     });
 
     it('gives the handler the Free plan once a subscription expires', async () => {
-        const { uid, call } = await setUp({ handle: (_input, { plan }) => plan });
+        const { uid, call } = await createFixture({ handle: (_input, { plan }) => plan });
         await seedAccount(uid, { plan: 'stylist', planExpiresAt: NOON });
 
         expect((await call()).output).toBe('free');
@@ -170,7 +179,7 @@ describe('quota', () => {
 
 describe('replay', () => {
     it('returns the stored result of the last use, uncounted', async () => {
-        const { call, handle } = await setUp({}, { usage: { outfitRequests: 2 } });
+        const { call, handle } = await createFixture({}, { usage: { outfitRequests: 2 } });
         handle.mockReturnValueOnce('first answer');
         await call({ requestId: 'retried' });
 
@@ -181,7 +190,7 @@ describe('replay', () => {
     });
 
     it('gives a retry that overlaps the first attempt the same result, counted once', async () => {
-        const { call, handle, readCount } = await setUp();
+        const { call, handle, readCount } = await createFixture();
         handle.mockImplementationOnce(async () => {
             await call({ requestId: 'retried' });
             return 'late answer';
@@ -194,7 +203,7 @@ describe('replay', () => {
 
 describe('deadline', () => {
     it('neither counts nor writes a result that arrives after 21 s', async () => {
-        const { uid, call, clock, handle, readCount } = await setUp();
+        const { uid, call, clock, handle, readCount } = await createFixture();
         handle.mockImplementation((_input, context) => {
             clock.now += 21_000;
             return writeNote(context);
@@ -211,7 +220,7 @@ describe.each([
     ['uncounted', { ...countedContract, counter: null }],
 ])('queued writes (%s call)', (_name, contract) => {
     it('are committed with the result', async () => {
-        const { uid, call } = await setUp(
+        const { uid, call } = await createFixture(
             { handle: (_, context) => writeNote(context) },
             {},
             contract,
@@ -223,7 +232,7 @@ describe.each([
     });
 
     it('are dropped when the account is deleted during the call', async () => {
-        const { uid, call, handle } = await setUp({}, {}, contract);
+        const { uid, call, handle } = await createFixture({}, {}, contract);
         handle.mockImplementation(async (_input, context) => {
             await seedAccount(uid, { deletedAt: NOON });
             return writeNote(context);
@@ -236,7 +245,7 @@ describe.each([
 
 describe('admission', () => {
     it('refuses attempts past the daily limit until the next day', async () => {
-        const { call } = await setUp({ dailyAttemptLimit: 1, isCounted: () => false });
+        const { call } = await createFixture({ dailyAttemptLimit: 1, isCounted: () => false });
         await call();
 
         await expect(call()).rejects.toMatchObject({
@@ -245,20 +254,22 @@ describe('admission', () => {
     });
 
     it('treats a missing profile as missing consent', async () => {
-        const { call } = await setUp({}, { profile: null });
+        const { call } = await createFixture({}, { profile: null });
 
         await expect(call()).rejects.toMatchObject({ details: { reason: 'aiConsentRequired' } });
     });
 
     it.each([{ timeZone: 'Mars/Olympus' }, { requestId: 'a/b' }])('refuses %j', async (options) => {
-        const { call } = await setUp();
+        const { call } = await createFixture();
 
         await expect(call(options)).rejects.toMatchObject({ details: { reason: 'invalidInput' } });
     });
 });
 
 it('hides the message of an unexpected error from the client', async () => {
-    const { call } = await setUp({ handle: () => Promise.reject(new Error('password=secret')) });
+    const { call } = await createFixture({
+        handle: () => Promise.reject(new Error('password=secret')),
+    });
 
     await expect(call()).rejects.toMatchObject({
         message: 'internal',

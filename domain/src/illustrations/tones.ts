@@ -52,7 +52,7 @@ export function createTones(colours: readonly Colour[], isPatterned: boolean): T
     const second = getColourHex(
         secondColour ?? (lightness > MIN_PALE_LIGHTNESS ? 'denim' : 'cream'),
     );
-    const darken = (ratio: number): string =>
+    const darkenMainColour = (ratio: number): string =>
         mixColours(mixColours(main, deepenColour(main), ratio), SHADOW_HEX, 0.8 * ratio);
     return {
         main,
@@ -60,7 +60,7 @@ export function createTones(colours: readonly Colour[], isPatterned: boolean): T
         third: thirdColour ? getColourHex(thirdColour) : mixColours(main, second, 0.55),
         hasThirdColour: thirdColour !== undefined,
         foliage: mixColours(main, getColourHex(isDark ? 'sage' : 'green'), 0.6),
-        trim: secondColour && !isPatterned ? second : darken(0.1 + 0.3 * darkness),
+        trim: secondColour && !isPatterned ? second : darkenMainColour(0.1 + 0.3 * darkness),
         button: mixColours(
             main,
             isDark || lightness > 85 ? '#E9E2D4' : '#3A2A20',
@@ -68,10 +68,12 @@ export function createTones(colours: readonly Colour[], isPatterned: boolean): T
         ),
         flap: mixColours(main, LIGHT_HEX, 0.06),
         lit: mixColours(main, LIGHT_HEX, 0.08),
-        shaded: darken(0.1 + 0.12 * darkness),
-        lining: darken(0.2 + 0.36 * darkness),
-        outline: isDark ? mixColours(main, '#000000', 0.6) : darken(0.52 + 0.12 * darkness),
-        seam: isDark ? mixColours(main, LIGHT_HEX, 0.22) : darken(0.38 + 0.15 * darkness),
+        shaded: darkenMainColour(0.1 + 0.12 * darkness),
+        lining: darkenMainColour(0.2 + 0.36 * darkness),
+        outline: isDark
+            ? mixColours(main, '#000000', 0.6)
+            : darkenMainColour(0.52 + 0.12 * darkness),
+        seam: isDark ? mixColours(main, LIGHT_HEX, 0.22) : darkenMainColour(0.38 + 0.15 * darkness),
         shadowOpacity: 0.042 + 0.13 * darkness ** 2,
         lightOpacity: 0.035 + 0.14 * (1 - darkness) ** 2,
     };

@@ -164,7 +164,8 @@ describe('the grid', () => {
 });
 
 describe('deleting a garment', () => {
-    it('takes it out of its quick prompt, suitcase and wash, and Done does not restore it', async () => {
+    /** Deletes "Oxford", which shares a quick prompt, a suitcase and a wash with "Breton". */
+    async function renderAfterDeletion() {
         const pieces = [buildGarment({ name: 'Oxford' }), buildGarment({ name: 'Breton' })];
         const { load, garments } = buildWash(pieces, TEST_NOW);
         const pinnedItemIds = pieces.map(({ id }) => id);
@@ -181,14 +182,32 @@ describe('deleting a garment', () => {
         await app.openScreen('Garment', { garmentId: pieces[0]!.id });
 
         await pressTopControl('Delete piece');
+        return { app, trip };
+    }
+
+    it('takes it out of its wash, and Done does not restore it', async () => {
+        const { app } = await renderAfterDeletion();
 
         await app.openScreen('Tabs', { screen: 'Laundry', params: { tab: 'washing' } });
         expect(screen.queryByText('Oxford')).toBeNull();
         await pressTopControl(/^Done/);
+
         expect(getGarments(app)).toMatchObject([{ name: 'Breton', laundryState: 'clean' }]);
+    });
+
+    it('takes it out of its quick prompt', async () => {
+        const { app } = await renderAfterDeletion();
+
         await app.openScreen('QuickPrompts');
+
         expect(screen.getByText('1 pinned piece')).toBeOnTheScreen();
+    });
+
+    it('takes it out of its suitcase', async () => {
+        const { app, trip } = await renderAfterDeletion();
+
         await app.openScreen('Trip', { tripId: trip.id });
+
         expect(screen.getByText('Breton')).toBeOnTheScreen();
         expect(screen.queryByText('Oxford')).toBeNull();
     });

@@ -75,10 +75,12 @@ describe('over SMTP', () => {
     });
 
     it('gives known and unknown addresses the same answer', async () => {
-        const issue = (email: string) =>
+        const requestCode = (email: string) =>
             callContract(createTestClient(), issueCodeContract, { email, language: 'en' });
 
-        expect(await issue((await createTestUser()).email)).toEqual(await issue(createTestEmail()));
+        expect(await requestCode((await createTestUser()).email)).toEqual(
+            await requestCode(createTestEmail()),
+        );
     });
 
     it('writes the mail in the requested language', async () => {
@@ -155,7 +157,7 @@ describe('over SMTP', () => {
 });
 
 describe('limits', () => {
-    function setUp() {
+    function createFixture() {
         const email = createTestEmail();
         const clock = { now: Date.now() };
         const sendMail = jest.fn(async (_mail: Mail) => undefined);
@@ -165,18 +167,18 @@ describe('limits', () => {
             getNow: () => clock.now,
             mailer: { sendMail },
         };
-        const verify = (code: string) => verifyCode(dependencies, email, code);
-        async function issue(): Promise<string> {
+        const submitCode = (code: string) => verifyCode(dependencies, email, code);
+        async function requestCode(): Promise<string> {
             await issueCode(dependencies, email, 'en');
             return sendMail.mock.lastCall![0].subject.slice(0, 6);
         }
         function issueAfterCooldown(): Promise<string> {
             clock.now += CODE_COOLDOWN_SECONDS * 1000;
-            return issue();
+            return requestCode();
         }
         async function exhaustAttempts(code: string): Promise<void> {
             for (let index = 0; index < MAX_CODE_ATTEMPT_COUNT; index++) {
-                await expect(verify(getWrongCode(code))).rejects.toMatchObject({
+                await expect(submitCode(getWrongCode(code))).rejects.toMatchObject({
                     details: {
                         reason: 'codeInvalid',
                         remainingCount: MAX_CODE_ATTEMPT_COUNT - index - 1,
@@ -184,48 +186,56 @@ describe('limits', () => {
                 });
             }
         }
-        return { email, clock, sendMail, issue, issueAfterCooldown, verify, exhaustAttempts };
+        return {
+            email,
+            clock,
+            sendMail,
+            requestCode,
+            issueAfterCooldown,
+            submitCode,
+            exhaustAttempts,
+        };
     }
 
     it('refuses the right code after five wrong ones', async () => {
-        const { issue, verify, exhaustAttempts } = setUp();
-        const code = await issue();
+        const { requestCode, submitCode, exhaustAttempts } = createFixture();
+        const code = await requestCode();
         await exhaustAttempts(code);
 
-        await expect(verify(code)).rejects.toMatchObject({ reason: 'codeExpired' });
+        await expect(submitCode(code)).rejects.toMatchObject({ reason: 'codeExpired' });
     });
 
     it('refuses the right code after ten minutes', async () => {
-        const { issue, verify, clock } = setUp();
-        const code = await issue();
+        const { requestCode, submitCode, clock } = createFixture();
+        const code = await requestCode();
 
         clock.now += CODE_LIFETIME_MS;
 
-        await expect(verify(code)).rejects.toMatchObject({ reason: 'codeExpired' });
+        await expect(submitCode(code)).rejects.toMatchObject({ reason: 'codeExpired' });
     });
 
     it('gives one token for a code that is sent twice in parallel', async () => {
-        const { issue, verify } = setUp();
-        const code = await issue();
+        const { requestCode, submitCode } = createFixture();
+        const code = await requestCode();
 
-        const results = await Promise.allSettled([verify(code), verify(code)]);
+        const results = await Promise.allSettled([submitCode(code), submitCode(code)]);
 
         expect(results.map((result) => result.status).sort()).toEqual(['fulfilled', 'rejected']);
     });
 
     it('refuses to resend during the cooldown', async () => {
-        const { issue, clock } = setUp();
-        await issue();
+        const { requestCode, clock } = createFixture();
+        await requestCode();
 
         clock.now += 10_000;
 
-        await expect(issue()).rejects.toMatchObject({
+        await expect(requestCode()).rejects.toMatchObject({
             details: { reason: 'codeCooldown', retryAfterSeconds: CODE_COOLDOWN_SECONDS - 10 },
         });
     });
 
     it('renews the failure budget after a day, not with a new code', async () => {
-        const { issueAfterCooldown, exhaustAttempts, clock } = setUp();
+        const { issueAfterCooldown, exhaustAttempts, clock } = createFixture();
         for (let count = 0; count < DAILY_FAILURE_LIMIT; count += MAX_CODE_ATTEMPT_COUNT) {
             await exhaustAttempts(await issueAfterCooldown());
         }
@@ -236,7 +246,7 @@ describe('limits', () => {
     });
 
     it('limits the mails to one address in a day', async () => {
-        const { issueAfterCooldown } = setUp();
+        const { issueAfterCooldown } = createFixture();
         for (let count = 0; count < DAILY_ISSUE_LIMIT; count++) {
             await issueAfterCooldown();
         }
@@ -245,16 +255,16 @@ describe('limits', () => {
     });
 
     it('reports a failed delivery and allows an immediate retry', async () => {
-        const { issue, sendMail } = setUp();
+        const { requestCode, sendMail } = createFixture();
         sendMail.mockRejectedValueOnce(new AppError('mailUnavailable', 'Connection refused'));
 
-        await expect(issue()).rejects.toMatchObject({ reason: 'mailUnavailable' });
-        await expect(issue()).resolves.toBeDefined();
+        await expect(requestCode()).rejects.toMatchObject({ reason: 'mailUnavailable' });
+        await expect(requestCode()).resolves.toBeDefined();
     });
 
     it('stores neither the address nor the code', async () => {
-        const { email, issue } = setUp();
-        const code = await issue();
+        const { email, requestCode } = createFixture();
+        const code = await requestCode();
 
         const record = await adminFirestore
             .doc(`signInCodes/${hashCode(email, code).emailHash}`)
