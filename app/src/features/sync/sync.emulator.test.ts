@@ -1,12 +1,17 @@
+import { DAY_MS } from '@lapel/domain/core/dates';
 import { AppError } from '@lapel/domain/core/errors';
 import { createLaundryChanges } from '@lapel/domain/laundry/stateMachine';
 import { createDocument, deleteDocument, updateDocument } from '@lapel/domain/sync/change';
+import { COLLECTION_NAMES } from '@lapel/domain/sync/collections';
 
+import accountV1 from '../../../../dev/fixtures/accountV1.json';
+import { seedRecordedAccount } from '../../../../dev/fixtures/recordedAccount';
+import { adminFirestore } from '../../../../dev/testing/emulatorAdmin';
 import { createSignedInClient } from '../../../../dev/testing/emulatorClient';
 import { createTestUser, readDocuments, seedAccount } from '../../../../dev/testing/emulatorUsers';
 import { buildGarment } from '../../../../dev/testing/factories';
 import { runFaultSimulation } from '../../../../dev/testing/faultSimulation';
-import { createTestServices } from '../../../../dev/testing/testServices';
+import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { createFirebaseServices } from '../../services/firebase/createFirebaseServices';
 import { createStore } from '../../store/createStore';
 import { operationQueued } from './outboxSlice';
@@ -126,6 +131,33 @@ describe('one phone', () => {
         const phone = await openPhone(await createTestUser({ documents: { garments } }));
 
         expect(selectDocuments(phone.store.getState(), 'garments')).toHaveLength(520);
+    });
+
+    it('can change a document of each collection of an account in format version 1', async () => {
+        const user = await createTestUser({ profile: null });
+        await seedRecordedAccount(accountV1, user.uid);
+        const phone = await openPhone(user);
+        const { collections } = phone.store.getState().documents;
+
+        await phone.commit(
+            COLLECTION_NAMES.map((name) =>
+                updateDocument(name, Object.keys(collections[name])[0]!, { createdAt: 1 }),
+            ),
+        );
+
+        expect(phone.store.getState().outbox).toEqual({ pending: [], rejected: [] });
+    });
+
+    it('gives an idempotency record an expiry of 180 days', async () => {
+        const user = await createTestUser();
+        const phone = await openPhone(user);
+
+        await phone.commit([createDocument('garments', garment)]);
+
+        const { docs } = await adminFirestore.collection(`users/${user.uid}/operations`).get();
+        expect(docs.map((record) => record.get('expiresAt').toMillis())).toEqual([
+            TEST_NOW + 180 * DAY_MS,
+        ]);
     });
 
     it('sends one request when nothing has changed', async () => {
