@@ -22,11 +22,14 @@ export async function deleteAccount(
     await accountReference.set(tombstone, { merge: true });
 
     const serverCollections = await accountReference.listCollections();
+    // At the default 500 deletions a second, a large account would outlast the call's deadline.
+    const writer = firestore.bulkWriter({ throttling: false });
     await Promise.all([
-        firestore.recursiveDelete(getUserReference(firestore, uid)),
-        ...serverCollections.map((collection) => firestore.recursiveDelete(collection)),
+        firestore.recursiveDelete(getUserReference(firestore, uid), writer),
+        ...serverCollections.map((collection) => firestore.recursiveDelete(collection, writer)),
         deletePurchases(firestore, uid),
     ]);
+    await writer.close();
 
     await accountReference.set(tombstone);
     await auth.deleteUser(uid).catch(ignoreAuthError('auth/user-not-found'));
