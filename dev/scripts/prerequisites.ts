@@ -5,7 +5,7 @@ import { delimiter, join } from 'node:path';
 /** A problem that the developer can fix. It is printed as one line, without a stack. */
 export class SetupError extends Error {}
 
-export function findExecutable(name: string): string | undefined {
+function findExecutable(name: string): string | undefined {
     const paths = (process.env.PATH ?? '').split(delimiter).map((entry) => join(entry, name));
     return paths.find((path) => {
         try {

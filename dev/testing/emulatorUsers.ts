@@ -87,7 +87,7 @@ function createEmptyUsage(): Usage {
     return getCurrentUsage(null, Date.now(), TEST_TIME_ZONE);
 }
 
-export async function seedUsage(uid: string, fields: Partial<Usage>): Promise<void> {
+async function seedUsage(uid: string, fields: Partial<Usage>): Promise<void> {
     await getUsageReference(uid).set({ ...createEmptyUsage(), ...fields });
 }
 

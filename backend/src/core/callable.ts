@@ -23,7 +23,7 @@ import { toHttpsError } from './errorMapper';
 import { commitQuota, releaseQuota, reserveQuota } from './quota';
 import type { SettingName } from './settings';
 
-export const DEFAULT_DAILY_ATTEMPT_LIMIT = 1000;
+const DEFAULT_DAILY_ATTEMPT_LIMIT = 1000;
 
 export type Callable = CallableFunction<unknown, Promise<CallResponse>>;
 /** Callables by their deployed name. */

@@ -13,7 +13,7 @@ export const CODE_COOLDOWN_SECONDS = 30;
 export const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(254));
 
 /** Accepts a pasted code with spaces, hyphens or full-width digits. Leading zeros are kept. */
-export const codeSchema = z
+const codeSchema = z
     .string()
     .max(64)
     .overwrite((text) => text.normalize('NFKC').replace(/[\s\u200b-]/g, ''))
@@ -29,7 +29,7 @@ export const issueCodeContract = defineContract({
     counter: null,
 });
 
-export const codeSignInSchema = z.object({
+const codeSignInSchema = z.object({
     /** The argument of `signInWithCustomToken`. */
     customToken: z.string(),
     /** The account's unverified password no longer works: offer to set a new one. */

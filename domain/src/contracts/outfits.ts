@@ -17,7 +17,7 @@ import { defineContract } from './contract';
 export const stylingNoteSchema = z.object({ text: z.string(), createdAt: z.number() });
 export type StylingNote = z.infer<typeof stylingNoteSchema>;
 
-export const suggestedOutfitSchema = styledOutfitSchema.extend({
+const suggestedOutfitSchema = styledOutfitSchema.extend({
     id: idSchema,
     /** Null below the Stylist plan. */
     stylingNote: z.string().nullable(),
@@ -31,7 +31,7 @@ function getSuggestedOutfitId(requestId: string, outfitIndex: number): string {
     return `${requestId.slice(0, MAX_REQUEST_ID_PREFIX_LENGTH)}-${outfitIndex}`;
 }
 
-export const suggestOutfitsOutputSchema = z.discriminatedUnion('kind', [
+const suggestOutfitsOutputSchema = z.discriminatedUnion('kind', [
     suggestionSchema.extend({ outfits: z.array(suggestedOutfitSchema).min(1).max(3) }),
     noOutfitSchema,
 ]);

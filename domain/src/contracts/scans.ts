@@ -5,7 +5,7 @@ import { defineContract } from './contract';
 
 export const MAX_SCAN_MATCH_COUNT = 24;
 
-export const scanMatchSchema = z.object({
+const scanMatchSchema = z.object({
     /** Stands for its whole batch where the garment belongs to one. */
     garmentId: idSchema,
     /** `colour`: the garment has no descriptor, so only its colours were compared. */

@@ -30,7 +30,7 @@ export const tripTipsContract = defineContract({
 });
 
 /** With `climateClass`, the phone can pack for the typical climate and reword the note offline. */
-export const seasonNoteOutputSchema = z.object({
+const seasonNoteOutputSchema = z.object({
     text: z.string(),
     climateClass: climateClassSchema,
 });

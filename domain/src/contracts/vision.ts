@@ -12,7 +12,7 @@ const photoKeySchema = idSchema.refine(
     'Expected a key that leaves room for the suffix of its cut-out',
 );
 
-export const cutoutSchema = z.object({
+const cutoutSchema = z.object({
     photoKey: idSchema,
     cutoutKey: idSchema,
     /** The mask may be wrong: keep showing the original until the user accepts the cut-out. */
@@ -29,7 +29,7 @@ export const removeBackgroundContract = defineContract({
     counter: null,
 });
 
-export const garmentAnalysisSchema = garmentSchema
+const garmentAnalysisSchema = garmentSchema
     .pick({
         type: true,
         category: true,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const ERROR_REASONS = [
+const ERROR_REASONS = [
     // Transport and session
     'offline',
     'timeout',

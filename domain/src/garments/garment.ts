@@ -28,7 +28,7 @@ export const ANALYSED_FIELDS = [
     'pattern',
     'occasions',
 ] as const;
-export const analysedFieldSchema = z.enum(ANALYSED_FIELDS);
+const analysedFieldSchema = z.enum(ANALYSED_FIELDS);
 export type AnalysedField = z.infer<typeof analysedFieldSchema>;
 
 export const garmentSchema = documentSchema.extend({

@@ -3,7 +3,7 @@ import { getColourFamily, getColourLab, type Colour } from '../garments/colours'
 import type { Garment } from '../garments/garment';
 
 /** In the order in which the Laundry screen lists them. */
-export const LOAD_KINDS = [
+const LOAD_KINDS = [
     'lights',
     'darks',
     'colours',

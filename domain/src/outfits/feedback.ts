@@ -16,7 +16,7 @@ export const FEEDBACK_TAGS = [
     'compliments',
 ] as const;
 
-export const feedbackPieceSchema = garmentSchema.pick({
+const feedbackPieceSchema = garmentSchema.pick({
     type: true,
     colours: true,
     pattern: true,

@@ -4,7 +4,7 @@ import { timestampSchema } from '../core/primitives';
 import type { Counter } from './usage';
 
 export const PLANS = ['free', 'premium', 'stylist'] as const;
-export const planSchema = z.enum(PLANS);
+const planSchema = z.enum(PLANS);
 export type Plan = z.infer<typeof planSchema>;
 
 export const PLAN_LIMITS: Record<Plan, Record<Counter, number>> = {

@@ -23,17 +23,16 @@ export const STYLE_TAGS = [
     'colourful',
     'outdoorsy',
 ] as const;
-export const styleTagSchema = z.enum(STYLE_TAGS);
+const styleTagSchema = z.enum(STYLE_TAGS);
 export type StyleTag = z.infer<typeof styleTagSchema>;
 
-export const temperatureUnitSchema = z.enum(['celsius', 'fahrenheit']);
+const temperatureUnitSchema = z.enum(['celsius', 'fahrenheit']);
 export type TemperatureUnit = z.infer<typeof temperatureUnitSchema>;
 
-export const homeLocationSchema = z.strictObject({
+const homeLocationSchema = z.strictObject({
     ...coordinatesSchema.shape,
     name: z.string().max(MAX_NAME_LENGTH),
 });
-export type HomeLocation = z.infer<typeof homeLocationSchema>;
 
 export const profileSchema = documentSchema.extend({
     language: languageSchema,

@@ -7,7 +7,7 @@ import { COLOUR_FAMILIES, colourFamilySchema } from '../garments/colours';
 import { GARMENT_TYPES, garmentTypeSchema } from '../garments/garmentTypes';
 
 export const DAY_PARTS = ['morning', 'afternoon', 'evening'] as const;
-export const dayPartSchema = z.enum(DAY_PARTS);
+const dayPartSchema = z.enum(DAY_PARTS);
 export type DayPart = z.infer<typeof dayPartSchema>;
 
 export const MAX_DAY_OFFSET = 366;

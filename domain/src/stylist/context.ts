@@ -9,7 +9,7 @@ import { createProfile, profileSchema, type Profile } from '../profile/profile';
 import { forecastSchema, type Forecast } from '../weather/forecast';
 
 /** How long a worn top and bottom are kept from being paired again. */
-export const ROTATION_PERIOD_MS = 14 * DAY_MS;
+const ROTATION_PERIOD_MS = 14 * DAY_MS;
 
 const MAX_DISMISSED_OUTFIT_COUNT = 2000;
 const MAX_RECENT_OUTFIT_COUNT = 100;

@@ -6,7 +6,7 @@ import { slotSchema } from './slots';
 
 const ratingSchema = z.number().min(0).max(10);
 
-export const GAP_KINDS = [
+const GAP_KINDS = [
     'noWeather',
     'noShoes',
     'tooCold',
@@ -18,7 +18,7 @@ export const GAP_KINDS = [
 ] as const;
 
 /** A need that the outfit does not meet, as a sentence in the user's language. */
-export const gapSchema = z.object({ kind: z.enum(GAP_KINDS), text: z.string() });
+const gapSchema = z.object({ kind: z.enum(GAP_KINDS), text: z.string() });
 export type Gap = z.infer<typeof gapSchema>;
 
 export const styledOutfitSchema = z.object({
@@ -33,7 +33,7 @@ export const styledOutfitSchema = z.object({
 export type StyledOutfit = z.infer<typeof styledOutfitSchema>;
 
 /** The forecast for the hours of wear. */
-export const wearWeatherSchema = z.object({
+const wearWeatherSchema = z.object({
     date: dateSchema,
     minTempC: z.number(),
     maxTempC: z.number(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { GARMENT_TYPES, getTypeDefaults, type GarmentType } from '../garments/garmentTypes';
 
-export const SLOTS = ['top', 'mid', 'bottom', 'dress', 'outer', 'shoes', 'accessory'] as const;
+const SLOTS = ['top', 'mid', 'bottom', 'dress', 'outer', 'shoes', 'accessory'] as const;
 export const slotSchema = z.enum(SLOTS);
 export type Slot = z.infer<typeof slotSchema>;
 

@@ -20,7 +20,7 @@ export type Completion = z.infer<typeof completionSchema>;
 /** Empty where the wardrobe has nothing that would help. */
 const remedyIdsSchema = z.array(idSchema);
 
-export const warningSchema = z.discriminatedUnion('kind', [
+const warningSchema = z.discriminatedUnion('kind', [
     z.object({
         kind: z.enum(SHORTFALL_KINDS),
         dates: z.array(dateSchema).min(1),
@@ -50,7 +50,7 @@ export function getReminderKey(warning: Warning): string {
 export const reviewSchema = z.object({ warnings: z.array(warningSchema) });
 export type Review = z.infer<typeof reviewSchema>;
 
-export const tripTipSchema = activitySchema.extend({
+const tripTipSchema = activitySchema.extend({
     /** Null where the listed pieces make no outfit. */
     outfit: styledOutfitSchema.nullable(),
     tip: z.string().nullable(),

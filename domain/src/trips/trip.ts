@@ -10,11 +10,10 @@ import {
     timeZoneSchema,
 } from '../core/primitives';
 
-export const tripDaySchema = z.strictObject({
+const tripDaySchema = z.strictObject({
     plan: z.string().max(MAX_PROMPT_LENGTH),
     outfitId: idSchema.nullable(),
 });
-export type TripDay = z.infer<typeof tripDaySchema>;
 
 export const tripSchema = documentSchema.extend({
     ...coordinatesSchema.shape,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../core/limits';
 import { coordinatesSchema, timestampSchema, timeZoneSchema } from '../core/primitives';
 
-export const WEATHER_SYMBOLS = [
+const WEATHER_SYMBOLS = [
     'clear',
     'partlyCloudy',
     'cloudy',
@@ -13,11 +13,11 @@ export const WEATHER_SYMBOLS = [
     'snow',
     'thunder',
 ] as const;
-export const weatherSymbolSchema = z.enum(WEATHER_SYMBOLS);
+const weatherSymbolSchema = z.enum(WEATHER_SYMBOLS);
 export type WeatherSymbol = z.infer<typeof weatherSymbolSchema>;
 
 /** Null means that the provider gave no value, which is not 0. */
-export const weatherHourSchema = z.object({
+const weatherHourSchema = z.object({
     /** The start of the hour. */
     time: timestampSchema,
     tempC: z.number(),

@@ -14,7 +14,7 @@ const MAX_NEGATION_DISTANCE = 3;
 const MAX_DOUBLE_NEGATION_DISTANCE = 6;
 const MAX_REJECTION_DISTANCE = 2;
 
-export function isClauseEnd(term: Term | undefined): boolean {
+function isClauseEnd(term: Term | undefined): boolean {
     return term === undefined || hasMarker(term, 'boundary', 'comma', 'correction');
 }
 

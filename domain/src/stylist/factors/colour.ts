@@ -5,7 +5,7 @@ import type { Piece } from '../piece';
 import { getHueDistance, type Shade } from '../shades';
 import type { FactorRules, Report } from './rules';
 
-export const ANALOGOUS_HUE_DISTANCE = 35;
+const ANALOGOUS_HUE_DISTANCE = 35;
 export const COMPLEMENTARY_HUE_DISTANCE = 140;
 export const CLEAR_LIGHTNESS_CONTRAST = 28;
 
