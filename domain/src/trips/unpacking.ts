@@ -9,11 +9,15 @@ import { countTripDays } from './tripDates';
 
 const MAX_OFFER_AGE_DAYS = 14;
 
-/** Lists the washable pieces that travelled. Where nothing was ticked, the whole list did. */
+/**
+ * Lists the pieces that travelled and are washable or still being worn. Where nothing was ticked,
+ * the whole list travelled.
+ */
 export function listPiecesToUnpack(sections: readonly PackingSection[]): Garment[] {
     const tickedGarments = listTickedGarments(sections);
     return (tickedGarments.length > 0 ? tickedGarments : listSectionGarments(sections)).filter(
-        (garment) => garment.wearsPerWash !== null && !isInLaundry(garment),
+        (garment) =>
+            garment.wearsPerWash === null ? garment.laundryState === 'worn' : !isInLaundry(garment),
     );
 }
 

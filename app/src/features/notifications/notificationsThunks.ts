@@ -8,7 +8,7 @@ import { selectNotifications, selectUnreadIds } from './notificationsSelectors';
 
 export const MAX_NOTIFICATION_COUNT = 100;
 
-type NotificationContent = Pick<InAppNotification, 'id' | 'title' | 'body' | 'target'>;
+export type NotificationContent = Pick<InAppNotification, 'id' | 'title' | 'body' | 'target'>;
 
 /** Does nothing if `id` has ever been added. Deletes the oldest entries beyond the limit. */
 export function addNotification(content: NotificationContent): AppThunk {

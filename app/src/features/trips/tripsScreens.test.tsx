@@ -273,6 +273,14 @@ describe('Travel Mode', () => {
         expect(selectProfile(store.getState()).travelModeTripId).toBe(expectedTripId);
     });
 
+    it('shows the day’s planned outfit on Home, though its jeans are being worn', async () => {
+        const trip = buildPlannedTrip(['', 'Sightseeing'], { startDate: '2027-01-11' });
+        const listed = [TEE, { ...JEANS, laundryState: 'worn' as const }, TRAINERS];
+        const profile = { travelModeTripId: trip.id };
+        await renderTrips({ trip, listed, item: { packed: true }, profile });
+        expect(await findText('Sightseeing')).toBeOnTheScreen();
+    });
+
     it('is on for the second trip only, once that is enabled', async () => {
         const profile = { travelModeTripId: auckland.id };
         const { openScreen } = await renderTrips({ otherTrips: [auckland], profile });
@@ -317,7 +325,52 @@ describe('Travel Mode', () => {
     });
 });
 
+describe('the packing reminder', () => {
+    const dueAt = Date.parse('2027-01-13T18:00:00Z');
+
+    it('is scheduled two evenings before the trip, with its name as typed', async () => {
+        const trip = buildTrip({ destinationName: '<b>{{date}}</b> $t(x)' });
+        const { services } = await renderTrips({ trip });
+        expect(services.push.listScheduled()).toMatchObject([
+            {
+                at: dueAt,
+                title: 'Time to pack for <b>{{date}}</b> $t(x)',
+                target: { screen: 'trip', id: trip.id },
+            },
+        ]);
+    });
+
+    it('is cancelled with its trip', async () => {
+        const { trip, services, openScreen } = await renderTrip();
+        await openScreen('TripEditor', { tripId: trip.id });
+        await pressLabel('Delete trip');
+        await pressText('Delete');
+        expect(services.push.listScheduled()).toEqual([]);
+    });
+
+    it.each([
+        ['joins the in-app list once it is due', dueAt - 1, 1],
+        ['is left out for a trip that was planned after its time', dueAt + 1, 0],
+    ])('%s', async (_title, createdAt, count) => {
+        const services = createTestServices();
+        services.clock.setNow(dueAt + 2);
+        const { store } = await renderTrips({ services, trip: buildTrip({ createdAt }) });
+        expect(selectDocuments(store.getState(), 'notifications')).toHaveLength(count);
+    });
+});
+
 describe('coming home', () => {
+    it('puts back the shoes that were worn on the trip', async () => {
+        const trip = buildPlannedTrip(['', ''], { startDate: '2027-01-10' });
+        const listed = [TEE, { ...TRAINERS, laundryState: 'worn' as const }];
+        const { store } = await renderTrips({ trip, listed, item: { packed: true } });
+        await pressText('Unpack');
+        await pressText('Send 1 piece to the laundry');
+        expect(selectDocument(store.getState(), 'garments', TRAINERS.id)?.laundryState).toBe(
+            'clean',
+        );
+    });
+
     it('offers on Home to unpack what needs a wash into the laundry', async () => {
         const trip = buildPlannedTrip(['', ''], { startDate: '2027-01-10' });
         const { store } = await renderTrips({ trip, listed: OUTFIT, item: { packed: true } });

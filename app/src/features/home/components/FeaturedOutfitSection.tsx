@@ -1,5 +1,6 @@
 import type { SuggestedOutfit } from '@lapel/domain/contracts/outfits';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
+import { getTripPhase } from '@lapel/domain/trips/tripDates';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +13,12 @@ import { SectionHeader } from '../../../components/core/SectionHeader';
 import { StateView } from '../../../components/core/StateView';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
-import { useToday } from '../../../hooks/useNow';
+import { useNow, useToday } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { WearFeedback } from '../../feedback/components/WearFeedback';
 import { ConsentOffView } from '../../outfits/components/ConsentOffView';
+import { GapNotices } from '../../outfits/components/GapNotices';
 import { NoOutfitView } from '../../outfits/components/NoOutfitView';
 import { OutfitCollage } from '../../outfits/components/OutfitCollage';
 import { OutfitSkeleton } from '../../outfits/components/OutfitSkeleton';
@@ -24,7 +26,9 @@ import { RatingBadge } from '../../outfits/components/RatingBar';
 import { toOutfitDocument, type Suggestion } from '../../outfits/suggestion';
 import { useOutfitGarments } from '../../outfits/useOutfitGarments';
 import { useOutfitWear } from '../../outfits/useOutfitWear';
-import { selectFeaturedOutfit } from '../homeSelectors';
+import { TodaysTripOutfit } from '../../trips/components/TodaysTripOutfit';
+import { selectTravelModeTrip } from '../../weather/weatherSelectors';
+import { isDailyOutfit, selectFeaturedOutfit, type FeaturedOutfit } from '../homeSelectors';
 import { useDailyOutfitRefresh } from '../useDailyOutfitRefresh';
 
 const COLLAGE_ASPECT_RATIO = 1.3;
@@ -61,7 +65,7 @@ function SuggestionSection(props: {
     const navigation = useNavigation();
     const {
         suggestion,
-        outfit: { rating },
+        outfit: { rating, gaps },
     } = props;
     const outfit = toOutfitDocument(suggestion, props.outfit);
     const openResult = (): void =>
@@ -85,16 +89,15 @@ function SuggestionSection(props: {
                     style={styles.wearButton}
                 />
             </View>
+            {/* The weather card above already says when there is no forecast. */}
+            <GapNotices gaps={gaps.filter(({ kind }) => kind !== 'noWeather').slice(0, 1)} />
         </OutfitSection>
     );
 }
 
-export function FeaturedOutfitSection(): ReactElement {
+function FeaturedOutfitView({ featured }: { featured: FeaturedOutfit }): ReactElement {
     const { t } = useTranslation(['home', 'outfits']);
     const navigation = useNavigation();
-    const today = useToday();
-    const featured = useAppSelector((state) => selectFeaturedOutfit(state, today), shallowEqual);
-    useDailyOutfitRefresh();
     switch (featured.kind) {
         case 'suggestion':
             return <SuggestionSection suggestion={featured.suggestion} outfit={featured.outfit} />;
@@ -148,6 +151,20 @@ export function FeaturedOutfitSection(): ReactElement {
                 />
             );
     }
+}
+
+export function FeaturedOutfitSection(): ReactElement {
+    const now = useNow();
+    const today = useToday();
+    const featured = useAppSelector((state) => selectFeaturedOutfit(state, today), shallowEqual);
+    const trip = useAppSelector((state) => selectTravelModeTrip(state, now));
+    useDailyOutfitRefresh();
+    const view = <FeaturedOutfitView featured={featured} />;
+    return trip && getTripPhase(trip, now) === 'current' && isDailyOutfit(featured) ? (
+        <TodaysTripOutfit trip={trip} fallback={view} />
+    ) : (
+        view
+    );
 }
 
 const styles = StyleSheet.create({

@@ -24,9 +24,16 @@ export const de = {
         title: 'Diese Reise wurde gelöscht',
         action: 'Zu deinen Reisen',
     },
+    departure: {
+        title: 'Zeit zum Packen für {{name}}',
+        body: 'Deine Reise beginnt am {{date}}. Sieh deine Liste durch, solange noch Zeit zum Waschen ist.',
+    },
     editor: {
         newTitle: 'Neue Reise',
         editTitle: 'Reise bearbeiten',
+        introTitle: 'Weniger packen, alles tragen',
+        introMessage:
+            'Wähle Ziel und Zeitraum. Lapel prüft das Wetter und packt für die Pläne jedes Tages.',
         destination: 'Reiseziel',
         destinationMissing: 'Such eine Stadt und wähle sie aus der Liste.',
         dates: 'Reisedaten',
@@ -142,6 +149,7 @@ export const de = {
         tooFewBasics: '{{type}} × {{amount}}',
     },
     tips: {
+        fromSuitcase: 'Aus deinem Koffer',
         tab: 'Tagestipps',
         today: 'Heute',
         emptyTitle: 'Ein Outfit für jeden Tag',

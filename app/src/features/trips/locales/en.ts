@@ -24,9 +24,16 @@ export const en = {
         title: 'This trip has been deleted',
         action: 'See your trips',
     },
+    departure: {
+        title: 'Time to pack for {{name}}',
+        body: 'Your trip starts on {{date}}. Check your list while there’s time for a wash.',
+    },
     editor: {
         newTitle: 'New trip',
         editTitle: 'Edit trip',
+        introTitle: 'Pack less, wear it all',
+        introMessage:
+            'Choose where and when. Lapel checks the weather and packs for each day’s plan.',
         destination: 'Destination',
         destinationMissing: 'Search for a city and choose it from the list.',
         dates: 'Dates',
@@ -142,6 +149,7 @@ export const en = {
         tooFewBasics: '{{type}} × {{amount}}',
     },
     tips: {
+        fromSuitcase: 'From your suitcase',
         tab: 'Daily tips',
         today: 'Today',
         emptyTitle: 'An outfit for every day',

@@ -24,9 +24,16 @@ export const es = {
         title: 'Este viaje se ha eliminado',
         action: 'Ver tus viajes',
     },
+    departure: {
+        title: 'Toca hacer la maleta para {{name}}',
+        body: 'Tu viaje empieza el {{date}}. Revisa tu lista ahora que aún da tiempo a poner una lavadora.',
+    },
     editor: {
         newTitle: 'Nuevo viaje',
         editTitle: 'Editar viaje',
+        introTitle: 'Lleva menos y póntelo todo',
+        introMessage:
+            'Elige dónde y cuándo. Lapel consulta el tiempo y hace la maleta según lo que hagas cada día.',
         destination: 'Destino',
         destinationMissing: 'Busca una ciudad y elígela en la lista.',
         dates: 'Fechas',
@@ -141,6 +148,7 @@ export const es = {
         tooFewBasics: '{{type}} × {{amount}}',
     },
     tips: {
+        fromSuitcase: 'De tu maleta',
         tab: 'Día a día',
         today: 'Hoy',
         emptyTitle: 'Un look para cada día',

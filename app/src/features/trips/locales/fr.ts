@@ -24,9 +24,16 @@ export const fr = {
         title: 'Ce voyage a été supprimé',
         action: 'Voir vos voyages',
     },
+    departure: {
+        title: '{{name}}\u00a0: préparez votre valise',
+        body: 'Votre voyage commence le {{date}}. Vérifiez votre liste tant qu’il reste du temps pour une lessive.',
+    },
     editor: {
         newTitle: 'Nouveau voyage',
         editTitle: 'Modifier le voyage',
+        introTitle: 'Emportez moins, portez tout',
+        introMessage:
+            'Choisissez le lieu et les dates. Lapel consulte la météo et prépare la valise selon le programme de chaque jour.',
         destination: 'Destination',
         destinationMissing: 'Cherchez une ville et choisissez-la dans la liste.',
         dates: 'Dates',
@@ -143,6 +150,7 @@ export const fr = {
         tooFewBasics: '{{type}} × {{amount}}',
     },
     tips: {
+        fromSuitcase: 'Dans votre valise',
         tab: 'Jour par jour',
         today: 'Aujourd’hui',
         emptyTitle: 'Une tenue pour chaque jour',

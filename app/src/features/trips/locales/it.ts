@@ -24,9 +24,16 @@ export const it = {
         title: 'Questo viaggio è stato eliminato',
         action: 'Vedi i tuoi viaggi',
     },
+    departure: {
+        title: 'È ora di fare la valigia per {{name}}',
+        body: 'Il viaggio inizia {{date}}. Controlla la lista finché c’è tempo per un bucato.',
+    },
     editor: {
         newTitle: 'Nuovo viaggio',
         editTitle: 'Modifica viaggio',
+        introTitle: 'Porta meno, indossa tutto',
+        introMessage:
+            'Scegli dove e quando. Lapel controlla il meteo e prepara la valigia per il programma di ogni giorno.',
         destination: 'Destinazione',
         destinationMissing: 'Cerca una città e sceglila dall’elenco.',
         dates: 'Date',
@@ -143,6 +150,7 @@ export const it = {
         tooFewBasics: '{{type}} × {{amount}}',
     },
     tips: {
+        fromSuitcase: 'Dalla tua valigia',
         tab: 'Giorno per giorno',
         today: 'Oggi',
         emptyTitle: 'Un outfit per ogni giorno',

@@ -23,6 +23,7 @@ import { StackHeader } from '../../../components/core/Header';
 import { IconButton } from '../../../components/core/IconButton';
 import { Screen } from '../../../components/core/Screen';
 import { SectionHeader } from '../../../components/core/SectionHeader';
+import { StateView } from '../../../components/core/StateView';
 import { Text } from '../../../components/core/Text';
 import { TextField } from '../../../components/core/TextField';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -34,6 +35,7 @@ import { useDocument } from '../../sync/syncHooks';
 import { CitySearch } from '../../weather/components/CitySearch';
 import { DateRangeModal } from '../components/DateRangeModal';
 import { PickerField } from '../components/PickerField';
+import { requestReminderPermission } from '../reminderThunks';
 import { deleteTrip, saveTrip } from '../tripThunks';
 import { useTripTexts } from '../useTripTexts';
 
@@ -112,7 +114,7 @@ function DayFields({ control }: FieldProps): ReactElement {
                     setIsCalendarOpen(true);
                 }}
             />
-            {range && (
+            {range ? (
                 <>
                     <View>
                         <SectionHeader title={t('editor.plans')} />
@@ -122,6 +124,16 @@ function DayFields({ control }: FieldProps): ReactElement {
                     </View>
                     {listDates(range.startDate, range.endDate).map(renderPlanField)}
                 </>
+            ) : (
+                <StateView
+                    artwork={[
+                        ['hat', 'beige'],
+                        ['shirt', 'lightBlue'],
+                        ['sneakers', 'white'],
+                    ]}
+                    title={t('editor.introTitle')}
+                    message={t('editor.introMessage')}
+                />
             )}
             {isCalendarOpen && (
                 <DateRangeModal
@@ -166,6 +178,8 @@ export function TripEditorScreen({ route, navigation }: ScreenProps<'TripEditor'
     const saving = useAsyncAction(async (form: TripForm) => {
         if (await confirmDroppedPlans(form)) {
             const tripId = dispatch(saveTrip(form, trip));
+            // The trip is saved whatever the answer, and the in-app reminder needs no permission.
+            void Promise.allSettled([dispatch(requestReminderPermission())]);
             allowLeaving();
             if (trip === undefined) {
                 navigation.replace('Trip', { tripId });
