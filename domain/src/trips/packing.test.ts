@@ -173,6 +173,19 @@ describe('reviewSuitcase', () => {
         expect(listRemedyIds(findWarning(input, 'tooCold')).length).toBeLessThanOrEqual(2);
     });
 
+    it('fixes the cold with outerwear where a shirt under the sweater would also do', () => {
+        const listedIds = [
+            'demo-burgundy-cable-knit',
+            'demo-straight-jeans',
+            'demo-brown-chelsea-boots',
+        ];
+        const input = createInput([''], { listedIds, hour: { tempC: 12 } });
+        const remedyIds = listRemedyIds(findWarning(input, 'tooCold'));
+        expect(WARDROBE.filter(({ id }) => remedyIds.includes(id))).toMatchObject([
+            { category: 'outer' },
+        ]);
+    });
+
     it('asks for no rain layer over a coat in snow', () => {
         const listedIds = [...CASUAL_IDS, 'demo-camel-wool-coat'];
         const input = createInput([''], { listedIds, hour: { tempC: -4, precipMm: 1 } });

@@ -1,5 +1,6 @@
 import { listUnmetNeeds } from '../stylist/gaps';
 import { createLayout, isWearable, setPiece } from '../stylist/layout';
+import { sortByPosition } from '../stylist/piece';
 import type { Activity, Itinerary, PackingPiece } from './itinerary';
 import {
     chooseOutfit,
@@ -93,7 +94,10 @@ function listEndedKinds(
           );
 }
 
-/** Lists the outfits that take one new piece of `bestPieces`, then `bestPieces` itself. */
+/**
+ * Lists the outfits that take one new piece of `bestPieces`, then `bestPieces` itself. Outer layers
+ * come first, so that the remedy for cold is a coat rather than a shirt or a dress.
+ */
 function listSteps(
     currentPieces: PackingPiece[] | undefined,
     bestPieces: PackingPiece[] | null,
@@ -102,7 +106,7 @@ function listSteps(
     if (bestPieces === null || currentPieces === undefined) {
         return bestPieces ? [bestPieces] : [];
     }
-    const singleSteps = bestPieces
+    const singleSteps = sortByPosition(bestPieces)
         .filter((piece) => !suitcase.includes(piece) && !piece.isAccessory)
         .map((piece) => setPiece(currentPieces, piece))
         .filter((pieces) => isWearable(createLayout(pieces)));
