@@ -36,6 +36,11 @@ const EXAMPLES_BY_BEHAVIOUR: Record<string, Example[]> = {
             'what do I wear to a 40th birthday on saturday night',
             { occasion: 'party', dayOffset: 5, dayPart: 'evening' },
         ],
+        ['en', 'lunch with my parents', { occasion: 'dinner', dayPart: 'afternoon' }],
+        ['fr', 'déjeuner avec mes parents', { occasion: 'dinner', dayPart: 'afternoon' }],
+        ['es', 'comida con mis padres', { occasion: 'dinner', dayPart: 'afternoon' }],
+        ['de', 'Mittagessen mit meinen Eltern', { occasion: 'dinner', dayPart: 'afternoon' }],
+        ['it', 'pranzo con i miei', { occasion: 'dinner', dayPart: 'afternoon' }],
         ['en', 'dinner at 7', { occasion: 'dinner', dayPart: 'evening' }],
         ['en', 'going for a run at 7', { occasion: 'sport', dayPart: 'morning' }],
         [

@@ -14,6 +14,7 @@ import { TEST_NOW, TEST_TIME_ZONE } from '../../../../dev/testing/testServices';
 import { buildPackingItem, buildTrip } from '../../../../dev/testing/tripFactories';
 import { buildForecast } from '../../../../dev/testing/weatherFactories';
 import { usageReceived } from '../../store/sendCall';
+import { refreshAccount } from '../subscription/subscriptionThunks';
 import { selectDocument, selectDocuments } from '../sync/syncSelectors';
 import { commitChanges } from '../sync/syncThunks';
 import { MAX_SUGGESTION_COUNT, suggestionReceived } from './outfitsSlice';
@@ -120,6 +121,29 @@ describe('Home', () => {
         await waitFor(() => expect(getDailyOutfit(app).itemIds).not.toContain(dirtyId));
     });
 
+    it('chooses Today’s outfit again once yesterday’s only coat is put back', async () => {
+        const coat = buildGarment({ type: 'coat', colours: ['camel'], laundryState: 'worn' });
+        const app = await renderStylistApp({
+            garments: [...Object.values(buildSmallWardrobe()), coat],
+            forecast: buildForecast({ fetchedAt: TEST_NOW }, () => ({ tempC: 2 })),
+        });
+        await screen.findByText('Why this?');
+
+        const change = updateDocument('garments', coat.id, { laundryState: 'clean' });
+        await act(async () => app.store.dispatch(commitChanges([change])));
+
+        await waitFor(() => expect(getDailyOutfit(app).itemIds).toContain(coat.id));
+    });
+
+    it('says what the wardrobe lacks for Today’s outfit', async () => {
+        const app = await renderStylistApp({
+            forecast: buildForecast({ fetchedAt: TEST_NOW }, () => ({ tempC: -5 })),
+        });
+        await screen.findByText('Why this?');
+
+        expect(screen.getByText(getDailyOutfit(app).gaps[0]!.text)).toBeOnTheScreen();
+    });
+
     it('offers no second daily outfit after the first is dismissed', async () => {
         await renderStylistApp();
         await pressButton('Why this?');
@@ -184,6 +208,14 @@ describe('a request', () => {
         await requestOutfits('dinner tomorrow');
 
         expect(screen.getByText('Tomorrow · 8°')).toBeOnTheScreen();
+    });
+
+    it('calls a meal in the afternoon lunch', async () => {
+        await renderStylistApp();
+
+        await requestOutfits('lunch with my parents');
+
+        expect(screen.getByText('Lunch')).toBeOnTheScreen();
     });
 
     it('says so when it has no weather', async () => {
@@ -269,6 +301,16 @@ describe('the allowance', () => {
         await act(async () => app.navigation.goBack());
 
         expect(screen.getByText('That’s all for today')).toBeOnTheScreen();
+    });
+
+    it('answers a refused request by itself after an upgrade', async () => {
+        const app = await renderStylistApp({ usedRequestCount: 3 });
+        await app.openScreen('OutfitResult', { lockedGarmentId: 'skirt' });
+
+        app.services.accountReader.setAccount({ plan: 'premium' });
+        await act(() => app.store.dispatch(refreshAccount()));
+
+        await waitFor(() => expect(listRequests(app)).toHaveLength(1));
     });
 
     it('keeps the outfits when a regeneration is refused', async () => {

@@ -189,7 +189,8 @@ export function refreshDailyOutfit(): AppThunk<Promise<void>> {
             forecast?.lat,
             forecast?.lon,
             query.pinnedIds.length,
-            selectDocuments(state, 'garments').filter(isStylable).length,
+            // Putting yesterday's coat back makes it a candidate, so clean pieces are counted.
+            selectDocuments(state, 'garments').filter(isStylable).filter(isAvailable).length,
         ].join();
         if (!aiConsent || selectIsDailyOutfitCurrent(state, date, inputKey)) {
             return;

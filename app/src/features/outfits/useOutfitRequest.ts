@@ -7,6 +7,8 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useErrorHandler } from '../../hooks/useErrorHandler';
 import { createId } from '../../store/createId';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPlan } from '../subscription/subscriptionSelectors';
+import { selectProfile } from '../sync/syncSelectors';
 import type { OutfitsParams } from './outfitsRoutes';
 import { selectSuggestion } from './outfitsSelectors';
 import { assertRequestAllowed, createQuery, requestOutfits } from './requestThunks';
@@ -74,6 +76,18 @@ export function useOutfitRequest(params: OutfitsParams['OutfitResult']): OutfitR
             }),
         { isErrorInline: true },
     );
+
+    // A refused request is sent again as soon as the user gives the consent or changes plan.
+    const usablePlan = useAppSelector((state) =>
+        selectProfile(state).aiConsent ? selectPlan(state) : null,
+    );
+    const [previousPlan, setPreviousPlan] = useState(usablePlan);
+    if (usablePlan !== previousPlan) {
+        setPreviousPlan(usablePlan);
+        if (usablePlan !== null && attempt !== null && isRefusal(error)) {
+            setAttempt({ ...attempt });
+        }
+    }
 
     const sentAttempt = useRef<Attempt | null>(null);
     useEffect(() => {

@@ -80,8 +80,8 @@ export function OutfitDetails({
                     <WearFeedback outfit={outfit} />
                 </Card>
             )}
-            {outfit.reasons.length > 0 && <ReasonList reasons={outfit.reasons} />}
             <GapNotices gaps={gaps} />
+            {outfit.reasons.length > 0 && <ReasonList reasons={outfit.reasons} />}
             {stylingNote ? (
                 <Card>
                     <View style={styles.noteTitle}>

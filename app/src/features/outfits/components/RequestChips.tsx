@@ -72,8 +72,9 @@ export function RequestChips({ query, weather, onChange }: RequestChipsProps): R
         return joinDetails([...timeParts, temperature]);
     }
 
+    const isLunch = request.occasion === 'dinner' && request.dayPart === 'afternoon';
     const chipLabels = [
-        request.occasion && labels.occasions[request.occasion],
+        isLunch ? t('request.lunch') : request.occasion && labels.occasions[request.occasion],
         getTimeLabel(),
         request.formality && t(`request.${request.formality}`),
         request.warmth && t(`request.${request.warmth}`),

@@ -95,7 +95,7 @@ export const DE_REQUESTS: RequestVocabulary = {
             (am|den|jeden|frühen) morgen, frühstück, in der früh(e|), sonnenaufgang, brunch,
             frühmorgens, morgen morgen`,
         afternoon: `nachmittag(s|), mittag(s|), nach dem mittag(essen|),
-            frühen nachmittag, mittagspause`,
+            frühen nachmittag, mittagspause, mittagessen`,
         evening: `abend(s|), nacht(s|), feierabend, mitternacht, sonnenuntergang,
             frühen abend, abend (zu hause|zuhause|daheim), romantisch~ abend`,
     },

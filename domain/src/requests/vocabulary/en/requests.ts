@@ -148,7 +148,7 @@ export const EN_REQUESTS: RequestVocabulary = {
             before (lunch|noon), brunch, in the (am|morning tomorrow), morning run,
             (tmrw|tomorrow) am`,
         afternoon: `afternoon, this (afternoon|arvo|lunchtime), arvo, after lunch,
-            noon, midday, lunchtime, teatime`,
+            noon, midday, lunchtime, teatime, lunch, sunday lunch`,
         evening: `evening, night, nite, tonight, tonite, 2nite, this evening,
             after (dark|dinner), sunset, midnight, (date|girls) night, night (out|in),
             (quiet|cosy|cozy) night in, evening run, romantic (evening|night),

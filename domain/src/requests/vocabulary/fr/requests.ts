@@ -101,7 +101,7 @@ export const FR_REQUESTS: RequestVocabulary = {
         morning: `matin, matinée, mat, ce (matin|mat), aube, petit-déj(euner|),
             première heure, aux aurores, brunch`,
         afternoon: `après-midi, aprèm, (cet|cette) (après-midi|aprèm), midi, ce midi,
-            après (le|) déjeuner, goûter`,
+            après (le|) déjeuner, goûter, déjeuner, déj`,
         evening: `soir, ce soir, soirée, (une|la|en|grosse|petite) soirée, nuit,
             cette nuit, minuit, fin de journée, coucher du soleil, dans la soirée,
             toute la soirée,

@@ -87,7 +87,7 @@ export const IT_REQUESTS: RequestVocabulary = {
         morning: `mattin(a|o|ata), stamattina, stamani, stamane, domattina,
             (questa|sta) mattina, alba, colazione, brunch`,
         afternoon: `pomeriggio, questo pomeriggio, pome, pomeridian~, dopo pranzo,
-            mezzogiorno, pausa pranzo, ora di pranzo, merenda,
+            mezzogiorno, pausa pranzo, ora di pranzo, merenda, pranzo, pranzare, pranzo di famiglia,
             pomeriggio (a casa|in casa|relax|di relax)`,
         evening: `sera, serata, serale, stasera, stanotte, notte,
             (questa|sta) (sera|notte), mezzanotte, tramonto, dopo cena,

@@ -35,7 +35,7 @@ export const DE_MESSAGES: Messages = {
     everyday: ['{a} und {b} tragen sich den ganzen Tag angenehm.', '{a} und {b} sehen ohne Aufwand gut aus.'],
     work: ['{a} und {b} wirken im Job gepflegt, aber nicht steif.', '{a} und {b} treffen im Büro den richtigen Ton.'],
     interview: ['{a} und {b} zeigen, dass du das Gespräch ernst nimmst.', '{a} und {b} wirken kompetent und lenken nicht von dir ab.'],
-    dinner: ['{a} und {b} sind schick genug fürs Abendessen, ohne zu übertreiben.', '{a} und {b} passen in jedes Restaurant.'],
+    dinner: ['{a} und {b} sind schick genug zum Essengehen, ohne zu übertreiben.', '{a} und {b} passen in jedes Restaurant.'],
     date: ['{a} und {b} zeigen Mühe, ohne bemüht zu wirken.', '{a} und {b} sind entspannt genug für ein Date und trotzdem besonders.'],
     party: ['{a} und {b} sind schick genug für eine Party.', '{a} und {b} halten bis zum Ende der Party durch.'],
     wedding: ['{a} und {b} sind festlich genug für eine Hochzeit, ohne die Schau zu stehlen.', '{a} und {b} werden einer Hochzeit gerecht.'],

@@ -38,7 +38,7 @@ export const EN_MESSAGES = {
     everyday: ['{a} and {b} are easy to wear all day.', '{a} and {b} look put together without any effort.'],
     work: ['{a} and {b} are polished enough for work without feeling stiff.', '{a} and {b} set the right tone for the office.'],
     interview: ['{a} and {b} tell an interviewer that you came prepared.', '{a} and {b} look capable and leave the attention on you.'],
-    dinner: ['{a} and {b} are smart enough for dinner without overdoing it.', '{a} and {b} will look right at any dinner table.'],
+    dinner: ['{a} and {b} are smart enough for a meal out without overdoing it.', '{a} and {b} will look right in any restaurant.'],
     date: ['{a} and {b} show you made an effort, without trying too hard.', '{a} and {b} are relaxed enough for a date, and still special.'],
     party: ['{a} and {b} are dressed up enough for a party.', '{a} and {b} will carry you through the party.'],
     wedding: ['{a} and {b} are formal enough for a wedding, without stealing the show.', '{a} and {b} do justice to a wedding.'],

@@ -35,7 +35,7 @@ export const ES_MESSAGES: Messages = {
     everyday: ['{a} y {b} son fáciles de llevar todo el día.', '{a} y {b} quedan bien sin ningún esfuerzo.'],
     work: ['{a} y {b} dan un aire profesional sin rigidez.', '{a} y {b} marcan el tono justo para la oficina.'],
     interview: ['{a} y {b} demuestran que te tomas la entrevista en serio.', '{a} y {b} transmiten confianza y dejan la atención en ti.'],
-    dinner: ['{a} y {b} visten lo justo para una cena.', '{a} y {b} encajan en cualquier restaurante.'],
+    dinner: ['{a} y {b} visten lo justo para salir a comer o a cenar.', '{a} y {b} encajan en cualquier restaurante.'],
     date: ['{a} y {b} muestran interés sin pasarse.', '{a} y {b} tienen el punto justo para una cita.'],
     party: ['{a} y {b} visten lo suficiente para una fiesta.', '{a} y {b} aguantan hasta el final de la fiesta.'],
     wedding: ['{a} y {b} están a la altura de una boda, sin robar protagonismo.', '{a} y {b} hacen honor a una boda.'],

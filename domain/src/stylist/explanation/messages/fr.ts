@@ -35,7 +35,7 @@ export const FR_MESSAGES: Messages = {
     everyday: ['{a} et {b} se portent facilement toute la journée.', '{a} et {b} donnent de l’allure sans effort.'],
     work: ['{a} et {b} font sérieux au travail, sans raideur.', '{a} et {b} donnent le bon ton au bureau.'],
     interview: ['{a} et {b} montrent que vous prenez l’entretien au sérieux.', '{a} et {b} inspirent confiance et laissent l’attention sur vous.'],
-    dinner: ['{a} et {b} habillent juste ce qu’il faut pour un dîner.', '{a} et {b} seront à leur place à toutes les tables.'],
+    dinner: ['{a} et {b} habillent juste ce qu’il faut pour un repas au restaurant.', '{a} et {b} seront à leur place à toutes les tables.'],
     date: ['{a} et {b} montrent un effort, sans en faire trop.', '{a} et {b} ont ce qu’il faut de charme pour un rendez-vous.'],
     party: ['{a} et {b} ont assez d’allure pour une fête.', '{a} et {b} tiendront jusqu’au bout de la fête.'],
     wedding: ['{a} et {b} sont à la hauteur d’un mariage, sans voler la vedette.', '{a} et {b} font honneur à un mariage.'],

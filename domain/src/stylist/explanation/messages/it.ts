@@ -35,7 +35,7 @@ export const IT_MESSAGES: Messages = {
     everyday: ['{a} e {b} si portano volentieri tutto il giorno.', '{a} e {b} stanno bene senza alcuno sforzo.'],
     work: ['{a} e {b} danno un’aria professionale, senza rigidità.', '{a} e {b} hanno il tono giusto per l’ufficio.'],
     interview: ['{a} e {b} mostrano che prendi sul serio il colloquio.', '{a} e {b} ispirano fiducia e lasciano l’attenzione su di te.'],
-    dinner: ['{a} e {b} sono eleganti quanto basta per una cena.', '{a} e {b} fanno bella figura a qualsiasi tavola.'],
+    dinner: ['{a} e {b} sono eleganti quanto basta per mangiare fuori.', '{a} e {b} fanno bella figura a qualsiasi tavola.'],
     date: ['{a} e {b} mostrano cura, senza strafare.', '{a} e {b} hanno il fascino giusto per un appuntamento.'],
     party: ['{a} e {b} sono abbastanza eleganti per una festa.', '{a} e {b} reggono fino alla fine della festa.'],
     wedding: ['{a} e {b} sono all’altezza di un matrimonio, senza rubare la scena.', '{a} e {b} fanno onore a un matrimonio.'],
