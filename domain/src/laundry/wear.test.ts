@@ -141,7 +141,7 @@ describe('next-day review', () => {
     it.each([
         ['today’s outfit', buildWear([shirt], TODAY)],
         ['an answered outfit', buildWear([shirt], '2027-01-11', { reviewedAt: NOW })],
-        ['an outfit of over a week ago', buildWear([shirt], '2027-01-04')],
+        ['an outfit of a week ago', buildWear([shirt], '2027-01-05')],
     ])('does not ask about %s', (_name, wear) => {
         expect(findWearReview([wear], garmentsById, TODAY)).toBeNull();
     });

@@ -11,7 +11,8 @@ export type GarmentsById = Readonly<Record<string, Garment | undefined>>;
 
 /** A wear that is logged later than this may have been followed by a wash, so it moves nothing. */
 const MAX_LAUNDRY_DELAY_DAYS = 1;
-const MAX_REVIEW_AGE_DAYS = 7;
+/** The question names the weekday, which on the seventh day would be today's. */
+const MAX_REVIEW_AGE_DAYS = 6;
 const PAST_WEAR_HOUR = 12;
 
 export function getWearId(outfitId: string, date: IsoDate): string {

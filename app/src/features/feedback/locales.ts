@@ -2,7 +2,7 @@ import { defineCatalogue } from '../../i18n/catalogue';
 
 export const feedbackCatalogue = defineCatalogue({
     en: {
-        question: 'How does it feel?',
+        question: 'What’s your verdict?',
         thanks: 'Noted. Anything else?',
         kinds: {
             loved: 'Loved it',
@@ -68,7 +68,7 @@ export const feedbackCatalogue = defineCatalogue({
         },
     },
     es: {
-        question: '¿Qué tal te sienta?',
+        question: '¿Qué te parece?',
         thanks: 'Anotado. ¿Algo más?',
         kinds: {
             loved: 'Me encanta',
@@ -101,7 +101,7 @@ export const feedbackCatalogue = defineCatalogue({
         },
     },
     de: {
-        question: 'Wie fühlt es sich an?',
+        question: 'Wie findest du es?',
         thanks: 'Notiert. Noch etwas?',
         kinds: {
             loved: 'Großartig',
@@ -134,7 +134,7 @@ export const feedbackCatalogue = defineCatalogue({
         },
     },
     it: {
-        question: 'Come ti ci senti?',
+        question: 'Che ne pensi?',
         thanks: 'Annotato. Altro?',
         kinds: {
             loved: 'Lo adoro',

@@ -50,7 +50,7 @@ function PieceToggle({ garment, isWashNeeded, onToggle }: PieceToggleProps): Rea
             }}
         >
             <View>
-                <GarmentThumbnail garment={garment} size={60} />
+                <GarmentThumbnail garment={garment} size={54} />
                 <View
                     style={[
                         styles.badge,
