@@ -98,8 +98,8 @@ export const subscriptionCatalogue = defineCatalogue({
         resetsAt: 'Les demandes et les scans se renouvellent à {{time}}.',
         resetsOnline: 'Les limites quotidiennes ne se renouvellent qu’en ligne.',
         limit: {
-            outfitRequests: 'Plus de demandes de tenue aujourd’hui',
-            laundryScans: 'Plus de scans de linge aujourd’hui',
+            outfitRequests: 'Vos demandes du jour sont épuisées',
+            laundryScans: 'Vos scans du jour sont épuisés',
             lifetimeGarmentPhotosAnalysed: 'Plus assez d’analyses de photos',
         },
         photosLeft_one: 'Il en reste {{count}}. Vous pouvez toujours ajouter des pièces à la main.',
