@@ -453,6 +453,22 @@ describe('capture', () => {
 });
 
 describe('bulk import', () => {
+    it('names a photo that was left out while the others await review', async () => {
+        const app = await renderApp();
+        const { fileStorage, photoPicker } = app.services;
+        photoPicker.setPhotos([
+            createFakePhoto(fileStorage),
+            createFakePhoto(fileStorage, MINIMAL_JPEG.slice(0, -2)),
+        ]);
+        await app.openScreen('Import');
+        await pressTopControl('Choose from library');
+
+        await pressTopControl('Import 2 photos');
+
+        expect(await screen.findByText(/^1 photo was left out/)).toBeOnTheScreen();
+        expect(screen.getByText('Review one by one')).toBeOnTheScreen();
+    });
+
     it('shows the cost first, keeps the analysed pieces in one tap and queues the rest', async () => {
         const services = createTestServices();
         services.accountReader.setUsage({ lifetimeGarmentPhotosAnalysed: 48 });

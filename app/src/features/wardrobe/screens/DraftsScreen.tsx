@@ -45,7 +45,7 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
     const { deleteWithUndo } = useGarmentActions();
     const drafts = useAppSelector(selectDrafts);
     const statuses = useAppSelector(selectDraftStatuses);
-    const { pendingIds, failures } = useAppSelector(selectImportProgress);
+    const { pendingIds } = useAppSelector(selectImportProgress);
     const readyDrafts = drafts.filter(({ id }) => statuses[id] === 'ready');
     const firstDraft = drafts.find(({ id }) => !pendingIds.has(id)) ?? drafts[0];
     const openDraft = useCallback(
@@ -118,14 +118,13 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
                 keyExtractor={({ id }) => id}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={GRID_CONTENT_STYLE}
-                ListHeaderComponent={ImportFailures}
-                ListHeaderComponentStyle={failures.length > 0 && styles.failures}
                 ListHeaderComponent={
                     <View style={styles.status}>
                         <ImportProgressView />
                         <Text variant="label" colour="textSecondary">
                             {t(pendingIds.size > 0 ? 'drafts.pendingHint' : 'drafts.hint')}
                         </Text>
+                        <ImportFailures />
                     </View>
                 }
                 ListEmptyComponent={
@@ -154,7 +153,6 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
 
 const styles = StyleSheet.create({
     status: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
-    failures: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
     skeletons: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
     skeleton: { flex: 1, aspectRatio: TILE_ASPECT_RATIO },
 });
