@@ -4,7 +4,11 @@ import { toStylistGarments } from '@lapel/domain/stylist/stylistGarment';
 
 import { adminFirestore } from '../../../../dev/testing/emulatorAdmin';
 import { callContract, createSignedInClient } from '../../../../dev/testing/emulatorClient';
-import { createTestUser, type TestUserOptions } from '../../../../dev/testing/emulatorUsers';
+import {
+    createTestUser,
+    seedAccount,
+    type TestUserOptions,
+} from '../../../../dev/testing/emulatorUsers';
 import {
     buildPiece,
     buildRequest,
@@ -32,6 +36,7 @@ async function signIn(options: TestUserOptions = {}) {
     const client = await createSignedInClient(user);
     const notes = getAccountReference(adminFirestore, user.uid).collection('stylingNotes');
     return {
+        uid: user.uid,
         suggest: (garments = wardrobe) =>
             callContract(
                 client,
@@ -85,6 +90,14 @@ it('returns and stores a styling note on the Stylist plan', async () => {
 
 it('writes no styling note on Premium', async () => {
     const { suggest, readNotes } = await signIn({ plan: 'premium' });
+
+    expect((await suggest()).output).toMatchObject({ outfits: [{ stylingNote: null }] });
+    expect(await readNotes()).toEqual([]);
+});
+
+it('writes no styling note once a Stylist plan has expired', async () => {
+    const { uid, suggest, readNotes } = await signIn({ plan: 'stylist' });
+    await seedAccount(uid, { planExpiresAt: 1 });
 
     expect((await suggest()).output).toMatchObject({ outfits: [{ stylingNote: null }] });
     expect(await readNotes()).toEqual([]);
