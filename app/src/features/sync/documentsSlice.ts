@@ -35,6 +35,13 @@ export const operationPushed = createAction<PushResult & { operationId: string }
 );
 export const snapshotStored = createAction<number>('sync/snapshotStored');
 
+/** Without a prototype the copy is a hash table. A spread builds a hidden class for each id. */
+export function copyDictionary<Value>(
+    valuesById: Readonly<Record<string, Value>>,
+): Record<string, Value> {
+    return Object.assign(Object.create(null), valuesById);
+}
+
 /** Keeps the higher revision of each document, and copies each changed collection once. */
 export function mergeEntries(
     collections: DocumentsState['collections'],
@@ -46,9 +53,9 @@ export function mergeEntries(
             entryDocument.id
         ];
         if (stored === undefined || stored.revision < entryDocument.revision) {
-            const documentsById = (changedCollections[collection] ??= {
-                ...collections[collection],
-            });
+            const documentsById = (changedCollections[collection] ??= copyDictionary(
+                collections[collection],
+            ));
             documentsById[entryDocument.id] = entryDocument;
         }
     }

@@ -9,6 +9,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import type { RootState } from '../../store/rootReducer';
+import { copyDictionary } from './documentsSlice';
 
 type DocumentsById<Document> = Readonly<Record<string, Document | undefined>>;
 
@@ -34,7 +35,7 @@ function applyChanges(
     if (changes.length === 0) {
         return confirmed;
     }
-    const documentsById = { ...confirmed };
+    const documentsById = copyDictionary(confirmed);
     for (const change of changes) {
         const changed = applyChangeMemoized(documentsById[change.id], change);
         if (changed !== undefined) {
