@@ -57,7 +57,7 @@ export const feedbackCatalogue = defineCatalogue({
             noReason: 'Pas pour moi, c’est tout',
         },
         swipe: {
-            title: 'Vos goûts',
+            title: 'Quiz de style',
             hint: 'À droite si vous la porteriez, à gauche sinon.',
             like: 'Oui',
             dislike: 'Non',
@@ -90,7 +90,7 @@ export const feedbackCatalogue = defineCatalogue({
             noReason: 'Simplemente no me va',
         },
         swipe: {
-            title: 'Tus gustos',
+            title: 'Test de estilo',
             hint: 'A la derecha si te lo pondrías, a la izquierda si no.',
             like: 'Sí',
             dislike: 'No',
@@ -123,7 +123,7 @@ export const feedbackCatalogue = defineCatalogue({
             noReason: 'Einfach nicht meins',
         },
         swipe: {
-            title: 'Dein Stil',
+            title: 'Stil-Swipe',
             hint: 'Nach rechts, wenn du es tragen würdest, sonst nach links.',
             like: 'Ja',
             dislike: 'Nein',
@@ -156,7 +156,7 @@ export const feedbackCatalogue = defineCatalogue({
             noReason: 'Non fa per me e basta',
         },
         swipe: {
-            title: 'I tuoi gusti',
+            title: 'Quiz di stile',
             hint: 'A destra se lo indosseresti, altrimenti a sinistra.',
             like: 'Sì',
             dislike: 'No',

@@ -100,7 +100,7 @@ export const historyCatalogue = defineCatalogue({
             subtitle: 'Notée sur 10',
         },
         swipe: {
-            title: 'Swipe de style',
+            title: 'Quiz de style',
             subtitle: 'Affinez vos goûts',
         },
         ownOutfit: 'Ma tenue',
@@ -189,7 +189,7 @@ export const historyCatalogue = defineCatalogue({
             subtitle: 'Con nota sobre 10',
         },
         swipe: {
-            title: 'Swipe de estilo',
+            title: 'Test de estilo',
             subtitle: 'Enséñanos tu gusto',
         },
         ownOutfit: 'Mi look',
@@ -273,11 +273,11 @@ export const historyCatalogue = defineCatalogue({
             insights: 'Statistik',
         },
         build: {
-            title: 'Outfit bauen',
+            title: 'Outfit erstellen',
             subtitle: 'Mit Note bis 10',
         },
         swipe: {
-            title: 'Style-Swipe',
+            title: 'Stil-Swipe',
             subtitle: 'Zeig deinen Stil',
         },
         ownOutfit: 'Mein Outfit',
@@ -306,7 +306,7 @@ export const historyCatalogue = defineCatalogue({
             day_other: '{{date}}, {{count}} Outfits',
             emptyDay: 'Für diesen Tag ist nichts eingetragen.',
             log: 'Outfit eintragen',
-            wearAgain: 'Wieder tragen',
+            wearAgain: 'Wieder anziehen',
             wearingToday: 'Heute getragen',
             remove: 'Von diesem Tag entfernen: {{name}}',
             removed: 'Aus dem Kalender entfernt.',
@@ -361,11 +361,11 @@ export const historyCatalogue = defineCatalogue({
             insights: 'Statistiche',
         },
         build: {
-            title: 'Crea il tuo outfit',
+            title: 'Componi il tuo outfit',
             subtitle: 'Con un voto su 10',
         },
         swipe: {
-            title: 'Swipe di stile',
+            title: 'Quiz di stile',
             subtitle: 'Mostra i tuoi gusti',
         },
         ownOutfit: 'Il mio outfit',
@@ -394,7 +394,7 @@ export const historyCatalogue = defineCatalogue({
             day_other: '{{date}}, {{count}} outfit',
             emptyDay: 'Niente di registrato per questo giorno.',
             log: 'Registra un outfit',
-            wearAgain: 'Indossa ancora',
+            wearAgain: 'Indossa di nuovo',
             wearingToday: 'Indossato oggi',
             remove: 'Togli da questo giorno: {{name}}',
             removed: 'Tolto dal calendario.',

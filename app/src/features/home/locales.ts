@@ -55,7 +55,7 @@ export const homeCatalogue = defineCatalogue({
         empty: {
             title: 'Commencez par vos favoris',
             message: 'Un haut, un bas et des chaussures suffisent pour une première tenue.',
-            action: 'Ajouter un premier vêtement',
+            action: 'Ajouter votre première pièce',
         },
         dismissed: {
             title: 'Pas celle-ci, donc',
@@ -149,7 +149,7 @@ export const homeCatalogue = defineCatalogue({
         empty: {
             title: 'Inizia da ciò che indossi di più',
             message: 'Un sopra, un sotto e delle scarpe bastano per il primo outfit.',
-            action: 'Aggiungi il primo capo',
+            action: 'Aggiungi il tuo primo capo',
         },
         dismissed: {
             title: 'Non questo, allora',

@@ -98,7 +98,7 @@ export const preferencesCatalogue = defineCatalogue({
         },
         language: 'Langue',
         temperature: 'Température',
-        homeCity: 'Ma ville',
+        homeCity: 'Votre ville',
         notSet: 'Non définie',
         styleSwipe: {
             title: 'Quiz de style',
@@ -185,7 +185,7 @@ export const preferencesCatalogue = defineCatalogue({
         },
         language: 'Idioma',
         temperature: 'Temperatura',
-        homeCity: 'Mi ciudad',
+        homeCity: 'Tu ciudad',
         notSet: 'Sin elegir',
         styleSwipe: {
             title: 'Test de estilo',
@@ -201,7 +201,7 @@ export const preferencesCatalogue = defineCatalogue({
             relaxed: 'Relajado',
             casual: 'Informal',
             smartCasual: 'Informal elegante',
-            smart: 'Arreglado',
+            smart: 'Elegante',
             formal: 'Formal',
         },
         consents: {
@@ -272,7 +272,7 @@ export const preferencesCatalogue = defineCatalogue({
         },
         language: 'Sprache',
         temperature: 'Temperatur',
-        homeCity: 'Wohnort',
+        homeCity: 'Deine Stadt',
         notSet: 'Keiner',
         styleSwipe: {
             title: 'Stil-Swipe',
@@ -289,7 +289,7 @@ export const preferencesCatalogue = defineCatalogue({
             casual: 'Lässig',
             smartCasual: 'Smart Casual',
             smart: 'Schick',
-            formal: 'Formell',
+            formal: 'Festlich',
         },
         consents: {
             aiConsent: {
@@ -359,7 +359,7 @@ export const preferencesCatalogue = defineCatalogue({
         },
         language: 'Lingua',
         temperature: 'Temperatura',
-        homeCity: 'La mia città',
+        homeCity: 'La tua città',
         notSet: 'Non impostata',
         styleSwipe: {
             title: 'Quiz di stile',

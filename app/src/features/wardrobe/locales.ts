@@ -299,12 +299,12 @@ export const wardrobeCatalogue = defineCatalogue({
             added: 'Pièce ajoutée : {{name}}',
         },
         detail: {
-            style: 'Composer une tenue avec',
+            style: 'Associer cette pièce',
             styleWhenClean: 'À associer une fois propre',
-            wearCount_one: 'Port',
-            wearCount_other: 'Ports',
-            lastWorn: 'Dernier port',
-            costPerWear: 'Coût par port',
+            wearCount_one: 'Utilisation',
+            wearCount_other: 'Utilisations',
+            lastWorn: 'Dernière fois',
+            costPerWear: 'Coût par utilisation',
             careEstimated: 'Estimation. Vérifiez l’étiquette avant de laver.',
         },
         batch: {
@@ -453,7 +453,7 @@ export const wardrobeCatalogue = defineCatalogue({
         formalityLevels: {
             '1': 'Muy informal',
             '2': 'Informal',
-            '3': 'Arreglado',
+            '3': 'Informal elegante',
             '4': 'Elegante',
             '5': 'Formal',
         },
@@ -628,7 +628,7 @@ export const wardrobeCatalogue = defineCatalogue({
         formalityLevels: {
             '1': 'Sehr lässig',
             '2': 'Lässig',
-            '3': 'Gepflegt',
+            '3': 'Smart Casual',
             '4': 'Schick',
             '5': 'Festlich',
         },
@@ -802,7 +802,7 @@ export const wardrobeCatalogue = defineCatalogue({
         formalityLevels: {
             '1': 'Molto casual',
             '2': 'Casual',
-            '3': 'Casual elegante',
+            '3': 'Casual curato',
             '4': 'Elegante',
             '5': 'Formale',
         },

@@ -171,7 +171,7 @@ export const it = {
         send_other: 'Metti {{count}} capi da lavare',
         sent_one: '{{count}} capo è da lavare',
         sent_other: '{{count}} capi sono da lavare',
-        putAllBack: 'Rimetti tutto a posto',
+        putAllBack: 'Riponi tutto',
         putBack: 'È tornato tutto nell’armadio',
     },
 };
