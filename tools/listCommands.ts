@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 
-const SUPPORT_FILE_PATTERN = /^(index|timing)\.ts$|\.test\.ts$/;
+const SUPPORT_FILE_PATTERN = /^index\.ts$|\.test\.ts$/;
 
 /** Each TypeScript file in `directory` is a command named after it. */
 export function listCommands(directory: string): string[] {

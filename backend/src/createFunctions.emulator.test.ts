@@ -102,7 +102,7 @@ const ROWS: Row[] = [
     },
     {
         contract: analyseGarmentContract,
-        input: { garmentId: 'garment', photoKeys: [FOREIGN_PHOTO_KEY] },
+        input: { photoKeys: [FOREIGN_PHOTO_KEY] },
         oversized: { photoKeys: Array(MAX_PHOTOS_PER_GARMENT + 1).fill(FOREIGN_PHOTO_KEY) },
         hasPhotoKey: true,
     },

@@ -69,10 +69,11 @@ export function createLongHistory(options: LongHistoryOptions): AccountDocuments
     const random = createRandomGenerator(1);
     const garments = createGarments(options, random);
     const today = getLocalDate(now, timeZone);
-    const rails = OUTFIT_CATEGORIES.map((category) =>
+    const garmentsByCategory = OUTFIT_CATEGORIES.map((category) =>
         garments.filter((garment) => garment.category === category),
     );
-    const pickPieces = (): Garment[] => rails.map((rail) => pickRandom(rail, random));
+    const pickPieces = (): Garment[] =>
+        garmentsByCategory.map((categoryGarments) => pickRandom(categoryGarments, random));
     const homeLocation = HISTORY_HOME_LOCATION;
     const documents: AccountDocuments = {
         profiles: [buildProfile({ aiConsent: true, photoConsent: true, homeLocation })],

@@ -3,7 +3,8 @@ import { ignoreAuthError } from '@lapel/backend/src/infrastructure/authErrors';
 import { createDemoHistory } from '../demo/demoHistory';
 import { createDemoTrip } from '../demo/demoTrip';
 import { adminAuth } from '../testing/emulatorAdmin';
-import { createTestUser, TEST_TIME_ZONE, type TestUserOptions } from '../testing/emulatorUsers';
+import { createTestUser, type TestUserOptions } from '../testing/emulatorUsers';
+import { TEST_TIME_ZONE } from '../testing/testTimeZone';
 import { TEST_LOGINS } from '../testLogins';
 
 /** Creates the test logins that do not exist, so that a developer's changes to them stay. */

@@ -8,7 +8,8 @@ import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/li
 import { FunctionsError, getFunctions, httpsCallable, type Functions } from 'firebase/functions';
 
 import { connectEmulators, EMULATOR_OPTIONS } from '../connectEmulators';
-import { TEST_TIME_ZONE, type TestUser } from './emulatorUsers';
+import { type TestUser } from './emulatorUsers';
+import { TEST_TIME_ZONE } from './testTimeZone';
 
 // The SDK warns about every denied request, and tests expect many.
 setLogLevel('error');

@@ -18,9 +18,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import { TEST_PASSWORD } from '../testLogins';
 import { adminAuth, adminFirestore } from './emulatorAdmin';
 import { buildProfile } from './factories';
-
-/** The zone of test calls, seeded counters and browser contexts. */
-export const TEST_TIME_ZONE = 'Europe/London';
+import { TEST_TIME_ZONE } from './testTimeZone';
 
 export type SyncedDocuments = { [Name in CollectionName]?: DocumentOf<Name>[] };
 

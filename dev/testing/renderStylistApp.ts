@@ -13,8 +13,9 @@ import type { Forecast } from '@lapel/domain/weather/forecast';
 import { buildProfile } from './factories';
 import { buildSmallWardrobe } from './outfitFactories';
 import { renderApp, type RenderedApp } from './renderApp';
-import { createTestServices, TEST_NOW, TEST_TIME_ZONE } from './testServices';
+import { createTestServices, TEST_NOW } from './testServices';
 import type { TestStoreOptions } from './testStore';
+import { TEST_TIME_ZONE } from './testTimeZone';
 
 export interface StylistAppOptions extends TestStoreOptions {
     profile?: Partial<Profile>;

@@ -18,9 +18,9 @@ import { createFakeLockScreenTimer, type FakeLockScreenTimer } from '../fakes/fa
 import { createFakePhotoServices, type FakePhotoServices } from '../fakes/fakePhotoServices';
 import { createFakePush, type FakePush } from '../fakes/fakePush';
 import { createFakeSyncServer } from '../fakes/fakeSyncServer';
+import { TEST_TIME_ZONE } from './testTimeZone';
 
 export const TEST_USER: AuthUser = { uid: 'owner', email: 'owner@example.com' };
-export const TEST_TIME_ZONE = 'Europe/London';
 
 /** Tuesday 12 January 2027, 09:00 in London. */
 export const TEST_NOW = Date.UTC(2027, 0, 12, 9);

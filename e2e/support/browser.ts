@@ -3,7 +3,8 @@ import { chromium, type Browser, type BrowserContextOptions, type Page } from 'p
 import { API_KEY, PREVIEW_URL } from '../../dev/emulatorSettings';
 import { getChromiumPath } from '../../dev/scripts/prerequisites';
 import { createSignedInClient } from '../../dev/testing/emulatorClient';
-import { TEST_TIME_ZONE, type TestUser } from '../../dev/testing/emulatorUsers';
+import { type TestUser } from '../../dev/testing/emulatorUsers';
+import { TEST_TIME_ZONE } from '../../dev/testing/testTimeZone';
 
 const ACTION_TIMEOUT_MS = 30_000;
 /** Metro bundles the preview on the first request. */

@@ -14,7 +14,7 @@ import { listPairs, type Piece } from '@lapel/domain/stylist/piece';
 import { createScorer, sumPenalties, type Scorer } from '@lapel/domain/stylist/scorer';
 import { getSlot } from '@lapel/domain/stylist/slots';
 
-import { roundTo } from '../benchmark/timing';
+import { roundTo } from '../benchmark/support/timing';
 import { createRandomOutfits, listPieces, readPolyvoreOutfits } from '../evaluate/support/polyvore';
 
 const OUTPUT_PATH = join(__dirname, '../../domain/src/stylist/factors/traitAffinities.json');

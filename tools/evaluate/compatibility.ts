@@ -3,7 +3,7 @@ import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
 import { createBlankContext } from '@lapel/domain/stylist/context';
 import { createScorer } from '@lapel/domain/stylist/scorer';
 
-import { roundTo } from '../benchmark/timing';
+import { roundTo } from '../benchmark/support/timing';
 import {
     createRandomOutfits,
     listPieces,

@@ -4,7 +4,7 @@ import type { ScanMatch } from '@lapel/domain/contracts/scans';
 import { createRandomGenerator } from '@lapel/domain/core/random';
 import { isPreselected } from '@lapel/domain/scans/checklist';
 
-import { getPercentile, roundTo, summarizeDurations } from '../benchmark/timing';
+import { getPercentile, roundTo, summarizeDurations } from '../benchmark/support/timing';
 import { perturbGarment } from './support/descriptorNoise';
 import { readPhotoRows } from './support/photoData';
 import { createPile, loadWardrobe } from './support/pileData';

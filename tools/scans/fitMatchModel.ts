@@ -9,7 +9,7 @@ import {
 import { SIGNATURE_LENGTH } from '@lapel/backend/src/features/scans/signature';
 import { pickRandom, type RandomGenerator } from '@lapel/domain/core/random';
 
-import { getPercentile, roundTo } from '../benchmark/timing';
+import { getPercentile, roundTo } from '../benchmark/support/timing';
 import type { Pile } from '../evaluate/support/pileData';
 import { perturbGarment } from '../evaluate/support/descriptorNoise';
 import { PILE_HEIGHT, PILE_WIDTH } from '../evaluate/support/pileRenderer';

@@ -15,8 +15,8 @@ import { subscriptionRoutes } from '../features/subscription/subscriptionRoutes'
 import { tripsRoutes } from '../features/trips/tripsRoutes';
 import { wardrobeRoutes } from '../features/wardrobe/wardrobeRoutes';
 import { weatherRoutes } from '../features/weather/weatherRoutes';
-import { FirstSyncScreen } from '../features/sync/FirstSyncScreen';
-import { RejectedOperationsScreen } from '../features/sync/RejectedOperationsScreen';
+import { FirstSyncScreen } from '../features/sync/screens/FirstSyncScreen';
+import { RejectedOperationsScreen } from '../features/sync/screens/RejectedOperationsScreen';
 import { selectProfile } from '../features/sync/syncSelectors';
 import { useAppSelector } from '../store/hooks';
 import type { RootState } from '../store/rootReducer';

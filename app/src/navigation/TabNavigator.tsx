@@ -14,7 +14,7 @@ import { WardrobeScreen } from '../features/wardrobe/WardrobeScreen';
 import { OutfitsScreen } from '../features/history/OutfitsScreen';
 import { LaundryScreen } from '../features/laundry/LaundryScreen';
 import { TripsScreen } from '../features/trips/TripsScreen';
-import { SyncBanner } from '../features/sync/SyncBanner';
+import { SyncBanner } from '../features/sync/components/SyncBanner';
 import { useColours } from '../styles/theme';
 import { FONT_FAMILIES } from '../styles/typography';
 import { BackgroundTasks } from './BackgroundTasks';

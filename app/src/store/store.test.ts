@@ -283,9 +283,7 @@ describe('callFunction', () => {
             profiles: [buildProfile({ aiConsent: true })],
         });
 
-        const call = store.dispatch(
-            callFunction(analyseGarmentContract, { garmentId: 'shirt', photoKeys: ['photo'] }),
-        );
+        const call = store.dispatch(callFunction(analyseGarmentContract, { photoKeys: ['photo'] }));
 
         await expect(call).rejects.toMatchObject({ reason: 'photoConsentRequired' });
         expect(services.callableClient.calls).toEqual([]);

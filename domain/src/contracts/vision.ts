@@ -52,7 +52,6 @@ export type GarmentAnalysis = z.infer<typeof garmentAnalysisSchema>;
 export const analyseGarmentContract = defineContract({
     name: 'analyseGarment',
     input: z.object({
-        garmentId: idSchema,
         /** The cover comes first. */
         photoKeys: z.array(photoKeySchema).min(1).max(MAX_PHOTOS_PER_GARMENT),
     }),

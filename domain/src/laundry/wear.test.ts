@@ -18,7 +18,7 @@ describe('choosing basics', () => {
     const tights = buildGarment({ type: 'tights' });
     const wardrobe = [whiteSocks, navySocks, briefs, tights];
 
-    function chooseFor(pieces: Garment[], overrides: Partial<BasicsInput> = {}): Garment[] {
+    function chooseBasicsFor(pieces: Garment[], overrides: Partial<BasicsInput> = {}): Garment[] {
         return chooseBasics({
             pieces,
             wardrobe,
@@ -29,33 +29,33 @@ describe('choosing basics', () => {
     }
 
     it('takes underwear, and socks in the colour of the trousers', () => {
-        expect(chooseFor([jeans, boots])).toEqual([navySocks, briefs]);
+        expect(chooseBasicsFor([jeans, boots])).toEqual([navySocks, briefs]);
     });
 
     it('matches socks to trainers', () => {
-        expect(chooseFor([jeans, buildGarment({ type: 'sneakers' })])).toContain(whiteSocks);
+        expect(chooseBasicsFor([jeans, buildGarment({ type: 'sneakers' })])).toContain(whiteSocks);
     });
 
     it('takes no socks with sandals', () => {
-        expect(chooseFor([jeans, buildGarment({ type: 'sandals' })])).toEqual([briefs]);
+        expect(chooseBasicsFor([jeans, buildGarment({ type: 'sandals' })])).toEqual([briefs]);
     });
 
     it('takes tights with a skirt in a cold-weather outfit', () => {
-        expect(chooseFor([buildGarment({ type: 'skirt' }), boots])).toEqual([tights, briefs]);
+        expect(chooseBasicsFor([buildGarment({ type: 'skirt' }), boots])).toEqual([tights, briefs]);
     });
 
     it('takes only clean basics', () => {
         const dirtySocks = buildSocks(2, { laundryState: 'dirty' });
-        expect(chooseFor([jeans, boots], { wardrobe: dirtySocks })).toEqual([]);
+        expect(chooseBasicsFor([jeans, boots], { wardrobe: dirtySocks })).toEqual([]);
     });
 
     it('takes no second set for a change of clothes on the same day', () => {
         const earlierPieces = [...buildSocks(1), buildGarment({ type: 'underwear' })];
-        expect(chooseFor([jeans, boots], { earlierPieces })).toEqual([]);
+        expect(chooseBasicsFor([jeans, boots], { earlierPieces })).toEqual([]);
     });
 
     it('prefers what is in the suitcase', () => {
-        expect(chooseFor([jeans, boots], { packedIds: new Set([whiteSocks.id]) })).toContain(
+        expect(chooseBasicsFor([jeans, boots], { packedIds: new Set([whiteSocks.id]) })).toContain(
             whiteSocks,
         );
     });

@@ -1,10 +1,10 @@
-import { MAX_WEARS_PER_WASH } from '../garments/garment';
+import { isInLaundry, MAX_WEARS_PER_WASH } from '../garments/garment';
 import type { GarmentType } from '../garments/garmentTypes';
 import { listNeededTypes } from '../laundry/basics';
 import { getGroupId } from '../wardrobe/batches';
 import type { Itinerary } from './itinerary';
 import type { PackingGarment } from './packingInput';
-import { isInLaundry, type Schedule } from './schedule';
+import { type Schedule } from './schedule';
 
 export interface BasicShortfall {
     type: GarmentType;

@@ -9,8 +9,8 @@ import {
 } from './schedule';
 import { getLaundryCost } from './shortfalls';
 
-/** The penalty, summed over the trip, that a piece must save to be worth its room. */
-const ROOM_COSTS: Partial<Record<Position, number>> = {
+/** The penalty, summed over the trip, that a piece must save to be worth its space. */
+const SPACE_COSTS: Partial<Record<Position, number>> = {
     top: 0.06,
     dress: 0.09,
     bottom: 0.08,
@@ -19,17 +19,17 @@ const ROOM_COSTS: Partial<Record<Position, number>> = {
     outer: 0.16,
     shoes: 0.14,
 };
-const ACCESSORY_ROOM_COST = 0.018;
+const ACCESSORY_SPACE_COST = 0.018;
 const MAX_EXPECTED_WEAR_COUNT = 4;
 /** A piece with a higher penalty for an activity is unlikely to be worn for it. */
 const MAX_SUITABLE_PENALTY = 0.06;
 
-function getRoomCost({ position }: PackingPiece): number {
-    return ROOM_COSTS[position] ?? ACCESSORY_ROOM_COST;
+function getSpaceCost({ position }: PackingPiece): number {
+    return SPACE_COSTS[position] ?? ACCESSORY_SPACE_COST;
 }
 
-/** Spreads a piece's room over the days that it is likely to serve, so that versatile pieces win. */
-function getRoomCostPerWear(itinerary: Itinerary, piece: PackingPiece): number {
+/** Spreads a piece's space over the days that it is likely to serve, so that versatile pieces win. */
+function getSpaceCostPerWear(itinerary: Itinerary, piece: PackingPiece): number {
     const maxWearCount = Math.min(MAX_EXPECTED_WEAR_COUNT, piece.garment.wearsPerWash ?? Infinity);
     let wearCount = 0;
     for (const { scorer } of itinerary.activities) {
@@ -38,7 +38,7 @@ function getRoomCostPerWear(itinerary: Itinerary, piece: PackingPiece): number {
         }
     }
     return (
-        getRoomCost(piece) / Math.sqrt(Math.max(1, wearCount)) + getLaundryCost(itinerary, piece)
+        getSpaceCost(piece) / Math.sqrt(Math.max(1, wearCount)) + getLaundryCost(itinerary, piece)
     );
 }
 
@@ -46,7 +46,7 @@ function listActivitiesWithPiece(schedule: Schedule, piece: PackingPiece): Activ
     return [...schedule.keys()].filter((activity) => schedule.get(activity)?.includes(piece));
 }
 
-/** Returns `schedule` without `piece`, or null where the outfits would lose more than its room. */
+/** Returns `schedule` without `piece`, or null where the outfits would lose more than its space. */
 function rescheduleWithout(
     itinerary: Itinerary,
     schedule: Schedule,
@@ -63,7 +63,7 @@ function rescheduleWithout(
         loss +=
             getOutfitCost(itinerary, newSchedule, activity, pieces) -
             getOutfitCost(itinerary, newSchedule, activity, schedule.get(activity) ?? []);
-        if (loss > getRoomCost(piece)) {
+        if (loss > getSpaceCost(piece)) {
             return null;
         }
         newSchedule.set(activity, pieces);
@@ -83,7 +83,9 @@ export function buildCapsule(
     const candidates = itinerary.pieces.filter(
         (piece) => suitcase.has(piece) || itinerary.addableIds.has(piece.garment.id),
     );
-    const costs = new Map(candidates.map((piece) => [piece, getRoomCostPerWear(itinerary, piece)]));
+    const costs = new Map(
+        candidates.map((piece) => [piece, getSpaceCostPerWear(itinerary, piece)]),
+    );
     let schedule = createChosenSchedule(itinerary, listedPieces);
     for (const activity of listOpenActivities(itinerary, schedule)) {
         const pieces = chooseOutfit(itinerary, schedule, activity, candidates, (piece) =>

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { getLocalTimestamp, HOUR_MS } from '../core/dates';
+import { clampValue } from '../core/numbers';
 import type { IsoDate } from '../core/primitives';
 import type { WeatherHour } from '../weather/forecast';
 
@@ -105,7 +106,7 @@ export function getTypicalWeather(
 ): TypicalWeather {
     const [referenceLat, coldestC, warmestC, lapseC, dailyRangeC, winterWetShare, summerWetShare] =
         getClimateRow(climateClass, lat);
-    const winterShiftC = lapseC * Math.max(-15, Math.min(15, referenceLat - Math.abs(lat)));
+    const winterShiftC = lapseC * clampValue(referenceLat - Math.abs(lat), -15, 15);
     const winterC = coldestC + winterShiftC;
     const summerC = Math.max(winterC, warmestC + SUMMER_LAPSE_SHARE * winterShiftC);
     const amplitudeC = ((summerC - winterC) / 2) * (lat < 0 ? SOUTHERN_AMPLITUDE_SHARE : 1);

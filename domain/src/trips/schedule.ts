@@ -1,9 +1,9 @@
+import { isInLaundry } from '../garments/garment';
 import { createLayout, type Layout } from '../stylist/layout';
 import type { Position } from '../stylist/piece';
 import { searchOutfit } from '../stylist/search';
 import { getInclusionCost, isRequested } from '../stylist/inclusions';
 import { listPiecesById, type Activity, type Itinerary, type PackingPiece } from './itinerary';
-import type { PackingGarment } from './packingInput';
 
 /** The outfit of each activity that has one. */
 export type Schedule = Map<Activity, PackingPiece[]>;
@@ -24,10 +24,6 @@ const SECOND_OUTFIT_COST = 0.03;
 const MISSING_NAMED_PIECE_COST = 1;
 /** Lets a piece that the user chose to bring win over one that is only slightly better. */
 const FIRST_WEAR_BONUS = 0.02;
-
-export function isInLaundry({ laundryState }: Pick<PackingGarment, 'laundryState'>): boolean {
-    return laundryState === 'dirty' || laundryState === 'washing';
-}
 
 /** Dirty pieces are washed before departure. After it, they stay dirty until the next cycle. */
 function getWearCapacity(itinerary: Itinerary, piece: PackingPiece, activity: Activity): number {

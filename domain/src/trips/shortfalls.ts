@@ -1,3 +1,4 @@
+import { isInLaundry } from '../garments/garment';
 import { listUnmetNeeds } from '../stylist/gaps';
 import { createLayout, isWearable, setPiece } from '../stylist/layout';
 import { sortByPosition } from '../stylist/piece';
@@ -6,7 +7,6 @@ import {
     chooseOutfit,
     createChosenSchedule,
     getPlanCost,
-    isInLaundry,
     listOverwornPieces,
     type Schedule,
 } from './schedule';
@@ -49,7 +49,7 @@ export function getLaundryCost({ daysUntilDeparture }: Itinerary, piece: Packing
     return daysUntilDeparture > 1 ? LAUNDRY_COST : LAST_MINUTE_LAUNDRY_COST;
 }
 
-function getMerit(activity: Activity, pieces: readonly PackingPiece[]): number {
+function getPlanRating(activity: Activity, pieces: readonly PackingPiece[]): number {
     return (
         activity.scorer.getRating(pieces) - RATING_PER_PLAN_COST * getPlanCost(activity, { pieces })
     );
@@ -70,7 +70,9 @@ function listKinds(itinerary: Itinerary, schedule: Schedule, activity: Activity)
     if (listOverwornPieces(itinerary, schedule, activity).length > 0) {
         kinds.push('tooFewClothes');
     }
-    return kinds.length === 0 && getMerit(activity, pieces) < POOR_RATING ? ['poorMatch'] : kinds;
+    return kinds.length === 0 && getPlanRating(activity, pieces) < POOR_RATING
+        ? ['poorMatch']
+        : kinds;
 }
 
 /** Lists those of `kinds` that wearing `pieces` would end without causing another. */
@@ -86,7 +88,7 @@ function listEndedKinds(
         return kinds;
     }
     const remainingKinds = listKinds(itinerary, new Map(schedule).set(activity, pieces), activity);
-    const gain = getMerit(activity, pieces) - getMerit(activity, currentPieces);
+    const gain = getPlanRating(activity, pieces) - getPlanRating(activity, currentPieces);
     return remainingKinds.some((kind) => kind !== 'poorMatch' && !kinds.includes(kind))
         ? []
         : kinds.filter((kind) =>
@@ -125,9 +127,9 @@ export function findShortfalls(
 ): Shortfall[] {
     const schedule = new Map(initialSchedule);
     const chosenSchedule = createChosenSchedule(itinerary, suitcase);
-    const freePieces = new Set(suitcase);
+    const costFreePieces = new Set(suitcase);
     const candidates = itinerary.pieces.filter(
-        (piece) => freePieces.has(piece) || itinerary.addableIds.has(piece.garment.id),
+        (piece) => costFreePieces.has(piece) || itinerary.addableIds.has(piece.garment.id),
     );
 
     function findRemedies(activity: Activity, kinds: ShortfallKind[]): Shortfall[] {
@@ -137,7 +139,7 @@ export function findShortfalls(
                 break;
             }
             const bestPieces = chooseOutfit(itinerary, schedule, activity, candidates, (piece) =>
-                freePieces.has(piece) ? 0 : addedPieceCost + getLaundryCost(itinerary, piece),
+                costFreePieces.has(piece) ? 0 : addedPieceCost + getLaundryCost(itinerary, piece),
             );
             const baseSchedule = new Map(schedule);
             for (const pieces of listSteps(schedule.get(activity), bestPieces, suitcase)) {
@@ -151,7 +153,7 @@ export function findShortfalls(
                 )) {
                     if (!remedies.has(kind)) {
                         remedies.set(kind, remedy);
-                        remedy.forEach((piece) => freePieces.add(piece));
+                        remedy.forEach((piece) => costFreePieces.add(piece));
                         schedule.set(activity, pieces);
                     }
                 }

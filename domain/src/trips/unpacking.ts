@@ -1,9 +1,8 @@
 import { countDaysBetween, getLocalDate } from '../core/dates';
-import type { Garment } from '../garments/garment';
+import { isInLaundry, type Garment } from '../garments/garment';
 import { createWashOrPutBackChanges, isDueForWash } from '../laundry/stateMachine';
 import { updateDocument, type Change } from '../sync/change';
 import { listSectionGarments, listTickedGarments, type PackingSection } from './packingList';
-import { isInLaundry } from './schedule';
 import type { Trip } from './trip';
 import { countTripDays } from './tripDates';
 

@@ -3,7 +3,7 @@ import type { GarmentAttributes } from '@lapel/backend/src/features/vision/photo
 import { getColourFamily } from '@lapel/domain/garments/colours';
 import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
 
-import { roundTo } from '../../benchmark/timing';
+import { roundTo } from '../../benchmark/support/timing';
 import type { PhotoRow } from './photoData';
 
 export interface PhotoResult {

@@ -1,5 +1,5 @@
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
-import { TEST_TIME_ZONE } from '../../../dev/testing/emulatorUsers';
+import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import type { Scene } from '../scene';
 
 const REMOVED_ID = 'demo-red-ballet-flats';

@@ -2,8 +2,9 @@ import { addDaysToDate, getLocalDate, MINUTE_MS } from '@lapel/domain/core/dates
 import type { Garment } from '@lapel/domain/garments/garment';
 
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
-import { TEST_TIME_ZONE, type SyncedDocuments } from '../../../dev/testing/emulatorUsers';
+import { type SyncedDocuments } from '../../../dev/testing/emulatorUsers';
 import { buildWash } from '../../../dev/testing/laundryFactories';
+import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import { buildPackingItem, buildTrip } from '../../../dev/testing/tripFactories';
 import type { Scene } from '../scene';
 

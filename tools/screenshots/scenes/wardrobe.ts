@@ -2,8 +2,8 @@ import { getLabels } from '@lapel/domain/labels/labels';
 import type { Locator, Page } from 'playwright-core';
 
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
-import { TEST_TIME_ZONE } from '../../../dev/testing/emulatorUsers';
 import { renderGarmentPhoto } from '../../../dev/testing/photoFactories';
+import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import { choosePhotos, renderThreeAngles, waitForAnalysis } from '../../../e2e/support/photos';
 import type { Scene } from '../scene';
 

@@ -17,14 +17,13 @@ export const ANALYSIS_COUNTER: Counter = 'lifetimeGarmentPhotosAnalysed';
 
 /** `photoIds` starts with the cover. Reuse `requestId` for a retry, so that it is counted once. */
 export function analysePhotos(
-    garmentId: string,
     photoIds: string[],
     requestId: string,
 ): AppThunk<Promise<GarmentAnalysis>> {
     return async (dispatch, getState) => {
         assertConsents(getState(), analyseGarmentContract.consents);
         await Promise.all(photoIds.map((photoId) => dispatch(uploadPhoto(photoId))));
-        const input = { garmentId, photoKeys: photoIds };
+        const input = { photoKeys: photoIds };
         return dispatch(callFunction(analyseGarmentContract, input, requestId));
     };
 }

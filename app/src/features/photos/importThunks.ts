@@ -89,7 +89,7 @@ function processDraft({ id, isAnalysisRequested }: ImportItem): AppThunk<Promise
             dispatch(saveCutouts([await dispatch(removeBackground(id))]));
             return;
         }
-        const analysis = await dispatch(analysePhotos(id, [id], id));
+        const analysis = await dispatch(analysePhotos([id], id));
         const fields = getDraftFields(analysis, selectLanguage(getState()));
         // Saving a draft clears `isDraft`, so a late result never replaces what the user entered.
         const expected = { isDraft: true, deletedAt: null };

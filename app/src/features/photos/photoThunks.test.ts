@@ -152,7 +152,7 @@ describe('uploads', () => {
     it('syncs a consent that was just given before it uploads', async () => {
         const phone = await createPhone({});
         const { store, services } = phone;
-        const { garment, photoId } = await addPhotographedGarment(phone);
+        const { photoId } = await addPhotographedGarment(phone);
         installVision(services);
         const { put } = services.mediaStore;
         const pendingCounts: number[] = [];
@@ -162,7 +162,7 @@ describe('uploads', () => {
         });
 
         store.dispatch(updateProfile(CONSENTS));
-        await store.dispatch(analysePhotos(garment.id, [photoId], 'request'));
+        await store.dispatch(analysePhotos([photoId], 'request'));
 
         expect(pendingCounts).toEqual([0]);
     });
@@ -268,7 +268,7 @@ describe('deleting photos', () => {
         const phone = await createPhone();
         installVision(phone.services);
         await phone.store.dispatch(storePhoto(createFakePhoto(phone.services.fileStorage), 'a'));
-        await phone.store.dispatch(analysePhotos('garment', ['a'], 'request'));
+        await phone.store.dispatch(analysePhotos(['a'], 'request'));
 
         const restarted = await restartPhone(phone);
         await restarted.store.dispatch(reconcileFiles());

@@ -1,8 +1,9 @@
 import { DAY_MS } from '@lapel/domain/core/dates';
 import { getCurrentUsage } from '@lapel/domain/plans/usage';
 
-import { TEST_NOW, TEST_TIME_ZONE } from '../../../../dev/testing/testServices';
+import { TEST_NOW } from '../../../../dev/testing/testServices';
 import { createTestStore } from '../../../../dev/testing/testStore';
+import { TEST_TIME_ZONE } from '../../../../dev/testing/testTimeZone';
 import { deviceChanged } from '../../store/deviceSlice';
 import { usageReceived } from '../../store/sendCall';
 import { selectPlan, selectUsage } from './subscriptionSelectors';

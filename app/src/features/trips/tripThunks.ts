@@ -19,7 +19,7 @@ import { selectChosenOutfits, selectTripItems } from './tripsSelectors';
 import { tripClosed } from './tripsSlice';
 
 /** Worn outfits stay in the history. */
-function deleteChosenOutfits(
+function createOutfitDeletions(
     state: RootState,
     tripId: string,
     dates: string[],
@@ -56,7 +56,7 @@ export function saveTrip(form: TripForm, trip: Trip | undefined): AppThunk<strin
                     ...(endDate > trip.endDate && { unpackedAt: null }),
                     ...(changedDates.length > 0 && { days, startDate, endDate }),
                 }),
-                ...deleteChosenOutfits(getState(), trip.id, changedDates, now),
+                ...createOutfitDeletions(getState(), trip.id, changedDates, now),
             ]),
         );
         return trip.id;
@@ -85,7 +85,7 @@ export function deleteTrip(trip: Trip): AppThunk {
                 ...selectTripItems(state, trip.id)
                     .filter(({ deletedAt }) => deletedAt === null)
                     .map(({ id }) => deleteDocument('packingItems', id, now)),
-                ...deleteChosenOutfits(state, trip.id, Object.keys(trip.days), now),
+                ...createOutfitDeletions(state, trip.id, Object.keys(trip.days), now),
             ]),
         );
         dispatch(tripClosed({ tripId: trip.id }));

@@ -1,9 +1,9 @@
 import { countDaysBetween, getLocalDate } from '@lapel/domain/core/dates';
 import type { IsoDate } from '@lapel/domain/core/primitives';
+import { isInLaundry } from '@lapel/domain/garments/garment';
 import { capitaliseText } from '@lapel/domain/labels/labels';
 import type { PackingRow } from '@lapel/domain/trips/packingList';
 import type { TripTip } from '@lapel/domain/trips/results';
-import { isInLaundry } from '@lapel/domain/trips/schedule';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { countTripDays, getTripPhase, type DateRange } from '@lapel/domain/trips/tripDates';
 import { useTranslation } from 'react-i18next';

@@ -27,7 +27,7 @@ async function createUserWithPhotos(files: Record<string, Buffer>, options: Test
         removeBackground: (photoKey: string) =>
             callContract(client, removeBackgroundContract, { photoKey }),
         analyseGarment: (...photoKeys: string[]) =>
-            callContract(client, analyseGarmentContract, { garmentId: 'shirt', photoKeys }),
+            callContract(client, analyseGarmentContract, { photoKeys }),
     };
 }
 

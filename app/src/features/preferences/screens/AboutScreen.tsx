@@ -13,7 +13,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import { SettingsGroup } from '../components/SettingsGroup';
-import { CREDITS } from '../credits';
+import { ATTRIBUTIONS } from '../attributions';
 
 export function AboutScreen(): ReactElement {
     const { t } = useTranslation('preferences');
@@ -33,7 +33,7 @@ export function AboutScreen(): ReactElement {
             </Card>
             {(['data', 'models', 'design'] as const).map((group) => (
                 <SettingsGroup key={group} title={t(`about.${group}`)}>
-                    {CREDITS[group].map(({ name, attribution, url }) => (
+                    {ATTRIBUTIONS[group].map(({ name, attribution, url }) => (
                         <ListRow
                             key={name}
                             title={name}

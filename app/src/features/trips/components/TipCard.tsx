@@ -1,9 +1,9 @@
 import { countDaysBetween } from '@lapel/domain/core/dates';
 import type { IsoDate } from '@lapel/domain/core/primitives';
+import { isInLaundry } from '@lapel/domain/garments/garment';
 import { capitaliseText } from '@lapel/domain/labels/labels';
 import type { StyledOutfit } from '@lapel/domain/stylist/results';
 import type { TripTip } from '@lapel/domain/trips/results';
-import { isInLaundry } from '@lapel/domain/trips/schedule';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { listSectionGarments } from '@lapel/domain/trips/packingList';
 import { useState, type ReactElement } from 'react';

@@ -60,9 +60,7 @@ export function useAnalysis(form: GarmentForm): Analysis {
             .sort(
                 (first, second) => Number(second === coverPhotoId) - Number(first === coverPhotoId),
             );
-        const analysis = await dispatch(
-            analysePhotos(form.garmentId, photoIds, request.current.id),
-        );
+        const analysis = await dispatch(analysePhotos(photoIds, request.current.id));
         if (form.isSaved()) {
             dispatch(saveCutouts(analysis.cutouts));
             return;

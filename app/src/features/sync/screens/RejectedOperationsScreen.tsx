@@ -4,21 +4,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/core/Button';
-import { Card } from '../../components/core/Card';
-import { useConfirm } from '../../components/core/ConfirmProvider';
-import { StackHeader } from '../../components/core/Header';
-import { Screen } from '../../components/core/Screen';
-import { StateView } from '../../components/core/StateView';
-import { Text } from '../../components/core/Text';
-import { useTimeZone } from '../../hooks/useNow';
-import { useFormatters } from '../../i18n/formatters';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { RootState } from '../../store/rootReducer';
-import { SPACING } from '../../styles/metrics';
-import { operationDiscarded, type RejectedOperation } from './outboxSlice';
-import { selectDocumentsById } from './syncSelectors';
-import { retryOperation } from './syncThunks';
+import { Button } from '../../../components/core/Button';
+import { Card } from '../../../components/core/Card';
+import { useConfirm } from '../../../components/core/ConfirmProvider';
+import { StackHeader } from '../../../components/core/Header';
+import { Screen } from '../../../components/core/Screen';
+import { StateView } from '../../../components/core/StateView';
+import { Text } from '../../../components/core/Text';
+import { useTimeZone } from '../../../hooks/useNow';
+import { useFormatters } from '../../../i18n/formatters';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import type { RootState } from '../../../store/rootReducer';
+import { SPACING } from '../../../styles/metrics';
+import { operationDiscarded, type RejectedOperation } from '../outboxSlice';
+import { selectDocumentsById } from '../syncSelectors';
+import { retryOperation } from '../syncThunks';
 
 function selectGarmentNames(state: RootState, operation: Operation): string {
     const garmentsById = selectDocumentsById(state, 'garments');

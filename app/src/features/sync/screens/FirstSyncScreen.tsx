@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Screen } from '../../components/core/Screen';
-import { Skeleton } from '../../components/core/Skeleton';
-import { StateView } from '../../components/core/StateView';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { SPACING } from '../../styles/metrics';
-import { useSignOut } from '../auth/useSignOut';
-import { syncNow } from './syncThunks';
+import { Screen } from '../../../components/core/Screen';
+import { Skeleton } from '../../../components/core/Skeleton';
+import { StateView } from '../../../components/core/StateView';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { SPACING } from '../../../styles/metrics';
+import { useSignOut } from '../../auth/useSignOut';
+import { syncNow } from '../syncThunks';
 
 /** Holds the app until the first pull, so that onboarding never runs over an existing profile. */
 export function FirstSyncScreen(): ReactElement {

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '../../components/core/Icon';
-import { Text } from '../../components/core/Text';
-import { Touchable } from '../../components/core/Touchable';
-import { useAppSelector } from '../../store/hooks';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../styles/metrics';
-import { useColours } from '../../styles/theme';
+import { Icon, type IconName } from '../../../components/core/Icon';
+import { Text } from '../../../components/core/Text';
+import { Touchable } from '../../../components/core/Touchable';
+import { useAppSelector } from '../../../store/hooks';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
+import { useColours } from '../../../styles/theme';
 
 function Banner({
     icon,

@@ -1,4 +1,4 @@
-interface Credit {
+interface Attribution {
     name: string;
     /** The authors and the licence. */
     attribution: string;
@@ -6,7 +6,7 @@ interface Credit {
 }
 
 /** Third-party works that the app or its server ships. Proper names only, so not translated. */
-export const CREDITS = {
+export const ATTRIBUTIONS = {
     data: [
         {
             name: 'Open-Meteo',
@@ -63,4 +63,4 @@ export const CREDITS = {
             url: 'https://pictogrammers.com/library/mdi/',
         },
     ],
-} satisfies Record<string, Credit[]>;
+} satisfies Record<string, Attribution[]>;
