@@ -82,8 +82,7 @@ export function TripsScreen(): ReactElement {
             }
         >
             {tripToUnpack && <UnpackOffer trip={tripToUnpack} />}
-            {PHASES.map(renderPhase)}
-            {trips.length === 0 && (
+            {trips.every((trip) => getTripPhase(trip, now) === 'past') && (
                 <StateView
                     artwork={[
                         ['sandals', 'tan'],
@@ -95,6 +94,7 @@ export function TripsScreen(): ReactElement {
                     action={{ label: t('list.planTrip'), onPress: openEditor }}
                 />
             )}
+            {PHASES.map(renderPhase)}
         </Screen>
     );
 }

@@ -360,6 +360,14 @@ describe('the packing reminder', () => {
 });
 
 describe('coming home', () => {
+    it('invites the user to plan the next trip', async () => {
+        const { openScreen } = await renderTrips({
+            trip: buildPlannedTrip([''], { startDate: '2027-01-10' }),
+        });
+        await openScreen('Tabs', { screen: 'Trips' });
+        expect(await findText('Plan a trip')).toBeOnTheScreen();
+    });
+
     it('puts back the shoes that were worn on the trip', async () => {
         const trip = buildPlannedTrip(['', ''], { startDate: '2027-01-10' });
         const listed = [TEE, { ...TRAINERS, laundryState: 'worn' as const }];

@@ -1,12 +1,19 @@
 import type { FeedbackTag } from '@lapel/domain/outfits/feedback';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
-import { Chip, ChipGroup } from '../../../components/core/Chip';
+import { ListRow } from '../../../components/core/ListRow';
 import { Sheet } from '../../../components/core/Sheet';
 
-const REASON_TAGS = ['wrongColours', 'tooFormal', 'tooCasual', 'tooCold', 'tooWarm'] as const;
+const REASONS = [
+    { tag: 'wrongColours', icon: 'palette-outline' },
+    { tag: 'tooFormal', icon: 'tie' },
+    { tag: 'tooCasual', icon: 'tshirt-crew-outline' },
+    { tag: 'tooCold', icon: 'snowflake' },
+    { tag: 'tooWarm', icon: 'white-balance-sunny' },
+] as const;
 
 interface DismissSheetProps {
     onDismiss(tags: FeedbackTag[]): void;
@@ -18,11 +25,16 @@ export function DismissSheet({ onDismiss, onClose }: DismissSheetProps): ReactEl
     const { t } = useTranslation('feedback');
     return (
         <Sheet title={t('dismiss.title')} onClose={onClose}>
-            <ChipGroup>
-                {REASON_TAGS.map((tag) => (
-                    <Chip key={tag} label={t(`tags.${tag}`)} onPress={() => onDismiss([tag])} />
+            <View>
+                {REASONS.map(({ tag, icon }) => (
+                    <ListRow
+                        key={tag}
+                        icon={icon}
+                        title={t(`tags.${tag}`)}
+                        onPress={() => onDismiss([tag])}
+                    />
                 ))}
-            </ChipGroup>
+            </View>
             <Button variant="tonal" label={t('dismiss.noReason')} onPress={() => onDismiss([])} />
         </Sheet>
     );

@@ -1,5 +1,6 @@
 import type { IsoDate } from '@lapel/domain/core/primitives';
 import { getMonthStart, listMonthWeeks } from '@lapel/domain/history/calendar';
+import { capitaliseText } from '@lapel/domain/labels/labels';
 import type { Wear } from '@lapel/domain/outfits/outfit';
 import { useNavigation } from '@react-navigation/native';
 import { getCalendars } from 'expo-localization';
@@ -115,7 +116,7 @@ export function MonthGrid({ today, monthStart, onChangeMonth }: MonthGridProps):
                     onPress={() => onChangeMonth(getMonthStart(monthStart, -1))}
                 />
                 <Text role="heading" weight="semiBold" isCentred style={styles.cell}>
-                    {formatDate(monthStart, 'monthYear')}
+                    {capitaliseText(formatDate(monthStart, 'monthYear'))}
                 </Text>
                 <IconButton
                     icon="chevron-right"

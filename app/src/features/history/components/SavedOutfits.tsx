@@ -16,7 +16,7 @@ import { selectSavedOutfits } from '../historySelectors';
 import { OutfitGrid } from './OutfitGrid';
 
 const ENTRY_POINTS = [
-    { key: 'build', icon: 'view-dashboard-edit-outline', route: 'Builder' },
+    { key: 'build', icon: 'hanger', route: 'Builder' },
     { key: 'swipe', icon: 'cards-outline', route: 'StyleSwipe' },
 ] as const;
 
