@@ -18,10 +18,10 @@ import {
 } from 'firebase/firestore/lite';
 import { z } from 'zod';
 
-import { adminFirestore } from '../dev/testing/emulatorAdmin';
-import { createSignedInClient, createTestClient } from '../dev/testing/emulatorClient';
-import { SAMPLE_DOCUMENTS } from '../dev/testing/emulatorDocuments';
-import { createTestUser, seedAccount } from '../dev/testing/emulatorUsers';
+import { adminFirestore } from '../dev/testing/emulator/emulatorAdmin';
+import { createSignedInClient, createTestClient } from '../dev/testing/emulator/emulatorClient';
+import { SAMPLE_DOCUMENTS } from '../dev/testing/emulator/emulatorDocuments';
+import { createTestUser, seedAccount } from '../dev/testing/emulator/emulatorUsers';
 
 type Fields = Record<string, unknown>;
 type Operation = 'get' | 'list' | 'create' | 'update' | 'delete';

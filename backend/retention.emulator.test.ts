@@ -2,9 +2,9 @@ import { issueCodeContract } from '@lapel/domain/contracts/auth';
 import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
 import { DAY_MS } from '@lapel/domain/core/dates';
 
-import { adminFirestore } from '../dev/testing/emulatorAdmin';
-import { callContract, createSignedInClient } from '../dev/testing/emulatorClient';
-import { createTestUser } from '../dev/testing/emulatorUsers';
+import { adminFirestore } from '../dev/testing/emulator/emulatorAdmin';
+import { callContract, createSignedInClient } from '../dev/testing/emulator/emulatorClient';
+import { createTestUser } from '../dev/testing/emulator/emulatorUsers';
 import { fieldOverrides } from '../firestore.indexes.json';
 
 async function listExpiries(collectionPath: string): Promise<number[]> {

@@ -2,15 +2,15 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from 'playwright-core';
 
-import { adminAuth } from '../dev/testing/emulatorAdmin';
-import { readLatestCode } from '../dev/testing/emulatorMail';
+import { adminAuth } from '../dev/testing/emulator/emulatorAdmin';
+import { readLatestCode } from '../dev/testing/emulator/emulatorMail';
 import {
     createTestUser,
     readDocuments,
     readUsage,
     seedAccount,
-} from '../dev/testing/emulatorUsers';
-import { buildGarment } from '../dev/testing/factories';
+} from '../dev/testing/emulator/emulatorUsers';
+import { buildGarment } from '../dev/testing/factories/coreFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openPage, openSignedInPage } from './support/browser';
 import { pressButton, waitForHeading } from './support/controls';

@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@lapel/domain/core/dates';
 import type { Page } from 'playwright-core';
 
 import type { FakeLockScreenTimer } from '../dev/fakes/fakeLockScreenTimer';
-import { createTestUser, readDocuments } from '../dev/testing/emulatorUsers';
-import { buildGarment, buildOutfit } from '../dev/testing/factories';
-import { buildGarments, buildSocks } from '../dev/testing/laundryFactories';
+import { createTestUser, readDocuments } from '../dev/testing/emulator/emulatorUsers';
+import { buildGarment, buildOutfit } from '../dev/testing/factories/coreFactories';
+import { buildGarments, buildSocks } from '../dev/testing/factories/laundryFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
 import { pressButton } from './support/controls';

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { readDocuments } from '../dev/testing/emulatorUsers';
+import { readDocuments } from '../dev/testing/emulator/emulatorUsers';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openPage } from './support/browser';
 import { pressButton, waitForHeading } from './support/controls';

@@ -2,11 +2,11 @@ import { addDaysToDate, getLocalDate } from '@lapel/domain/core/dates';
 import type { Page, Request } from 'playwright-core';
 
 import { EMULATOR_PORTS } from '../dev/emulatorSettings';
-import { createTestUser, readDocuments } from '../dev/testing/emulatorUsers';
-import { buildSmallWardrobe } from '../dev/testing/outfitFactories';
-import { renderGarmentPhoto } from '../dev/testing/photoFactories';
+import { createTestUser, readDocuments } from '../dev/testing/emulator/emulatorUsers';
+import { buildSmallWardrobe } from '../dev/testing/factories/outfitFactories';
+import { renderGarmentPhoto } from '../dev/testing/factories/photoFactories';
 import { TEST_TIME_ZONE } from '../dev/testing/testTimeZone';
-import { buildPlannedTrip } from '../dev/testing/tripFactories';
+import { buildPlannedTrip } from '../dev/testing/factories/tripFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
 import { pressButton, waitForHeading } from './support/controls';

@@ -3,9 +3,9 @@ import { getRatingBand } from '@lapel/domain/outfits/rating';
 import { LIGHT_COLOURS } from '@lapel/app/src/styles/colours';
 import type { Page } from 'playwright-core';
 
-import { createTestUser } from '../dev/testing/emulatorUsers';
-import { buildGarment } from '../dev/testing/factories';
-import { buildSmallWardrobe } from '../dev/testing/outfitFactories';
+import { createTestUser } from '../dev/testing/emulator/emulatorUsers';
+import { buildGarment } from '../dev/testing/factories/coreFactories';
+import { buildSmallWardrobe } from '../dev/testing/factories/outfitFactories';
 import { openSignedInPage } from './support/browser';
 import { pressButton } from './support/controls';
 import { readResults, requestOutfits } from './support/outfits';

@@ -1,9 +1,9 @@
-import { adminFirestore } from '../dev/testing/emulatorAdmin';
-import { seedDescribedPhoto } from '../dev/testing/emulatorScans';
-import { createTestUser, readDocuments } from '../dev/testing/emulatorUsers';
-import { buildGarment } from '../dev/testing/factories';
-import { buildSocks } from '../dev/testing/laundryFactories';
-import { renderPilePhoto } from '../dev/testing/pileFactories';
+import { adminFirestore } from '../dev/testing/emulator/emulatorAdmin';
+import { seedDescribedPhoto } from '../dev/testing/emulator/emulatorScans';
+import { createTestUser, readDocuments } from '../dev/testing/emulator/emulatorUsers';
+import { buildGarment } from '../dev/testing/factories/coreFactories';
+import { buildSocks } from '../dev/testing/factories/laundryFactories';
+import { renderPilePhoto } from '../dev/testing/factories/pileFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
 import { pressButton } from './support/controls';

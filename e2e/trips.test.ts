@@ -2,7 +2,7 @@ import { addDaysToDate, getLocalDate } from '@lapel/domain/core/dates';
 import type { Page } from 'playwright-core';
 
 import { createDemoWardrobe } from '../dev/demo/demoWardrobe';
-import { createTestUser, readDocuments } from '../dev/testing/emulatorUsers';
+import { createTestUser, readDocuments } from '../dev/testing/emulator/emulatorUsers';
 import { TEST_TIME_ZONE } from '../dev/testing/testTimeZone';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';

@@ -2,15 +2,15 @@ import type { Locator, Page } from 'playwright-core';
 import sharp from 'sharp';
 
 import { createRandomWardrobe } from '../dev/demo/randomWardrobe';
-import { adminFirestore } from '../dev/testing/emulatorAdmin';
+import { adminFirestore } from '../dev/testing/emulator/emulatorAdmin';
 import {
     createTestUser,
     readDocuments,
     readUsage,
     seedAccount,
     type TestUser,
-} from '../dev/testing/emulatorUsers';
-import { renderGarmentPhoto } from '../dev/testing/photoFactories';
+} from '../dev/testing/emulator/emulatorUsers';
+import { renderGarmentPhoto } from '../dev/testing/factories/photoFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
 import { choosePhotos, renderThreeAngles, waitForAnalysis } from './support/photos';

@@ -1,4 +1,4 @@
-import { createTestUser } from '../dev/testing/emulatorUsers';
+import { createTestUser } from '../dev/testing/emulator/emulatorUsers';
 import { closeBrowser, closePages, openSignedInPage } from './support/browser';
 
 afterEach(closePages);

@@ -14,8 +14,8 @@ import { writeBackendSettings } from '../../dev/scripts/backendSettings';
 import { SUPPORT_PORTS } from '../../dev/scripts/emulators';
 import { startFirebaseCli } from '../../dev/scripts/firebaseCli';
 import type { Cleanup } from '../../dev/scripts/runScript';
-import { callContract, createSignedInClient } from '../../dev/testing/emulatorClient';
-import { createTestEmail, createTestUser } from '../../dev/testing/emulatorUsers';
+import { callContract, createSignedInClient } from '../../dev/testing/emulator/emulatorClient';
+import { createTestEmail, createTestUser } from '../../dev/testing/emulator/emulatorUsers';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import { MODEL_FILES } from '../src/features/vision/modelFiles';
 

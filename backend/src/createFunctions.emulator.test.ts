@@ -33,16 +33,16 @@ import {
     callContract,
     createSignedInClient,
     createTestClient,
-} from '../../dev/testing/emulatorClient';
+} from '../../dev/testing/emulator/emulatorClient';
 import {
     createTestUser,
     readUsage,
     seedAccount,
     seedMedia,
     type TestUserOptions,
-} from '../../dev/testing/emulatorUsers';
-import { buildGarment, buildProfile } from '../../dev/testing/factories';
-import { buildPackingInput, buildTrip } from '../../dev/testing/tripFactories';
+} from '../../dev/testing/emulator/emulatorUsers';
+import { buildGarment, buildProfile } from '../../dev/testing/factories/coreFactories';
+import { buildPackingInput, buildTrip } from '../../dev/testing/factories/tripFactories';
 import { createFunctions, type Dependencies } from './createFunctions';
 
 interface Row {

@@ -1,7 +1,7 @@
 import { findWearReview } from '@lapel/domain/laundry/wear';
 import { outfitSchema, wearSchema } from '@lapel/domain/outfits/outfit';
 
-import { indexById } from '../testing/laundryFactories';
+import { indexById } from '../testing/factories/laundryFactories';
 import { createDemoHistory } from './demoHistory';
 
 const { garments, outfits, wears } = createDemoHistory(Date.UTC(2027, 0, 12, 9), 'Europe/London');

@@ -1,7 +1,7 @@
 import { addDaysToDate, getLocalDate } from '@lapel/domain/core/dates';
 import type { PackingItem, Trip } from '@lapel/domain/trips/trip';
 
-import { buildPackingItem, buildPlannedTrip } from '../testing/tripFactories';
+import { buildPackingItem, buildPlannedTrip } from '../testing/factories/tripFactories';
 
 const PLANS = ['Flight, then dinner', 'Sightseeing', 'Hike in Sintra', 'Brunch and flight home'];
 const PACKED_IDS = ['demo-straight-jeans', 'demo-burgundy-cable-knit', 'demo-breton-top'];

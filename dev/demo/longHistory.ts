@@ -7,10 +7,10 @@ import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { getCutoutKey, IDENTITY_TRANSFORM } from '@lapel/domain/photos/garmentPhoto';
 import type { CollectionName, DocumentOf } from '@lapel/domain/sync/collections';
 
-import { buildOutfit, buildProfile } from '../testing/factories';
-import { buildWash, buildWear } from '../testing/laundryFactories';
-import { buildNotification } from '../testing/notificationFactories';
-import { buildPackingItem, buildPlannedTrip } from '../testing/tripFactories';
+import { buildOutfit, buildProfile } from '../testing/factories/coreFactories';
+import { buildWash, buildWear } from '../testing/factories/laundryFactories';
+import { buildNotification } from '../testing/factories/notificationFactories';
+import { buildPackingItem, buildPlannedTrip } from '../testing/factories/tripFactories';
 import { createRandomWardrobe } from './randomWardrobe';
 
 export type AccountDocuments = { [Name in CollectionName]: DocumentOf<Name>[] };

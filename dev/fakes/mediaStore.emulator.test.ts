@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { createFirestoreMediaStore } from '@lapel/app/src/services/firebase/firestoreMediaStore';
 import type { MediaStore } from '@lapel/app/src/services/MediaStore';
 
-import { createSignedInClient } from '../testing/emulatorClient';
-import { createTestUser } from '../testing/emulatorUsers';
+import { createSignedInClient } from '../testing/emulator/emulatorClient';
+import { createTestUser } from '../testing/emulator/emulatorUsers';
 import { createFakeFileStorage } from './fakeFileStorage';
 import { createFakeMediaStore } from './fakeMediaStore';
 

@@ -2,8 +2,8 @@ import { ignoreAuthError } from '@lapel/backend/src/infrastructure/authErrors';
 
 import { createDemoHistory } from '../demo/demoHistory';
 import { createDemoTrip } from '../demo/demoTrip';
-import { adminAuth } from '../testing/emulatorAdmin';
-import { createTestUser, type TestUserOptions } from '../testing/emulatorUsers';
+import { adminAuth } from '../testing/emulator/emulatorAdmin';
+import { createTestUser, type TestUserOptions } from '../testing/emulator/emulatorUsers';
 import { TEST_TIME_ZONE } from '../testing/testTimeZone';
 import { TEST_LOGINS } from '../testLogins';
 

@@ -10,8 +10,8 @@ import { rateOutfit } from '@lapel/domain/stylist/rateOutfit';
 import { suggestOutfits } from '@lapel/domain/stylist/suggestOutfits';
 import type { Forecast } from '@lapel/domain/weather/forecast';
 
-import { buildProfile } from './factories';
-import { buildSmallWardrobe } from './outfitFactories';
+import { buildProfile } from './factories/coreFactories';
+import { buildSmallWardrobe } from './factories/outfitFactories';
 import { renderApp, type RenderedApp } from './renderApp';
 import { createTestServices, TEST_NOW } from './testServices';
 import type { TestStoreOptions } from './testStore';

@@ -7,7 +7,7 @@ import {
     type DocumentOf,
 } from '@lapel/domain/sync/collections';
 
-import { buildProfile, createTestId } from './factories';
+import { buildProfile, createTestId } from './factories/coreFactories';
 import { createTestServices, TEST_USER, type TestServices } from './testServices';
 
 export type TestDocuments = { [Name in CollectionName]?: readonly DocumentOf<Name>[] };

@@ -2,8 +2,8 @@ import { chromium, type Browser, type BrowserContextOptions, type Page } from 'p
 
 import { API_KEY, PREVIEW_URL } from '../../dev/emulatorSettings';
 import { getChromiumPath } from '../../dev/scripts/prerequisites';
-import { createSignedInClient } from '../../dev/testing/emulatorClient';
-import { type TestUser } from '../../dev/testing/emulatorUsers';
+import { createSignedInClient } from '../../dev/testing/emulator/emulatorClient';
+import { type TestUser } from '../../dev/testing/emulator/emulatorUsers';
 import { TEST_TIME_ZONE } from '../../dev/testing/testTimeZone';
 
 const ACTION_TIMEOUT_MS = 30_000;

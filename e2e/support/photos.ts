@@ -1,6 +1,6 @@
 import type { Locator, Page } from 'playwright-core';
 
-import { renderGarmentPhoto, renderLabelPhoto } from '../../dev/testing/photoFactories';
+import { renderGarmentPhoto, renderLabelPhoto } from '../../dev/testing/factories/photoFactories';
 
 const ANALYSIS_TIMEOUT_MS = 60_000;
 

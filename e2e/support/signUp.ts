@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
-import { adminAuth } from '../../dev/testing/emulatorAdmin';
-import { createTestEmail, type TestUser } from '../../dev/testing/emulatorUsers';
+import { adminAuth } from '../../dev/testing/emulator/emulatorAdmin';
+import { createTestEmail, type TestUser } from '../../dev/testing/emulator/emulatorUsers';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 
 const ONBOARDING_QUESTIONS = [

@@ -6,7 +6,7 @@ import { i18n } from '@lapel/app/src/i18n/i18n';
 import type { Page } from 'playwright-core';
 
 import { REPOSITORY_DIRECTORY } from '../../dev/paths';
-import { createTestUser } from '../../dev/testing/emulatorUsers';
+import { createTestUser } from '../../dev/testing/emulator/emulatorUsers';
 import { closeBrowser, closePages, openPage, openSignedInPage } from '../../e2e/support/browser';
 import { listCommands } from '../listCommands';
 import { writeContactSheets } from './contactSheet';

@@ -2,7 +2,7 @@ import type { Language } from '@lapel/domain/core/language';
 import type { i18n } from 'i18next';
 import type { Page } from 'playwright-core';
 
-import type { TestUserOptions } from '../../dev/testing/emulatorUsers';
+import type { TestUserOptions } from '../../dev/testing/emulator/emulatorUsers';
 import type { PageOptions } from '../../e2e/support/browser';
 
 export interface SceneContext {

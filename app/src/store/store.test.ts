@@ -5,8 +5,8 @@ import { OCCASIONS } from '@lapel/domain/garments/attributes';
 import { createDocument, updateDocument } from '@lapel/domain/sync/change';
 
 import { createMemoryStorage } from '../../../dev/fakes/fakeDevice';
-import { buildGarment, buildProfile } from '../../../dev/testing/factories';
-import { buildGarments } from '../../../dev/testing/laundryFactories';
+import { buildGarment, buildProfile } from '../../../dev/testing/factories/coreFactories';
+import { buildGarments } from '../../../dev/testing/factories/laundryFactories';
 import { createTestServices, TEST_NOW, TEST_USER } from '../../../dev/testing/testServices';
 import { createTestStore } from '../../../dev/testing/testStore';
 import { userDataCleared } from '../features/auth/sessionSlice';

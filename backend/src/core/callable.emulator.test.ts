@@ -2,14 +2,14 @@ import { defineContract } from '@lapel/domain/contracts/contract';
 import { AppError } from '@lapel/domain/core/errors';
 import { z } from 'zod';
 
-import { adminFirestore } from '../../../dev/testing/emulatorAdmin';
-import { runCallable } from '../../../dev/testing/emulatorCallable';
+import { adminFirestore } from '../../../dev/testing/emulator/emulatorAdmin';
+import { runCallable } from '../../../dev/testing/emulator/emulatorCallable';
 import {
     createTestUser,
     readUsage,
     seedAccount,
     type TestUserOptions,
-} from '../../../dev/testing/emulatorUsers';
+} from '../../../dev/testing/emulator/emulatorUsers';
 import { getAccountReference } from '../infrastructure/firestorePaths';
 import { createCallable, type CallableDefinition, type CallContext } from './callable';
 import { reserveQuota, RESERVATION_LIFETIME_MS } from './quota';

@@ -1,5 +1,5 @@
-import { buildGarment, buildOutfit } from '../../../dev/testing/factories';
-import { buildSocks, buildWear, indexById } from '../../../dev/testing/laundryFactories';
+import { buildGarment, buildOutfit } from '../../../dev/testing/factories/coreFactories';
+import { buildSocks, buildWear, indexById } from '../../../dev/testing/factories/laundryFactories';
 import type { Garment } from '../garments/garment';
 import { getAvailability } from './availability';
 import { getMonthStart, listMonthWeeks } from './calendar';

@@ -1,4 +1,4 @@
-import { buildGarment } from '../../../dev/testing/factories';
+import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import type { Garment } from '../garments/garment';
 import {
     getLoadKind,

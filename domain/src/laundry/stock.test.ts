@@ -1,4 +1,4 @@
-import { buildSocks, buildWear } from '../../../dev/testing/laundryFactories';
+import { buildSocks, buildWear } from '../../../dev/testing/factories/laundryFactories';
 import { addDaysToDate, DAY_MS } from '../core/dates';
 import type { Garment } from '../garments/garment';
 import { listLowStock, type LowStock } from './stock';

@@ -1,6 +1,6 @@
-import { buildGarment, buildOutfit } from '../../../dev/testing/factories';
-import { indexById } from '../../../dev/testing/laundryFactories';
-import { buildPackingItem, buildTrip } from '../../../dev/testing/tripFactories';
+import { buildGarment, buildOutfit } from '../../../dev/testing/factories/coreFactories';
+import { indexById } from '../../../dev/testing/factories/laundryFactories';
+import { buildPackingItem, buildTrip } from '../../../dev/testing/factories/tripFactories';
 import { getTripNeeds, type TripNeed } from './tripNeeds';
 
 const shirt = buildGarment();

@@ -1,5 +1,9 @@
-import { buildGarment } from '../../../dev/testing/factories';
-import { buildGarments, buildWash, indexById } from '../../../dev/testing/laundryFactories';
+import { buildGarment } from '../../../dev/testing/factories/coreFactories';
+import {
+    buildGarments,
+    buildWash,
+    indexById,
+} from '../../../dev/testing/factories/laundryFactories';
 import { MINUTE_MS } from '../core/dates';
 import type { Garment } from '../garments/garment';
 import { applyChange } from '../sync/change';

@@ -1,4 +1,4 @@
-import { buildGarment } from '../../../dev/testing/factories';
+import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import type { GarmentType } from '../garments/garmentTypes';
 import type { OutfitAnalysis } from '../stylist/results';
 import {

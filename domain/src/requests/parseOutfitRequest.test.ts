@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildGarment } from '../../../dev/testing/factories';
+import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import { LANGUAGES, type Language } from '../core/language';
 import type { Garment } from '../garments/garment';
 import { EMPTY_REQUEST, outfitRequestSchema, type OutfitRequest } from './outfitRequest';

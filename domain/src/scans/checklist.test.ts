@@ -1,6 +1,6 @@
-import { buildGarment } from '../../../dev/testing/factories';
-import { buildSocks } from '../../../dev/testing/laundryFactories';
-import { buildMatch } from '../../../dev/testing/scanFactories';
+import { buildGarment } from '../../../dev/testing/factories/coreFactories';
+import { buildSocks } from '../../../dev/testing/factories/laundryFactories';
+import { buildMatch } from '../../../dev/testing/factories/scanFactories';
 import { createChecklist, listSelectedPieces } from './checklist';
 
 const NO_CHOICES = new Map<string, number>();

@@ -1,4 +1,4 @@
-import { buildPiece } from '../../../dev/testing/stylistFactories';
+import { buildPiece } from '../../../dev/testing/factories/stylistFactories';
 import { simulateLearning } from '../../../tools/benchmark/support/stylistLearning';
 import { createGarment } from '../garments/garment';
 import { createLayout, isWearable } from './layout';

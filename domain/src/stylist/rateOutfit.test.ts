@@ -3,7 +3,7 @@ import {
     buildPiece,
     buildRequest,
     buildStylistContext,
-} from '../../../dev/testing/stylistFactories';
+} from '../../../dev/testing/factories/stylistFactories';
 import type { Garment } from '../garments/garment';
 import { getRatingBand, roundRating } from '../outfits/rating';
 import type { OutfitInput } from './inputs';

@@ -4,7 +4,7 @@ import {
     buildRequest,
     buildStylistContext,
     STYLIST_NOW,
-} from '../../../dev/testing/stylistFactories';
+} from '../../../dev/testing/factories/stylistFactories';
 import { DAY_MS, HOUR_MS } from '../core/dates';
 import type { Garment } from '../garments/garment';
 import type { SuggestionInput } from './inputs';

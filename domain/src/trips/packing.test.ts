@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
 import { createRandomWardrobe } from '../../../dev/demo/randomWardrobe';
-import { buildGarment } from '../../../dev/testing/factories';
+import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import {
     buildPackingInput,
     buildPackingItem,
     buildPlannedTrip,
-} from '../../../dev/testing/tripFactories';
-import { buildForecast } from '../../../dev/testing/weatherFactories';
+} from '../../../dev/testing/factories/tripFactories';
+import { buildForecast } from '../../../dev/testing/factories/weatherFactories';
 import { addDaysToDate } from '../core/dates';
 import { LANGUAGES } from '../core/language';
 import type { Garment } from '../garments/garment';

@@ -1,4 +1,4 @@
-import { buildPlannedTrip, buildTrip } from '../../../dev/testing/tripFactories';
+import { buildPlannedTrip, buildTrip } from '../../../dev/testing/factories/tripFactories';
 import { getTripPhase, listDatesBeyondForecast, listRemainingDates } from './tripDates';
 import { listDroppedPlanDates, toTripFields, toTripFormValues, tripFormSchema } from './tripForm';
 

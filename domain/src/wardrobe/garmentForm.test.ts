@@ -1,5 +1,5 @@
-import { buildGarment } from '../../../dev/testing/factories';
-import { buildAnalysis } from '../../../dev/testing/wardrobeFactories';
+import { buildGarment } from '../../../dev/testing/factories/coreFactories';
+import { buildAnalysis } from '../../../dev/testing/factories/wardrobeFactories';
 import type { Garment } from '../garments/garment';
 import { createDraft } from './drafts';
 import { createEditChanges } from './garmentChanges';

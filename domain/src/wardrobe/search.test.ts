@@ -1,4 +1,4 @@
-import { buildGarment } from '../../../dev/testing/factories';
+import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import type { Language } from '../core/language';
 import type { Garment } from '../garments/garment';
 import { EMPTY_FILTER, filterGarments, type WardrobeFilter } from './search';

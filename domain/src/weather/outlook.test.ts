@@ -1,4 +1,4 @@
-import { buildForecast } from '../../../dev/testing/weatherFactories';
+import { buildForecast } from '../../../dev/testing/factories/weatherFactories';
 import { HOUR_MS, MINUTE_MS } from '../core/dates';
 import type { WeatherHour } from './forecast';
 import { getPrecipitationOutlook, listUpcomingHours, summariseDay } from './outlook';

@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@lapel/domain/core/dates';
 import { PLAN_LIMITS } from '@lapel/domain/plans/plans';
 
-import { adminAuth } from '../../../dev/testing/emulatorAdmin';
-import { readLatestCode } from '../../../dev/testing/emulatorMail';
-import { createTestEmail, seedAccount } from '../../../dev/testing/emulatorUsers';
-import { buildGarment } from '../../../dev/testing/factories';
-import { buildNotification } from '../../../dev/testing/notificationFactories';
+import { adminAuth } from '../../../dev/testing/emulator/emulatorAdmin';
+import { readLatestCode } from '../../../dev/testing/emulator/emulatorMail';
+import { createTestEmail, seedAccount } from '../../../dev/testing/emulator/emulatorUsers';
+import { buildGarment } from '../../../dev/testing/factories/coreFactories';
+import { buildNotification } from '../../../dev/testing/factories/notificationFactories';
 import { pressButton, waitForHeading } from '../../../e2e/support/controls';
 import type { Scene } from '../scene';
 

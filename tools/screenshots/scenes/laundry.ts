@@ -2,10 +2,10 @@ import { addDaysToDate, getLocalDate, MINUTE_MS } from '@lapel/domain/core/dates
 import type { Garment } from '@lapel/domain/garments/garment';
 
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
-import { type SyncedDocuments } from '../../../dev/testing/emulatorUsers';
-import { buildWash } from '../../../dev/testing/laundryFactories';
+import { type SyncedDocuments } from '../../../dev/testing/emulator/emulatorUsers';
+import { buildWash } from '../../../dev/testing/factories/laundryFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
-import { buildPackingItem, buildTrip } from '../../../dev/testing/tripFactories';
+import { buildPackingItem, buildTrip } from '../../../dev/testing/factories/tripFactories';
 import type { Scene } from '../scene';
 
 const WASHING_NAMES = ['Black T-shirt', 'Black leggings', 'Forest green polo'];

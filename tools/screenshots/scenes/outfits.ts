@@ -3,9 +3,9 @@ import type { Garment } from '@lapel/domain/garments/garment';
 import type { Page } from 'playwright-core';
 
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
-import type { TestUserOptions } from '../../../dev/testing/emulatorUsers';
-import { buildOutfit } from '../../../dev/testing/factories';
-import { LONDON } from '../../../dev/testing/weatherFactories';
+import type { TestUserOptions } from '../../../dev/testing/emulator/emulatorUsers';
+import { buildOutfit } from '../../../dev/testing/factories/coreFactories';
+import { LONDON } from '../../../dev/testing/factories/weatherFactories';
 import type { Scene, SceneContext } from '../scene';
 
 const HOME_LOCATION = { lat: LONDON.lat, lon: LONDON.lon, name: LONDON.name };

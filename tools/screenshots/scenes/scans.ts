@@ -3,8 +3,8 @@ import type { Garment } from '@lapel/domain/garments/garment';
 import type { Page } from 'playwright-core';
 
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
-import { renderPilePhoto } from '../../../dev/testing/pileFactories';
-import { buildMatch } from '../../../dev/testing/scanFactories';
+import { renderPilePhoto } from '../../../dev/testing/factories/pileFactories';
+import { buildMatch } from '../../../dev/testing/factories/scanFactories';
 import { pressButton } from '../../../e2e/support/controls';
 import { choosePhotos } from '../../../e2e/support/photos';
 import type { Scene, SceneContext } from '../scene';

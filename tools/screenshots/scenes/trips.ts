@@ -5,7 +5,7 @@ import type { Page } from 'playwright-core';
 import { createDemoTrip } from '../../../dev/demo/demoTrip';
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
-import { buildPackingItem, buildPlannedTrip } from '../../../dev/testing/tripFactories';
+import { buildPackingItem, buildPlannedTrip } from '../../../dev/testing/factories/tripFactories';
 import { chooseTripDate } from '../../../e2e/support/trips';
 import type { Scene } from '../scene';
 

@@ -2,7 +2,7 @@ import { getLabels } from '@lapel/domain/labels/labels';
 import type { Locator, Page } from 'playwright-core';
 
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
-import { renderGarmentPhoto } from '../../../dev/testing/photoFactories';
+import { renderGarmentPhoto } from '../../../dev/testing/factories/photoFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import { choosePhotos, renderThreeAngles, waitForAnalysis } from '../../../e2e/support/photos';
 import type { Scene } from '../scene';

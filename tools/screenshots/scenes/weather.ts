@@ -1,7 +1,7 @@
 import { addDaysToDate, getLocalDate, HOUR_MS } from '@lapel/domain/core/dates';
 import type { Page } from 'playwright-core';
 
-import { buildTrip } from '../../../dev/testing/tripFactories';
+import { buildTrip } from '../../../dev/testing/factories/tripFactories';
 import type { Scene } from '../scene';
 
 const WEATHER_CALL = '**/getWeather';

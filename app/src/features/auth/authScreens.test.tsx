@@ -6,7 +6,7 @@ import { createDocument } from '@lapel/domain/sync/change';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Localization from 'expo-localization';
 
-import { buildGarment, buildProfile } from '../../../../dev/testing/factories';
+import { buildGarment, buildProfile } from '../../../../dev/testing/factories/coreFactories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 import { createTestServices, TEST_NOW, TEST_USER } from '../../../../dev/testing/testServices';
 import { selectDeviceOnlyPhotoCount } from '../photos/photosSelectors';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildGarment, buildOutfit } from '../../../../dev/testing/factories';
-import { buildWear } from '../../../../dev/testing/laundryFactories';
+import { buildGarment, buildOutfit } from '../../../../dev/testing/factories/coreFactories';
+import { buildWear } from '../../../../dev/testing/factories/laundryFactories';
 import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 import type { TestStoreOptions } from '../../../../dev/testing/testStore';

@@ -4,18 +4,18 @@ import { createFinishWashChanges } from '@lapel/domain/laundry/washes';
 import { deleteDocument } from '@lapel/domain/sync/change';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { buildGarment, buildOutfit } from '../../../../dev/testing/factories';
+import { buildGarment, buildOutfit } from '../../../../dev/testing/factories/coreFactories';
 import {
     buildGarments,
     buildSocks,
     buildWash,
     buildWear,
-} from '../../../../dev/testing/laundryFactories';
+} from '../../../../dev/testing/factories/laundryFactories';
 import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { createTestStore, type TestStoreOptions } from '../../../../dev/testing/testStore';
-import { buildPackingItem, buildTrip } from '../../../../dev/testing/tripFactories';
+import { buildPackingItem, buildTrip } from '../../../../dev/testing/factories/tripFactories';
 import { selectDocuments, selectDocumentsById } from '../sync/syncSelectors';
 import { commitChanges, syncNow } from '../sync/syncThunks';
 import { selectWashes, type LaundryTab } from './laundrySelectors';

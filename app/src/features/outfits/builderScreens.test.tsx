@@ -2,8 +2,11 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildGarment, buildOutfit } from '../../../../dev/testing/factories';
-import { buildQuickPrompt, buildSmallWardrobe } from '../../../../dev/testing/outfitFactories';
+import { buildGarment, buildOutfit } from '../../../../dev/testing/factories/coreFactories';
+import {
+    buildQuickPrompt,
+    buildSmallWardrobe,
+} from '../../../../dev/testing/factories/outfitFactories';
 import type { RenderedApp } from '../../../../dev/testing/renderApp';
 import { renderStylistApp, type StylistAppOptions } from '../../../../dev/testing/renderStylistApp';
 import { TEST_NOW } from '../../../../dev/testing/testServices';

@@ -6,14 +6,17 @@ import { getCurrentUsage } from '@lapel/domain/plans/usage';
 import { updateDocument } from '@lapel/domain/sync/change';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildGarment, buildOutfit } from '../../../../dev/testing/factories';
-import { buildQuickPrompt, buildSmallWardrobe } from '../../../../dev/testing/outfitFactories';
+import { buildGarment, buildOutfit } from '../../../../dev/testing/factories/coreFactories';
+import {
+    buildQuickPrompt,
+    buildSmallWardrobe,
+} from '../../../../dev/testing/factories/outfitFactories';
 import type { RenderedApp } from '../../../../dev/testing/renderApp';
 import { renderStylistApp } from '../../../../dev/testing/renderStylistApp';
 import { TEST_NOW } from '../../../../dev/testing/testServices';
 import { TEST_TIME_ZONE } from '../../../../dev/testing/testTimeZone';
-import { buildPackingItem, buildTrip } from '../../../../dev/testing/tripFactories';
-import { buildForecast } from '../../../../dev/testing/weatherFactories';
+import { buildPackingItem, buildTrip } from '../../../../dev/testing/factories/tripFactories';
+import { buildForecast } from '../../../../dev/testing/factories/weatherFactories';
 import { usageReceived } from '../../store/sendCall';
 import { refreshAccount } from '../subscription/subscriptionThunks';
 import { selectDocument, selectDocuments } from '../sync/syncSelectors';

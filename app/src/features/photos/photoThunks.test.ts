@@ -3,10 +3,17 @@ import { createDocument, updateDocument } from '@lapel/domain/sync/change';
 import { createPhoto } from '@lapel/domain/wardrobe/photoEdits';
 
 import { createFakePhoto, MINIMAL_JPEG } from '../../../../dev/fakes/fakePhotoServices';
-import { buildGarment, buildProfile, createTestId } from '../../../../dev/testing/factories';
+import {
+    buildGarment,
+    buildProfile,
+    createTestId,
+} from '../../../../dev/testing/factories/coreFactories';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { createTestStore } from '../../../../dev/testing/testStore';
-import { buildUploadedGarment, installVision } from '../../../../dev/testing/wardrobeFactories';
+import {
+    buildUploadedGarment,
+    installVision,
+} from '../../../../dev/testing/factories/wardrobeFactories';
 import { waitUntil } from '../../../../dev/testing/waitUntil';
 import { selectDocument, selectDocuments } from '../sync/syncSelectors';
 import { commitChanges, syncNow, updateProfile } from '../sync/syncThunks';

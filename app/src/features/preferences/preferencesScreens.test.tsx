@@ -6,11 +6,11 @@ import type { Usage } from '@lapel/domain/plans/usage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { decodeFakeReceipt } from '../../../../dev/fakes/fakeReceipt';
-import { buildGarment, buildProfile } from '../../../../dev/testing/factories';
-import { buildNotification } from '../../../../dev/testing/notificationFactories';
+import { buildGarment, buildProfile } from '../../../../dev/testing/factories/coreFactories';
+import { buildNotification } from '../../../../dev/testing/factories/notificationFactories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
-import { buildTrip } from '../../../../dev/testing/tripFactories';
+import { buildTrip } from '../../../../dev/testing/factories/tripFactories';
 import { unavailableBilling } from '../../platform/unavailableBilling';
 import { selectNotifications, selectUnreadIds } from '../notifications/notificationsSelectors';
 import { addNotification, MAX_NOTIFICATION_COUNT } from '../notifications/notificationsThunks';

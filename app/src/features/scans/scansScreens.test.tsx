@@ -4,11 +4,11 @@ import type { Garment } from '@lapel/domain/garments/garment';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createFakePhoto } from '../../../../dev/fakes/fakePhotoServices';
-import { buildGarment, buildProfile } from '../../../../dev/testing/factories';
-import { buildSocks } from '../../../../dev/testing/laundryFactories';
+import { buildGarment, buildProfile } from '../../../../dev/testing/factories/coreFactories';
+import { buildSocks } from '../../../../dev/testing/factories/laundryFactories';
 import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
-import { buildMatch } from '../../../../dev/testing/scanFactories';
+import { buildMatch } from '../../../../dev/testing/factories/scanFactories';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import type { TestStoreOptions } from '../../../../dev/testing/testStore';
 import { selectDocuments } from '../sync/syncSelectors';

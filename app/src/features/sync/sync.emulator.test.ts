@@ -6,11 +6,15 @@ import { COLLECTION_NAMES } from '@lapel/domain/sync/collections';
 
 import accountV1 from '../../../../dev/fixtures/accountV1.json';
 import { seedRecordedAccount } from '../../../../dev/fixtures/recordedAccount';
-import { adminFirestore } from '../../../../dev/testing/emulatorAdmin';
-import { createSignedInClient } from '../../../../dev/testing/emulatorClient';
-import { createTestUser, readDocuments, seedAccount } from '../../../../dev/testing/emulatorUsers';
-import { buildGarment } from '../../../../dev/testing/factories';
-import { runFaultSimulation } from '../../../../dev/testing/faultSimulation';
+import { adminFirestore } from '../../../../dev/testing/emulator/emulatorAdmin';
+import { createSignedInClient } from '../../../../dev/testing/emulator/emulatorClient';
+import {
+    createTestUser,
+    readDocuments,
+    seedAccount,
+} from '../../../../dev/testing/emulator/emulatorUsers';
+import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
+import { runFaultSimulation } from '../../../../dev/testing/emulator/faultSimulation';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { createFirebaseServices } from '../../services/firebase/createFirebaseServices';
 import { createStore } from '../../store/createStore';

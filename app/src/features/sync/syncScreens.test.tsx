@@ -3,7 +3,7 @@ import { checkSessionContract } from '@lapel/domain/contracts/account';
 import { updateDocument } from '@lapel/domain/sync/change';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { buildGarment, buildProfile } from '../../../../dev/testing/factories';
+import { buildGarment, buildProfile } from '../../../../dev/testing/factories/coreFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import { selectDocument } from './syncSelectors';

@@ -8,15 +8,15 @@ import type { WeatherHour } from '@lapel/domain/weather/forecast';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Calendar } from 'react-native-paper-dates';
 
-import { buildGarment, buildProfile } from '../../../../dev/testing/factories';
+import { buildGarment, buildProfile } from '../../../../dev/testing/factories/coreFactories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import {
     buildPackingItem,
     buildPlannedTrip,
     buildTrip,
-} from '../../../../dev/testing/tripFactories';
-import { buildForecast } from '../../../../dev/testing/weatherFactories';
+} from '../../../../dev/testing/factories/tripFactories';
+import { buildForecast } from '../../../../dev/testing/factories/weatherFactories';
 import { selectDocument, selectDocuments, selectProfile } from '../sync/syncSelectors';
 import { selectWeatherLocation } from '../weather/weatherSelectors';
 

@@ -10,13 +10,16 @@ import {
 import { Linking } from 'react-native';
 
 import { createFakePhoto, MINIMAL_JPEG } from '../../../../dev/fakes/fakePhotoServices';
-import { buildGarment, buildProfile } from '../../../../dev/testing/factories';
-import { buildWash } from '../../../../dev/testing/laundryFactories';
+import { buildGarment, buildProfile } from '../../../../dev/testing/factories/coreFactories';
+import { buildWash } from '../../../../dev/testing/factories/laundryFactories';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import type { TestStoreOptions } from '../../../../dev/testing/testStore';
-import { buildPackingItem, buildTrip } from '../../../../dev/testing/tripFactories';
-import { buildUploadedGarment, installVision } from '../../../../dev/testing/wardrobeFactories';
+import { buildPackingItem, buildTrip } from '../../../../dev/testing/factories/tripFactories';
+import {
+    buildUploadedGarment,
+    installVision,
+} from '../../../../dev/testing/factories/wardrobeFactories';
 import { pickTargetChanged } from '../photos/photosSlice';
 import { selectDocuments } from '../sync/syncSelectors';
 import { commitChanges, syncNow } from '../sync/syncThunks';

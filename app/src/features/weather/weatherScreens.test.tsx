@@ -10,7 +10,7 @@ import type { City, WeatherHour } from '@lapel/domain/weather/forecast';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildProfile } from '../../../../dev/testing/factories';
+import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
     createTestServices,
@@ -18,8 +18,8 @@ import {
     type TestServices,
 } from '../../../../dev/testing/testServices';
 import { createTestStore } from '../../../../dev/testing/testStore';
-import { buildTrip } from '../../../../dev/testing/tripFactories';
-import { buildForecast, LONDON } from '../../../../dev/testing/weatherFactories';
+import { buildTrip } from '../../../../dev/testing/factories/tripFactories';
+import { buildForecast, LONDON } from '../../../../dev/testing/factories/weatherFactories';
 import { selectProfile } from '../sync/syncSelectors';
 import { selectWeatherLocation } from './weatherSelectors';
 import { forecastReceived } from './weatherSlice';

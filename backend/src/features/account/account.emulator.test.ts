@@ -1,10 +1,13 @@
 import { deleteAccountContract } from '@lapel/domain/contracts/account';
 import { doc, setDoc } from 'firebase/firestore/lite';
 
-import { adminAuth, adminFirestore } from '../../../../dev/testing/emulatorAdmin';
-import { callContract, createSignedInClient } from '../../../../dev/testing/emulatorClient';
-import { createTestUser, seedMedia } from '../../../../dev/testing/emulatorUsers';
-import { buildGarment } from '../../../../dev/testing/factories';
+import { adminAuth, adminFirestore } from '../../../../dev/testing/emulator/emulatorAdmin';
+import {
+    callContract,
+    createSignedInClient,
+} from '../../../../dev/testing/emulator/emulatorClient';
+import { createTestUser, seedMedia } from '../../../../dev/testing/emulator/emulatorUsers';
+import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import { getAccountReference, getUserReference } from '../../infrastructure/firestorePaths';
 import { savePurchase } from '../subscription/purchaseRepository';
 import { deleteAccount } from './accountService';

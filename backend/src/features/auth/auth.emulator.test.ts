@@ -13,19 +13,19 @@ import { signInWithCustomToken } from 'firebase/auth';
 import { doc, getDoc } from 'firebase/firestore/lite';
 
 import { BACKEND_SECRETS } from '../../../../dev/scripts/backendSettings';
-import { adminAuth, adminFirestore } from '../../../../dev/testing/emulatorAdmin';
+import { adminAuth, adminFirestore } from '../../../../dev/testing/emulator/emulatorAdmin';
 import {
     callContract,
     createSignedInClient,
     createTestClient,
-} from '../../../../dev/testing/emulatorClient';
-import { readLatestCode, readLatestMail } from '../../../../dev/testing/emulatorMail';
+} from '../../../../dev/testing/emulator/emulatorClient';
+import { readLatestCode, readLatestMail } from '../../../../dev/testing/emulator/emulatorMail';
 import {
     createTestEmail,
     createTestUser,
     readDocuments,
     seedAccount,
-} from '../../../../dev/testing/emulatorUsers';
+} from '../../../../dev/testing/emulator/emulatorUsers';
 import { hashCode, issueCode, verifyCode } from './authService';
 import { DAILY_FAILURE_LIMIT, DAILY_ISSUE_LIMIT, saveCode } from './codeRepository';
 import type { Mail } from './mailer';

@@ -2,18 +2,21 @@ import { rateOutfitContract, suggestOutfitsContract } from '@lapel/domain/contra
 import type { Garment } from '@lapel/domain/garments/garment';
 import { toStylistGarments } from '@lapel/domain/stylist/stylistGarment';
 
-import { adminFirestore } from '../../../../dev/testing/emulatorAdmin';
-import { callContract, createSignedInClient } from '../../../../dev/testing/emulatorClient';
+import { adminFirestore } from '../../../../dev/testing/emulator/emulatorAdmin';
+import {
+    callContract,
+    createSignedInClient,
+} from '../../../../dev/testing/emulator/emulatorClient';
 import {
     createTestUser,
     seedAccount,
     type TestUserOptions,
-} from '../../../../dev/testing/emulatorUsers';
+} from '../../../../dev/testing/emulator/emulatorUsers';
 import {
     buildPiece,
     buildRequest,
     buildStylistContext,
-} from '../../../../dev/testing/stylistFactories';
+} from '../../../../dev/testing/factories/stylistFactories';
 import { getAccountReference } from '../../infrastructure/firestorePaths';
 
 const wardrobe = [

@@ -7,7 +7,7 @@ import {
     buildPiece,
     buildRequest,
     buildStylistContext,
-} from '../../../../dev/testing/stylistFactories';
+} from '../../../../dev/testing/factories/stylistFactories';
 import { createRandomInput } from '../../../../tools/benchmark/support/stylistInputs';
 import { writeStylingNote } from './stylingNote';
 

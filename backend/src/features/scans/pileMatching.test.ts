@@ -2,12 +2,12 @@ import type { ScanMatch } from '@lapel/domain/contracts/scans';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { isPreselected } from '@lapel/domain/scans/checklist';
 
-import { buildGarment } from '../../../../dev/testing/factories';
+import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import {
     renderCutoutPhoto,
     renderPilePhoto,
     type PilePhotoOptions,
-} from '../../../../dev/testing/pileFactories';
+} from '../../../../dev/testing/factories/pileFactories';
 import { decodePhoto } from '../vision/decodePhoto';
 import { computePhotoDescriptor } from './photoDescriptor';
 import { matchPile, type ScanTarget } from './pileMatching';

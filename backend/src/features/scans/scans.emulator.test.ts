@@ -1,13 +1,20 @@
 import { scanLaundryContract } from '@lapel/domain/contracts/scans';
 import type { Garment } from '@lapel/domain/garments/garment';
 
-import { adminFirestore } from '../../../../dev/testing/emulatorAdmin';
-import { callContract, createSignedInClient } from '../../../../dev/testing/emulatorClient';
-import { seedDescribedPhoto } from '../../../../dev/testing/emulatorScans';
-import { createTestUser, readUsage, seedMedia } from '../../../../dev/testing/emulatorUsers';
-import { buildGarment } from '../../../../dev/testing/factories';
-import { buildSocks } from '../../../../dev/testing/laundryFactories';
-import { renderPilePhoto } from '../../../../dev/testing/pileFactories';
+import { adminFirestore } from '../../../../dev/testing/emulator/emulatorAdmin';
+import {
+    callContract,
+    createSignedInClient,
+} from '../../../../dev/testing/emulator/emulatorClient';
+import { seedDescribedPhoto } from '../../../../dev/testing/emulator/emulatorScans';
+import {
+    createTestUser,
+    readUsage,
+    seedMedia,
+} from '../../../../dev/testing/emulator/emulatorUsers';
+import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
+import { buildSocks } from '../../../../dev/testing/factories/laundryFactories';
+import { renderPilePhoto } from '../../../../dev/testing/factories/pileFactories';
 
 const polo = buildGarment({ type: 'polo', colours: ['green'] });
 let pile: Buffer;

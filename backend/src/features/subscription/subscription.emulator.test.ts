@@ -10,8 +10,11 @@ import { getActivePlan } from '@lapel/domain/plans/plans';
 import { doc, getDoc } from 'firebase/firestore/lite';
 
 import { encodeFakeReceipt, type FakePurchase } from '../../../../dev/fakes/fakeReceipt';
-import { callContract, createSignedInClient } from '../../../../dev/testing/emulatorClient';
-import { createTestUser } from '../../../../dev/testing/emulatorUsers';
+import {
+    callContract,
+    createSignedInClient,
+} from '../../../../dev/testing/emulator/emulatorClient';
+import { createTestUser } from '../../../../dev/testing/emulator/emulatorUsers';
 
 function buildReceipt(overrides: Partial<FakePurchase> = {}): string {
     return encodeFakeReceipt({

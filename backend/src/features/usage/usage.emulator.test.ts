@@ -1,7 +1,10 @@
 import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
 
-import { callContract, createSignedInClient } from '../../../../dev/testing/emulatorClient';
-import { createTestUser } from '../../../../dev/testing/emulatorUsers';
+import {
+    callContract,
+    createSignedInClient,
+} from '../../../../dev/testing/emulator/emulatorClient';
+import { createTestUser } from '../../../../dev/testing/emulator/emulatorUsers';
 
 async function createRecorder(outfitRequests: number) {
     const client = await createSignedInClient(await createTestUser({ usage: { outfitRequests } }));

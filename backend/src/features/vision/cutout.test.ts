@@ -7,7 +7,7 @@ import {
     PHOTO_WIDTH,
     renderGarmentPhoto,
     type GarmentPhotoOptions,
-} from '../../../../dev/testing/photoFactories';
+} from '../../../../dev/testing/factories/photoFactories';
 import { findComponents } from './connectedComponents';
 import { renderCutout } from './cutout';
 import { decodePhoto } from './decodePhoto';

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { renderGarmentPhoto } from '../../../../dev/testing/photoFactories';
+import { renderGarmentPhoto } from '../../../../dev/testing/factories/photoFactories';
 import { decodePhoto } from './decodePhoto';
 
 function createImage(width: number, height: number, channels: 3 | 4 = 3) {

@@ -2,7 +2,10 @@ import { getColourFamily } from '@lapel/domain/garments/colours';
 import sharp from 'sharp';
 
 import { sourceModelRuntime } from '../../../../dev/testing/modelRuntime';
-import { renderGarmentPhoto, renderLabelPhoto } from '../../../../dev/testing/photoFactories';
+import {
+    renderGarmentPhoto,
+    renderLabelPhoto,
+} from '../../../../dev/testing/factories/photoFactories';
 import { decodePhoto } from './decodePhoto';
 import { withAbortSignal } from './modelRuntime';
 import { analysePhotos } from './photoAnalysis';

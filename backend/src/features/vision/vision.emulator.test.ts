@@ -1,15 +1,21 @@
 import { analyseGarmentContract, removeBackgroundContract } from '@lapel/domain/contracts/vision';
 import { mediaSchema } from '@lapel/domain/photos/garmentPhoto';
 
-import { adminFirestore } from '../../../../dev/testing/emulatorAdmin';
-import { callContract, createSignedInClient } from '../../../../dev/testing/emulatorClient';
+import { adminFirestore } from '../../../../dev/testing/emulator/emulatorAdmin';
+import {
+    callContract,
+    createSignedInClient,
+} from '../../../../dev/testing/emulator/emulatorClient';
 import {
     createTestUser,
     readUsage,
     seedMedia,
     type TestUserOptions,
-} from '../../../../dev/testing/emulatorUsers';
-import { renderGarmentPhoto, renderLabelPhoto } from '../../../../dev/testing/photoFactories';
+} from '../../../../dev/testing/emulator/emulatorUsers';
+import {
+    renderGarmentPhoto,
+    renderLabelPhoto,
+} from '../../../../dev/testing/factories/photoFactories';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
 

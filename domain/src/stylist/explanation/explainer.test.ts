@@ -3,7 +3,7 @@ import {
     buildPiece,
     buildRequest,
     buildStylistContext,
-} from '../../../../dev/testing/stylistFactories';
+} from '../../../../dev/testing/factories/stylistFactories';
 import { LANGUAGES, type Language } from '../../core/language';
 import type { Garment } from '../../garments/garment';
 import type { GarmentType } from '../../garments/garmentTypes';

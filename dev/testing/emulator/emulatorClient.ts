@@ -7,9 +7,9 @@ import { getAuth, signInWithEmailAndPassword, type Auth } from 'firebase/auth';
 import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { FunctionsError, getFunctions, httpsCallable, type Functions } from 'firebase/functions';
 
-import { connectEmulators, EMULATOR_OPTIONS } from '../connectEmulators';
+import { connectEmulators, EMULATOR_OPTIONS } from '../../connectEmulators';
 import { type TestUser } from './emulatorUsers';
-import { TEST_TIME_ZONE } from './testTimeZone';
+import { TEST_TIME_ZONE } from '../testTimeZone';
 
 // The SDK warns about every denied request, and tests expect many.
 setLogLevel('error');

@@ -1,6 +1,6 @@
 import type { InAppNotification } from '@lapel/domain/notifications/notification';
 
-import { createTestId } from './factories';
+import { createTestId } from './coreFactories';
 
 export function buildNotification(overrides: Partial<InAppNotification> = {}): InAppNotification {
     return {

@@ -18,9 +18,9 @@ import {
 import type { Operation } from '@lapel/domain/sync/operation';
 
 import { createTestUser, readDocuments } from './emulatorUsers';
-import { buildGarment } from './factories';
+import { buildGarment } from '../factories/coreFactories';
 import { createFaultyPhone, type FaultyPhone } from './faultyPhone';
-import { waitUntil } from './waitUntil';
+import { waitUntil } from '../waitUntil';
 
 const LOSS_RATE = 0.12;
 const RESTART_RATE = 0.05;

@@ -6,7 +6,7 @@ import { createPackingInput, type PackingInput } from '@lapel/domain/trips/packi
 import type { PackingItem, Trip } from '@lapel/domain/trips/trip';
 import type { Forecast } from '@lapel/domain/weather/forecast';
 
-import { createTestId } from './factories';
+import { createTestId } from './coreFactories';
 
 /** Friday to Monday, three days after the tests' today. */
 export function buildTrip(overrides: Partial<Trip> = {}): Trip {

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { CODE_LENGTH } from '@lapel/domain/contracts/auth';
 
-import { getMailPath } from '../paths';
-import type { ReceivedMail } from '../scripts/smtpListener';
+import { getMailPath } from '../../paths';
+import type { ReceivedMail } from '../../scripts/smtpListener';
 
 /** The mail is there as soon as `issueCode` has returned. */
 export async function readLatestMail(email: string): Promise<ReceivedMail> {

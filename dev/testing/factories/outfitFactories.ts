@@ -1,7 +1,7 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import type { QuickPrompt } from '@lapel/domain/outfits/quickPrompt';
 
-import { buildGarment, createTestId } from './factories';
+import { buildGarment, createTestId } from './coreFactories';
 
 const SMALL_WARDROBE = {
     whiteShirt: { name: 'White shirt', type: 'shirt', colours: ['white'] },

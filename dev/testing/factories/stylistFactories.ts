@@ -6,7 +6,7 @@ import { EMPTY_REQUEST, type OutfitRequest } from '@lapel/domain/requests/outfit
 import { createBlankContext, type StylistContext } from '@lapel/domain/stylist/context';
 import type { WeatherHour } from '@lapel/domain/weather/forecast';
 
-import { buildGarment } from './factories';
+import { buildGarment } from './coreFactories';
 
 const MIDNIGHT = Date.UTC(2027, 0, 12);
 

@@ -5,9 +5,9 @@ import type { Garment } from '@lapel/domain/garments/garment';
 import { getCutoutKey, type GarmentPhoto } from '@lapel/domain/photos/garmentPhoto';
 import { createPhoto } from '@lapel/domain/wardrobe/photoEdits';
 
-import { MINIMAL_JPEG } from '../fakes/fakePhotoServices';
-import { buildGarment, createTestId } from './factories';
-import type { TestServices } from './testServices';
+import { MINIMAL_JPEG } from '../../fakes/fakePhotoServices';
+import { buildGarment, createTestId } from './coreFactories';
+import type { TestServices } from '../testServices';
 
 const PHOTO_BASE64 = Buffer.from(MINIMAL_JPEG).toString('base64');
 

@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../emulatorSettings';
+import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from '../../emulatorSettings';
 
 // The Admin SDK takes the emulators' addresses from the environment only.
 process.env.METADATA_SERVER_DETECTION = 'none';

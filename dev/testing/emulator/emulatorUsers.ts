@@ -15,10 +15,10 @@ import {
 } from '@lapel/domain/sync/collections';
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { TEST_PASSWORD } from '../testLogins';
+import { TEST_PASSWORD } from '../../testLogins';
 import { adminAuth, adminFirestore } from './emulatorAdmin';
-import { buildProfile } from './factories';
-import { TEST_TIME_ZONE } from './testTimeZone';
+import { buildProfile } from '../factories/coreFactories';
+import { TEST_TIME_ZONE } from '../testTimeZone';
 
 export type SyncedDocuments = { [Name in CollectionName]?: DocumentOf<Name>[] };
 

@@ -4,7 +4,7 @@ import type { LaundryLoad } from '@lapel/domain/laundry/laundryLoad';
 import { getWearId } from '@lapel/domain/laundry/wear';
 import type { Wear } from '@lapel/domain/outfits/outfit';
 
-import { buildGarment, createTestId } from './factories';
+import { buildGarment, createTestId } from './coreFactories';
 
 export function buildGarments(count: number, overrides: Partial<Garment> = {}): Garment[] {
     return Array.from({ length: count }, () => buildGarment(overrides));

@@ -4,7 +4,7 @@ import { createPhoto } from '@lapel/domain/wardrobe/photoEdits';
 
 import { callContract, createSignedInClient } from './emulatorClient';
 import { seedDocuments, seedMedia, type TestUser } from './emulatorUsers';
-import { renderCutoutPhoto } from './pileFactories';
+import { renderCutoutPhoto } from '../factories/pileFactories';
 
 /** Gives `garment` a photo and has the backend cut it out, which describes it. Returns its id. */
 export async function seedDescribedPhoto(user: TestUser, garment: Garment): Promise<string> {

@@ -2,7 +2,7 @@ import { IDENTITY_TRANSFORM } from '@lapel/domain/photos/garmentPhoto';
 import { toFeedbackPiece } from '@lapel/domain/outfits/feedback';
 import type { CollectionName, DocumentOf } from '@lapel/domain/sync/collections';
 
-import { buildGarment, buildOutfit, buildProfile } from './factories';
+import { buildGarment, buildOutfit, buildProfile } from '../factories/coreFactories';
 
 const BASE_FIELDS = { id: 'sample', createdAt: 1_800_000_000_000, deletedAt: null };
 

@@ -5,10 +5,10 @@ import { AppError } from '@lapel/domain/core/errors';
 import type { RandomGenerator } from '@lapel/domain/core/random';
 import type { Operation } from '@lapel/domain/sync/operation';
 
-import { createMemoryStorage } from '../fakes/fakeDevice';
+import { createMemoryStorage } from '../../fakes/fakeDevice';
 import { createSignedInClient } from './emulatorClient';
 import type { TestUser } from './emulatorUsers';
-import { createTestServices } from './testServices';
+import { createTestServices } from '../testServices';
 
 export interface FaultOptions {
     random: RandomGenerator;
