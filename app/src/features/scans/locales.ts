@@ -206,8 +206,9 @@ export const scansCatalogue = defineCatalogue({
         useAnotherPhoto: 'Anderes Foto verwenden',
         pickerTitle: 'Teile hinzufügen',
         introduction: {
-            title: 'Fotografiere den Haufen',
-            message: 'Lapel sucht darin deine Teile. Du prüfst die Liste, bevor sich etwas ändert.',
+            title: 'Ein Foto genügt',
+            message:
+                'Lapel sucht im Wäschehaufen nach deinen Teilen. Du prüfst die Liste, bevor sich etwas ändert.',
             tips: {
                 spread: 'Breite ihn aus, sodass jedes Teil zu sehen ist.',
                 light: 'Bei Tageslicht stimmen die Farben.',
@@ -238,8 +239,8 @@ export const scansCatalogue = defineCatalogue({
             message: 'Abgehakte Teile kommen in die Schmutzwäsche.',
             nothingToChange: 'Alles Gefundene ist schon in deiner Wäsche.',
             tickPieces: 'Teile im Haufen abhaken',
-            confirm_one: '{{count}} Teil ist schmutzig',
-            confirm_other: '{{count}} Teile sind schmutzig',
+            confirm_one: '{{count}} Teil in die Schmutzwäsche',
+            confirm_other: '{{count}} Teile in die Schmutzwäsche',
             addMissed: 'Fehlendes Teil hinzufügen',
         },
         sections: {

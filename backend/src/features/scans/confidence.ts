@@ -1,10 +1,14 @@
 import type { ScoredRegion } from './regionScoring';
 
-/** A garment needs its confidence on this many cells, about half a per cent of the photo. */
-const MIN_SUPPORT_CELL_COUNT = 30;
+/** A garment needs its confidence on this many cells, about one per cent of the photo. */
+const MIN_SUPPORT_CELL_COUNT = 50;
 const MIN_VOTING_PROBABILITY = 0.03;
 /** Counts against every garment, so that a cell with only weak votes gives no confidence. */
 const ABSTENTION_WEIGHT = 1;
+/** How strongly a region that looks like the floor votes against the garments inside it. */
+const FLOOR_WEIGHT = 0.5;
+/** A region with a larger share of the photo holds the pile as well as the floor. */
+const MAX_FLOOR_AREA_SHARE = 0.7;
 
 function addToCells(totals: Float32Array, cells: readonly number[], value: number): void {
     for (const cell of cells) {
@@ -28,7 +32,12 @@ export function computeConfidences(
             0,
         );
         const weight = garmentProbability * Math.sqrt(region.cells.length);
-        addToCells(totalWeights, region.cells, weight);
+        const floorProbability =
+            region.cells.length < cellCount * MAX_FLOOR_AREA_SHARE
+                ? (1 - garmentProbability) * region.floorShare
+                : 0;
+        const floorWeight = FLOOR_WEIGHT * floorProbability * Math.sqrt(region.cells.length);
+        addToCells(totalWeights, region.cells, weight + floorWeight);
         for (const { garment, probability } of candidates) {
             if (probability >= MIN_VOTING_PROBABILITY) {
                 const votes = votesByGarmentId.get(garment.id) ?? new Float32Array(cellCount);

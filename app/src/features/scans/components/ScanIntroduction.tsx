@@ -127,6 +127,11 @@ export function ScanIntroduction({ onOpenCamera, onPick }: ScanIntroductionProps
                     {t('introduction.title')}
                 </Text>
                 <Text colour="textSecondary">{t('introduction.message')}</Text>
+                {remainingCount > 0 && (
+                    <Text variant="label" weight="medium" colour="primary">
+                        {t('introduction.remaining', { count: remainingCount })}
+                    </Text>
+                )}
             </View>
             {TIPS.map(([name, icon]) => (
                 <View key={name} style={styles.tip}>
@@ -136,17 +141,12 @@ export function ScanIntroduction({ onOpenCamera, onPick }: ScanIntroductionProps
                     </Text>
                 </View>
             ))}
-            {remainingCount > 0 && (
-                <Text variant="label" colour="textSecondary">
-                    {t('introduction.remaining', { count: remainingCount })}
-                </Text>
-            )}
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    titles: { gap: SPACING.xs },
+    titles: { gap: SPACING.sm },
     tip: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     tipText: { flex: 1 },
 });
