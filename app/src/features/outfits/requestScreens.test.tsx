@@ -77,16 +77,21 @@ describe('Home', () => {
         expect(screen.getByRole('button', { name: 'Add your first garment' })).toBeOnTheScreen();
     });
 
-    it('chooses and sends nothing without AI consent, and keeps the typed request', async () => {
+    it('chooses no outfit for today without AI consent', async () => {
         const app = await renderStylistApp({ profile: { aiConsent: false } });
+
         expect(screen.getByText('Your stylist is switched off')).toBeOnTheScreen();
+        expect(app.store.getState().outfits.daily).toBeNull();
+    });
+
+    it('keeps a request that lacks AI consent in its field, unsent', async () => {
+        const app = await renderStylistApp({ profile: { aiConsent: false } });
 
         await submitRequest('work');
         expect(app.navigation.getCurrentRoute()?.name).toBe('Consent');
         await act(async () => app.navigation.goBack());
 
         expect(screen.getByDisplayValue('work')).toBeOnTheScreen();
-        expect(app.store.getState().outfits.daily).toBeNull();
         expect(listRequests(app)).toEqual([]);
     });
 
