@@ -316,6 +316,14 @@ describe('the timer', () => {
         ]);
     });
 
+    it('has its notification marked read on Done', async () => {
+        const { store } = await restartApp(await renderLaundry(runningDocuments), 60 * MINUTE_MS);
+
+        await pressControl('button', /^Done/);
+
+        expect(selectDocuments(store.getState(), 'notifications')).toMatchObject([{ read: true }]);
+    });
+
     it('runs, says so and notifies in the app when notifications are denied', async () => {
         const services = createTestServices();
         services.push.setIsPermitted(false);

@@ -6,7 +6,11 @@ import { i18n } from '../../i18n/i18n';
 import { selectLanguage } from '../../i18n/useLanguage';
 import type { RootState } from '../../store/rootReducer';
 import type { AppThunk } from '../../store/types';
-import { addNotification, type NotificationContent } from '../notifications/notificationsThunks';
+import {
+    addNotification,
+    markNotificationsRead,
+    type NotificationContent,
+} from '../notifications/notificationsThunks';
 import { selectDocumentsById } from '../sync/syncSelectors';
 import { commitChanges, syncNow } from '../sync/syncThunks';
 import { selectGarments } from '../wardrobe/wardrobeSelectors';
@@ -38,7 +42,7 @@ function createWashAnnouncement(state: RootState, { load, garments }: Wash): Not
  * of its own, so it also repairs them after a restart or a change on another phone.
  */
 export function syncTimers(): AppThunk<Promise<void>> {
-    return async (_dispatch, getState, { services: { clock, lockScreenTimer, push } }) => {
+    return async (dispatch, getState, { services: { clock, lockScreenTimer, push } }) => {
         const state = getState();
         const now = clock.now();
         const texts = selectLaundryTexts(state);
@@ -56,6 +60,7 @@ export function syncTimers(): AppThunk<Promise<void>> {
             startedAt: wash.load.startedAt,
             endsAt: wash.endsAt,
         }));
+        dispatch(markNotificationsRead(closedIds.map(getWashNotificationId)));
         // The screen's own timer does not depend on these, and the next run repeats a failed one.
         await Promise.allSettled([
             lockScreenTimer.setCountdowns(countdowns),
