@@ -87,7 +87,7 @@ export const scansCatalogue = defineCatalogue({
                 'Il reste {{count}} scan aujourd’hui. Il ne compte que s’il trouve une pièce.',
             remaining_other:
                 'Il reste {{count}} scans aujourd’hui. Un scan ne compte que s’il trouve une pièce.',
-            limitReached: 'Plus de scans aujourd’hui.',
+            limitReached: 'Vos scans du jour sont épuisés.',
             seePlans: 'Formules',
             offline:
                 'Le scan nécessite une connexion. Vous pouvez toujours marquer des pièces comme sales dans votre penderie.',
@@ -283,7 +283,7 @@ export const scansCatalogue = defineCatalogue({
             remaining_one: 'Oggi resta {{count}} scansione. Conta solo se trova qualcosa.',
             remaining_other: 'Oggi restano {{count}} scansioni. Contano solo se trovano qualcosa.',
             limitReached: 'Per oggi non restano scansioni.',
-            seePlans: 'Vedi piani',
+            seePlans: 'Vedi i piani',
             offline:
                 'Per la scansione serve una connessione. Puoi comunque segnare i capi come sporchi nel tuo armadio.',
         },
