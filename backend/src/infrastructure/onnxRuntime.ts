@@ -36,6 +36,7 @@ export function createOnnxRuntime(
         onnx.env.wasm.numThreads = 1;
         return onnx.InferenceSession.create(await readFile(getFilePath(file)), {
             logSeverityLevel: 3,
+            freeDimensionOverrides: file.inputSize ? { size: file.inputSize } : {},
         });
     });
 

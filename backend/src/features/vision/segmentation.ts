@@ -12,8 +12,8 @@ export interface Segmentation {
 }
 
 /** At the smaller size the model finds whole garments; at the larger it rejects more background. */
-const FIRST_PASS_SIZE = 224;
-const SECOND_PASS_SIZE = 320;
+const FIRST_PASS = { ...MODEL_FILES.segmentation, inputSize: 224 };
+const SECOND_PASS = { ...MODEL_FILES.segmentation, inputSize: 320 };
 /** About a quarter of the training photos exceed it and get the second pass. */
 const MAX_FIRST_PASS_UNCERTAINTY = 0.12;
 const CHANNEL_MEANS = [0.485, 0.456, 0.406];
@@ -27,9 +27,9 @@ function getMaximum(values: Float32Array): number {
 export async function computeSaliency(
     runtime: ModelRuntime,
     image: RgbImage,
-    size = FIRST_PASS_SIZE,
-    file: ModelFile = MODEL_FILES.segmentation,
+    file: Required<ModelFile> = FIRST_PASS,
 ): Promise<Mask> {
+    const size = file.inputSize;
     const planes = toPlanarFloats(await resizeRaster(image, size, size));
     const brightest = getMaximum(planes);
     const data = planes.map((value, index) => {
@@ -58,8 +58,8 @@ async function computeGarmentSaliency(runtime: ModelRuntime, image: RgbImage): P
     if (getUncertainty(first, cleanMask(first)) <= MAX_FIRST_PASS_UNCERTAINTY) {
         return first;
     }
-    const second = await computeSaliency(runtime, image, SECOND_PASS_SIZE);
-    const enlarged = await resizeRaster(first, SECOND_PASS_SIZE, SECOND_PASS_SIZE);
+    const second = await computeSaliency(runtime, image, SECOND_PASS);
+    const enlarged = await resizeRaster(first, second.width, second.height);
     const data = second.data.map((value, index) => (value + (enlarged.data[index] ?? 0)) / 2);
     return { ...second, data };
 }

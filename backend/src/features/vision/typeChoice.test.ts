@@ -35,6 +35,12 @@ describe('chooseType', () => {
         ]);
     });
 
+    it('never claims to know the kind of shoe', () => {
+        const labels: Rankings['labels'] = [{ value: 'Shoes', probability: 1 }];
+
+        expect(chooseType({ labels, subtypes }, false).typeCandidates).toContain('boots');
+    });
+
     it('offers three types when the mask is doubtful', () => {
         expect(chooseType({ labels: SURE_PANTS, subtypes }, true).typeCandidates).toHaveLength(3);
     });

@@ -11,6 +11,8 @@ export interface TypeChoice {
 
 /** Chosen on the holdout contributors; see the model card. */
 const MIN_SURE_PROBABILITY = 0.6;
+/** Their subtypes have a few dozen training photos each, so the user always confirms them. */
+const UNSURE_LABELS: Label[] = ['Shoes', 'Outwear'];
 
 /** Divides a label's probability among its types, the likeliest first. */
 function scoreTypes(label: Scored<Label>, subtypes: Rankings['subtypes']): Scored<GarmentType>[] {
@@ -34,7 +36,9 @@ export function chooseType(
     if (!best) {
         throw new Error('Expected at least one label');
     }
-    if (best.probability >= MIN_SURE_PROBABILITY && !isMaskDoubtful) {
+    const isSure =
+        best.probability >= MIN_SURE_PROBABILITY && !UNSURE_LABELS.includes(labels[0].value);
+    if (isSure && !isMaskDoubtful) {
         return { type: best.value, typeCandidates: [] };
     }
     const alternatives = others.sort((a, b) => b.probability - a.probability).slice(0, 2);
