@@ -4,7 +4,7 @@ import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import type { PersistPartial } from 'redux-persist/es/persistReducer';
 
 import { authUserChanged } from '../features/auth/sessionSlice';
-import { createSyncScheduler } from '../features/sync/syncScheduler';
+import { createRetryScheduler } from './retryScheduler';
 import { syncOwner } from '../features/sync/syncThunks';
 import type { Services } from '../services/Services';
 import { deviceChanged } from './deviceSlice';
@@ -46,8 +46,8 @@ export async function createStore(services: Services): Promise<AppStore> {
         }
     }
 
-    const syncScheduler = createSyncScheduler((): Promise<void> => store.dispatch(syncOwner()));
-    const snapshotScheduler = createSyncScheduler((): Promise<void> =>
+    const syncScheduler = createRetryScheduler((): Promise<void> => store.dispatch(syncOwner()));
+    const snapshotScheduler = createRetryScheduler((): Promise<void> =>
         store.dispatch(updateSnapshot(STORE_FORMAT_VERSION)),
     );
     const extraArgument: ThunkContext = { services, syncScheduler, persistState };

@@ -1,12 +1,12 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
-import type { SyncScheduler } from '../features/sync/syncScheduler';
+import type { RetryScheduler } from './retryScheduler';
 import type { Services } from '../services/Services';
 import type { RootState } from './rootReducer';
 
 export interface ThunkContext {
     services: Services;
-    syncScheduler: SyncScheduler;
+    syncScheduler: RetryScheduler;
     /** Resolves once the current state is in the phone's storage; rejects with `storageFailed`. */
     persistState(): Promise<void>;
 }

@@ -10,3 +10,7 @@ export function foldText(text: string): string {
         .replace(/\s+/g, ' ')
         .trim();
 }
+
+export function capitaliseText(text: string): string {
+    return text.charAt(0).toUpperCase() + text.slice(1);
+}

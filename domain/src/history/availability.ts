@@ -1,4 +1,5 @@
-import { listUnavailablePieces, type GarmentsById } from '../laundry/wear';
+import type { GarmentsById } from '../garments/garmentsById';
+import { listUnavailablePieces } from '../laundry/wear';
 import type { Outfit } from '../outfits/outfit';
 
 export interface Availability {

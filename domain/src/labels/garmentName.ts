@@ -1,9 +1,10 @@
 import type { Language } from '../core/language';
+import { capitaliseText } from '../core/text';
 import type { Material, Pattern } from '../garments/attributes';
 import type { Colour } from '../garments/colours';
 import type { GarmentType } from '../garments/garmentTypes';
 import type { ColourWord, Gender, GrammaticalNumber } from './labelLocale';
-import { capitaliseText, LABEL_LOCALES } from './labels';
+import { LABEL_LOCALES } from './labels';
 
 export interface TypeGrammar {
     /** Spelled as in the middle of a sentence. */

@@ -1,4 +1,5 @@
 import type { Language } from '../core/language';
+import { capitaliseText } from '../core/text';
 import type { Colour } from '../garments/colours';
 import type { GarmentType } from '../garments/garmentTypes';
 import type { LabelLocale } from './labelLocale';
@@ -21,10 +22,6 @@ export const LABEL_LOCALES: Record<Language, LabelLocale> = {
     de: DE_LABELS,
     it: IT_LABELS,
 };
-
-export function capitaliseText(text: string): string {
-    return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function capitaliseEntries<Id extends string>(
     entries: Record<Id, readonly [string, ...string[]]>,

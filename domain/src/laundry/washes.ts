@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '../core/dates';
 import { clampValue } from '../core/numbers';
 import type { Garment } from '../garments/garment';
+import { listLiveGarments, type GarmentsById } from '../garments/garmentsById';
 import { createDocument, deleteDocument, updateDocument, type Change } from '../sync/change';
 import type { LaundryLoad } from './laundryLoad';
 import { createLaundryChanges } from './stateMachine';
-import { listLiveGarments, type GarmentsById } from './wear';
 
 export const DEFAULT_WASH_DURATION_MIN = 45;
 

@@ -2,12 +2,10 @@ import { countDaysBetween, getLocalDate, getLocalTimestamp } from '../core/dates
 import { MAX_OUTFIT_ITEM_COUNT } from '../core/limits';
 import type { IsoDate } from '../core/primitives';
 import { isAvailable, type Garment } from '../garments/garment';
+import { listLiveGarments, type GarmentsById } from '../garments/garmentsById';
 import type { Outfit, Wear } from '../outfits/outfit';
 import { createDocument, updateDocument, type Change } from '../sync/change';
 import { createLaundryChanges } from './stateMachine';
-
-/** Garments by id, tombstones included. */
-export type GarmentsById = Readonly<Record<string, Garment | undefined>>;
 
 /** A wear that is logged later than this may have been followed by a wash, so it moves nothing. */
 const MAX_LAUNDRY_DELAY_DAYS = 1;
@@ -17,13 +15,6 @@ const PAST_WEAR_HOUR = 12;
 
 export function getWearId(outfitId: string, date: IsoDate): string {
     return `${outfitId}_${date}`;
-}
-
-export function listLiveGarments(ids: readonly string[], garmentsById: GarmentsById): Garment[] {
-    return ids.flatMap((id) => {
-        const garment = garmentsById[id];
-        return garment?.deletedAt === null ? garment : [];
-    });
 }
 
 /**

@@ -9,13 +9,9 @@ import { createBlankContext } from './context';
 import { preparePieces } from './piece';
 import { createScorer } from './scorer';
 
-export type SwipeCardRange = 'menswear' | 'womenswear' | 'mixed';
-
 export interface SwipeCardOptions {
     seed: number;
     count: number;
-    /** Defaults to `mixed`. */
-    range?: SwipeCardRange;
 }
 
 type Detail = Partial<{ pattern: Pattern; fit: Fit; material: Material }>;
@@ -59,11 +55,7 @@ const WOMENSWEAR_RECIPES: Recipe[] = [
     [['cardigan', PASTEL], ['camisole', ['cream']], ['skirt', DARK, { pattern: 'dotted' }], ['flats', ['black', 'beige']]],
 ];
 
-const RECIPES: Record<SwipeCardRange, Recipe[]> = {
-    menswear: [...UNISEX_RECIPES, ...MENSWEAR_RECIPES],
-    womenswear: [...UNISEX_RECIPES, ...WOMENSWEAR_RECIPES],
-    mixed: [...UNISEX_RECIPES, ...MENSWEAR_RECIPES, ...WOMENSWEAR_RECIPES],
-};
+const RECIPES = [...UNISEX_RECIPES, ...MENSWEAR_RECIPES, ...WOMENSWEAR_RECIPES];
 
 /** Each card is the best of this many colourings of its recipe. */
 const ATTEMPT_COUNT = 3;
@@ -82,11 +74,7 @@ function createPiece([type, colours, detail]: PieceRecipe, random: RandomGenerat
 }
 
 /** Returns wearable outfits in varied styles. No recipe repeats before all have been used. */
-export function createSwipeCards({
-    seed,
-    count,
-    range = 'mixed',
-}: SwipeCardOptions): FeedbackPiece[][] {
+export function createSwipeCards({ seed, count }: SwipeCardOptions): FeedbackPiece[][] {
     const random = createRandomGenerator(seed);
     const scorer = createScorer(createBlankContext(0, seed), EMPTY_REQUEST);
     const createCard = (recipe: Recipe): { card: FeedbackPiece[]; rating: number } => {
@@ -106,7 +94,7 @@ export function createSwipeCards({
 
     let unusedRecipes: Recipe[] = [];
     return Array.from({ length: count }, () => {
-        const recipes = unusedRecipes.length > 0 ? unusedRecipes : RECIPES[range];
+        const recipes = unusedRecipes.length > 0 ? unusedRecipes : RECIPES;
         const recipe = pickRandom(recipes, random);
         unusedRecipes = recipes.filter((other) => other !== recipe);
         return Array.from({ length: ATTEMPT_COUNT }, () => createCard(recipe)).reduce(

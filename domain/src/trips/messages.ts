@@ -1,5 +1,5 @@
 import type { Language } from '../core/language';
-import { capitaliseText } from '../labels/labels';
+import { capitaliseText } from '../core/text';
 import { fillTemplate, type TemplateParameters } from '../stylist/explanation/template';
 
 // prettier-ignore

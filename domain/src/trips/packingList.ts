@@ -1,6 +1,6 @@
 import { CATEGORIES, type Category } from '../garments/attributes';
 import type { Garment } from '../garments/garment';
-import type { GarmentsById } from '../laundry/wear';
+import type { GarmentsById } from '../garments/garmentsById';
 import { createDocument, updateDocument, type Change } from '../sync/change';
 import type { PackingItem } from './trip';
 

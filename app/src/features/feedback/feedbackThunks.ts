@@ -10,7 +10,7 @@ import { createDocument, updateDocument, type Change } from '@lapel/domain/sync/
 
 import { createId } from '../../store/createId';
 import type { AppThunk } from '../../store/types';
-import { selectOutfitGarments } from '../outfits/useOutfitGarments';
+import { selectOutfitGarments } from '../outfits/outfitsSelectors';
 import { selectDocument } from '../sync/syncSelectors';
 import { commitChanges } from '../sync/syncThunks';
 

@@ -1,5 +1,5 @@
 import { getLocalDate, getLocalHour } from '@lapel/domain/core/dates';
-import { capitaliseText } from '@lapel/domain/labels/labels';
+import { capitaliseText } from '@lapel/domain/core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,8 +1,9 @@
 import { countDaysBetween, getLocalDate } from '@lapel/domain/core/dates';
 import type { Language } from '@lapel/domain/core/language';
 import type { IsoDate } from '@lapel/domain/core/primitives';
+import { capitaliseText } from '@lapel/domain/core/text';
 import type { Garment } from '@lapel/domain/garments/garment';
-import { capitaliseText, getLabels } from '@lapel/domain/labels/labels';
+import { getLabels } from '@lapel/domain/labels/labels';
 import { getLoadName, getWashProgramme } from '@lapel/domain/laundry/loadGroups';
 import type { LowStock } from '@lapel/domain/laundry/stock';
 import type { TripNeed } from '@lapel/domain/laundry/tripNeeds';

@@ -1,13 +1,9 @@
 import { getLocalDate } from '@lapel/domain/core/dates';
 import type { IsoDate } from '@lapel/domain/core/primitives';
 import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
+import { listLiveGarments } from '@lapel/domain/garments/garmentsById';
 import { chooseBasics } from '@lapel/domain/laundry/basics';
-import {
-    createWearChanges,
-    getWearId,
-    listLiveGarments,
-    listUnavailablePieces,
-} from '@lapel/domain/laundry/wear';
+import { createWearChanges, getWearId, listUnavailablePieces } from '@lapel/domain/laundry/wear';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import type { Change } from '@lapel/domain/sync/change';
 

@@ -14,12 +14,11 @@ import type { AppThunk } from '../../store/types';
 import { createFeedbackChange } from '../feedback/feedbackThunks';
 import { selectDocument } from '../sync/syncSelectors';
 import { commitChanges } from '../sync/syncThunks';
-import { selectStylingNote } from './outfitsSelectors';
+import { selectOutfitGarments, selectStylingNote } from './outfitsSelectors';
 import { stylingNoteReceived, suggestionReceived } from './outfitsSlice';
 import { waitForForecast } from './requestThunks';
 import { selectStylistContext, selectStylistGarments } from './stylistSelectors';
 import { EMPTY_QUERY } from './suggestion';
-import { selectOutfitGarments } from './useOutfitGarments';
 
 /** A suggestion becomes a document with its first status. */
 function createStatusChange(state: RootState, outfit: Outfit, status: Outfit['status']): Change {

@@ -1,8 +1,10 @@
 import type { SuggestedOutfit } from '@lapel/domain/contracts/outfits';
 import { getLocalDate } from '@lapel/domain/core/dates';
 
+import type { Garment } from '@lapel/domain/garments/garment';
 import type { RootState } from '../../store/rootReducer';
 import { selectDocument, selectDocuments } from '../sync/syncSelectors';
+import { selectGarmentsById } from '../wardrobe/wardrobeSelectors';
 import { selectTravelModeTrip } from '../weather/weatherSelectors';
 import type { Suggestion } from './suggestion';
 
@@ -37,4 +39,10 @@ export function selectPackedGarmentIds(state: RootState, now: number): string[] 
     return selectDocuments(state, 'packingItems').flatMap(({ tripId, garmentId, packed }) =>
         tripId === trip.id && packed ? (garmentId ?? []) : [],
     );
+}
+
+/** Includes tombstones, which a collage draws as removed items. */
+export function selectOutfitGarments(state: RootState, itemIds: readonly string[]): Garment[] {
+    const garmentsById = selectGarmentsById(state);
+    return itemIds.flatMap((id) => garmentsById[id] ?? []);
 }

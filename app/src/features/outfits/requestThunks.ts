@@ -7,7 +7,7 @@ import { getLocalDate } from '@lapel/domain/core/dates';
 import { getErrorReason } from '@lapel/domain/core/errors';
 import { hashText } from '@lapel/domain/core/random';
 import { isAvailable } from '@lapel/domain/garments/garment';
-import { listLiveGarments } from '@lapel/domain/laundry/wear';
+import { listLiveGarments } from '@lapel/domain/garments/garmentsById';
 import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
 import { parseOutfitRequest } from '@lapel/domain/requests/parseOutfitRequest';
 import type { SuggestionInput } from '@lapel/domain/stylist/inputs';
@@ -29,7 +29,7 @@ import {
 } from '../sync/syncSelectors';
 import { selectLocalForecast } from '../weather/weatherSelectors';
 import { loadLocalForecast } from '../weather/weatherThunks';
-import { selectPackedGarmentIds } from './outfitsSelectors';
+import { selectOutfitGarments, selectPackedGarmentIds } from './outfitsSelectors';
 import { dailyOutfitChosen, suggestionReceived } from './outfitsSlice';
 import {
     selectStylistContext,
@@ -37,7 +37,6 @@ import {
     selectStylistTimeZone,
 } from './stylistSelectors';
 import { EMPTY_QUERY, type OutfitQuery, type Suggestion } from './suggestion';
-import { selectOutfitGarments } from './useOutfitGarments';
 
 /** After this, an outfit uses the cached forecast or none rather than keep the user waiting. */
 const FORECAST_TIMEOUT_MS = 2500;

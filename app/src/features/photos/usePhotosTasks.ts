@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/rootReducer';
 import type { AppThunk } from '../../store/types';
 import { selectCanReachServer } from '../auth/sessionSelectors';
-import { createSyncScheduler, type SyncScheduler } from '../sync/syncScheduler';
+import { createRetryScheduler, type RetryScheduler } from '../../store/retryScheduler';
 import { selectProfile } from '../sync/syncSelectors';
 import { processImportItems, storeImportItems } from './importThunks';
 import { reconcileFiles } from './photoFileThunks';
@@ -27,9 +27,9 @@ function useRetriedTask(
 ): void {
     const dispatch = useAppDispatch();
     const trigger = useAppSelector(selectTrigger);
-    const scheduler = useRef<SyncScheduler>(null);
+    const scheduler = useRef<RetryScheduler>(null);
     useEffect(() => {
-        scheduler.current = createSyncScheduler(() => dispatch(createTask()));
+        scheduler.current = createRetryScheduler(() => dispatch(createTask()));
         return scheduler.current.stop;
     }, [dispatch, createTask]);
     useEffect(() => {

@@ -1,6 +1,6 @@
+import { capitaliseText } from '@lapel/domain/core/text';
 import type { Garment } from '@lapel/domain/garments/garment';
-import { capitaliseText } from '@lapel/domain/labels/labels';
-import { listLiveGarments } from '@lapel/domain/laundry/wear';
+import { listLiveGarments } from '@lapel/domain/garments/garmentsById';
 import { getPackingItemId } from '@lapel/domain/trips/packingList';
 import { getReminderKey, type Warning } from '@lapel/domain/trips/results';
 import type { Trip } from '@lapel/domain/trips/trip';

@@ -1,6 +1,6 @@
 import type { Garment } from '@lapel/domain/garments/garment';
+import type { GarmentsById } from '@lapel/domain/garments/garmentsById';
 import { countWearDays } from '@lapel/domain/history/insights';
-import type { GarmentsById } from '@lapel/domain/laundry/wear';
 import { groupBatches } from '@lapel/domain/wardrobe/batches';
 import { createSelector } from '@reduxjs/toolkit';
 

@@ -1,7 +1,7 @@
 import { getLocalHour } from '../../core/dates';
 import type { Language } from '../../core/language';
+import { capitaliseText } from '../../core/text';
 import type { Colour } from '../../garments/colours';
-import { capitaliseText } from '../../labels/labels';
 import type { WeatherHour } from '../../weather/forecast';
 import { formatTemperature } from '../../weather/temperature';
 import type { StylistContext } from '../context';

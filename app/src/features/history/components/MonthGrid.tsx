@@ -1,6 +1,6 @@
 import type { IsoDate } from '@lapel/domain/core/primitives';
+import { capitaliseText } from '@lapel/domain/core/text';
 import { getMonthStart, listMonthWeeks } from '@lapel/domain/history/calendar';
-import { capitaliseText } from '@lapel/domain/labels/labels';
 import type { Wear } from '@lapel/domain/outfits/outfit';
 import { useNavigation } from '@react-navigation/native';
 import { getCalendars } from 'expo-localization';

@@ -1,5 +1,5 @@
+import { capitaliseText } from '@lapel/domain/core/text';
 import { getMonthStart } from '@lapel/domain/history/calendar';
-import { capitaliseText } from '@lapel/domain/labels/labels';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

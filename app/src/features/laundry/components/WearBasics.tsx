@@ -1,6 +1,6 @@
 import { MAX_OUTFIT_ITEM_COUNT } from '@lapel/domain/core/limits';
 import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
-import { listLiveGarments } from '@lapel/domain/laundry/wear';
+import { listLiveGarments } from '@lapel/domain/garments/garmentsById';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { groupBatches, type GarmentGroup } from '@lapel/domain/wardrobe/batches';
 import { useState, type ReactElement } from 'react';

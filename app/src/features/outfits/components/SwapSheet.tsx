@@ -21,8 +21,9 @@ import { SPACING } from '../../../styles/metrics';
 import { useProfile } from '../../sync/syncHooks';
 import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
 import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
+import { selectOutfitGarments } from '../outfitsSelectors';
 import { selectStylistContext, selectStylistGarments } from '../stylistSelectors';
-import { selectOutfitGarments, useOutfitGarments } from '../useOutfitGarments';
+import { useOutfitGarments } from '../useOutfitGarments';
 import { PieceTile } from './PieceTile';
 import { RatingBadge } from './RatingBar';
 

@@ -1,5 +1,5 @@
 import { isRefusal } from '@lapel/domain/core/errors';
-import { capitaliseText } from '@lapel/domain/labels/labels';
+import { capitaliseText } from '@lapel/domain/core/text';
 import { MAX_SHOWN_OUTFIT_COUNT } from '@lapel/domain/stylist/inputs';
 import type { NoOutfit } from '@lapel/domain/stylist/results';
 import type { ReactElement } from 'react';

@@ -1,6 +1,6 @@
 import { getLocalDate } from '@lapel/domain/core/dates';
 import { ignoreAppError } from '@lapel/domain/core/errors';
-import { capitaliseText } from '@lapel/domain/labels/labels';
+import { capitaliseText } from '@lapel/domain/core/text';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
 import { useNavigation } from '@react-navigation/native';

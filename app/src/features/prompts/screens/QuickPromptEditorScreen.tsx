@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_PROMPT_LENGTH } from '@lapel/domain/core/limits';
-import { listLiveGarments } from '@lapel/domain/laundry/wear';
+import { listLiveGarments } from '@lapel/domain/garments/garmentsById';
 import { quickPromptSchema } from '@lapel/domain/outfits/quickPrompt';
 import { createDocument, deleteDocument, updateDocument } from '@lapel/domain/sync/change';
 import { useState, type ReactElement } from 'react';

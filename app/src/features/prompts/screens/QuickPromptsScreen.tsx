@@ -1,4 +1,4 @@
-import { listLiveGarments } from '@lapel/domain/laundry/wear';
+import { listLiveGarments } from '@lapel/domain/garments/garmentsById';
 import type { QuickPrompt } from '@lapel/domain/outfits/quickPrompt';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { getLocalDate } from '@lapel/domain/core/dates';
 import type { IsoDate } from '@lapel/domain/core/primitives';
-import { capitaliseText } from '@lapel/domain/labels/labels';
+import { capitaliseText } from '@lapel/domain/core/text';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { isBeyondForecast } from '@lapel/domain/trips/tripDates';
 import { useState, type ReactElement } from 'react';

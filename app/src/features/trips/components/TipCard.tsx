@@ -1,7 +1,7 @@
 import { countDaysBetween } from '@lapel/domain/core/dates';
 import type { IsoDate } from '@lapel/domain/core/primitives';
+import { capitaliseText } from '@lapel/domain/core/text';
 import { isInLaundry } from '@lapel/domain/garments/garment';
-import { capitaliseText } from '@lapel/domain/labels/labels';
 import type { StyledOutfit } from '@lapel/domain/stylist/results';
 import type { TripTip } from '@lapel/domain/trips/results';
 import type { Trip } from '@lapel/domain/trips/trip';

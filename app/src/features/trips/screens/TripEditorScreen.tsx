@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { listDates } from '@lapel/domain/core/dates';
 import { MAX_PROMPT_LENGTH } from '@lapel/domain/core/limits';
-import { capitaliseText } from '@lapel/domain/labels/labels';
+import { capitaliseText } from '@lapel/domain/core/text';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { countTripDays } from '@lapel/domain/trips/tripDates';
 import {

@@ -1,11 +1,11 @@
-import { createSyncScheduler } from './syncScheduler';
+import { createRetryScheduler } from './retryScheduler';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('merges the requests that arrive during a run into one more run', async () => {
     const task = jest.fn(() => new Promise<void>((resolve) => setTimeout(resolve, 100)));
-    const scheduler = createSyncScheduler(task);
+    const scheduler = createRetryScheduler(task);
     scheduler.request();
     await jest.advanceTimersByTimeAsync(50);
 
@@ -19,7 +19,7 @@ it('merges the requests that arrive during a run into one more run', async () =>
 it('retries a failure with a delay that doubles up to a minute', async () => {
     const startTime = Date.now();
     const attemptSeconds: number[] = [];
-    const scheduler = createSyncScheduler(async () => {
+    const scheduler = createRetryScheduler(async () => {
         attemptSeconds.push((Date.now() - startTime) / 1000);
         throw new Error('offline');
     });

@@ -1,7 +1,7 @@
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-export interface SyncScheduler {
+export interface RetryScheduler {
     /** Resolves after a run that started after this call, and rejects if that run fails. */
     run(): Promise<void>;
     /** Starts a run without waiting for it. */
@@ -11,7 +11,7 @@ export interface SyncScheduler {
 }
 
 /** Runs `task` one run at a time, merges waiting requests, and retries a failure with backoff. */
-export function createSyncScheduler(task: () => Promise<void>): SyncScheduler {
+export function createRetryScheduler(task: () => Promise<void>): RetryScheduler {
     let lastRun: Promise<void> = Promise.resolve();
     let queuedRun: Promise<void> | null = null;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
