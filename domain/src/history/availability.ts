@@ -3,7 +3,7 @@ import { listUnavailablePieces } from '../laundry/wear';
 import type { Outfit } from '../outfits/outfit';
 
 export interface Availability {
-    /** `removed` outranks `inLaundry`, since no wash will cure it. */
+    /** `removed` outranks `inLaundry`, because a wash does not resolve it. */
     status: 'ready' | 'inLaundry' | 'removed';
     /** The number of pieces that have this status; 0 when the outfit is ready. */
     count: number;

@@ -13,7 +13,7 @@ interface DonutChartProps {
     size: number;
     thickness: number;
     trackColour: string;
-    /** How far the track shows around the slices, so that a slice in the ground's colour has an edge. */
+    /** How far the track shows around the slices, so that a slice in the background colour has an edge. */
     outlineWidth?: number;
     hasRoundEnds?: boolean;
     /** Shown in the hole. */

@@ -1,3 +1,4 @@
+import { clampValue } from '@lapel/domain/core/numbers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -20,7 +21,7 @@ export function ProgressBar({
     style,
 }: ProgressBarProps): ReactElement {
     const colours = useColours();
-    const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+    const percent = Math.round(clampValue(progress, 0, 1) * 100);
     return (
         <View
             accessible

@@ -4,7 +4,6 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ColourToken } from '../../styles/colours';
 import { SPACING } from '../../styles/metrics';
 import { useColours } from '../../styles/theme';
 
@@ -16,7 +15,6 @@ interface ScreenProps {
     /** Set when `children` contain their own list. They then get no padding and no scroll view. */
     hasOwnList?: boolean;
     refresh?: { isRefreshing: boolean; onRefresh(): void };
-    background?: ColourToken;
 }
 
 /** Owns safe areas, scrolling and the keyboard for every screen. */
@@ -26,14 +24,13 @@ export function Screen({
     footer,
     hasOwnList,
     refresh,
-    background = 'background',
 }: ScreenProps): ReactElement {
     const colours = useColours();
     const insets = useSafeAreaInsets();
     const tabBarHeight = useContext(BottomTabBarHeightContext);
     const [footerHeight, setFooterHeight] = useState(0);
     const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
-    const backgroundColor = colours[background];
+    const backgroundColor = colours.background;
     return (
         <View
             style={[

@@ -12,7 +12,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** How long a toast with an action, such as Undo, stays. */
-export const ACTION_TOAST_DURATION_MS = 7000;
+const ACTION_TOAST_DURATION_MS = 7000;
 const TOAST_DURATION_MS = 4000;
 
 interface ToastContentProps {

@@ -103,8 +103,8 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     };
 }
 
-/** The auth record is deleted last, so a dead token means that the deletion is complete. */
-const DEAD_TOKEN_REASONS: readonly ErrorReason[] = ['unauthenticated', 'sessionRevoked'];
+/** The auth record is deleted last, so a refused token means that the deletion is complete. */
+const INVALID_TOKEN_REASONS: readonly ErrorReason[] = ['unauthenticated', 'sessionRevoked'];
 
 /** Repeats a deletion that the server reports as started, on this phone or another. */
 export function resumeAccountDeletion(): AppThunk<Promise<void>> {
@@ -112,7 +112,7 @@ export function resumeAccountDeletion(): AppThunk<Promise<void>> {
         try {
             await dispatch(deleteAccount());
         } catch (error) {
-            if (!DEAD_TOKEN_REASONS.includes(getErrorReason(error))) {
+            if (!INVALID_TOKEN_REASONS.includes(getErrorReason(error))) {
                 throw error;
             }
             await dispatch(signOut());

@@ -18,7 +18,7 @@ import { useColours } from '../../../styles/theme';
 import { LANGUAGE_NAMES } from '../../preferences/languageNames';
 import { WelcomeArtwork } from '../components/WelcomeArtwork';
 
-/** The language picker. Its ground runs under the status bar, so it does not use `Screen`. */
+/** The language picker. Its background runs under the status bar, so it does not use `Screen`. */
 export function WelcomeScreen(): ReactElement {
     const { t } = useTranslation('auth');
     const navigation = useNavigation();

@@ -28,7 +28,7 @@ const CELL_ASPECT_RATIO = 0.9;
 
 function DayCollage({ wear }: { wear: Wear }): ReactElement {
     const { itemIds } = useDocument('outfits', wear.outfitId) ?? wear;
-    // At this size, accessories would only be specks.
+    // At this size, accessories would be too small to recognise.
     const garments = useOutfitGarments(itemIds).filter(({ category }) => category !== 'accessory');
     return (
         <OutfitCollage garments={garments} aspectRatio={CELL_ASPECT_RATIO} style={styles.collage} />

@@ -9,7 +9,7 @@ import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
 
 const MAX_THUMBNAIL_COUNT = 4;
 
-/** A glimpse of some pieces, one from each category before a second from any. Decorative. */
+/** Thumbnails of some pieces, one from each category before a second from any. Decorative. */
 export function GarmentStrip({ garments }: { garments: readonly Garment[] }): ReactElement {
     const pieces = groupBatches(garments).map(({ pieces: [piece] }) => piece);
     const leadingPieces = pieces.filter(

@@ -36,7 +36,7 @@ const STATUS_ICONS: Record<Exclude<DraftStatus, 'ready'>, IconName> = {
     unsure: 'help-circle-outline',
 };
 
-/** An import at a glance: keep what the analysis was sure of in one tap, and review the rest. */
+/** The overview of an import: keep what the analysis was sure of in one tap, and review the rest. */
 export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElement {
     const { t } = useTranslation(['wardrobe', 'common']);
     const dispatch = useAppDispatch();
