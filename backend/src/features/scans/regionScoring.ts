@@ -30,6 +30,8 @@ export interface ScoredRegion {
 }
 
 const SHORTLIST_LENGTH = 12;
+/** In a larger wardrobe, only this many garments have their parts compared with a region. */
+const MAX_COMPARED_GARMENT_COUNT = 100;
 const LIGHT_ITERATION_COUNT = 2;
 /** No difference costs more, so that one hidden print does not rule a garment out. */
 const MAX_PENALTY = 8;
@@ -49,11 +51,27 @@ function getDistance(
     limit = Infinity,
 ): number {
     let distance = 0;
-    for (let index = 0; index < SIGNATURE_LENGTH && distance <= limit; index++) {
+    for (let index = 0; index < first.length && distance <= limit; index++) {
         const difference = (first[index] ?? 0) - (second[index] ?? 0);
         distance += (weights[index] ?? 0) * getPenalty(difference, scales[index] ?? 1);
     }
     return distance;
+}
+
+/** Keeps the garments whose first signature, that of the whole garment, is closest. */
+function prefilterGarments(
+    signature: Signature,
+    garments: readonly DescribedGarment[],
+    model: MatchModel,
+): readonly DescribedGarment[] {
+    if (garments.length <= MAX_COMPARED_GARMENT_COUNT) {
+        return garments;
+    }
+    const distances = new Float64Array(
+        garments.map(({ signatures }) => getDistance(signature, signatures[0] ?? [], model)),
+    );
+    const limit = distances.slice().sort()[MAX_COMPARED_GARMENT_COUNT - 1] ?? Infinity;
+    return garments.filter((_, index) => (distances[index] ?? 0) <= limit);
 }
 
 function shortlistGarments(
@@ -62,7 +80,7 @@ function shortlistGarments(
     model: MatchModel,
 ): DescribedGarment[] {
     const shortlist: { garment: DescribedGarment; distance: number }[] = [];
-    for (const garment of garments) {
+    for (const garment of prefilterGarments(signature, garments, model)) {
         const limit = shortlist[SHORTLIST_LENGTH - 1]?.distance ?? Infinity;
         const distance = garment.signatures.reduce(
             (least, other) => Math.min(least, getDistance(signature, other, model, least)),
