@@ -19,7 +19,7 @@ import { sourceModelRuntime } from '../../../dev/testing/modelRuntime';
 import type { PhotoRow } from './photoData';
 import { renderPile, type RenderedPile } from './pileRenderer';
 
-export const WARDROBE_SIZE = 100;
+const WARDROBE_SIZE = 100;
 const MIN_PIECE_COUNT = 5;
 const MAX_PIECE_COUNT = 8;
 
@@ -35,11 +35,7 @@ export interface Pile extends RenderedPile {
 }
 
 /** Draws up to `count` of `items` without replacement. */
-export function sampleItems<Item>(
-    items: readonly Item[],
-    count: number,
-    random: RandomGenerator,
-): Item[] {
+function sampleItems<Item>(items: readonly Item[], count: number, random: RandomGenerator): Item[] {
     return items
         .map((item) => ({ item, rank: random() }))
         .sort((first, second) => first.rank - second.rank)
@@ -47,7 +43,7 @@ export function sampleItems<Item>(
         .map(({ item }) => item);
 }
 
-export async function createPhotographedGarment(
+async function createPhotographedGarment(
     id: string,
     image: RgbImage,
     mask: Mask,

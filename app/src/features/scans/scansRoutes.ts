@@ -1,5 +1,5 @@
 import type { Routes } from '../../navigation/routes';
-import { LaundryScanScreen } from './LaundryScanScreen';
+import { LaundryScanScreen } from './screens/LaundryScanScreen';
 
 export type ScansParams = { LaundryScan: undefined };
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Stepper } from '../../../components/core/Stepper';
 import { Text } from '../../../components/core/Text';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import { GarmentRow } from '../../wardrobe/components/GarmentRow';
@@ -58,7 +59,7 @@ export function ChecklistRow({ entry, onChangeCount }: ChecklistRowProps): React
         <View>
             <GarmentRow
                 garment={garment}
-                subtitle={details.filter(Boolean).join(' · ')}
+                subtitle={joinDetails(details)}
                 isChecked={count > 0}
                 onPress={() => onChangeCount(count > 0 ? 0 : (match?.count ?? 1))}
             />

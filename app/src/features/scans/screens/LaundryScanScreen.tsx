@@ -1,21 +1,21 @@
 import type { ScanMatch } from '@lapel/domain/contracts/scans';
-import { getErrorReason, type ErrorReason } from '@lapel/domain/core/errors';
+import { getErrorReason, isRefusal, type ErrorReason } from '@lapel/domain/core/errors';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StackHeader } from '../../components/core/Header';
-import { Screen } from '../../components/core/Screen';
-import { StateView } from '../../components/core/StateView';
-import { useErrorHandler, useErrorMessage } from '../../hooks/useErrorHandler';
-import type { ImageSource } from '../../services/ImageEncoder';
-import { createId } from '../../store/createId';
-import { useAppDispatch } from '../../store/hooks';
-import { CameraCapture } from '../photos/components/CameraCapture';
-import { ScanChecklist } from './components/ScanChecklist';
-import { ScanIntroduction } from './components/ScanIntroduction';
-import { ScanProgress } from './components/ScanProgress';
-import { scanPile } from './scansThunks';
+import { StackHeader } from '../../../components/core/Header';
+import { Screen } from '../../../components/core/Screen';
+import { StateView } from '../../../components/core/StateView';
+import { useErrorHandler, useErrorMessage } from '../../../hooks/useErrorHandler';
+import type { ImageSource } from '../../../services/ImageEncoder';
+import { createId } from '../../../store/createId';
+import { useAppDispatch } from '../../../store/hooks';
+import { CameraCapture } from '../../photos/components/CameraCapture';
+import { ScanChecklist } from '../components/ScanChecklist';
+import { ScanIntroduction } from '../components/ScanIntroduction';
+import { ScanProgress } from '../components/ScanProgress';
+import { scanPile } from '../scansThunks';
 
 type Stage =
     | { name: 'introduction' | 'camera' }
@@ -23,12 +23,6 @@ type Stage =
     | { name: 'failed'; source: ImageSource; requestId: string; error: unknown }
     | { name: 'result'; source: ImageSource; matches: ScanMatch[] };
 
-/** These open the paywall or the consent explanation. */
-const REFUSAL_REASONS: ErrorReason[] = [
-    'limitReached',
-    'aiConsentRequired',
-    'photoConsentRequired',
-];
 /** The same photo would fail again. */
 const PHOTO_REASONS: ErrorReason[] = ['photoTruncated', 'photoUnsupported', 'photoTooLarge'];
 
@@ -50,7 +44,7 @@ export function LaundryScanScreen(): ReactElement {
                 matches: await dispatch(scanPile(source, requestId)),
             });
         } catch (error) {
-            if (REFUSAL_REASONS.includes(getErrorReason(error))) {
+            if (isRefusal(error)) {
                 showIntroduction();
                 handleError(error);
             } else {
