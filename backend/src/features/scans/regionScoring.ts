@@ -2,7 +2,7 @@ import { estimateLight, NEUTRAL_LIGHT, type ColourShift } from './lightEstimatio
 import type { PileRegion } from './pileRegions';
 import { LIGHT_DIMENSION_COUNT, SIGNATURE_LENGTH, type Signature } from './signature';
 
-/** Fitted by tools/scans/fitMatchModel.ts. The stored descriptors do not depend on it. */
+/** Fitted by tools/scans/fit.ts. The stored descriptors do not depend on it. */
 export interface MatchModel {
     /** The typical difference in each dimension between two views of one fabric. */
     scales: number[];
