@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DAY_MS } from '../core/dates';
+import { DAY_MS, getLocalDate } from '../core/dates';
 import { FEEDBACK_CONTEXT_COUNT } from '../core/limits';
 import { timestampSchema, timeZoneSchema } from '../core/primitives';
 import { feedbackSchema, type Feedback } from '../outfits/feedback';
@@ -65,7 +65,8 @@ export function createStylistContext(sources: StylistContextSources): StylistCon
     const { language, temperatureUnit, styleTags, avoidColours, dressiness } = sources.profile;
     const { forecast, now, seed } = sources;
     const dismissedOutfits = sources.outfits.filter((outfit) => outfit.status === 'dismissed');
-    const recentWears = sources.wears.filter((wear) => now - wear.createdAt < ROTATION_PERIOD_MS);
+    const rotationStartDate = getLocalDate(now - ROTATION_PERIOD_MS, sources.timeZone);
+    const recentWears = sources.wears.filter((wear) => wear.date >= rotationStartDate);
     return {
         profile: { language, temperatureUnit, styleTags, avoidColours, dressiness },
         feedback: listNewest(sources.feedback, FEEDBACK_CONTEXT_COUNT).map(
