@@ -52,6 +52,7 @@ export const scenes: Scene[] = [
         async run({ t, language, openApp, capture }) {
             const page = await openApp(buildUser({ plan: 'stylist' }));
             await page.getByRole('button', { name: t('home:why') }).waitFor();
+            await page.getByText('Open-Meteo.com').waitFor();
             await capture(page, 'home');
             await pressButton(page, t('home:prompt.dictate'));
             await capture(page, 'home-dictation');
