@@ -76,7 +76,7 @@ describe('access', () => {
         ['accounts/{uid}/stylingNotes/id', { text: 'Cuff the sleeves.' }, ['get', 'list']],
         ['accounts/{uid}/results/id', { json: '{}' }, []],
         ['accounts/{uid}/attempts/id', { count: 0 }, []],
-        ['signInCodes/{uid}', { attemptCount: 0 }, []],
+        ['signInCodes/{uid}', { attemptCount: 0, expiresAt: new Date(0) }, []],
         ['receipts/{uid}', { uid: 'id' }, []],
     ];
 
