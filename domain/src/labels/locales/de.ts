@@ -56,7 +56,7 @@ export const DE_LABELS: LabelLocale = {
         tights: ['Strumpfhose', 'feminine', 'singular'],
         undershirt: ['Unterhemd', 'neuter', 'singular'],
         pyjamas: ['Pyjama', 'masculine', 'singular'],
-        swimwear: ['Badebekleidung', 'feminine', 'singular'],
+        swimwear: ['Bademode', 'feminine', 'singular'],
     },
     colourWords: {
         black: ['schwarz'],
