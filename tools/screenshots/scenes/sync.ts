@@ -25,4 +25,26 @@ export const scenes: Scene[] = [
             await capture(page, 'offline');
         },
     },
+    {
+        name: 'failures',
+        async run({ openApp, capture, t }) {
+            const page = await openApp({});
+            await page.route(/documents:commit/, (route) =>
+                route.fulfill({ status: 403, json: { error: { status: 'PERMISSION_DENIED' } } }),
+            );
+            await page.getByRole('button', { name: t('preferences:title') }).click();
+            await page.getByText('°F').click();
+            await page.getByRole('button', { name: t('back') }).click();
+            const banner = page.getByText(t('sync:rejected', { count: 1 }));
+            await banner.waitFor();
+            await capture(page, 'rejected-banner');
+            await banner.click();
+            await capture(page, 'rejected-operations');
+
+            await page.evaluate("previewServices.keyValueStorage.setItem('persist:lapel', '{')");
+            await page.reload();
+            await page.getByText(t('loadFailure.title')).waitFor();
+            await capture(page, 'load-failure');
+        },
+    },
 ];
