@@ -3,8 +3,6 @@ import type { Locator, Page } from 'playwright-core';
 import { renderGarmentPhoto, renderLabelPhoto } from '../../dev/testing/factories/photoFactories';
 
 const ANALYSIS_TIMEOUT_MS = 60_000;
-/** The emulator can send a retry to a second process, which is also cold. */
-const MAX_RETRY_COUNT = 3;
 
 /** Clicks `control`, and answers the file chooser that it opens with JPEG `photos`. */
 export async function choosePhotos(page: Page, control: Locator, photos: Buffer[]): Promise<void> {
@@ -23,14 +21,11 @@ export function renderThreeAngles(): Promise<Buffer[]> {
     ]);
 }
 
-/** Retries as a user would: on a busy machine, a cold start can exceed the deadline. */
+/** Retries once, as a user would: on a busy machine, a cold start can exceed the deadline. */
 export async function waitForAnalysis(result: Locator, retryButton: Locator): Promise<void> {
-    for (let retryCount = 0; retryCount < MAX_RETRY_COUNT; retryCount++) {
-        await result.or(retryButton).waitFor({ timeout: ANALYSIS_TIMEOUT_MS });
-        if (await result.isVisible()) {
-            return;
-        }
+    await result.or(retryButton).waitFor({ timeout: ANALYSIS_TIMEOUT_MS });
+    if (await retryButton.isVisible()) {
         await retryButton.click();
+        await result.waitFor({ timeout: ANALYSIS_TIMEOUT_MS });
     }
-    await result.waitFor({ timeout: ANALYSIS_TIMEOUT_MS });
 }
