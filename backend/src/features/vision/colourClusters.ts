@@ -1,4 +1,4 @@
-import type { Lab } from '@lapel/domain/garments/colours';
+import { getLabDistance, type Lab } from '@lapel/domain/garments/colours';
 import convert from 'color-convert';
 
 import type { RgbaImage } from './raster';
@@ -18,11 +18,7 @@ const MIN_OPACITY = 250;
 const LIGHTNESS_WEIGHT = 0.6;
 
 export function getColourDistance(first: Lab, second: Lab): number {
-    return Math.hypot(
-        (first[0] - second[0]) * LIGHTNESS_WEIGHT,
-        first[1] - second[1],
-        first[2] - second[2],
-    );
+    return getLabDistance(first, second, LIGHTNESS_WEIGHT);
 }
 
 /** Returns the element of the non-empty `items` with the lowest cost. */

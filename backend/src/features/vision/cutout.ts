@@ -1,3 +1,4 @@
+import { clampValue } from '@lapel/domain/core/numbers';
 import { MAX_MEDIA_BASE64_LENGTH } from '@lapel/domain/core/limits';
 
 import type { Photo } from './decodePhoto';
@@ -19,9 +20,7 @@ async function smoothEdge(mask: Mask): Promise<Mask> {
     const sigma = Math.max(Math.max(mask.width, mask.height) * SMOOTHING_RATIO, 1);
     const blurred = await openRaster(mask).blur(sigma).raw().toBuffer();
     const gain = Math.max(sigma * 1.5, 3);
-    const data = blurred.map((value) =>
-        Math.min(Math.max((value - EDGE_LEVEL) * gain + 128, 0), 255),
-    );
+    const data = blurred.map((value) => clampValue((value - EDGE_LEVEL) * gain + 128, 0, 255));
     return { ...mask, data };
 }
 

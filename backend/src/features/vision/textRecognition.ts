@@ -1,3 +1,5 @@
+import { clampValue } from '@lapel/domain/core/numbers';
+
 import { MODEL_FILES } from './modelFiles';
 import type { ModelRuntime } from './modelRuntime';
 import type { RgbImage } from './raster';
@@ -17,8 +19,8 @@ const ORIENTATION_PROBE_COUNT = 2;
 
 function samplePixel(image: RgbImage, x: number, y: number, channel: number): number {
     const getValue = (column: number, row: number): number => {
-        const clampedColumn = Math.min(Math.max(column, 0), image.width - 1);
-        const clampedRow = Math.min(Math.max(row, 0), image.height - 1);
+        const clampedColumn = clampValue(column, 0, image.width - 1);
+        const clampedRow = clampValue(row, 0, image.height - 1);
         return image.data[(clampedRow * image.width + clampedColumn) * 3 + channel] ?? 0;
     };
     const left = Math.floor(x);
