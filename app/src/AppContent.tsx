@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 
 import { ConfirmProvider } from './components/core/ConfirmProvider';
 import { ToastHost } from './components/core/ToastHost';
+import { ToastInsetProvider } from './components/core/ToastInset';
 import { useAuthTasks } from './features/auth/useAuthTasks';
 import { i18n } from './i18n/i18n';
 import { useLanguage } from './i18n/useLanguage';
@@ -47,15 +48,17 @@ export function AppContent({ store, services, navigationRef }: AppContentProps):
         <ServicesContext value={services}>
             <Provider store={store}>
                 <ConfirmProvider>
-                    <NavigationContainer
-                        ref={navigationRef}
-                        theme={theme.navigation}
-                        documentTitle={{ enabled: false }}
-                    >
-                        <SessionTasks />
-                        <RootNavigator />
-                    </NavigationContainer>
-                    <ToastHost />
+                    <ToastInsetProvider>
+                        <NavigationContainer
+                            ref={navigationRef}
+                            theme={theme.navigation}
+                            documentTitle={{ enabled: false }}
+                        >
+                            <SessionTasks />
+                            <RootNavigator />
+                        </NavigationContainer>
+                        <ToastHost />
+                    </ToastInsetProvider>
                 </ConfirmProvider>
             </Provider>
         </ServicesContext>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../styles/metrics';
 import { useColours } from '../../styles/theme';
 import { playSelectionHaptic } from './haptics';
@@ -30,6 +31,7 @@ export function Chip({
     accessibilityLabel = label,
 }: ChipProps): ReactElement {
     const colours = useColours();
+    const isLargeText = useIsLargeText();
     const unselectedColour = isTonal ? 'primary' : 'text';
     const contentColour = isSelected ? 'onPrimary' : unselectedColour;
     const pill = (
@@ -49,8 +51,7 @@ export function Chip({
                 variant="label"
                 weight="medium"
                 colour={contentColour}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.5}
+                numberOfLines={isLargeText ? 2 : 1}
                 style={styles.label}
             >
                 {label}

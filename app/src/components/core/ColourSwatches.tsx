@@ -2,6 +2,7 @@ import { getColourHex, type Colour } from '@lapel/domain/garments/colours';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLabels } from '../../i18n/useLanguage';
 import { RADIUS, SPACING } from '../../styles/metrics';
 import { useColours } from '../../styles/theme';
@@ -26,6 +27,7 @@ export function ColourSwatches<Value extends Colour>({
 }: ColourSwatchesProps<Value>): ReactElement {
     const themeColours = useColours();
     const labels = useLabels();
+    const cellWidth = useIsLargeText() ? '50%' : '25%';
     return (
         <View style={styles.grid}>
             {colours.map((colour) => {
@@ -36,7 +38,7 @@ export function ColourSwatches<Value extends Colour>({
                         role="checkbox"
                         aria-checked={isSelected}
                         aria-label={labels.colours[colour]}
-                        style={styles.cell}
+                        style={[styles.cell, { width: cellWidth }]}
                         onPress={() => {
                             playSelectionHaptic();
                             onToggle(colour);
@@ -76,7 +78,6 @@ export function ColourSwatches<Value extends Colour>({
                         <Text
                             variant="caption"
                             weight={isSelected ? 'medium' : 'regular'}
-                            maxFontSizeMultiplier={1.2}
                             isCentred
                         >
                             {labels.colours[colour]}
@@ -90,7 +91,7 @@ export function ColourSwatches<Value extends Colour>({
 
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-    cell: { width: '25%', alignItems: 'center' },
+    cell: { alignItems: 'center' },
     ring: { padding: 3, borderWidth: 2, borderRadius: RADIUS.full },
     swatch: {
         width: 44,

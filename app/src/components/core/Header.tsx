@@ -28,8 +28,8 @@ export function StackHeader({ title, trailing, onBack }: StackHeaderProps): Reac
             <Text
                 role={title ? 'heading' : undefined}
                 variant="heading"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
                 isCentred
                 style={styles.stackTitle}
             >
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         paddingHorizontal: SPACING.xs,
     },
-    stackTitle: { flex: 1, fontSize: 17 },
+    stackTitle: { flex: 1, paddingVertical: SPACING.xs, fontSize: 17, lineHeight: 23 },
     stackTrailing: {
         minWidth: TOUCH_TARGET_SIZE,
         flexDirection: 'row',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING } from '../../styles/metrics';
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
@@ -38,40 +39,36 @@ export function ListRow({
 }: ListRowProps): ReactElement {
     const isCheckbox = isChecked !== undefined;
     const hasChevron = onPress !== undefined && !isCheckbox && !isDestructive && !trailing;
-    // Beside a value or a control, larger text would break in the middle of a word.
-    const maxFontScale = value || trailing ? 1.6 : 2;
+    // Beside a value or an icon, large text would break in the middle of a word.
+    const isStacked = useIsLargeText();
+    const valueText = value ? (
+        <Text
+            variant="label"
+            colour="textSecondary"
+            numberOfLines={2}
+            style={!isStacked && styles.inlineValue}
+        >
+            {value}
+        </Text>
+    ) : null;
     const content = (
         <>
-            {icon ? <Icon name={icon} colour={isDestructive ? 'error' : 'primary'} /> : leading}
+            {leading}
+            {icon && !isStacked && (
+                <Icon name={icon} colour={isDestructive ? 'error' : 'primary'} />
+            )}
             <View style={styles.texts}>
-                <Text
-                    weight="medium"
-                    colour={isDestructive ? 'error' : 'text'}
-                    maxFontSizeMultiplier={maxFontScale}
-                >
+                <Text weight="medium" colour={isDestructive ? 'error' : 'text'}>
                     {title}
                 </Text>
                 {subtitle ? (
-                    <Text
-                        variant="label"
-                        colour="textSecondary"
-                        maxFontSizeMultiplier={maxFontScale}
-                    >
+                    <Text variant="label" colour="textSecondary">
                         {subtitle}
                     </Text>
                 ) : null}
+                {isStacked && valueText}
             </View>
-            {value ? (
-                <Text
-                    variant="label"
-                    colour="textSecondary"
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={maxFontScale}
-                    style={styles.value}
-                >
-                    {value}
-                </Text>
-            ) : null}
+            {!isStacked && valueText}
             {isCheckbox && <CheckMark isChecked={isChecked} />}
             {hasChevron && <Icon name="chevron-right" colour="textSecondary" />}
         </>
@@ -123,5 +120,5 @@ const styles = StyleSheet.create({
         paddingVertical: 6,
     },
     texts: { flex: 1 },
-    value: { maxWidth: '40%', textAlign: 'right' },
+    inlineValue: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ColourToken } from '../../styles/colours';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../styles/metrics';
 import { useColours } from '../../styles/theme';
@@ -31,30 +32,28 @@ interface NoticeProps {
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps): ReactElement {
     const { background, foreground, icon: toneIcon } = TONES[tone];
     useAnnouncement(tone === 'error' ? message : undefined);
+    const backgroundColor = useColours()[background];
+    const isStacked = useIsLargeText();
     return (
-        <View style={[styles.notice, { backgroundColor: useColours()[background] }]}>
-            <Icon name={icon ?? toneIcon} size={22} colour={foreground} />
-            <Text
-                role={tone === 'error' ? 'alert' : undefined}
-                variant="label"
-                colour={foreground}
-                style={styles.message}
-            >
-                {message}
-            </Text>
+        <View style={[styles.notice, !isStacked && styles.row, { backgroundColor }]}>
+            <View style={[styles.row, styles.body]}>
+                <Icon name={icon ?? toneIcon} size={22} colour={foreground} />
+                <Text
+                    role={tone === 'error' ? 'alert' : undefined}
+                    variant="label"
+                    colour={foreground}
+                    style={styles.message}
+                >
+                    {message}
+                </Text>
+            </View>
             {action && (
                 <Touchable
                     aria-label={action.accessibilityLabel}
                     onPress={() => action.onPress()}
-                    style={styles.action}
+                    style={[styles.action, isStacked ? styles.stackedAction : styles.inlineAction]}
                 >
-                    <Text
-                        variant="label"
-                        weight="semiBold"
-                        colour={foreground}
-                        maxFontSizeMultiplier={1.4}
-                        isCentred
-                    >
+                    <Text variant="label" weight="semiBold" colour={foreground} isCentred>
                         {action.label}
                     </Text>
                 </Touchable>
@@ -64,18 +63,11 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
 }
 
 const styles = StyleSheet.create({
-    notice: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 10,
-        paddingHorizontal: 14,
-        borderRadius: RADIUS.card,
-    },
+    notice: { paddingHorizontal: 14, borderRadius: RADIUS.card },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+    body: { flexGrow: 1, flexShrink: 1 },
     message: { flex: 1, paddingVertical: SPACING.md },
-    action: {
-        minHeight: TOUCH_TARGET_SIZE,
-        minWidth: TOUCH_TARGET_SIZE,
-        maxWidth: '40%',
-        justifyContent: 'center',
-    },
+    action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+    inlineAction: { maxWidth: '40%' },
+    stackedAction: { alignSelf: 'flex-end', paddingBottom: SPACING.sm },
 });

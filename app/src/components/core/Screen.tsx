@@ -2,10 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../styles/metrics';
 import { useColours } from '../../styles/theme';
+import { usePublishToastInset } from './ToastInset';
 
 interface ScreenProps {
     header?: ReactNode;
@@ -31,12 +32,19 @@ export function Screen({
     const [footerHeight, setFooterHeight] = useState(0);
     const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
     const backgroundColor = colours.background;
+    const appHeight = useSafeAreaFrame().height;
+    const [screenHeight, setScreenHeight] = useState(appHeight);
+    usePublishToastInset({
+        barHeight: appHeight - screenHeight + bottomInset,
+        footerHeight: footer ? footerHeight : 0,
+    });
     return (
         <View
             style={[
                 styles.fill,
                 { backgroundColor, paddingTop: insets.top, paddingBottom: bottomInset },
             ]}
+            onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
         >
             {header}
             {hasOwnList ? (

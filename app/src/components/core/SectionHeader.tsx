@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING } from '../../styles/metrics';
 import { Button } from './Button';
 import type { Action } from './action';
@@ -14,24 +15,26 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action, isSubtle }: SectionHeaderProps): ReactElement {
+    const isStacked = useIsLargeText();
     return (
-        <View style={styles.header}>
+        <View style={isStacked ? styles.stack : styles.row}>
             <Text
                 role="heading"
                 variant={isSubtle ? 'label' : 'heading'}
                 weight={isSubtle ? 'medium' : 'semiBold'}
                 colour={isSubtle ? 'textSecondary' : 'text'}
-                style={styles.title}
+                style={!isStacked && styles.title}
             >
                 {title}
             </Text>
-            {action && <Button variant="text" {...action} style={styles.action} />}
+            {action && <Button variant="text" {...action} style={!isStacked && styles.action} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    stack: { alignItems: 'flex-start' },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     title: { flex: 1 },
     // The touch target overlaps the gaps above and below, so that the header stays one line high.
     action: { marginVertical: -SPACING.sm, maxWidth: '50%' },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../styles/metrics';
 import { useColours } from '../../styles/theme';
 import { playSelectionHaptic } from './haptics';
@@ -19,8 +20,16 @@ export function SegmentedControl<Value extends string | number>({
     onChange,
 }: SegmentedControlProps<Value>): ReactElement {
     const colours = useColours();
+    const isLargeText = useIsLargeText();
     return (
-        <View role="tablist" style={[styles.track, { backgroundColor: colours.primaryContainer }]}>
+        <View
+            role="tablist"
+            style={[
+                styles.track,
+                isLargeText && styles.wrapped,
+                { backgroundColor: colours.primaryContainer },
+            ]}
+        >
             {segments.map((segment) => {
                 const isSelected = segment.value === value;
                 return (
@@ -44,7 +53,6 @@ export function SegmentedControl<Value extends string | number>({
                                 variant="label"
                                 weight="medium"
                                 colour={isSelected ? 'primary' : 'textSecondary'}
-                                maxFontSizeMultiplier={1.4}
                                 isCentred
                             >
                                 {segment.label}
@@ -59,6 +67,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
     track: { flexDirection: 'row', paddingHorizontal: SPACING.xs, borderRadius: RADIUS.control },
+    wrapped: { flexWrap: 'wrap' },
     target: {
         flexGrow: 1,
         flexShrink: 1,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch as PaperSwitch } from 'react-native-paper';
 
 import { TOUCH_TARGET_SIZE } from '../../styles/metrics';
@@ -12,16 +12,25 @@ interface SwitchProps {
 }
 
 export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
+    function toggleSwitch(): void {
+        playSelectionHaptic();
+        onChange(!isOn);
+    }
+
     return (
         <View style={styles.target}>
+            {/* The system switch is smaller than a touch target, so a tap beside it counts too. */}
+            <Pressable
+                aria-hidden
+                tabIndex={-1}
+                style={StyleSheet.absoluteFill}
+                onPress={toggleSwitch}
+            />
             <PaperSwitch
                 // The native switch ignores `aria-label`.
                 accessibilityLabel={label}
                 value={isOn}
-                onValueChange={(value) => {
-                    playSelectionHaptic();
-                    onChange(value);
-                }}
+                onValueChange={toggleSwitch}
             />
         </View>
     );
