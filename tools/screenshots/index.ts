@@ -1,5 +1,5 @@
-import { mkdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { i18n } from '@lapel/app/src/i18n/i18n';
@@ -57,7 +57,9 @@ async function captureFeature(
     await mkdir(directory, { recursive: true });
     await i18n.changeLanguage(variant.language);
 
+    const auditScript = await readFile(join(__dirname, 'layoutAudit.js'), 'utf8');
     const imagePaths: string[] = [];
+    const auditLines: string[] = [];
     async function capture(page: Page, name: string): Promise<void> {
         const path = join(
             directory,
@@ -66,6 +68,8 @@ async function captureFeature(
         await page.waitForTimeout(ANIMATION_DURATION_MS);
         await page.screenshot({ path });
         imagePaths.push(path);
+        const faults = await page.evaluate<string[]>(auditScript);
+        auditLines.push(...faults.map((fault) => `${basename(path)}: ${fault}\n`));
     }
 
     let failureCount = 0;
@@ -78,7 +82,8 @@ async function captureFeature(
         }
     }
     await writeContactSheets(imagePaths, variant, directory);
-    console.log(`${directory}: ${imagePaths.length} screenshots, contact sheets beside it`);
+    await writeFile(`${directory}.txt`, auditLines.join(''));
+    console.log(`${directory}: ${imagePaths.length} screenshots, ${auditLines.length} audit lines`);
     return failureCount;
 }
 

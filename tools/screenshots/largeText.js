@@ -44,6 +44,7 @@
     }
 
     new MutationObserver(() => {
+        document.documentElement.dataset.fontScale = FONT_SCALE;
         for (const element of document.querySelectorAll(TEXT_SELECTOR)) {
             if (scaledSizes.get(element) !== element.style.fontSize) {
                 scaleText(element);
