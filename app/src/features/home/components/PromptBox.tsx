@@ -5,7 +5,7 @@ import { AccessibilityInfo, Keyboard, type TextInput } from 'react-native';
 
 import { IconButton } from '../../../components/core/IconButton';
 import { TextField } from '../../../components/core/TextField';
-import { useOpenRequest } from '../../outfits/useOpenRequest';
+import { useOpenRequest } from '../../outfits/request/useOpenRequest';
 
 export function PromptBox(): ReactElement {
     const { t } = useTranslation('home');

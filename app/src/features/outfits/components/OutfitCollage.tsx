@@ -13,7 +13,7 @@ import {
     useImageShapes,
     type DrawableGarment,
 } from '../../wardrobe/components/GarmentImage';
-import { layOutCollage, type CollageFrame } from '../collageLayout';
+import { layOutCollage, type CollageFrame } from './collageLayout';
 
 /** A garment, its tombstone, or a swipe card's piece, which has no id or name. */
 type CollagePiece = DrawableGarment & Partial<Pick<Garment, 'name' | 'deletedAt'>>;

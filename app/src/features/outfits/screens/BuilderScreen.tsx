@@ -22,11 +22,11 @@ import { ConsentNotice } from '../../preferences/components/ConsentNotice';
 import { useProfile } from '../../sync/syncHooks';
 import type { DrawableGarment } from '../../wardrobe/components/GarmentImage';
 import { ActionRow } from '../components/ActionRow';
-import { AnalysisDetails, AnalysisSummary, type BestSwap } from '../components/AnalysisDetails';
+import { AnalysisDetails, AnalysisSummary, type BestSwap } from '../builder/AnalysisDetails';
 import { OutfitCollage } from '../components/OutfitCollage';
 import { SaveButton } from '../components/SaveButton';
-import { SlotPicker } from '../components/SlotPicker';
-import { useBuilder } from '../useBuilder';
+import { SlotPicker } from '../builder/SlotPicker';
+import { useBuilder } from '../builder/useBuilder';
 
 const CANVAS_ASPECT_RATIO = 1.3;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../../components/core/Chip';
 import { useAppSelector } from '../../../store/hooks';
-import { useOpenRequest } from '../../outfits/useOpenRequest';
+import { useOpenRequest } from '../../outfits/request/useOpenRequest';
 import { selectQuickPrompts } from '../promptsSelectors';
 
 const STARTERS = ['work', 'dinner', 'outdoors'] as const;

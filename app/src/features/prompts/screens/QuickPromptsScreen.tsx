@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
-import { useOpenRequest } from '../../outfits/useOpenRequest';
+import { useOpenRequest } from '../../outfits/request/useOpenRequest';
 import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
 import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 import { selectQuickPrompts } from '../promptsSelectors';

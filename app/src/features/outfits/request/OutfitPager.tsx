@@ -7,7 +7,7 @@ import { Touchable } from '../../../components/core/Touchable';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import { useOutfitGarments } from '../useOutfitGarments';
-import { OutfitCollage } from './OutfitCollage';
+import { OutfitCollage } from '../components/OutfitCollage';
 
 interface PageProps {
     lockedIds: readonly string[];

@@ -7,7 +7,7 @@ import { StateView } from '../../../components/core/StateView';
 import { useErrorMessage } from '../../../hooks/useErrorHandler';
 import { useRemainingCount } from '../../subscription/subscriptionHooks';
 import { useProfile } from '../../sync/syncHooks';
-import { ConsentOffView } from './ConsentOffView';
+import { ConsentOffView } from '../components/ConsentOffView';
 
 interface RequestFailureViewProps {
     error: unknown;

@@ -22,12 +22,12 @@ import { dismissOutfit } from '../outfitThunks';
 import { toOutfitDocument, type Suggestion } from '../suggestion';
 import { useOutfitGarments } from '../useOutfitGarments';
 import { useOutfitWear } from '../useOutfitWear';
-import { ActionRow } from './ActionRow';
-import { OutfitDetails } from './OutfitDetails';
+import { ActionRow } from '../components/ActionRow';
+import { OutfitDetails } from '../components/OutfitDetails';
 import { OutfitPager } from './OutfitPager';
-import { SaveButton } from './SaveButton';
-import { SwapSheet } from './SwapSheet';
-import { WearButton } from './WearButton';
+import { SaveButton } from '../components/SaveButton';
+import { SwapSheet } from '../components/SwapSheet';
+import { WearButton } from '../components/WearButton';
 
 interface SuggestionViewProps {
     suggestion: Suggestion;

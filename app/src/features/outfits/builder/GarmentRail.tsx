@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../styles/metrics';
-import { PieceTile } from './PieceTile';
+import { PieceTile } from '../components/PieceTile';
 
 const TILE_SIZE = 76;
 /** A tile, its ring and two lines of caption at the largest text size that they allow. */

@@ -18,7 +18,7 @@ import { useRemainingCount } from '../../subscription/subscriptionHooks';
 import { useProfile } from '../../sync/syncHooks';
 import { selectStylistTimeZone } from '../stylistSelectors';
 import type { OutfitQuery } from '../suggestion';
-import { useConditions, useDayLabel } from '../useRequestLabels';
+import { useConditions, useDayLabel } from './useRequestLabels';
 import { RequestSheet } from './RequestSheet';
 
 interface RequestChipsProps {

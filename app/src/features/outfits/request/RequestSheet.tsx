@@ -11,7 +11,7 @@ import { SectionHeader } from '../../../components/core/SectionHeader';
 import { Sheet } from '../../../components/core/Sheet';
 import { Text } from '../../../components/core/Text';
 import { useLabels } from '../../../i18n/useLanguage';
-import { useConditions, useDayLabel } from '../useRequestLabels';
+import { useConditions, useDayLabel } from './useRequestLabels';
 
 const DAY_OFFSETS = [0, 1, 2];
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useErrorHandler } from '../../hooks/useErrorHandler';
-import { useAppDispatch } from '../../store/hooks';
-import { assertRequestAllowed } from './requestThunks';
+import { useErrorHandler } from '../../../hooks/useErrorHandler';
+import { useAppDispatch } from '../../../store/hooks';
+import { assertRequestAllowed } from '../requestThunks';
 
 /**
  * Returns a function that opens the result screen for a request, or else the paywall or the

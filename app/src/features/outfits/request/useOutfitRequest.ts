@@ -2,17 +2,17 @@ import { isRefusal } from '@lapel/domain/core/errors';
 import type { NoOutfit } from '@lapel/domain/stylist/results';
 import { useEffect, useRef, useState } from 'react';
 
-import { showToast } from '../../components/core/ToastHost';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useErrorHandler } from '../../hooks/useErrorHandler';
-import { createId } from '../../store/createId';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectPlan } from '../subscription/subscriptionSelectors';
-import { selectProfile } from '../sync/syncSelectors';
-import type { OutfitsParams } from './outfitsRoutes';
-import { selectSuggestion } from './outfitsSelectors';
-import { assertRequestAllowed, createQuery, requestOutfits } from './requestThunks';
-import { EMPTY_QUERY, type OutfitQuery, type Suggestion } from './suggestion';
+import { showToast } from '../../../components/core/ToastHost';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useErrorHandler } from '../../../hooks/useErrorHandler';
+import { createId } from '../../../store/createId';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectPlan } from '../../subscription/subscriptionSelectors';
+import { selectProfile } from '../../sync/syncSelectors';
+import type { OutfitsParams } from '../outfitsRoutes';
+import { selectSuggestion } from '../outfitsSelectors';
+import { assertRequestAllowed, createQuery, requestOutfits } from '../requestThunks';
+import { EMPTY_QUERY, type OutfitQuery, type Suggestion } from '../suggestion';
 
 interface Attempt {
     query: OutfitQuery;

@@ -5,10 +5,10 @@ import { getTypeGrammar } from '@lapel/domain/labels/garmentName';
 import type { OutfitRequest } from '@lapel/domain/requests/outfitRequest';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../i18n/formatters';
-import { useLabels, useLanguage } from '../../i18n/useLanguage';
-import { useAppSelector } from '../../store/hooks';
-import { selectGarmentsById } from '../wardrobe/wardrobeSelectors';
+import { useFormatters } from '../../../i18n/formatters';
+import { useLabels, useLanguage } from '../../../i18n/useLanguage';
+import { useAppSelector } from '../../../store/hooks';
+import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 
 /** One type, colour or piece that a request includes or excludes. */
 export interface Condition {

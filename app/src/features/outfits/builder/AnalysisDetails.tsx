@@ -14,9 +14,9 @@ import { SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import { useDocument } from '../../sync/syncHooks';
 import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
-import { GapNotices } from './GapNotices';
-import { RatingBadge, RatingBar } from './RatingBar';
-import { ReasonList } from './ReasonList';
+import { GapNotices } from '../components/GapNotices';
+import { RatingBadge, RatingBar } from '../components/RatingBar';
+import { ReasonList } from '../components/ReasonList';
 
 export type BestSwap = NonNullable<OutfitAnalysis['bestSwap']>;
 

@@ -10,13 +10,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useNow } from '../../hooks/useNow';
-import { createId } from '../../store/createId';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useDocument } from '../sync/syncHooks';
-import { selectGarments } from '../wardrobe/wardrobeSelectors';
-import { analyseOutfit, storeAnalysis } from './outfitThunks';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useNow } from '../../../hooks/useNow';
+import { createId } from '../../../store/createId';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useDocument } from '../../sync/syncHooks';
+import { selectGarments } from '../../wardrobe/wardrobeSelectors';
+import { analyseOutfit, storeAnalysis } from '../outfitThunks';
 
 const selectCleanGarments = createSelector(selectGarments, (garments) =>
     garments
