@@ -1,7 +1,7 @@
 import { createRandomGenerator } from '@lapel/domain/core/random';
 import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
 import { createBlankContext } from '@lapel/domain/stylist/context';
-import { createScorer } from '@lapel/domain/stylist/scorer';
+import { createScorer } from '@lapel/domain/stylist/scoring/scorer';
 
 import { roundTo } from '../benchmark/support/timing';
 import {

@@ -1,8 +1,8 @@
 import { createExplainer } from './explanation/explainer';
-import { createHistory } from './history';
+import { createHistory } from './search/history';
 import type { OutfitInput } from './inputs';
-import { canWearTogether, createLayout } from './layout';
-import { createBatchFilter, type Piece } from './piece';
+import { canWearTogether, createLayout } from './pieces/layout';
+import { createBatchFilter, type Piece } from './pieces/piece';
 import type { StyledOutfit } from './results';
 import { canFillSlot, getSlotInOutfit } from './slots';
 import { prepareOutfit, type PreparedOutfit } from './styleOutfit';

@@ -7,10 +7,10 @@ import {
 import type { Garment } from '../garments/garment';
 import { getRatingBand, roundRating } from '../outfits/rating';
 import type { OutfitInput } from './inputs';
-import { preparePieces } from './piece';
+import { preparePieces } from './pieces/piece';
 import { rankAlternatives } from './rankAlternatives';
 import { rateOutfit } from './rateOutfit';
-import { createScorer } from './scorer';
+import { createScorer } from './scoring/scorer';
 
 const shirt = buildPiece('shirt', 'white');
 const blazer = buildPiece('blazer', 'navy');

@@ -4,13 +4,13 @@ import { createExplainer } from './explanation/explainer';
 import { describeFlaws } from './explanation/flaws';
 import { createWriter } from './explanation/writer';
 import type { OutfitInput } from './inputs';
-import { canWearTogether, createLayout } from './layout';
-import type { Piece } from './piece';
+import { canWearTogether, createLayout } from './pieces/layout';
+import type { Piece } from './pieces/piece';
 import { rankReplacements } from './rankAlternatives';
 import type { OutfitAnalysis } from './results';
-import { convertToRating, sumPenalties, type Finding } from './scorer';
+import { convertToRating, sumPenalties, type Finding } from './scoring/scorer';
 import { prepareOutfit, type PreparedOutfit } from './styleOutfit';
-import { toWearWeather } from './wearForecast';
+import { toWearWeather } from './needs/wearForecast';
 
 interface OutfitEdit {
     removedPiece: Piece | null;

@@ -1,15 +1,20 @@
-import { filterCandidates, findPieces, selectLockablePieces, type Candidates } from './candidates';
+import {
+    filterCandidates,
+    findPieces,
+    selectLockablePieces,
+    type Candidates,
+} from './search/candidates';
 import { createExplainer } from './explanation/explainer';
-import { createHistory, listCoreKeys } from './history';
+import { createHistory, listCoreKeys } from './search/history';
 import type { SuggestionInput } from './inputs';
-import { createLayout } from './layout';
-import { explainNoOutfit } from './noOutfit';
-import type { Piece } from './piece';
+import { createLayout } from './pieces/layout';
+import { explainNoOutfit } from './explanation/noOutfit';
+import type { Piece } from './pieces/piece';
 import type { SuggestionResult } from './results';
-import { createScorer, type Scorer } from './scorer';
-import { searchOutfit, type SearchResult } from './search';
-import { toWearWeather } from './wearForecast';
-import { getInclusionCost, isRequested } from './inclusions';
+import { createScorer, type Scorer } from './scoring/scorer';
+import { searchOutfit, type SearchResult } from './search/search';
+import { toWearWeather } from './needs/wearForecast';
+import { getInclusionCost, isRequested } from './search/inclusions';
 
 const MAX_OUTFIT_COUNT = 3;
 

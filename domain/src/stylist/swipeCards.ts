@@ -6,8 +6,8 @@ import { getTypeDefaults, type GarmentType } from '../garments/garmentTypes';
 import { toFeedbackPiece, type FeedbackPiece } from '../outfits/feedback';
 import { EMPTY_REQUEST } from '../requests/outfitRequest';
 import { createBlankContext } from './context';
-import { preparePieces } from './piece';
-import { createScorer } from './scorer';
+import { preparePieces } from './pieces/piece';
+import { createScorer } from './scoring/scorer';
 
 export interface SwipeCardOptions {
     seed: number;

@@ -1,10 +1,15 @@
-import { findBasicShortfalls } from './basicNeeds';
-import { buildCapsule } from './capsule';
-import { createItinerary, listPiecesById, type Itinerary, type PackingPiece } from './itinerary';
+import { findBasicShortfalls } from './planning/basicNeeds';
+import { buildCapsule } from './planning/capsule';
+import {
+    createItinerary,
+    listPiecesById,
+    type Itinerary,
+    type PackingPiece,
+} from './planning/itinerary';
 import type { PackingInput } from './packingInput';
 import type { Completion } from './results';
-import { createSchedule, type Schedule } from './schedule';
-import { findShortfalls } from './shortfalls';
+import { createSchedule, type Schedule } from './planning/schedule';
+import { findShortfalls } from './planning/shortfalls';
 
 interface Packing {
     suitcase: PackingPiece[];

@@ -9,7 +9,7 @@ import { outfitRequestSchema } from '../requests/outfitRequest';
 import { stylistContextSchema, type StylistContext } from '../stylist/context';
 import { stylistGarmentSchema } from '../stylist/stylistGarment';
 import { climateClassSchema, type ClimateClass } from './climate';
-import { MAX_ACTIVITIES_PER_DAY, parseDayPlan } from './dayPlan';
+import { MAX_ACTIVITIES_PER_DAY, parseDayPlan } from './planning/dayPlan';
 import { isRemovedByUser } from './packingList';
 import { tripSchema, type PackingItem, type Trip } from './trip';
 import { listRemainingDates } from './tripDates';

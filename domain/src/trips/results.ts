@@ -4,7 +4,7 @@ import { dateSchema, idSchema } from '../core/primitives';
 import { garmentTypeSchema } from '../garments/garmentTypes';
 import { styledOutfitSchema } from '../stylist/results';
 import { activitySchema } from './packingInput';
-import { SHORTFALL_KINDS } from './shortfalls';
+import { SHORTFALL_KINDS } from './planning/shortfalls';
 
 export const completionSchema = z.object({
     additions: z.array(

@@ -1,9 +1,14 @@
-import { findBasicShortfalls } from './basicNeeds';
-import { createItinerary, listPiecesById, type Itinerary } from './itinerary';
+import { findBasicShortfalls } from './planning/basicNeeds';
+import { createItinerary, listPiecesById, type Itinerary } from './planning/itinerary';
 import type { PackingInput } from './packingInput';
 import type { Review, Warning } from './results';
-import { createSchedule } from './schedule';
-import { findShortfalls, SHORTFALL_KINDS, type Shortfall, type ShortfallKind } from './shortfalls';
+import { createSchedule } from './planning/schedule';
+import {
+    findShortfalls,
+    SHORTFALL_KINDS,
+    type Shortfall,
+    type ShortfallKind,
+} from './planning/shortfalls';
 
 const MAX_REMEDY_ROUND_COUNT = 3;
 

@@ -1,6 +1,6 @@
 import { createExplainer } from '../stylist/explanation/explainer';
 import { createWriter } from '../stylist/explanation/writer';
-import type { Position } from '../stylist/piece';
+import type { Position } from '../stylist/pieces/piece';
 import type { StyledOutfit } from '../stylist/results';
 import {
     createItinerary,
@@ -8,11 +8,11 @@ import {
     type Activity,
     type Itinerary,
     type PackingPiece,
-} from './itinerary';
+} from './planning/itinerary';
 import { writeTripMessage, type TripMessageId } from './messages';
 import type { PackingInput } from './packingInput';
 import type { TripTips } from './results';
-import { createSchedule, listOverwornPieces, type Schedule } from './schedule';
+import { createSchedule, listOverwornPieces, type Schedule } from './planning/schedule';
 
 interface Tip {
     id: TripMessageId;

@@ -2,8 +2,8 @@ import type { Occasion } from '@lapel/domain/garments/attributes';
 import { fillTemplate } from '@lapel/domain/stylist/explanation/template';
 import { createWriter } from '@lapel/domain/stylist/explanation/writer';
 import type { SuggestionInput } from '@lapel/domain/stylist/inputs';
-import { createLayout, getVisibleTop, type Layout } from '@lapel/domain/stylist/layout';
-import { preparePieces, type Piece } from '@lapel/domain/stylist/piece';
+import { createLayout, getVisibleTop, type Layout } from '@lapel/domain/stylist/pieces/layout';
+import { preparePieces, type Piece } from '@lapel/domain/stylist/pieces/piece';
 import type { WearWeather } from '@lapel/domain/stylist/results';
 
 import { STYLING_TIPS, type StylingTipId } from './stylingTips';

@@ -2,13 +2,13 @@ import { clampValue } from '../../core/numbers';
 import { isAvailable } from '../../garments/garment';
 import type { Factor, Reason } from '../../outfits/outfit';
 import { getRatingBand, roundRating } from '../../outfits/rating';
-import type { Candidates } from '../candidates';
-import { createLayout, getHiddenTop, setPiece } from '../layout';
-import { sortByPosition, type Piece } from '../piece';
+import type { Candidates } from '../search/candidates';
+import { createLayout, getHiddenTop, setPiece } from '../pieces/layout';
+import { sortByPosition, type Piece } from '../pieces/piece';
 import type { StyledOutfit } from '../results';
-import { convertToRating, sumPenalties, type Finding, type Scorer } from '../scorer';
-import type { Claim, ClaimFinder, Subject } from './claim';
-import { findColourClaims } from './colourClaims';
+import { convertToRating, sumPenalties, type Finding, type Scorer } from '../scoring/scorer';
+import type { Claim, ClaimFinder, Subject } from './claims/claim';
+import { findColourClaims } from './claims/colourClaims';
 import { describeFlaws, MIN_NOTICEABLE_PENALTY } from './flaws';
 import { listGapNotices } from './gapNotices';
 import { writeHeadline } from './headline';
@@ -21,8 +21,8 @@ import {
     findRotationClaims,
     findTasteClaims,
     findTextureClaims,
-} from './styleClaims';
-import { findWeatherClaims } from './weatherClaims';
+} from './claims/styleClaims';
+import { findWeatherClaims } from './claims/weatherClaims';
 import { createWriter } from './writer';
 
 const CLAIM_FINDERS: readonly [Factor, ClaimFinder][] = [

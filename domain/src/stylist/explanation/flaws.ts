@@ -1,8 +1,8 @@
 import type { Reason } from '../../outfits/outfit';
 import type { Flaw } from '../factors/rules';
-import type { Needs } from '../needs';
-import type { Finding } from '../scorer';
-import type { WearForecast } from '../wearForecast';
+import type { Needs } from '../needs/needs';
+import type { Finding } from '../scoring/scorer';
+import type { WearForecast } from '../needs/wearForecast';
 import type { TemplateParameters } from './template';
 import type { Writer } from './writer';
 

@@ -1,12 +1,12 @@
 import { isAvailable } from '../../garments/garment';
 import { getLabels } from '../../labels/labels';
-import type { Candidates } from '../candidates';
-import { getShortfall, selectUnmetNeeds, type UnmetNeed } from '../gaps';
-import { createLayout, isWearable, setPiece } from '../layout';
-import type { Piece } from '../piece';
+import type { Candidates } from '../search/candidates';
+import { getShortfall, selectUnmetNeeds, type UnmetNeed } from '../scoring/gaps';
+import { createLayout, isWearable, setPiece } from '../pieces/layout';
+import type { Piece } from '../pieces/piece';
 import type { Gap } from '../results';
-import type { Scorer } from '../scorer';
-import { listMissingColours, listMissingTypes } from '../inclusions';
+import type { Scorer } from '../scoring/scorer';
+import { listMissingColours, listMissingTypes } from '../search/inclusions';
 import { describeFlaw } from './flaws';
 import { createWriter } from './writer';
 

@@ -1,7 +1,7 @@
 import { getRatingBand } from '../../outfits/rating';
 import { CLEAR_LIGHTNESS_CONTRAST } from '../factors/colour';
-import type { Subject } from './claim';
-import { isSingleColour } from './colourClaims';
+import type { Subject } from './claims/claim';
+import { isSingleColour } from './claims/colourClaims';
 import type { MessageId } from './messages/en';
 import { getPalette } from './palette';
 

@@ -1,7 +1,7 @@
-import { getVisibleTop } from '../layout';
-import type { Piece } from '../piece';
-import { getShade, type Shade } from '../shades';
-import type { Subject } from './claim';
+import { getVisibleTop } from '../pieces/layout';
+import type { Piece } from '../pieces/piece';
+import { getShade, type Shade } from '../pieces/shades';
+import type { Subject } from './claims/claim';
 
 export type ShadedPiece = Piece & { shade: Shade };
 

@@ -5,7 +5,7 @@ import type { Colour } from '../../garments/colours';
 import type { WeatherHour } from '../../weather/forecast';
 import { formatTemperature } from '../../weather/temperature';
 import type { StylistContext } from '../context';
-import type { Piece } from '../piece';
+import type { Piece } from '../pieces/piece';
 import { DE_MESSAGES } from './messages/de';
 import { EN_MESSAGES, type MessageId, type Messages } from './messages/en';
 import { ES_MESSAGES } from './messages/es';

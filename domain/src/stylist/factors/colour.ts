@@ -1,8 +1,8 @@
 import { getLabDistance } from '../../garments/colours';
-import { getHiddenTop, getVisibleTop, type Layout } from '../layout';
-import type { Needs } from '../needs';
-import type { Piece } from '../piece';
-import { getHueDistance, type Shade } from '../shades';
+import { getHiddenTop, getVisibleTop, type Layout } from '../pieces/layout';
+import type { Needs } from '../needs/needs';
+import type { Piece } from '../pieces/piece';
+import { getHueDistance, type Shade } from '../pieces/shades';
 import type { FactorRules, Report } from './rules';
 
 const ANALOGOUS_HUE_DISTANCE = 35;

@@ -1,6 +1,6 @@
 import { foldText } from '../../core/text';
 import { LABEL_LOCALES } from '../../labels/labels';
-import type { Piece } from '../piece';
+import type { Piece } from '../pieces/piece';
 
 /** Words for types, colours, materials and patterns, which the traits already cover. */
 const ATTRIBUTE_WORDS = new Set(

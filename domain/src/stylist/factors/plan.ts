@@ -1,6 +1,6 @@
-import type { Layout } from '../layout';
-import type { Needs } from '../needs';
-import type { Piece } from '../piece';
+import type { Layout } from '../pieces/layout';
+import type { Needs } from '../needs/needs';
+import type { Piece } from '../pieces/piece';
 import type { StylistGarment } from '../stylistGarment';
 import { getClassicPairing } from './affinity';
 import type { FactorRules, Report } from './rules';

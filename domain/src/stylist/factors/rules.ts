@@ -1,7 +1,7 @@
 import type { Factor } from '../../outfits/outfit';
-import type { Layout } from '../layout';
-import type { Needs } from '../needs';
-import type { Piece } from '../piece';
+import type { Layout } from '../pieces/layout';
+import type { Needs } from '../needs/needs';
+import type { Piece } from '../pieces/piece';
 
 /** What can be wrong with an outfit. Each has a sentence in every language. */
 export type Flaw =

@@ -1,5 +1,5 @@
-import { getHiddenTop, getVisibleTop, hasTop } from '../layout';
-import type { Piece } from '../piece';
+import { getHiddenTop, getVisibleTop, hasTop } from '../pieces/layout';
+import type { Piece } from '../pieces/piece';
 import type { FactorRules } from './rules';
 import { createTypePairLookup } from './typePairs';
 

@@ -1,8 +1,8 @@
 import { DAY_MS } from '../../core/dates';
 import { getColourFamily } from '../../garments/colours';
 import type { StyleTag } from '../../profile/profile';
-import type { Needs } from '../needs';
-import type { Piece, Trait } from '../piece';
+import type { Needs } from '../needs/needs';
+import type { Piece, Trait } from '../pieces/piece';
 import type { FactorRules, Report } from './rules';
 
 // prettier-ignore

@@ -1,6 +1,6 @@
-import type { Needs } from '../needs';
-import type { Piece } from '../piece';
-import { isClassicColourPair } from '../shades';
+import type { Needs } from '../needs/needs';
+import type { Piece } from '../pieces/piece';
+import { isClassicColourPair } from '../pieces/shades';
 
 import { haveSharedKeyword } from './nameAffinity';
 import TRAIT_AFFINITIES from './traitAffinities.json';

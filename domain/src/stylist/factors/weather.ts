@@ -1,8 +1,8 @@
 import type { Material } from '../../garments/attributes';
 import type { GarmentType } from '../../garments/garmentTypes';
-import { getVisibleTop, type Layout } from '../layout';
-import type { Climate, Needs } from '../needs';
-import type { Piece } from '../piece';
+import { getVisibleTop, type Layout } from '../pieces/layout';
+import type { Climate, Needs } from '../needs/needs';
+import type { Piece } from '../pieces/piece';
 import type { FactorRules, Report } from './rules';
 
 type TempLimit = readonly [tempC: number, penaltyPerDegree: number];

@@ -1,11 +1,11 @@
-import type { Colour } from '../../garments/colours';
-import { CLEAR_LIGHTNESS_CONTRAST, COMPLEMENTARY_HUE_DISTANCE } from '../factors/colour';
-import { getVisibleTop } from '../layout';
-import { listPairs, type Piece } from '../piece';
-import { getHueDistance, isClassicColourPair, type Shade } from '../shades';
+import type { Colour } from '../../../garments/colours';
+import { CLEAR_LIGHTNESS_CONTRAST, COMPLEMENTARY_HUE_DISTANCE } from '../../factors/colour';
+import { getVisibleTop } from '../../pieces/layout';
+import { listPairs, type Piece } from '../../pieces/piece';
+import { getHueDistance, isClassicColourPair, type Shade } from '../../pieces/shades';
 import type { AddClaim, Subject } from './claim';
-import type { MessageId } from './messages/en';
-import { getPalette, hasShade, type Palette, type ShadedPiece } from './palette';
+import type { MessageId } from '../messages/en';
+import { getPalette, hasShade, type Palette, type ShadedPiece } from '../palette';
 
 function isBlueAgainstWarm(...shades: Shade[]): boolean {
     return (

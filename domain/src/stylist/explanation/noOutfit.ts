@@ -1,9 +1,9 @@
-import { filterCandidates, type Candidates } from './candidates';
-import { createWriter } from './explanation/writer';
-import type { SuggestionInput } from './inputs';
-import type { Piece } from './piece';
-import type { NoOutfit } from './results';
-import { canFillSlot, canFormOutfit, listMissingSlots } from './slots';
+import { filterCandidates, type Candidates } from '../search/candidates';
+import { createWriter } from './writer';
+import type { SuggestionInput } from '../inputs';
+import type { Piece } from '../pieces/piece';
+import type { NoOutfit } from '../results';
+import { canFillSlot, canFormOutfit, listMissingSlots } from '../slots';
 
 const SLOT_MESSAGE_IDS = { top: 'aTop', bottom: 'aBottom', shoes: 'someShoes' } as const;
 

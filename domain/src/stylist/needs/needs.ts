@@ -1,6 +1,6 @@
-import { clampValue } from '../core/numbers';
-import type { OutfitRequest } from '../requests/outfitRequest';
-import type { StylistContext } from './context';
+import { clampValue } from '../../core/numbers';
+import type { OutfitRequest } from '../../requests/outfitRequest';
+import type { StylistContext } from '../context';
 import { learnTaste, type LearnedTaste } from './learnedTaste';
 import { DRESS_CODES, OPEN_DRESS_CODE, type DressCode } from './occasions';
 import { getFeltTempC, getWearForecast, type WearForecast } from './wearForecast';

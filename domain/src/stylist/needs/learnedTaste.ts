@@ -1,7 +1,7 @@
-import { COLOUR_FAMILIES } from '../garments/colours';
-import type { FeedbackKind, FeedbackTag } from '../outfits/feedback';
-import type { StylistContext } from './context';
-import { listTraits, type Trait } from './piece';
+import { COLOUR_FAMILIES } from '../../garments/colours';
+import type { FeedbackKind, FeedbackTag } from '../../outfits/feedback';
+import type { StylistContext } from '../context';
+import { listTraits, type Trait } from '../pieces/piece';
 
 type FeedbackEntry = StylistContext['feedback'][number];
 

@@ -1,11 +1,11 @@
-import { clampValue } from '../core/numbers';
-import { hashText } from '../core/random';
-import type { Fit, Material, Pattern } from '../garments/attributes';
-import { getColourFamily, type ColourFamily } from '../garments/colours';
-import { getTypeDefaults, getTypicalMaterial, type GarmentType } from '../garments/garmentTypes';
-import type { FeedbackPiece } from '../outfits/feedback';
+import { clampValue } from '../../core/numbers';
+import { hashText } from '../../core/random';
+import type { Fit, Material, Pattern } from '../../garments/attributes';
+import { getColourFamily, type ColourFamily } from '../../garments/colours';
+import { getTypeDefaults, getTypicalMaterial, type GarmentType } from '../../garments/garmentTypes';
+import type { FeedbackPiece } from '../../outfits/feedback';
 import { getShade, type Shade } from './shades';
-import type { StylistGarment } from './stylistGarment';
+import type { StylistGarment } from '../stylistGarment';
 
 /** Finer than a slot: an outfit holds at most one piece in each position. In display order. */
 export const POSITIONS = [

@@ -1,8 +1,8 @@
-import { isInLaundry } from '../garments/garment';
-import { createLayout, type Layout } from '../stylist/layout';
-import type { Position } from '../stylist/piece';
-import { searchOutfit } from '../stylist/search';
-import { getInclusionCost, isRequested } from '../stylist/inclusions';
+import { isInLaundry } from '../../garments/garment';
+import { createLayout, type Layout } from '../../stylist/pieces/layout';
+import type { Position } from '../../stylist/pieces/piece';
+import { searchOutfit } from '../../stylist/search/search';
+import { getInclusionCost, isRequested } from '../../stylist/search/inclusions';
 import { listPiecesById, type Activity, type Itinerary, type PackingPiece } from './itinerary';
 
 /** The outfit of each activity that has one. */

@@ -1,7 +1,7 @@
-import { clampValue } from '../core/numbers';
-import { createLayout, isWearable, setPiece, type Layout } from './layout';
-import { POSITIONS, type Piece, type Position } from './piece';
-import type { Scorer } from './scorer';
+import { clampValue } from '../../core/numbers';
+import { createLayout, isWearable, setPiece, type Layout } from '../pieces/layout';
+import { POSITIONS, type Piece, type Position } from '../pieces/piece';
+import type { Scorer } from '../scoring/scorer';
 import { createShortlists } from './shortlist';
 
 /** Costs steer the search without changing ratings. They are in the unit of penalties. */

@@ -1,7 +1,7 @@
-import { isInLaundry } from '../garments/garment';
-import { listUnmetNeeds } from '../stylist/gaps';
-import { createLayout, isWearable, setPiece } from '../stylist/layout';
-import { sortByPosition } from '../stylist/piece';
+import { isInLaundry } from '../../garments/garment';
+import { listUnmetNeeds } from '../../stylist/scoring/gaps';
+import { createLayout, isWearable, setPiece } from '../../stylist/pieces/layout';
+import { sortByPosition } from '../../stylist/pieces/piece';
 import type { Activity, Itinerary, PackingPiece } from './itinerary';
 import {
     chooseOutfit,

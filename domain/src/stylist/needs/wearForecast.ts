@@ -4,14 +4,14 @@ import {
     getLocalHour,
     getLocalTimestamp,
     HOUR_MS,
-} from '../core/dates';
-import type { IsoDate } from '../core/primitives';
-import type { DayPart, OutfitRequest } from '../requests/outfitRequest';
-import type { WeatherHour } from '../weather/forecast';
-import { isWetHour } from '../weather/outlook';
-import type { StylistContext } from './context';
+} from '../../core/dates';
+import type { IsoDate } from '../../core/primitives';
+import type { DayPart, OutfitRequest } from '../../requests/outfitRequest';
+import type { WeatherHour } from '../../weather/forecast';
+import { isWetHour } from '../../weather/outlook';
+import type { StylistContext } from '../context';
 import { DRESS_CODES, OPEN_DRESS_CODE, type DressCode } from './occasions';
-import type { WearWeather } from './results';
+import type { WearWeather } from '../results';
 
 /** The forecast hours that decide an outfit. */
 export interface WearForecast {

@@ -1,14 +1,19 @@
-import { countDaysBetween, getLocalDate, getLocalTimestamp } from '../core/dates';
-import type { IsoDate } from '../core/primitives';
-import { filterCandidates } from '../stylist/candidates';
-import type { StylistContext } from '../stylist/context';
-import { preparePieces, type Piece } from '../stylist/piece';
-import { createScorer, type Scorer } from '../stylist/scorer';
-import { getWearForecast } from '../stylist/wearForecast';
-import { getGroupId } from '../wardrobe/batches';
-import { createTypicalHours, getTypicalWeather, SNOW_TEMP_C, type TypicalWeather } from './climate';
-import type { ActivityInput, PackingGarment, PackingInput } from './packingInput';
-import { countTripDays, isBeyondForecast } from './tripDates';
+import { countDaysBetween, getLocalDate, getLocalTimestamp } from '../../core/dates';
+import type { IsoDate } from '../../core/primitives';
+import { filterCandidates } from '../../stylist/search/candidates';
+import type { StylistContext } from '../../stylist/context';
+import { preparePieces, type Piece } from '../../stylist/pieces/piece';
+import { createScorer, type Scorer } from '../../stylist/scoring/scorer';
+import { getWearForecast } from '../../stylist/needs/wearForecast';
+import { getGroupId } from '../../wardrobe/batches';
+import {
+    createTypicalHours,
+    getTypicalWeather,
+    SNOW_TEMP_C,
+    type TypicalWeather,
+} from '../climate';
+import type { ActivityInput, PackingGarment, PackingInput } from '../packingInput';
+import { countTripDays, isBeyondForecast } from '../tripDates';
 
 export type PackingPiece = Piece<PackingGarment>;
 

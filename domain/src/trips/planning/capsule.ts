@@ -1,4 +1,4 @@
-import type { Position } from '../stylist/piece';
+import type { Position } from '../../stylist/pieces/piece';
 import type { Activity, Itinerary, PackingPiece } from './itinerary';
 import {
     chooseOutfit,

@@ -1,10 +1,10 @@
-import { buildPiece } from '../../../dev/testing/factories/stylistFactories';
-import { simulateLearning } from '../../../tools/benchmark/support/stylistLearning';
-import { createGarment } from '../garments/garment';
-import { createLayout, isWearable } from './layout';
+import { buildPiece } from '../../../../dev/testing/factories/stylistFactories';
+import { simulateLearning } from '../../../../tools/benchmark/support/stylistLearning';
+import { createGarment } from '../../garments/garment';
+import { createLayout, isWearable } from '../pieces/layout';
 import { learnTaste } from './learnedTaste';
-import { preparePieces } from './piece';
-import { createSwipeCards } from './swipeCards';
+import { preparePieces } from '../pieces/piece';
+import { createSwipeCards } from '../swipeCards';
 
 const pieces = [buildPiece('hoodie', 'red'), buildPiece('jeans', 'black')];
 

@@ -1,5 +1,5 @@
-import { createBatchFilter, type Piece, type Position } from './piece';
-import type { Scorer } from './scorer';
+import { createBatchFilter, type Piece, type Position } from '../pieces/piece';
+import type { Scorer } from '../scoring/scorer';
 
 const SHORTLIST_LENGTHS: Partial<Record<Position, number>> = {
     top: 10,

@@ -1,4 +1,4 @@
-import type { Piece } from './piece';
+import type { Piece } from '../pieces/piece';
 import { sumPenalties, type Finding, type Scorer } from './scorer';
 
 export type UnmetNeed = 'noShoes' | 'tooCold' | 'noRainLayer' | 'tooCasual' | 'tooFormal';

@@ -1,17 +1,17 @@
-import type { Factor } from '../outfits/outfit';
-import type { OutfitRequest } from '../requests/outfitRequest';
-import type { StylistContext } from './context';
-import { AFFINITY_RULES } from './factors/affinity';
-import { COLOUR_RULES } from './factors/colour';
-import { PLAN_RULES } from './factors/plan';
-import type { Flaw, Report } from './factors/rules';
-import { LAYER_RULES, PROPORTION_RULES, TEXTURE_RULES } from './factors/silhouette';
-import { ROTATION_RULES, TASTE_RULES } from './factors/taste';
-import { getAffinityPenalty, getTraitAffinity } from './factors/traitAffinity';
-import { WEATHER_RULES } from './factors/weather';
-import { createLayout, getHiddenTop, type Layout } from './layout';
-import { createNeeds, type Needs } from './needs';
-import { listPairs, POSITIONS, sortByPosition, type Piece } from './piece';
+import type { Factor } from '../../outfits/outfit';
+import type { OutfitRequest } from '../../requests/outfitRequest';
+import type { StylistContext } from '../context';
+import { AFFINITY_RULES } from '../factors/affinity';
+import { COLOUR_RULES } from '../factors/colour';
+import { PLAN_RULES } from '../factors/plan';
+import type { Flaw, Report } from '../factors/rules';
+import { LAYER_RULES, PROPORTION_RULES, TEXTURE_RULES } from '../factors/silhouette';
+import { ROTATION_RULES, TASTE_RULES } from '../factors/taste';
+import { getAffinityPenalty, getTraitAffinity } from '../factors/traitAffinity';
+import { WEATHER_RULES } from '../factors/weather';
+import { createLayout, getHiddenTop, type Layout } from '../pieces/layout';
+import { createNeeds, type Needs } from '../needs/needs';
+import { listPairs, POSITIONS, sortByPosition, type Piece } from '../pieces/piece';
 
 const RULES = [
     WEATHER_RULES,

@@ -5,7 +5,7 @@ import {
     type Colour,
     type ColourFamily,
     type Lab,
-} from '../garments/colours';
+} from '../../garments/colours';
 
 export interface Shade {
     colour: Colour;

@@ -1,11 +1,11 @@
-import { getColourFamily } from '../garments/colours';
-import { isAvailable, isInWardrobe } from '../garments/garment';
-import type { OutfitRequest } from '../requests/outfitRequest';
-import { isWhiteDress } from './factors/plan';
-import type { StylistInput } from './inputs';
-import { canWearTogether, createLayout } from './layout';
-import { preparePieces, type Piece } from './piece';
-import { canFillSlot, listMissingSlots } from './slots';
+import { getColourFamily } from '../../garments/colours';
+import { isAvailable, isInWardrobe } from '../../garments/garment';
+import type { OutfitRequest } from '../../requests/outfitRequest';
+import { isWhiteDress } from '../factors/plan';
+import type { StylistInput } from '../inputs';
+import { canWearTogether, createLayout } from '../pieces/layout';
+import { preparePieces, type Piece } from '../pieces/piece';
+import { canFillSlot, listMissingSlots } from '../slots';
 import { isOfTypes } from './inclusions';
 
 /** The wardrobe, divided by the hard constraints. */

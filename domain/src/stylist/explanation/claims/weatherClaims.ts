@@ -1,6 +1,6 @@
-import { getVisibleTop } from '../layout';
-import { getKnownMaterial } from '../piece';
-import { getFeltTempC, STRONG_WIND_MS, type WearForecast } from '../wearForecast';
+import { getVisibleTop } from '../../pieces/layout';
+import { getKnownMaterial } from '../../pieces/piece';
+import { getFeltTempC, STRONG_WIND_MS, type WearForecast } from '../../needs/wearForecast';
 import type { AddClaim, Subject } from './claim';
 
 const WIDE_TEMP_RANGE_C = 6;

@@ -1,7 +1,7 @@
-import { getColourFamily, type ColourFamily } from '../garments/colours';
-import type { GarmentType } from '../garments/garmentTypes';
-import type { OutfitRequest } from '../requests/outfitRequest';
-import { getPosition, type Piece, type Position } from './piece';
+import { getColourFamily, type ColourFamily } from '../../garments/colours';
+import type { GarmentType } from '../../garments/garmentTypes';
+import type { OutfitRequest } from '../../requests/outfitRequest';
+import { getPosition, type Piece, type Position } from '../pieces/piece';
 
 /** High enough to outweigh the occasion and the weather: an explicit request comes first. */
 const MISSING_TYPE_COST = 3;

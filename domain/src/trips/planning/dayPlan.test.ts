@@ -1,4 +1,4 @@
-import type { Language } from '../core/language';
+import type { Language } from '../../core/language';
 import { parseDayPlan } from './dayPlan';
 
 function parsePlan(plan: string, language: Language = 'en') {

@@ -1,7 +1,7 @@
-import type { Occasion } from '../garments/attributes';
-import type { OutfitRequest } from '../requests/outfitRequest';
-import { EMPTY_REQUEST, isEveningOccasion } from '../requests/outfitRequest';
-import { parseOutfitRequest, type RequestContext } from '../requests/parseOutfitRequest';
+import type { Occasion } from '../../garments/attributes';
+import type { OutfitRequest } from '../../requests/outfitRequest';
+import { EMPTY_REQUEST, isEveningOccasion } from '../../requests/outfitRequest';
+import { parseOutfitRequest, type RequestContext } from '../../requests/parseOutfitRequest';
 
 export const MAX_ACTIVITIES_PER_DAY = 3;
 

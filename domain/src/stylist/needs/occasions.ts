@@ -1,5 +1,5 @@
-import type { Occasion } from '../garments/attributes';
-import type { GarmentType } from '../garments/garmentTypes';
+import type { Occasion } from '../../garments/attributes';
+import type { GarmentType } from '../../garments/garmentTypes';
 
 export interface DressCode {
     /** On the garments' scale of 1 to 5. */

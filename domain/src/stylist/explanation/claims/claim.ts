@@ -1,11 +1,11 @@
-import type { Factor } from '../../outfits/outfit';
-import type { Flaw } from '../factors/rules';
-import type { Layout } from '../layout';
-import type { Needs } from '../needs';
-import type { Piece } from '../piece';
-import type { MessageId } from './messages/en';
-import type { TemplateParameters } from './template';
-import type { Writer } from './writer';
+import type { Factor } from '../../../outfits/outfit';
+import type { Flaw } from '../../factors/rules';
+import type { Layout } from '../../pieces/layout';
+import type { Needs } from '../../needs/needs';
+import type { Piece } from '../../pieces/piece';
+import type { MessageId } from '../messages/en';
+import type { TemplateParameters } from '../template';
+import type { Writer } from '../writer';
 
 /** A statement that has been checked to be true of one outfit. */
 export interface Claim {

@@ -1,9 +1,9 @@
-import type { Material } from '../../garments/attributes';
-import { getLabels } from '../../labels/labels';
-import { getClassicPairing } from '../factors/affinity';
-import { countIdleDays, findStyleMatch, getLearnedLiking } from '../factors/taste';
-import { getVisibleTop } from '../layout';
-import { getKnownMaterial, type Piece } from '../piece';
+import type { Material } from '../../../garments/attributes';
+import { getLabels } from '../../../labels/labels';
+import { getClassicPairing } from '../../factors/affinity';
+import { countIdleDays, findStyleMatch, getLearnedLiking } from '../../factors/taste';
+import { getVisibleTop } from '../../pieces/layout';
+import { getKnownMaterial, type Piece } from '../../pieces/piece';
 import type { AddClaim, Subject } from './claim';
 
 const SMOOTH_MATERIALS: readonly (Material | null)[] = ['silk', 'leather'];
