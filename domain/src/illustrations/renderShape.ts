@@ -32,6 +32,7 @@ const FIXED_COLOURS = {
 };
 const DENIM_THREAD_HEX = '#D9AB66';
 const STEEL_HEX = '#B9BAC2';
+const CHAIN_LINKS = { 'stroke-dasharray': '1.6 5' };
 const GLOSSY_MATERIALS: readonly (Material | null)[] = [
     'leather',
     'silk',
@@ -165,8 +166,9 @@ export function renderShape(shape: Shape, finish: Finish, clipId: string): strin
             );
         case 'chain':
             return (
-                renderStroke(path, tones.outline, 1.2) +
-                renderStroke(path, tones.main, 3, { 'stroke-dasharray': '1.6 3.6' })
+                renderStroke(path, tones.outline, 1.6) +
+                renderStroke(path, tones.outline, 4.8, CHAIN_LINKS) +
+                renderStroke(path, tones.lit, 3.4, CHAIN_LINKS)
             );
         case 'button':
             return renderOutlinedLine(

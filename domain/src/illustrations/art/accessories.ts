@@ -90,8 +90,8 @@ export const ACCESSORIES = {
     ] },
     jewellery: { layers: [
         ['chain', 'pair', 'M0 0C34 0 58 14 58 46C58 84 22 112 0 130M40 8C60 36 40 80 0 84'],
-        ['lightSole', 'pair', createCirclePath(11, 82, 4.5) + createCirclePath(21, 78, 4) + createCirclePath(29.5, 72, 3.5)],
-        ['lightSole', 'single', createCirclePath(0, 84, 5.5)],
+        ['lightSole', 'pair', createCirclePath(13, 82, 6) + createCirclePath(24.5, 77, 5.4) + createCirclePath(34, 69, 4.8)],
+        ['lightSole', 'single', createCirclePath(0, 84, 7)],
         ['plain', 'half', 'M0 125Q4 125 4 131Q4 138 0 138M0-4H6V4H0'],
         ['fabric', 'half', 'M0 136C8 148 20 158 20 171C20 183 10 190 0 190'],
         ['lightSole', 'half', 'M0 147C6 155 14 162 14 171C14 179 7 184 0 184'],
