@@ -10,7 +10,7 @@ import {
 
 import { getTypicalCare } from './typicalCare';
 
-export type WardrobeStyle = 'menswear' | 'womenswear' | 'mixed';
+type WardrobeStyle = 'menswear' | 'womenswear' | 'mixed';
 
 export interface RandomWardrobeOptions {
     seed: number;

@@ -1,7 +1,7 @@
 import type { Material } from '../garments/attributes';
 
 /** Closed shapes. `body`, `fabric` and `flap` carry the pattern; `body` also takes a print. */
-export type SurfaceStyle =
+type SurfaceStyle =
     | 'body'
     | 'fabric'
     | 'flap'
@@ -17,10 +17,10 @@ export type SurfaceStyle =
     | 'shadow';
 
 /** Stroked paths. `button` and `rivet` draw a disc at every subpath of the form `M x y h.1`. */
-export type LineStyle = 'seam' | 'stitch' | 'cord' | 'strap' | 'zip' | 'chain' | 'button' | 'rivet';
+type LineStyle = 'seam' | 'stitch' | 'cord' | 'strap' | 'zip' | 'chain' | 'button' | 'rivet';
 
 /** Soft strokes that taper to both ends. Every subpath has the form `M x y Q cx cy x y`. */
-export type BrushStyle = 'fold' | 'shine';
+type BrushStyle = 'fold' | 'shine';
 
 export type LayerStyle = SurfaceStyle | LineStyle | BrushStyle;
 
@@ -28,7 +28,7 @@ export type LayerStyle = SurfaceStyle | LineStyle | BrushStyle;
  * How a path is mirrored in the axis x = 0. `pair` adds a mirrored copy. `half` takes a path that
  * starts and ends on the axis and joins it to its mirror image as one contour.
  */
-export type Symmetry = 'single' | 'pair' | 'half';
+type Symmetry = 'single' | 'pair' | 'half';
 
 export type Layer = readonly [style: LayerStyle, symmetry: Symmetry, path: string];
 
