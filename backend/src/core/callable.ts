@@ -21,6 +21,7 @@ import { runWithDeadline } from './deadline';
 import type { CoreDependencies } from './dependencies';
 import { toHttpsError } from './errorMapper';
 import { commitQuota, releaseQuota, reserveQuota } from './quota';
+import { readRequestInput } from './requestInput';
 import type { SettingName } from './settings';
 
 const DEFAULT_DAILY_ATTEMPT_LIMIT = 1000;
@@ -101,8 +102,9 @@ async function handleSignedInCall<Input, Output>(
         throw new AppError('unauthenticated', 'The request has no ID token');
     }
     const { uid } = auth;
-    const { requestId, timeZone, input: rawInput } = parseInput(callRequestSchema, data);
-    const input = parseInput(contract.input, rawInput);
+    const request = parseInput(callRequestSchema, data);
+    const { requestId, timeZone } = request;
+    const input = parseInput(contract.input, readRequestInput(request));
     const account = await admitCall(firestore, {
         uid,
         authenticatedAt: auth.token.auth_time * 1000,

@@ -32,6 +32,8 @@ export const callRequestSchema = z.object({
     requestId: idSchema,
     timeZone: timeZoneSchema,
     input: z.unknown(),
+    /** Replaces a large `input`: its JSON in UTF-8, as raw DEFLATE in base64. */
+    deflatedInput: z.string().optional(),
 });
 export type CallRequest = z.infer<typeof callRequestSchema>;
 
