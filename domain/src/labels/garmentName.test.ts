@@ -55,3 +55,15 @@ it('leaves out a material that the type implies', () => {
 it('names the type alone when nothing else is known', () => {
     expect(suggestName('es', { type: 'coat' })).toBe('Abrigo');
 });
+
+it.each<[Language, string]>([
+    ['en', 'Black shoes'],
+    ['fr', 'Chaussures noires'],
+    ['es', 'Calzado negro'],
+    ['de', 'Schwarze Schuhe'],
+    ['it', 'Scarpe nere'],
+])('agrees with a general noun instead of the type in %s', (language, expected) => {
+    const loafers = { type: 'loafers', colours: ['black'], material: null, pattern: null } as const;
+
+    expect(suggestGarmentName(loafers, language, 'shoes')).toBe(expected);
+});

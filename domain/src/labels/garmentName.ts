@@ -3,7 +3,7 @@ import { capitaliseText } from '../core/text';
 import type { Material, Pattern } from '../garments/attributes';
 import type { Colour } from '../garments/colours';
 import type { GarmentType } from '../garments/garmentTypes';
-import type { ColourWord, Gender, GrammaticalNumber } from './labelLocale';
+import type { ColourWord, Gender, GeneralNoun, GrammaticalNumber } from './labelLocale';
 import { LABEL_LOCALES } from './labels';
 
 export interface TypeGrammar {
@@ -42,6 +42,11 @@ export function getTypeGrammar(type: GarmentType, language: Language): TypeGramm
     return { noun, gender, number };
 }
 
+function getGeneralGrammar(generalNoun: GeneralNoun, language: Language): TypeGrammar {
+    const [noun, gender, number] = LABEL_LOCALES[language].generalNouns[generalNoun];
+    return { noun, gender, number };
+}
+
 /** Returns the stem to which a German adjective ending is added: "rosafarben", "blau". */
 export function getGermanColourStem(colour: Colour): string {
     const [name, stem] = LABEL_LOCALES.de.colourWords[colour];
@@ -52,13 +57,11 @@ function inflectRomanceColour(word: ColourWord, { gender, number }: TypeGrammar)
     return word[(gender === 'feminine' ? 1 : 0) + (number === 'plural' ? 2 : 0)] ?? word[0];
 }
 
-/** Returns one or two colours as an adjective that agrees with `type`, without an article. */
-export function formatColourAdjective(
+function inflectColours(
     colours: readonly Colour[],
-    type: GarmentType,
+    grammar: TypeGrammar,
     language: Language,
 ): string {
-    const grammar = getTypeGrammar(type, language);
     const { colourWords } = LABEL_LOCALES[language];
     const namedColours = colours.slice(0, 2);
     if (language === 'de') {
@@ -77,6 +80,15 @@ export function formatColourAdjective(
         .map((colour) => colourWords[colour])
         .map((word) => (isInvariable ? word[0] : inflectRomanceColour(word, grammar)))
         .join(` ${CONJUNCTIONS[language]} `);
+}
+
+/** Returns one or two colours as an adjective that agrees with `type`, without an article. */
+export function formatColourAdjective(
+    colours: readonly Colour[],
+    type: GarmentType,
+    language: Language,
+): string {
+    return inflectColours(colours, getTypeGrammar(type, language), language);
 }
 
 /** Returns the pattern if there is one, else a material worth naming, else an empty string. */
@@ -99,8 +111,12 @@ function formatDetail({ type, material, pattern }: NamedAttributes, language: La
     return language === 'en' ? name : `${MATERIAL_PREPOSITIONS[language]} ${name}`;
 }
 
-/** Builds a name such as "Navy wool blazer" or "Chemise blanche en lin". */
-export function suggestGarmentName(attributes: NamedAttributes, language: Language): string {
+/** Builds a name such as "Navy wool blazer". `generalNoun` replaces the noun of the type. */
+export function suggestGarmentName(
+    attributes: NamedAttributes,
+    language: Language,
+    generalNoun: GeneralNoun | null = null,
+): string {
     const { type, material, pattern } = attributes;
     const isPatterned = pattern !== null && pattern !== 'solid';
     const isDenim = type === 'jeans' || material === 'denim';
@@ -108,8 +124,12 @@ export function suggestGarmentName(attributes: NamedAttributes, language: Langua
         .slice(0, isPatterned ? 2 : 1)
         .map((colour) => (colour === 'denim' && isDenim ? 'blue' : colour));
 
-    const { noun } = getTypeGrammar(type, language);
-    const adjective = formatColourAdjective(colours, type, language);
+    const grammar =
+        generalNoun === null
+            ? getTypeGrammar(type, language)
+            : getGeneralGrammar(generalNoun, language);
+    const { noun } = grammar;
+    const adjective = inflectColours(colours, grammar, language);
     const detail = formatDetail(attributes, language);
     const wordOrders: Record<Language, string[]> = {
         en: [adjective, detail, noun],

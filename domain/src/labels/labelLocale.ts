@@ -17,6 +17,9 @@ export type GrammaticalNumber = 'singular' | 'plural';
 /** Spelled as in the middle of a sentence. */
 type Noun = readonly [text: string, gender: Gender, number: GrammaticalNumber];
 
+/** A noun that states no type: that of a category, or `piece`, which fits any garment. */
+export type GeneralNoun = 'top' | 'bottom' | 'outer' | 'shoes' | 'piece';
+
 /** A colour's name, followed by the adjective forms that differ from it. */
 export type ColourWord =
     | readonly [name: string]
@@ -25,6 +28,7 @@ export type ColourWord =
 
 export interface LabelLocale {
     typeNouns: Record<GarmentType, Noun>;
+    generalNouns: Record<GeneralNoun, Noun>;
     colourWords: Record<Colour, ColourWord>;
     /** As used in a garment's name. They do not inflect. */
     patternPhrases: Record<Exclude<Pattern, 'solid'>, string>;

@@ -10,7 +10,10 @@ import { FR_LABELS } from './locales/fr';
 import { IT_LABELS } from './locales/it';
 
 /** Display strings by id, each with a capital first letter. */
-export interface Labels extends Omit<LabelLocale, 'typeNouns' | 'colourWords' | 'patternPhrases'> {
+export interface Labels extends Omit<
+    LabelLocale,
+    'typeNouns' | 'generalNouns' | 'colourWords' | 'patternPhrases'
+> {
     types: Record<GarmentType, string>;
     colours: Record<Colour, string>;
 }

@@ -1,8 +1,8 @@
 import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import { buildAnalysis } from '../../../dev/testing/factories/wardrobeFactories';
 import type { Garment } from '../garments/garment';
-import { createDraft } from './drafts';
-import { createEditChanges } from './garmentChanges';
+import type { GarmentType } from '../garments/garmentTypes';
+import { createDraft, getDraftFields } from './drafts';
 import {
     createFormValues,
     EMPTY_FORM_VALUES,
@@ -10,7 +10,6 @@ import {
     resolveFields,
     type GarmentFormValues,
 } from './garmentForm';
-import { createPhoto } from './photoEdits';
 
 const analysisValues = getAnalysisValues(buildAnalysis());
 
@@ -20,20 +19,6 @@ function resolveForm(values: Partial<GarmentFormValues>) {
 
 function typeName(typedName: string): Partial<GarmentFormValues> {
     return { typedName, isNameEdited: true };
-}
-
-function editGarment(
-    garment: Garment,
-    edits: Partial<GarmentFormValues>,
-    siblingIds: string[] = [],
-) {
-    const photos = ['front', 'back'].map((id) => createPhoto(id, garment.id, 1));
-    const initialValues = createFormValues({ ...garment, coverPhotoId: 'front' }, photos, 'en');
-    const chosen = { ...initialValues.chosen, ...edits.chosen };
-    return createEditChanges(
-        { garmentId: garment.id, initialValues, values: { ...initialValues, ...edits, chosen } },
-        { garment, siblingIds, language: 'en', now: 9 },
-    ).map(({ id, fields }) => [id, fields]);
 }
 
 describe('resolveFields', () => {
@@ -104,49 +89,62 @@ describe('resolveFields', () => {
     });
 });
 
-describe('createEditChanges', () => {
-    it('writes nothing for an untouched form', () => {
-        expect(editGarment(buildGarment({ name: 'Wool shirt', price: 49.9 }), {})).toEqual([]);
+describe('the name of a piece whose type is an estimate', () => {
+    function buildUnsureAnalysis(...typeCandidates: [GarmentType, ...GarmentType[]]) {
+        const estimatedFields: Garment['estimatedFields'] = ['type', 'material'];
+        return buildAnalysis({ type: typeCandidates[0], typeCandidates, estimatedFields });
+    }
+
+    const shoeAnalysis = buildUnsureAnalysis('boots', 'loafers', 'bag');
+    const shoeValues = getAnalysisValues(shoeAnalysis);
+
+    it('states only the category that the likeliest types share', () => {
+        expect(resolveForm(shoeValues).name).toBe('Burgundy shoes');
     });
 
-    it('writes only the changed fields', () => {
-        const garment = buildGarment();
+    it('states no category where the likeliest types differ in it', () => {
+        const values = getAnalysisValues(buildUnsureAnalysis('skirt', 'tankTop', 'shorts'));
 
-        expect(editGarment(garment, { priceText: '49,90' })).toEqual([
-            [garment.id, { price: 49.9 }],
-        ]);
+        expect(resolveForm(values).name).toBe('Burgundy piece');
     });
 
-    it('keeps a warmth that the user set when the type changes', () => {
-        const garment = buildGarment({ warmth: 5 });
-        const [[, fields]] = editGarment(garment, { chosen: { type: 'jeans' } }) as [
-            [string, object],
-        ];
+    it('states the type once the user confirms it', () => {
+        expect(resolveForm({ ...shoeValues, chosen: { type: 'boots' } }).name).toBe(
+            'Burgundy boots',
+        );
+    });
 
-        expect(fields).toEqual({
-            type: 'jeans',
-            category: 'bottom',
-            formality: 2,
-            wearsPerWash: 6,
+    it('does not change the type when the user adds to it', () => {
+        expect(
+            resolveForm({ ...shoeValues, ...typeName('Burgundy shoes from Rome') }),
+        ).toMatchObject({
+            type: 'boots',
+            estimatedFields: expect.arrayContaining(['type']),
         });
     });
 
-    it('makes the next photo the cover when the cover is removed', () => {
-        const garment = buildGarment();
-
-        expect(editGarment(garment, { photos: [createPhoto('back', garment.id, 1)] })).toEqual([
-            [garment.id, { coverPhotoId: 'back' }],
-            ['front', { deletedAt: 9 }],
-        ]);
+    it('sets the type when the user types one', () => {
+        expect(resolveForm({ ...shoeValues, ...typeName('running shoes') }).type).toBe(
+            'runningShoes',
+        );
     });
 
-    it('gives the other pieces of a batch the attributes but not the cover', () => {
-        const garment = buildGarment({ type: 'socks' });
-        const edits = { chosen: { material: 'wool' }, coverPhotoId: 'back' } as const;
+    it('is general in an imported draft too', () => {
+        expect(getDraftFields(shoeAnalysis, 'en').name).toBe('Burgundy shoes');
+    });
 
-        expect(editGarment(garment, edits, ['sibling'])).toEqual([
-            [garment.id, { material: 'wool', coverPhotoId: 'back' }],
-            ['sibling', { material: 'wool' }],
-        ]);
+    it.each([
+        ['Burgundy shoes', 'Burgundy loafers'],
+        ['Burgundy piece', 'Burgundy loafers'],
+        ['Burgundy boots', 'Burgundy loafers'],
+        ['Dancing shoes', 'Dancing shoes'],
+    ])('opens as "%s" and is "%s" once the user picks loafers', (name, expected) => {
+        const garment = buildGarment({ ...getDraftFields(shoeAnalysis, 'en'), name });
+        const values = createFormValues(garment, [], 'en');
+
+        expect(resolveForm(values).name).toBe(name);
+        expect(resolveForm({ ...values, chosen: { ...values.chosen, type: 'loafers' } }).name).toBe(
+            expected,
+        );
     });
 });

@@ -16,9 +16,16 @@ import {
     type GarmentType,
     type TypeDefaults,
 } from '../garments/garmentTypes';
+import type { GeneralNoun } from '../labels/labelLocale';
 import type { GarmentPhoto } from '../photos/garmentPhoto';
 import { parseGarmentName } from '../requests/parseGarmentName';
-import { isBlankDraft, suggestFactualName } from './drafts';
+import { isBlankDraft } from './drafts';
+import {
+    chooseGeneralNoun,
+    findNameSuggestion,
+    isCategoryName,
+    suggestFactualName,
+} from './factualName';
 import { parsePrice } from './price';
 
 /** Fields that follow the type until the user sets them. */
@@ -42,6 +49,8 @@ const formValuesSchema = z.object({
     /** Null while the name follows the attributes. */
     typedName: garmentSchema.shape.name.nullable(),
     isNameEdited: z.boolean(),
+    /** The noun of the suggested name while the type is an estimate. */
+    generalNoun: z.custom<GeneralNoun>().nullable(),
     priceText: z.string().refine((text) => parsePrice(text) !== undefined),
     chosen: z.custom<Partial<Attributes>>(),
     analysed: z.custom<Partial<Attributes>>(),
@@ -62,6 +71,7 @@ export function createGarmentFormSchema(language: Language): typeof formValuesSc
 export const EMPTY_FORM_VALUES: GarmentFormValues = {
     typedName: null,
     isNameEdited: false,
+    generalNoun: null,
     priceText: '',
     chosen: {},
     analysed: {},
@@ -107,10 +117,12 @@ export function createFormValues(
         (field) => !isDraft && hasValue(garment[field]) && !estimatedFields.includes(field),
     );
     const changedDetails = DETAIL_FIELDS.filter((field) => garment[field] !== defaults[field]);
+    const suggestion = findNameSuggestion(garment, language);
     const decimalSeparator = language === 'en' ? '.' : ',';
     return {
         ...values,
-        typedName: name === suggestFactualName(garment, language) ? null : name,
+        typedName: suggestion ? null : name,
+        generalNoun: suggestion?.generalNoun ?? null,
         priceText: price?.toFixed(2).replace('.', decimalSeparator) ?? '',
         chosen: pickAttributes(garment, [...confirmedFields, ...changedDetails]),
         analysed: pickAttributes(garment, ANALYSED_FIELDS),
@@ -120,21 +132,30 @@ export function createFormValues(
 
 export function getAnalysisValues(
     analysis: GarmentAnalysis,
-): Pick<GarmentFormValues, 'analysed' | 'estimatedFields' | 'typeCandidates'> {
+): Pick<GarmentFormValues, 'analysed' | 'estimatedFields' | 'typeCandidates' | 'generalNoun'> {
     const { estimatedFields, typeCandidates } = analysis;
-    return { analysed: pickAttributes(analysis, ANALYSED_FIELDS), estimatedFields, typeCandidates };
+    return {
+        analysed: pickAttributes(analysis, ANALYSED_FIELDS),
+        estimatedFields,
+        typeCandidates,
+        generalNoun: chooseGeneralNoun(typeCandidates),
+    };
 }
 
 /** Leaves out what merely repeats the analysis, as an edit of the suggested name does. */
 function getNamedAttributes(values: GarmentFormValues, language: Language): Partial<Attributes> {
-    if (!values.isNameEdited || values.typedName === null) {
+    const { isNameEdited, typedName, analysed } = values;
+    if (!isNameEdited || typedName === null) {
         return {};
     }
-    const { colours, ...named } = parseGarmentName(values.typedName, language);
+    const { colours, ...named } = parseGarmentName(typedName, language);
+    if (analysed.type !== undefined && isCategoryName(typedName, analysed.type, language)) {
+        named.type = null;
+    }
     const fields = (['type', 'material', 'pattern', 'fit'] as const).filter(
-        (field) => named[field] !== null && named[field] !== values.analysed[field],
+        (field) => named[field] !== null && named[field] !== analysed[field],
     );
-    const hasNewColour = colours.some((colour) => !values.analysed.colours?.includes(colour));
+    const hasNewColour = colours.some((colour) => !analysed.colours?.includes(colour));
     return { ...pickAttributes(named, fields), ...(hasNewColour && { colours }) };
 }
 
@@ -168,7 +189,13 @@ export function resolveFields(values: GarmentFormValues, language: Language): Re
     const type: GarmentType | null = attributes.type;
     const estimatedFields = values.estimatedFields.filter((field) => !(field in entered));
     const suggestedName =
-        type === null ? '' : suggestFactualName({ ...attributes, type, estimatedFields }, language);
+        type === null
+            ? ''
+            : suggestFactualName(
+                  { ...attributes, type, estimatedFields },
+                  values.generalNoun,
+                  language,
+              );
     return {
         ...getTypeDefaults(type ?? 'tShirt'),
         ...attributes,

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
-import { photoTransformSchema } from '../photos/garmentPhoto';
-import { isIdentityTransform, clampTransform } from './photoEdits';
+import { IDENTITY_TRANSFORM, photoTransformSchema } from '../photos/garmentPhoto';
+import {
+    clampTransform,
+    getTileTransform,
+    isIdentityTransform,
+    TILE_ASPECT_RATIO,
+} from './photoEdits';
 
 describe('clampTransform', () => {
     it('turns any gesture into a transform that can be stored', () => {
@@ -19,5 +24,26 @@ describe('clampTransform', () => {
         const transform = clampTransform({ x: 0, y: 0, scale: 1.1 - 0.1, rotation: -360 });
 
         expect(isIdentityTransform(transform)).toBe(true);
+    });
+});
+
+describe('getTileTransform', () => {
+    const landscapePhoto = { format: 'jpeg', aspectRatio: 2 * TILE_ASPECT_RATIO } as const;
+
+    it('zooms out until a landscape photo fits the tile', () => {
+        expect(getTileTransform(IDENTITY_TRANSFORM, landscapePhoto).scale).toBe(0.5);
+    });
+
+    it('keeps a transform that the user set', () => {
+        const transform = { ...IDENTITY_TRANSFORM, x: 0.2 };
+
+        expect(getTileTransform(transform, landscapePhoto)).toBe(transform);
+    });
+
+    it.each([
+        ['a portrait photo', { format: 'jpeg', aspectRatio: 0.75 }],
+        ['a wide cut-out', { format: 'webp', aspectRatio: 2 }],
+    ] as const)('does not zoom %s', (_name, image) => {
+        expect(getTileTransform(IDENTITY_TRANSFORM, image)).toEqual(IDENTITY_TRANSFORM);
     });
 });

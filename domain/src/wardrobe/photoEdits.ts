@@ -1,9 +1,18 @@
 import type { Cutout } from '../contracts/vision';
 import { clampValue } from '../core/numbers';
 import { IDENTITY_TRANSFORM, type GarmentPhoto, type PhotoTransform } from '../photos/garmentPhoto';
+import type { ImageFormat } from '../photos/imageFile';
 
 const MIN_PHOTO_SCALE = 0.4;
 const MAX_PHOTO_SCALE = 4;
+
+/** Width divided by height. Transforms are made and drawn in a frame of this shape. */
+export const TILE_ASPECT_RATIO = 0.82;
+
+interface StoredImage {
+    format: ImageFormat;
+    aspectRatio: number;
+}
 
 export function createPhoto(id: string, garmentId: string, createdAt: number): GarmentPhoto {
     return {
@@ -16,6 +25,16 @@ export function createPhoto(id: string, garmentId: string, createdAt: number): G
         bgRemoved: false,
         transform: IDENTITY_TRANSFORM,
     };
+}
+
+export function moveCoverFirst(
+    photos: readonly GarmentPhoto[],
+    coverPhotoId: string | null,
+): GarmentPhoto[] {
+    return [
+        ...photos.filter(({ id }) => id === coverPhotoId),
+        ...photos.filter(({ id }) => id !== coverPhotoId),
+    ];
 }
 
 /** The media key of the cut-out or of the original, whose key is the photo's id. */
@@ -46,4 +65,18 @@ export function clampTransform({ x, y, scale, rotation }: PhotoTransform): Photo
         scale: clampedScale,
         rotation: ((Math.round(rotation) % 360) + 360) % 360,
     };
+}
+
+/**
+ * The transform that a tile draws while the user has set none. A photo with its background covers
+ * the tile, except a landscape one, which is zoomed out: the crop would cut off most of the garment.
+ */
+export function getDefaultTransform({ format, aspectRatio }: StoredImage): PhotoTransform {
+    return format === 'jpeg' && aspectRatio > 1
+        ? clampTransform({ ...IDENTITY_TRANSFORM, scale: TILE_ASPECT_RATIO / aspectRatio })
+        : IDENTITY_TRANSFORM;
+}
+
+export function getTileTransform(transform: PhotoTransform, image: StoredImage): PhotoTransform {
+    return isIdentityTransform(transform) ? getDefaultTransform(image) : transform;
 }

@@ -13,7 +13,7 @@ import { commitChanges } from '../sync/syncThunks';
 import { assertWardrobeCapacity } from '../wardrobe/wardrobeThunks';
 import { analysePhotos, removeBackground, saveCutouts } from './analysisThunks';
 import { storePhoto } from './photoFileThunks';
-import { selectImportProgress, selectNextImportItem } from './photosSelectors';
+import { selectImportProgress, selectNextImportItem } from './importSelectors';
 import { importCleared, importItemChanged, importStarted, type ImportItem } from './photosSlice';
 
 /** After this many failures, other than a lost connection, a photo is left to fill in by hand. */

@@ -22,6 +22,7 @@ export const photosCatalogue = defineCatalogue({
         analysis: {
             start: 'Analyse',
             pending: 'Analysing…',
+            offline: 'You’re offline. Fill it in by hand, or analyse it when you reconnect.',
             complete: 'Filled in from your photos.',
             cost_one: 'Uses {{count}} photo analysis · {{remainingCount}} left',
             cost_other: 'Uses {{count}} photo analyses · {{remainingCount}} left',
@@ -112,6 +113,8 @@ export const photosCatalogue = defineCatalogue({
         analysis: {
             start: 'Analyser',
             pending: 'Analyse…',
+            offline:
+                'Vous êtes hors ligne. Remplissez la fiche vous-même, ou lancez l’analyse à la reconnexion.',
             complete: 'Rempli d’après vos photos.',
             cost_one: 'Utilise {{count}} analyse · il en reste {{remainingCount}}',
             cost_other: 'Utilise {{count}} analyses · il en reste {{remainingCount}}',
@@ -201,6 +204,7 @@ export const photosCatalogue = defineCatalogue({
         analysis: {
             start: 'Analizar',
             pending: 'Analizando…',
+            offline: 'No tienes conexión. Rellénala a mano o analízala cuando la recuperes.',
             complete: 'Rellenado a partir de tus fotos.',
             cost_one: 'Usa {{count}} análisis · disponibles: {{remainingCount}}',
             cost_other: 'Usa {{count}} análisis · disponibles: {{remainingCount}}',
@@ -286,6 +290,8 @@ export const photosCatalogue = defineCatalogue({
         analysis: {
             start: 'Analysieren',
             pending: 'Wird analysiert …',
+            offline:
+                'Du bist offline. Fülle es selbst aus oder analysiere es, sobald du online bist.',
             complete: 'Aus deinen Fotos ausgefüllt.',
             cost_one: 'Kostet {{count}} Fotoanalyse · {{remainingCount}} übrig',
             cost_other: 'Kostet {{count}} Fotoanalysen · {{remainingCount}} übrig',
@@ -373,6 +379,7 @@ export const photosCatalogue = defineCatalogue({
         analysis: {
             start: 'Analizza',
             pending: 'Analisi in corso…',
+            offline: 'Sei offline. Compila a mano, oppure avvia l’analisi quando torni online.',
             complete: 'Compilato dalle tue foto.',
             cost_one: 'Usa {{count}} analisi · disponibili: {{remainingCount}}',
             cost_other: 'Usa {{count}} analisi · disponibili: {{remainingCount}}',

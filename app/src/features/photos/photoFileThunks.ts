@@ -115,14 +115,16 @@ export function removeImages(keys: string[]): AppThunk<Promise<void>> {
 export function trimCache(): AppThunk<Promise<void>> {
     return async (dispatch, getState, { services }) => {
         const photosById = selectDocumentsById(getState(), 'garmentPhotos');
-        let cacheByteCount = 0;
-        const excessImages = selectImages(getState())
+        const cachedImages = selectImages(getState())
             .filter(({ photoId, byteCount }) => byteCount && photosById[photoId]?.remoteKey)
-            .sort((first, second) => second.storedAt - first.storedAt)
-            .filter(({ byteCount }) => (cacheByteCount += byteCount ?? 0) > MAX_CACHE_BYTE_COUNT);
-        for (const image of excessImages) {
-            dispatch(imagesChanged({ keys: [image.key], fields: { byteCount: null } }));
-            await services.fileStorage.removeFile(getFullSizeName(image));
+            .sort((first, second) => second.storedAt - first.storedAt);
+        let cacheByteCount = 0;
+        for (const image of cachedImages) {
+            cacheByteCount += image.byteCount ?? 0;
+            if (cacheByteCount > MAX_CACHE_BYTE_COUNT) {
+                dispatch(imagesChanged({ keys: [image.key], fields: { byteCount: null } }));
+                await services.fileStorage.removeFile(getFullSizeName(image));
+            }
         }
     };
 }

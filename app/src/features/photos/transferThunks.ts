@@ -1,5 +1,4 @@
 import { AppError, getErrorReason } from '@lapel/domain/core/errors';
-import { getCutoutKey } from '@lapel/domain/photos/garmentPhoto';
 import { updateDocument } from '@lapel/domain/sync/change';
 import pLimit from 'p-limit';
 
@@ -9,20 +8,15 @@ import { createId } from '../../store/createId';
 import type { AppThunk, ThunkContext } from '../../store/types';
 import { selectCanReachServer } from '../auth/sessionSelectors';
 import { selectDocument, selectProfile } from '../sync/syncSelectors';
-import { commitChanges, requestSync, syncConsent, syncNow } from '../sync/syncThunks';
+import { commitChanges, requestSync, syncConsent } from '../sync/syncThunks';
 import {
     discardUnsavedPhotos,
     getFullSizeName,
-    removeImages,
     storeImage,
     storePhoto,
     trimCache,
 } from './photoFileThunks';
-import {
-    selectDeviceOnlyPhotos,
-    selectPhotoDeletions,
-    type PhotoDeletion,
-} from './photosSelectors';
+import { selectDeviceOnlyPhotos } from './photosSelectors';
 import { imagesChanged } from './photosSlice';
 
 const DOWNLOAD_CONCURRENCY = 4;
@@ -149,48 +143,6 @@ export function withTemporaryUpload<Result>(
             return await action(photoId);
         } finally {
             dispatch(discardUnsavedPhotos([photoId], 0));
-        }
-    };
-}
-
-function deletePhotoData({ photoId, photo }: PhotoDeletion): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { services }) => {
-        const keys = [photoId, getCutoutKey(photoId)];
-        const { images } = getState().photos;
-        const isOnServer =
-            photo?.remoteKey ||
-            keys.some((key) => (images[key]?.uploadStatus ?? 'none') !== 'none');
-        if (isOnServer) {
-            await Promise.all(keys.map((key) => services.mediaStore.remove(key)));
-        }
-        if (photo !== undefined && (photo.deletedAt === null || photo.remoteKey !== null)) {
-            const fields = {
-                deletedAt: photo.deletedAt ?? services.clock.now(),
-                remoteKey: null,
-                bgRemovedKey: null,
-            };
-            dispatch(commitChanges([updateDocument('garmentPhotos', photoId, fields)]));
-        }
-        await dispatch(removeImages(keys));
-    };
-}
-
-/** Deletes the files and media documents of photos whose deletion can no longer be undone. */
-export function deleteExpiredPhotos(): AppThunk<Promise<void>> {
-    return async (dispatch, getState, { services }) => {
-        const findDeletion = (isSaved: boolean): PhotoDeletion | undefined =>
-            selectPhotoDeletions(getState()).find(
-                ({ dueAt, photo }) =>
-                    dueAt <= services.clock.now() && (photo !== undefined) === isSaved,
-            );
-        for (const isSaved of [false, true]) {
-            if (isSaved && findDeletion(isSaved)) {
-                // The server may refuse the deletion, or know of an Undo on another phone.
-                await dispatch(syncNow());
-            }
-            for (let next = findDeletion(isSaved); next; next = findDeletion(isSaved)) {
-                await dispatch(deletePhotoData(next));
-            }
         }
     };
 }

@@ -2,19 +2,17 @@ import { useEffect, useRef } from 'react';
 
 import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { createRetryScheduler, type RetryScheduler } from '../../store/retryScheduler';
 import type { RootState } from '../../store/rootReducer';
 import type { AppThunk } from '../../store/types';
 import { selectCanReachServer } from '../auth/sessionSelectors';
-import { createRetryScheduler, type RetryScheduler } from '../../store/retryScheduler';
 import { selectProfile } from '../sync/syncSelectors';
+import { deleteExpiredPhotos } from './deletionThunks';
+import { selectNextImportItem } from './importSelectors';
 import { processImportItems, storeImportItems } from './importThunks';
 import { reconcileFiles } from './photoFileThunks';
-import {
-    selectDeviceOnlyPhotoCount,
-    selectNextImportItem,
-    selectPhotoDeletions,
-} from './photosSelectors';
-import { deleteExpiredPhotos, uploadPendingPhotos } from './transferThunks';
+import { selectDeviceOnlyPhotoCount, selectPhotoDeletions } from './photosSelectors';
+import { uploadPendingPhotos } from './transferThunks';
 import { usePickRecovery } from './usePickRecovery';
 
 /**

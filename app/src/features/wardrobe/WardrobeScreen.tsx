@@ -13,6 +13,7 @@ import { IconButton } from '../../components/core/IconButton';
 import { Screen } from '../../components/core/Screen';
 import { StateView } from '../../components/core/StateView';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -23,6 +24,7 @@ import { CategoryChips } from './components/CategoryChips';
 import { DraftsCard } from './components/DraftsCard';
 import { ActiveFilters, FilterSheet } from './components/FilterSheet';
 import { LaundryStateSheet } from './components/LaundryStateSheet';
+import { NoMatchesView } from './components/NoMatchesView';
 import { SearchField } from './components/SearchField';
 import { WardrobeGrid } from './components/WardrobeGrid';
 import { useGarmentActions } from './useGarmentActions';
@@ -64,6 +66,7 @@ function FilledWardrobe({ garments, onAdd }: { garments: Garment[]; onAdd(): voi
     const { t } = useTranslation(['wardrobe', 'common']);
     const navigation = useNavigation();
     const language = useLanguage();
+    const isLargeText = useIsLargeText();
     const { deleteWithUndo, setStateWithUndo } = useGarmentActions();
     const { selectedIds, setSelectedIds, toggleId } = useSelection();
     const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -97,6 +100,10 @@ function FilledWardrobe({ garments, onAdd }: { garments: Garment[]; onAdd(): voi
         setSelectedIds(null);
     }
 
+    const counts = [
+        t('common:pieceCount', { count: garments.length }),
+        t('cleanCount', { count: countCleanPieces(garments) }),
+    ];
     const header = selection ? (
         <TabHeader
             title={t('selection.title')}
@@ -120,10 +127,7 @@ function FilledWardrobe({ garments, onAdd }: { garments: Garment[]; onAdd(): voi
     ) : (
         <TabHeader
             title={t('common:tabs.Wardrobe')}
-            subtitle={joinDetails([
-                t('common:pieceCount', { count: garments.length }),
-                t('cleanCount', { count: countCleanPieces(garments) }),
-            ])}
+            subtitle={isLargeText ? counts.join('\n') : joinDetails(counts)}
             trailing={
                 <>
                     <IconButton
@@ -191,17 +195,7 @@ function FilledWardrobe({ garments, onAdd }: { garments: Garment[]; onAdd(): voi
                 scrollKey={JSON.stringify([filter, sortOrder])}
                 onPress={selectedIds ? toggleGarment : openGarment}
                 onLongPress={toggleGarment}
-                emptyView={
-                    <StateView
-                        artwork="magnify"
-                        title={t('noMatches.title')}
-                        message={t('noMatches.message')}
-                        action={{
-                            label: t('noMatches.action'),
-                            onPress: () => setFilter(EMPTY_FILTER),
-                        }}
-                    />
-                }
+                emptyView={<NoMatchesView onClear={() => setFilter(EMPTY_FILTER)} />}
             />
             {openSheet === 'filter' && (
                 <FilterSheet
@@ -252,6 +246,6 @@ const styles = StyleSheet.create({
         paddingTop: SPACING.xs,
         paddingBottom: SPACING.sm,
     },
-    actions: { flexDirection: 'row', gap: SPACING.sm },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -113,7 +113,7 @@ export const wardrobeCatalogue = defineCatalogue({
         editor: {
             newTitle: 'New piece',
             editTitle: 'Edit piece',
-            namePlaceholder: 'Try “navy wool blazer”',
+            nameHint: 'Type “navy wool blazer” to fill in the rest.',
             notSet: 'Add',
             typeRequired: 'Choose what kind of piece this is.',
             typeUnsure: 'Not sure. Which is it?',
@@ -157,6 +157,7 @@ export const wardrobeCatalogue = defineCatalogue({
             remaining_other: '{{count}} to review',
             hint: 'Tap a piece to change it. Check those with a badge.',
             pendingHint: 'You can leave this screen. The import carries on while Lapel is open.',
+            awaitingAnalysis: 'Lapel fills this in once it has analysed the photo.',
             untitled: 'New piece',
             pending: 'Waiting',
             blank: 'Fill in',
@@ -286,7 +287,7 @@ export const wardrobeCatalogue = defineCatalogue({
         editor: {
             newTitle: 'Nouvelle pièce',
             editTitle: 'Modifier la pièce',
-            namePlaceholder: 'Essayez « blazer marine en laine »',
+            nameHint: 'Tapez « blazer marine en laine » pour remplir le reste.',
             notSet: 'Ajouter',
             typeRequired: 'Choisissez le type de cette pièce.',
             typeUnsure: 'Un doute : de quoi s’agit-il ?',
@@ -331,6 +332,7 @@ export const wardrobeCatalogue = defineCatalogue({
             hint: 'Touchez une pièce pour la modifier. Celles qui ont un badge sont à vérifier.',
             pendingHint:
                 'Vous pouvez quitter cet écran. L’import continue tant que Lapel est ouvert.',
+            awaitingAnalysis: 'Lapel remplira cette fiche après l’analyse de la photo.',
             untitled: 'Nouvelle pièce',
             pending: 'En attente',
             blank: 'À remplir',
@@ -460,7 +462,7 @@ export const wardrobeCatalogue = defineCatalogue({
         editor: {
             newTitle: 'Nueva prenda',
             editTitle: 'Editar prenda',
-            namePlaceholder: 'Prueba «americana azul de lana»',
+            nameHint: 'Escribe «americana azul de lana» para rellenar el resto.',
             notSet: 'Añadir',
             typeRequired: 'Elige qué tipo de prenda es.',
             typeUnsure: 'No está claro. ¿Qué es?',
@@ -505,6 +507,7 @@ export const wardrobeCatalogue = defineCatalogue({
             hint: 'Toca una prenda para cambiarla. Revisa las que llevan etiqueta.',
             pendingHint:
                 'Puedes salir de esta pantalla. La importación sigue mientras Lapel esté abierta.',
+            awaitingAnalysis: 'Lapel la rellenará cuando haya analizado la foto.',
             untitled: 'Nueva prenda',
             pending: 'En espera',
             blank: 'Rellenar',
@@ -635,7 +638,7 @@ export const wardrobeCatalogue = defineCatalogue({
         editor: {
             newTitle: 'Neues Teil',
             editTitle: 'Teil bearbeiten',
-            namePlaceholder: 'Z. B. „blauer Blazer aus Wolle“',
+            nameHint: 'Tippe „blauer Blazer aus Wolle“, um den Rest auszufüllen.',
             notSet: 'Hinzufügen',
             typeRequired: 'Wähle, was für ein Teil das ist.',
             typeUnsure: 'Nicht sicher. Was ist es?',
@@ -680,6 +683,7 @@ export const wardrobeCatalogue = defineCatalogue({
             hint: 'Tippe auf ein Teil, um es zu ändern. Markierte brauchen einen Blick.',
             pendingHint:
                 'Du kannst diese Ansicht verlassen. Der Import läuft weiter, solange Lapel offen ist.',
+            awaitingAnalysis: 'Lapel füllt das aus, sobald das Foto analysiert ist.',
             untitled: 'Neues Teil',
             pending: 'Wartet',
             blank: 'Ausfüllen',
@@ -809,7 +813,7 @@ export const wardrobeCatalogue = defineCatalogue({
         editor: {
             newTitle: 'Nuovo capo',
             editTitle: 'Modifica capo',
-            namePlaceholder: 'Prova «blazer blu in lana»',
+            nameHint: 'Scrivi «blazer blu in lana» per compilare il resto.',
             notSet: 'Aggiungi',
             typeRequired: 'Scegli che tipo di capo è.',
             typeUnsure: 'Non è chiaro. Che cos’è?',
@@ -853,6 +857,7 @@ export const wardrobeCatalogue = defineCatalogue({
             remaining_other: '{{count}} da rivedere',
             hint: 'Tocca un capo per modificarlo. Controlla quelli contrassegnati.',
             pendingHint: 'Puoi uscire da qui. L’importazione continua finché Lapel è aperta.',
+            awaitingAnalysis: 'Lapel compilerà la scheda dopo aver analizzato la foto.',
             untitled: 'Nuovo capo',
             pending: 'In attesa',
             blank: 'Compila',

@@ -58,6 +58,13 @@ export const EN_LABELS: LabelLocale = {
         pyjamas: ['pyjamas', 'neuter', 'plural'],
         swimwear: ['swimwear', 'neuter', 'singular'],
     },
+    generalNouns: {
+        top: ['top', 'neuter', 'singular'],
+        bottom: ['bottoms', 'neuter', 'plural'],
+        outer: ['outerwear', 'neuter', 'singular'],
+        shoes: ['shoes', 'neuter', 'plural'],
+        piece: ['piece', 'neuter', 'singular'],
+    },
     colourWords: {
         black: ['black'],
         white: ['white'],

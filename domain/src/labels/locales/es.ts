@@ -58,6 +58,13 @@ export const ES_LABELS: LabelLocale = {
         pyjamas: ['pijama', 'masculine', 'singular'],
         swimwear: ['bañador', 'masculine', 'singular'],
     },
+    generalNouns: {
+        top: ['parte de arriba', 'feminine', 'singular'],
+        bottom: ['parte de abajo', 'feminine', 'singular'],
+        outer: ['prenda de abrigo', 'feminine', 'singular'],
+        shoes: ['calzado', 'masculine', 'singular'],
+        piece: ['prenda', 'feminine', 'singular'],
+    },
     colourWords: {
         black: ['negro', 'negra', 'negros', 'negras'],
         white: ['blanco', 'blanca', 'blancos', 'blancas'],

@@ -58,6 +58,13 @@ export const FR_LABELS: LabelLocale = {
         pyjamas: ['pyjama', 'masculine', 'singular'],
         swimwear: ['maillot de bain', 'masculine', 'singular'],
     },
+    generalNouns: {
+        top: ['haut', 'masculine', 'singular'],
+        bottom: ['bas', 'masculine', 'singular'],
+        outer: ['vêtement d’extérieur', 'masculine', 'singular'],
+        shoes: ['chaussures', 'feminine', 'plural'],
+        piece: ['pièce', 'feminine', 'singular'],
+    },
     colourWords: {
         black: ['noir', 'noire', 'noirs', 'noires'],
         white: ['blanc', 'blanche', 'blancs', 'blanches'],

@@ -58,6 +58,13 @@ export const IT_LABELS: LabelLocale = {
         pyjamas: ['pigiama', 'masculine', 'singular'],
         swimwear: ['costume da bagno', 'masculine', 'singular'],
     },
+    generalNouns: {
+        top: ['top', 'masculine', 'singular'],
+        bottom: ['capo inferiore', 'masculine', 'singular'],
+        outer: ['capospalla', 'masculine', 'singular'],
+        shoes: ['scarpe', 'feminine', 'plural'],
+        piece: ['capo', 'masculine', 'singular'],
+    },
     colourWords: {
         black: ['nero', 'nera', 'neri', 'nere'],
         white: ['bianco', 'bianca', 'bianchi', 'bianche'],

@@ -8,7 +8,7 @@ import { ProgressBar } from '../../../components/core/ProgressBar';
 import { Text } from '../../../components/core/Text';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
-import { selectImportProgress } from '../photosSelectors';
+import { selectImportProgress } from '../importSelectors';
 import { importFailuresDismissed } from '../photosSlice';
 
 /** Renders nothing unless an import is running. */

@@ -3,13 +3,19 @@ import {
     type GarmentPhoto,
     type PhotoTransform,
 } from '@lapel/domain/photos/garmentPhoto';
-import { clampTransform } from '@lapel/domain/wardrobe/photoEdits';
+import {
+    clampTransform,
+    getDefaultTransform,
+    isIdentityTransform,
+    TILE_ASPECT_RATIO,
+} from '@lapel/domain/wardrobe/photoEdits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { shallowEqual } from 'react-redux';
 
 import { Button } from '../../../components/core/Button';
 import { StackHeader } from '../../../components/core/Header';
@@ -19,7 +25,7 @@ import { Text } from '../../../components/core/Text';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import { useLocalImage } from '../useLocalImage';
-import { PhotoImage, TILE_ASPECT_RATIO } from './PhotoImage';
+import { PhotoImage } from './PhotoImage';
 
 /** Each button adds its `step` to one field of the transform. */
 const BUTTON_ROWS = [
@@ -48,7 +54,10 @@ export function PhotoAdjuster({ photo, onClose }: PhotoAdjusterProps): ReactElem
     const { t } = useTranslation(['photos', 'common']);
     const colours = useColours();
     const image = useLocalImage(photo, true);
-    const transform = useSharedValue(photo.transform);
+    const defaultTransform = image ? getDefaultTransform(image) : IDENTITY_TRANSFORM;
+    const transform = useSharedValue(
+        isIdentityTransform(photo.transform) ? defaultTransform : photo.transform,
+    );
     const [width, setWidth] = useState(0);
     const height = width / TILE_ASPECT_RATIO;
 
@@ -105,7 +114,12 @@ export function PhotoAdjuster({ photo, onClose }: PhotoAdjusterProps): ReactElem
             ],
         };
     });
-    const closeAdjuster = (): void => onClose(clampTransform(transform.get()));
+
+    function closeAdjuster(): void {
+        const result = clampTransform(transform.get());
+        // The default is stored as the identity, since that of the cut-out is a different one.
+        onClose(shallowEqual(result, defaultTransform) ? IDENTITY_TRANSFORM : result);
+    }
 
     return (
         <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={closeAdjuster}>
@@ -120,7 +134,7 @@ export function PhotoAdjuster({ photo, onClose }: PhotoAdjusterProps): ReactElem
                                 <IconButton
                                     icon="restore"
                                     label={t('adjust.reset')}
-                                    onPress={() => transform.set(IDENTITY_TRANSFORM)}
+                                    onPress={() => transform.set(defaultTransform)}
                                 />
                             }
                         />

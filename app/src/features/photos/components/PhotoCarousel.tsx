@@ -1,4 +1,9 @@
 import type { GarmentPhoto } from '@lapel/domain/photos/garmentPhoto';
+import {
+    getTileTransform,
+    isIdentityTransform,
+    TILE_ASPECT_RATIO,
+} from '@lapel/domain/wardrobe/photoEdits';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -8,26 +13,43 @@ import { Touchable } from '../../../components/core/Touchable';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import { useLocalImage } from '../useLocalImage';
-import { PhotoImage, TILE_ASPECT_RATIO, TILE_INSET_STYLE } from './PhotoImage';
+import { hasTransparency, PhotoImage, TILE_INSET_STYLE } from './PhotoImage';
 
-interface PhotoFrameProps {
+interface PhotoViewProps {
     photo: GarmentPhoto | undefined;
     /** Drawn while this phone has no image of `photo`. */
     fallback: ReactNode;
-    isLarge?: boolean;
 }
 
-/** A photo framed exactly as its tile frames it. It is as high as its parent. */
-function PhotoFrame({ photo, fallback, isLarge }: PhotoFrameProps): ReactElement {
-    const image = useLocalImage(photo, isLarge);
+/** A page of the carousel: the whole photo, or its tile's view of it once the user has adjusted it. */
+function PhotoPage({ photo, fallback }: PhotoViewProps): ReactElement {
+    const image = useLocalImage(photo, true);
+    if (photo === undefined || image === undefined) {
+        return <View style={TILE_INSET_STYLE}>{fallback}</View>;
+    }
+    const { transform } = photo;
+    const isAdjusted = !isIdentityTransform(transform);
+    if (hasTransparency(image) && !isAdjusted) {
+        return <PhotoImage image={image} transform={transform} isInset isLarge />;
+    }
     return (
-        <View style={styles.frame}>
-            {photo && image ? (
-                <PhotoImage image={image} transform={photo.transform} isInset isLarge={isLarge} />
-            ) : (
-                <View style={TILE_INSET_STYLE}>{fallback}</View>
-            )}
+        <View
+            style={[
+                styles.frame,
+                { aspectRatio: isAdjusted ? TILE_ASPECT_RATIO : image.aspectRatio },
+            ]}
+        >
+            <PhotoImage image={image} transform={transform} isLarge />
         </View>
+    );
+}
+
+function PhotoThumbnail({ photo, fallback }: PhotoViewProps): ReactElement {
+    const image = useLocalImage(photo);
+    return photo && image ? (
+        <PhotoImage image={image} transform={getTileTransform(photo.transform, image)} isInset />
+    ) : (
+        <View style={TILE_INSET_STYLE}>{fallback}</View>
     );
 }
 
@@ -81,13 +103,13 @@ export function PhotoCarousel({
                     onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.x)}
                 >
                     {photos.map((photo) => (
-                        <View key={photo.id} style={{ width, height }}>
-                            <PhotoFrame photo={photo} fallback={fallback} isLarge />
+                        <View key={photo.id} style={[styles.page, { width, height }]}>
+                            <PhotoPage photo={photo} fallback={fallback} />
                         </View>
                     ))}
                 </ScrollView>
             ) : (
-                <PhotoFrame photo={photos[index]} fallback={fallback} isLarge />
+                <PhotoPage photo={photos[index]} fallback={fallback} />
             )}
             {children}
         </View>
@@ -136,7 +158,7 @@ export function PhotoStrip({
                             },
                         ]}
                     >
-                        <PhotoFrame photo={photo} fallback={fallback} />
+                        <PhotoThumbnail photo={photo} fallback={fallback} />
                         {isCover && photos.length > 1 && (
                             <View style={[styles.star, { backgroundColor: colours.tileAccent }]}>
                                 <Icon name="star" size={12} colour="overlaySurface" />
@@ -151,13 +173,14 @@ export function PhotoStrip({
 }
 
 const styles = StyleSheet.create({
-    stage: { overflow: 'hidden', borderRadius: RADIUS.card },
+    stage: { justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.card },
+    page: { justifyContent: 'center' },
     frame: {
-        height: '100%',
-        maxWidth: '100%',
-        aspectRatio: TILE_ASPECT_RATIO,
+        height: '92%',
+        maxWidth: '92%',
         alignSelf: 'center',
         overflow: 'hidden',
+        borderRadius: RADIUS.control,
     },
     strip: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     thumbnail: {

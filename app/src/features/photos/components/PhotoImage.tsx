@@ -1,5 +1,5 @@
 import type { PhotoTransform } from '@lapel/domain/photos/garmentPhoto';
-import { isIdentityTransform } from '@lapel/domain/wardrobe/photoEdits';
+import { isIdentityTransform, TILE_ASPECT_RATIO } from '@lapel/domain/wardrobe/photoEdits';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -7,9 +7,6 @@ import { useServices } from '../../../services/ServicesContext';
 import { useColours } from '../../../styles/theme';
 import { getFullSizeName, getThumbnailName } from '../photoFileThunks';
 import type { LocalImage } from '../photosSlice';
-
-/** Width divided by height. Transforms are made and drawn in a frame of this shape. */
-export const TILE_ASPECT_RATIO = 0.82;
 
 /** The margin that a tile leaves around a cut-out or an illustration. */
 export const TILE_INSET_STYLE = {

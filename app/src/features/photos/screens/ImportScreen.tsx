@@ -1,5 +1,6 @@
 import { analyseGarmentContract } from '@lapel/domain/contracts/vision';
 import { MAX_PHOTOS_PER_IMPORT } from '@lapel/domain/core/limits';
+import { TILE_ASPECT_RATIO } from '@lapel/domain/wardrobe/photoEdits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -23,9 +24,8 @@ import { ConsentNotice } from '../../preferences/components/ConsentNotice';
 import { useRemainingCount } from '../../subscription/subscriptionHooks';
 import { useProfile } from '../../sync/syncHooks';
 import { ANALYSIS_COUNTER } from '../analysisThunks';
-import { TILE_ASPECT_RATIO } from '../components/PhotoImage';
 import { startImport } from '../importThunks';
-import { selectQueuedAnalysisCount } from '../photosSelectors';
+import { selectQueuedAnalysisIds } from '../importSelectors';
 import { pickPhotos } from '../pickThunks';
 
 const PREVIEW_COUNT = 8;
@@ -63,7 +63,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     const dispatch = useAppDispatch();
     const profile = useProfile();
     const isOnline = useAppSelector((state) => state.device.isOnline);
-    const queuedCount = useAppSelector(selectQueuedAnalysisCount);
+    const queuedCount = useAppSelector(selectQueuedAnalysisIds).size;
     const remainingCount = Math.max(0, useRemainingCount(ANALYSIS_COUNTER) - queuedCount);
     const pickedSources = route.params?.sources ?? [];
     const sources = pickedSources.slice(0, MAX_PHOTOS_PER_IMPORT);

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLabels } from '../../../i18n/useLanguage';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
@@ -41,6 +42,7 @@ interface AttributeRowProps {
 export function AttributeRow({ fields, field, onPress }: AttributeRowProps): ReactElement {
     const { t } = useTranslation('wardrobe');
     const colours = useColours();
+    const isStacked = useIsLargeText();
     const text = formatAttribute(fields, field, useLabels());
     const isEstimated = text !== '' && fields.estimatedFields.includes(field);
     const title = t(`fields.${field}`);
@@ -49,29 +51,38 @@ export function AttributeRow({ fields, field, onPress }: AttributeRowProps): Rea
     const style = [styles.row, { borderColor: colours.divider }];
     const content = (
         <>
-            <View style={styles.title}>
-                <Text variant="label" weight="medium">
-                    {title}
-                </Text>
-                {isEstimated && (
-                    <Text variant="caption" colour="warning">
-                        {t('estimated')}
+            <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
+                <View style={!isStacked && styles.inlineTitle}>
+                    <Text variant="label" weight="medium">
+                        {title}
                     </Text>
-                )}
-            </View>
-            <View style={styles.value}>
-                {(field === 'colours' ? fields.colours : []).map((colour) => (
-                    <View
-                        key={colour}
-                        style={[
-                            styles.swatch,
-                            { backgroundColor: getColourHex(colour), borderColor: colours.outline },
-                        ]}
-                    />
-                ))}
-                <Text variant="label" colour={text ? 'text' : 'textSecondary'} style={styles.text}>
-                    {value}
-                </Text>
+                    {isEstimated && (
+                        <Text variant="caption" colour="warning">
+                            {t('estimated')}
+                        </Text>
+                    )}
+                </View>
+                <View style={[styles.value, !isStacked && styles.inlineValue]}>
+                    {(field === 'colours' ? fields.colours : []).map((colour) => (
+                        <View
+                            key={colour}
+                            style={[
+                                styles.swatch,
+                                {
+                                    backgroundColor: getColourHex(colour),
+                                    borderColor: colours.outline,
+                                },
+                            ]}
+                        />
+                    ))}
+                    <Text
+                        variant="label"
+                        colour={text ? 'text' : 'textSecondary'}
+                        style={[styles.text, !isStacked && styles.inlineText]}
+                    >
+                        {value}
+                    </Text>
+                </View>
             </View>
             {onPress && <Icon name="chevron-right" size={22} colour="textSecondary" />}
         </>
@@ -96,15 +107,13 @@ const styles = StyleSheet.create({
         paddingVertical: 6,
         borderBottomWidth: 1,
     },
-    title: { maxWidth: '45%', marginRight: SPACING.md },
-    value: {
-        flex: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'flex-end',
-        gap: 6,
-    },
-    text: { flexShrink: 1, textAlign: 'right' },
+    texts: { flex: 1 },
+    inlineTexts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+    inlineTitle: { maxWidth: '45%' },
+    value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    inlineValue: { flex: 1, justifyContent: 'flex-end' },
+    text: { flexShrink: 1 },
+    inlineText: { textAlign: 'right' },
     swatch: {
         width: 16,
         height: 16,

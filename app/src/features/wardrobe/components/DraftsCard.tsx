@@ -9,7 +9,7 @@ import { Text } from '../../../components/core/Text';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { ImportProgressView } from '../../photos/components/ImportProgressView';
-import { selectDrafts } from '../../photos/photosSelectors';
+import { selectDrafts } from '../../photos/importSelectors';
 import { GarmentThumbnail } from './GarmentThumbnail';
 
 /** Leads to the imported pieces that await review. Renders nothing without any. */

@@ -3,7 +3,11 @@ import {
     getIllustrationAspectRatio,
     type GarmentAppearance,
 } from '@lapel/domain/illustrations/renderGarmentSvg';
-import { isIdentityTransform } from '@lapel/domain/wardrobe/photoEdits';
+import {
+    getTileTransform,
+    isIdentityTransform,
+    TILE_ASPECT_RATIO,
+} from '@lapel/domain/wardrobe/photoEdits';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -11,12 +15,7 @@ import { shallowEqual } from 'react-redux';
 import { GarmentIllustration } from '../../../components/illustrations/GarmentIllustration';
 import { useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/rootReducer';
-import {
-    hasTransparency,
-    PhotoImage,
-    TILE_ASPECT_RATIO,
-    TILE_INSET_STYLE,
-} from '../../photos/components/PhotoImage';
+import { hasTransparency, PhotoImage, TILE_INSET_STYLE } from '../../photos/components/PhotoImage';
 import { selectDisplayedImage } from '../../photos/photosSelectors';
 import { useLocalImage } from '../../photos/useLocalImage';
 import { useDocument } from '../../sync/syncHooks';
@@ -66,7 +65,12 @@ export function GarmentImage({ garment, isInset, isLarge }: GarmentImageProps): 
     const photo = useDocument('garmentPhotos', garment.coverPhotoId);
     const image = useLocalImage(photo, isLarge);
     return photo && image ? (
-        <PhotoImage image={image} transform={photo.transform} isInset={isInset} isLarge={isLarge} />
+        <PhotoImage
+            image={image}
+            transform={isInset ? getTileTransform(photo.transform, image) : photo.transform}
+            isInset={isInset}
+            isLarge={isLarge}
+        />
     ) : (
         <View style={isInset ? TILE_INSET_STYLE : StyleSheet.absoluteFill}>
             <GarmentIllustration garment={garment} />

@@ -5,11 +5,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StateView } from '../../../components/core/StateView';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { useLabels, useLanguage } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
 import { CategoryChips } from './CategoryChips';
 import { GarmentRow } from './GarmentRow';
+import { NoMatchesView } from './NoMatchesView';
 import { SearchField } from './SearchField';
 
 interface GarmentPickerProps {
@@ -37,7 +38,7 @@ export function GarmentPicker({
     function getSubtitle({ type, laundryState }: Garment): string {
         return laundryState === 'clean'
             ? labels.types[type]
-            : `${labels.types[type]} · ${t(`common:laundryStates.${laundryState}`)}`;
+            : joinDetails([labels.types[type], t(`common:laundryStates.${laundryState}`)]);
     }
 
     return (
@@ -68,7 +69,11 @@ export function GarmentPicker({
                         onPress={() => onToggle(item)}
                     />
                 )}
-                ListEmptyComponent={<StateView artwork="magnify" title={t('noMatches.title')} />}
+                ListEmptyComponent={
+                    <NoMatchesView
+                        onClear={garments.length > 0 ? () => setFilter(EMPTY_FILTER) : undefined}
+                    />
+                }
             />
         </>
     );

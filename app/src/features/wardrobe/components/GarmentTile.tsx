@@ -1,4 +1,5 @@
 import type { Garment } from '@lapel/domain/garments/garment';
+import { TILE_ASPECT_RATIO } from '@lapel/domain/wardrobe/photoEdits';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,15 +7,17 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppSelector } from '../../../store/hooks';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
-import { TILE_ASPECT_RATIO } from '../../photos/components/PhotoImage';
 import { selectIsUploadPending } from '../../photos/photosSelectors';
 import { GarmentImage } from './GarmentImage';
 import { TileBadge } from './TileBadge';
 
-export const GRID_COLUMN_COUNT = 3;
+export function useGridColumnCount(): number {
+    return useIsLargeText() ? 2 : 3;
+}
 
 /** With each tile's own padding, the grid's edge lines up with the screen's. */
 export const GRID_CONTENT_STYLE = { paddingHorizontal: SPACING.md, paddingBottom: SPACING.lg };
@@ -73,7 +76,7 @@ export const GarmentTile = memo(function GarmentTile({
                     </View>
                 )}
             </View>
-            <Text variant="caption" numberOfLines={2} style={styles.title}>
+            <Text variant="caption" numberOfLines={3} style={styles.title}>
                 {title}
             </Text>
         </Touchable>

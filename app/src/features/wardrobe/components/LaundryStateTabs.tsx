@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
-import { RADIUS, SPACING } from '../../../styles/metrics';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import { LAUNDRY_STATE_ICONS } from './TileBadge';
 
@@ -19,6 +20,7 @@ interface LaundryStateTabsProps {
 export function LaundryStateTabs({ state, onChange }: LaundryStateTabsProps): ReactElement {
     const { t } = useTranslation('wardrobe');
     const colours = useColours();
+    const flexBasis = useIsLargeText() ? '50%' : 'auto';
     return (
         <View role="tablist" style={[styles.track, { backgroundColor: colours.primaryContainer }]}>
             {LAUNDRY_STATES.map((option) => {
@@ -32,16 +34,14 @@ export function LaundryStateTabs({ state, onChange }: LaundryStateTabsProps): Re
                         aria-label={label}
                         aria-selected={isSelected}
                         onPress={() => onChange(option)}
-                        style={[styles.tab, isSelected && { backgroundColor: colours.background }]}
+                        style={[
+                            styles.tab,
+                            { flexBasis },
+                            isSelected && { backgroundColor: colours.background },
+                        ]}
                     >
                         <Icon name={LAUNDRY_STATE_ICONS[option]} size={20} colour={colour} />
-                        <Text
-                            variant="caption"
-                            weight="medium"
-                            colour={colour}
-                            numberOfLines={1}
-                            adjustsFontSizeToFit
-                        >
+                        <Text variant="caption" weight="medium" colour={colour}>
                             {label}
                         </Text>
                     </Touchable>
@@ -52,6 +52,17 @@ export function LaundryStateTabs({ state, onChange }: LaundryStateTabsProps): Re
 }
 
 const styles = StyleSheet.create({
-    track: { flexDirection: 'row', padding: SPACING.xs, borderRadius: RADIUS.card },
-    tab: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADIUS.control },
+    track: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        padding: SPACING.xs,
+        borderRadius: RADIUS.card,
+    },
+    tab: {
+        flexGrow: 1,
+        minWidth: TOUCH_TARGET_SIZE,
+        alignItems: 'center',
+        paddingVertical: 6,
+        borderRadius: RADIUS.control,
+    },
 });

@@ -1,5 +1,6 @@
+import { clampValue } from '@lapel/domain/core/numbers';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
 
 import { playSelectionHaptic } from '../../../components/core/haptics';
 import { Text } from '../../../components/core/Text';
@@ -8,36 +9,53 @@ import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 
 const TILE_SIZE = 60;
-/** Below this window width, a grid has three columns instead of four. */
-const NARROW_WINDOW_WIDTH = 360;
+const MIN_OPTION_WIDTH = 84;
+const MAX_COLUMN_COUNT = 4;
+/** The mean width of a caption's letter at the default text size, rounded up. */
+const LETTER_WIDTH = 7;
+
+/** The width at which no word of `labels` breaks. */
+export function useOptionWidth(labels: readonly string[]): number {
+    const { fontScale } = useWindowDimensions();
+    const wordLengths = labels.flatMap((label) => label.split(/[ -]/)).map((word) => word.length);
+    return Math.max(MIN_OPTION_WIDTH, Math.max(...wordLengths) * LETTER_WIDTH * fontScale);
+}
+
+/** The width of a cell of an `OptionGrid`, which has as many columns as `labels` allow. */
+export function useOptionCellWidth(labels: readonly string[]): DimensionValue {
+    const gridWidth = useWindowDimensions().width - 2 * SPACING.lg;
+    const columnCount = Math.floor(gridWidth / useOptionWidth(labels));
+    return `${Math.floor(100 / clampValue(columnCount, 1, MAX_COLUMN_COUNT))}%`;
+}
 
 interface OptionTileProps {
     label: string;
+    width: DimensionValue;
+    /** `checkbox` where several options can be selected. */
+    role?: 'radio' | 'checkbox';
     isSelected: boolean;
-    onPress(): void;
-    /** A ring of fixed width for a scrolling row. Otherwise a square in an `OptionGrid`. */
     isRound?: boolean;
+    onPress(): void;
     children: ReactNode;
 }
-
-export const ROUND_OPTION_WIDTH = 84;
 
 /** A picture with a caption, one of several to choose from. */
 export function OptionTile({
     label,
+    width,
+    role = 'radio',
     isSelected,
-    onPress,
     isRound,
+    onPress,
     children,
 }: OptionTileProps): ReactElement {
     const colours = useColours();
-    const gridWidth = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? '33.3%' : '25%';
     return (
         <Touchable
-            role="radio"
+            role={role}
             aria-checked={isSelected}
             aria-label={label}
-            style={[styles.option, { width: isRound ? ROUND_OPTION_WIDTH : gridWidth }]}
+            style={[styles.option, { width }]}
             onPress={() => {
                 playSelectionHaptic();
                 onPress();
@@ -69,10 +87,6 @@ export function OptionTile({
                 variant="caption"
                 weight={isSelected ? 'medium' : 'regular'}
                 colour={isSelected ? 'primary' : 'text'}
-                maxFontSizeMultiplier={1.2}
-                // A long single word shrinks instead of breaking.
-                numberOfLines={/[ -]/.test(label) ? 3 : 1}
-                adjustsFontSizeToFit
                 isCentred
                 style={styles.label}
             >
@@ -96,5 +110,5 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    label: { alignSelf: 'stretch', paddingHorizontal: 2 },
+    label: { alignSelf: 'stretch' },
 });

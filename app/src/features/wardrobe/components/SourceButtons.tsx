@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/core/Card';
 import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SPACING } from '../../../styles/metrics';
 
 export const SOURCE_BUTTON_HEIGHT = 112;
@@ -18,12 +19,13 @@ interface SourceButtonsProps {
 /** The two sources of a photo. */
 export function SourceButtons({ onCamera, onLibrary, leading }: SourceButtonsProps): ReactElement {
     const { t } = useTranslation('photos');
+    const isStacked = useIsLargeText();
     const sources = [
         { icon: 'camera-outline', label: t('takePhotos'), onPress: onCamera },
         { icon: 'image-outline', label: t('chooseFromLibrary'), onPress: onLibrary },
     ] as const;
     return (
-        <View style={styles.row}>
+        <View style={isStacked ? styles.column : styles.row}>
             {leading}
             {sources.map(({ icon, label, onPress }) => (
                 <Card
@@ -31,10 +33,16 @@ export function SourceButtons({ onCamera, onLibrary, leading }: SourceButtonsPro
                     colour="primaryContainer"
                     accessibilityLabel={label}
                     onPress={onPress}
-                    style={styles.card}
+                    style={isStacked ? styles.stackedCard : styles.card}
                 >
                     <Icon name={icon} size={32} colour="primary" />
-                    <Text variant="label" weight="medium" colour="primary" isCentred>
+                    <Text
+                        variant="label"
+                        weight="medium"
+                        colour="primary"
+                        isCentred={!isStacked}
+                        style={styles.label}
+                    >
                         {label}
                     </Text>
                 </Card>
@@ -45,6 +53,9 @@ export function SourceButtons({ onCamera, onLibrary, leading }: SourceButtonsPro
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: SPACING.sm },
+    column: { gap: SPACING.sm },
+    stackedCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    label: { flexShrink: 1 },
     card: {
         flex: 1,
         minHeight: SOURCE_BUTTON_HEIGHT,

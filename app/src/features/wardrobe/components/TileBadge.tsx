@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 
@@ -21,16 +22,15 @@ export interface TileBadgeProps {
 
 /** A white pill in the lower left corner of a tile or a photo. */
 export function TileBadge({ label, icon }: TileBadgeProps): ReactElement {
+    const iconSize = useIsLargeText() ? 20 : 12;
     return (
         <View style={styles.area}>
             <View style={[styles.badge, { backgroundColor: useColours().overlaySurface }]}>
-                {icon && <Icon name={icon} size={12} colour="onOverlaySurface" />}
+                {icon && <Icon name={icon} size={iconSize} colour="onOverlaySurface" />}
                 <Text
                     variant="caption"
                     weight="medium"
                     colour="onOverlaySurface"
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={1.2}
                     style={styles.label}
                 >
                     {label}

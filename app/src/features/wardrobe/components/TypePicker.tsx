@@ -9,7 +9,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { GarmentIllustration } from '../../../components/illustrations/GarmentIllustration';
 import { useLabels } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
-import { OptionGrid, OptionTile, ROUND_OPTION_WIDTH } from './OptionTile';
+import { OptionGrid, OptionTile, useOptionCellWidth, useOptionWidth } from './OptionTile';
 
 const CATEGORY_TYPES: Record<Category, GarmentType> = {
     top: 'tShirt',
@@ -40,12 +40,13 @@ interface CategoryRingsProps {
 
 export function CategoryRings({ category, onSelect }: CategoryRingsProps): ReactElement {
     const labels = useLabels();
+    const optionWidth = useOptionWidth(Object.values(labels.categories));
     const row = useRef<ScrollView>(null);
     const selectedIndex = category === null ? 0 : CATEGORIES.indexOf(category);
     useEffect(() => {
-        const x = Math.max(0, selectedIndex - 2) * ROUND_OPTION_WIDTH;
+        const x = Math.max(0, selectedIndex - 1) * optionWidth;
         row.current?.scrollTo({ x, animated: false });
-    }, [selectedIndex]);
+    }, [selectedIndex, optionWidth]);
     return (
         <ScrollView
             ref={row}
@@ -59,6 +60,7 @@ export function CategoryRings({ category, onSelect }: CategoryRingsProps): React
                 <OptionTile
                     key={option}
                     isRound
+                    width={optionWidth}
                     label={labels.categories[option]}
                     isSelected={option === category}
                     onPress={() => onSelect(option)}
@@ -82,12 +84,14 @@ interface TypeGridProps {
 
 export function TypeGrid({ types, selectedType, colour, onSelect }: TypeGridProps): ReactElement {
     const labels = useLabels();
+    const cellWidth = useOptionCellWidth(types.map((type) => labels.types[type]));
     return (
         <OptionGrid>
             {types.map((type) => (
                 <OptionTile
                     key={type}
                     label={labels.types[type]}
+                    width={cellWidth}
                     isSelected={type === selectedType}
                     onPress={() => onSelect(type)}
                 >

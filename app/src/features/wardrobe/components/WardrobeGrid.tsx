@@ -1,7 +1,7 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import { countCleanPieces, getGroupId, type GarmentGroup } from '@lapel/domain/wardrobe/batches';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { useSyncRefresh } from '../../sync/syncHooks';
 import { selectPiecesByBatchId } from '../wardrobeSelectors';
 import { DraftsCard } from './DraftsCard';
-import { GarmentTile, GRID_COLUMN_COUNT, GRID_CONTENT_STYLE } from './GarmentTile';
+import { GarmentTile, GRID_CONTENT_STYLE, useGridColumnCount } from './GarmentTile';
 import { LAUNDRY_STATE_ICONS, type TileBadgeProps } from './TileBadge';
 
 interface WardrobeGridProps {
@@ -34,6 +34,7 @@ export function WardrobeGrid({
     const { t } = useTranslation('wardrobe');
     const { isRefreshing, onRefresh } = useSyncRefresh();
     const piecesByBatchId = useAppSelector(selectPiecesByBatchId);
+    const columnCount = useGridColumnCount();
     const list = useRef<FlashListRef<GarmentGroup>>(null);
     useScrollToTop(list);
     useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scrollKey]);
@@ -54,7 +55,7 @@ export function WardrobeGrid({
         <FlashList
             ref={list}
             data={groups}
-            numColumns={GRID_COLUMN_COUNT}
+            numColumns={columnCount}
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"

@@ -19,7 +19,7 @@ interface AnalysisPanelProps {
 export function AnalysisPanel({ analysis, photoCount }: AnalysisPanelProps): ReactElement {
     const { t } = useTranslation(['photos', 'common']);
     const getErrorMessage = useErrorMessage();
-    const { hasConsent, remainingCount, isPending, error } = analysis;
+    const { hasConsent, isOnline, remainingCount, isPending, error } = analysis;
     if (analysis.isComplete) {
         return analysis.hasDoubtfulCutout ? (
             <Notice tone="warning" message={t('doubtfulCutout')} />
@@ -35,6 +35,9 @@ export function AnalysisPanel({ analysis, photoCount }: AnalysisPanelProps): Rea
                 action={{ label: t('common:tryAgain'), onPress: analysis.run }}
             />
         );
+    }
+    if (hasConsent && !isOnline && !isPending) {
+        return <Notice icon="cloud-off-outline" message={t('analysis.offline')} />;
     }
     const counts = { count: photoCount, remainingCount };
     return (

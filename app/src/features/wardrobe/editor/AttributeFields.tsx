@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipRow } from '../../../components/core/Chip';
+import { Chip, ChipGroup } from '../../../components/core/Chip';
 import { Text } from '../../../components/core/Text';
 import { FieldMessage, TextField } from '../../../components/core/TextField';
 import { useLabels } from '../../../i18n/useLanguage';
@@ -18,7 +18,8 @@ export function NameField({ form }: { form: GarmentForm }): ReactElement {
     return (
         <TextField
             label={t('fields.name')}
-            placeholder={fields.name || t('editor.namePlaceholder')}
+            placeholder={fields.name}
+            hint={fields.type === null ? t('editor.nameHint') : undefined}
             value={values.typedName ?? fields.name}
             maxLength={MAX_NAME_LENGTH}
             selectTextOnFocus={values.typedName === null}
@@ -33,21 +34,22 @@ export function TypeCandidates({ form }: { form: GarmentForm }): ReactElement | 
     const { t } = useTranslation('wardrobe');
     const labels = useLabels();
     const { typeCandidates } = form.values;
+    const confirmedType = form.fields.estimatedFields.includes('type') ? null : form.fields.type;
     return typeCandidates.length === 0 ? null : (
         <View>
             <Text variant="label" weight="medium">
                 {t('editor.typeUnsure')}
             </Text>
-            <ChipRow>
+            <ChipGroup>
                 {typeCandidates.map((type) => (
                     <Chip
                         key={type}
                         label={labels.types[type]}
-                        isSelected={type === form.fields.type}
+                        isSelected={type === confirmedType}
                         onPress={() => form.chooseAttributes({ type })}
                     />
                 ))}
-            </ChipRow>
+            </ChipGroup>
         </View>
     );
 }

@@ -22,7 +22,7 @@ import { Text } from '../../../components/core/Text';
 import { toggleItem } from '../../../components/core/toggleItem';
 import { useLabels } from '../../../i18n/useLanguage';
 import { CareSymbolIcon } from '../components/CareSymbolIcon';
-import { OptionGrid, OptionTile } from '../components/OptionTile';
+import { OptionGrid, OptionTile, useOptionCellWidth } from '../components/OptionTile';
 import { CategoryRings, TypeGrid } from '../components/TypePicker';
 
 export interface AttributeTarget {
@@ -75,6 +75,7 @@ export function AttributeSheet({
     const { t } = useTranslation(['wardrobe', 'common']);
     const labels = useLabels();
     const [category, setCategory] = useState(initialCategory ?? fields.category);
+    const careCellWidth = useOptionCellWidth(Object.values(labels.careSymbols));
     const doneButton = <Button label={t('common:done')} onPress={onClose} />;
 
     function chooseOne<Field extends 'type' | 'material' | 'pattern' | 'fit'>(
@@ -148,7 +149,9 @@ export function AttributeSheet({
                     {CARE_SYMBOLS.map((symbol) => (
                         <OptionTile
                             key={symbol}
+                            role="checkbox"
                             label={labels.careSymbols[symbol]}
+                            width={careCellWidth}
                             isSelected={fields.care.includes(symbol)}
                             onPress={() =>
                                 onChoose({ care: toggleCareSymbol(fields.care, symbol) })

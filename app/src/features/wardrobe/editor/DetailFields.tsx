@@ -1,5 +1,5 @@
 import { MAX_WEARS_PER_WASH } from '@lapel/domain/garments/garment';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,9 +8,27 @@ import { FormTextField } from '../../../components/core/FormTextField';
 import { ListRow } from '../../../components/core/ListRow';
 import { Stepper } from '../../../components/core/Stepper';
 import { Switch } from '../../../components/core/Switch';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { GarmentForm } from './useGarmentForm';
 
 const LEVELS = [1, 2, 3, 4, 5] as const;
+
+type StepperRowProps = ComponentProps<typeof Stepper> & { subtitle?: string };
+
+function StepperRow({ subtitle, ...stepperProps }: StepperRowProps): ReactElement {
+    const isStacked = useIsLargeText();
+    const stepper = <Stepper {...stepperProps} />;
+    return (
+        <>
+            <ListRow
+                title={stepperProps.label}
+                subtitle={subtitle}
+                trailing={!isStacked && stepper}
+            />
+            {isStacked && stepper}
+        </>
+    );
+}
 
 /** The price, and the fields that follow from the type. They stay folded until asked for. */
 export function DetailFields({ form }: { form: GarmentForm }): ReactElement {
@@ -31,34 +49,24 @@ export function DetailFields({ form }: { form: GarmentForm }): ReactElement {
         <>
             <View>
                 {(['warmth', 'formality'] as const).map((field) => (
-                    <ListRow
+                    <StepperRow
                         key={field}
-                        title={t(`fields.${field}`)}
+                        label={t(`fields.${field}`)}
                         subtitle={t(`${field}Levels.${LEVELS[fields[field] - 1] ?? 1}`)}
-                        trailing={
-                            <Stepper
-                                label={t(`fields.${field}`)}
-                                value={fields[field]}
-                                min={1}
-                                max={LEVELS.length}
-                                onChange={(level) => chooseAttributes({ [field]: level })}
-                            />
-                        }
+                        value={fields[field]}
+                        min={1}
+                        max={LEVELS.length}
+                        onChange={(level) => chooseAttributes({ [field]: level })}
                     />
                 ))}
-                <ListRow
-                    title={t('fields.wearsPerWash')}
+                <StepperRow
+                    label={t('fields.wearsPerWash')}
                     subtitle={fields.wearsPerWash === null ? t('editor.notLaundered') : undefined}
-                    trailing={
-                        <Stepper
-                            label={t('fields.wearsPerWash')}
-                            value={fields.wearsPerWash ?? 0}
-                            valueText={fields.wearsPerWash === null ? '–' : undefined}
-                            min={0}
-                            max={MAX_WEARS_PER_WASH}
-                            onChange={(count) => chooseAttributes({ wearsPerWash: count || null })}
-                        />
-                    }
+                    value={fields.wearsPerWash ?? 0}
+                    valueText={fields.wearsPerWash === null ? '–' : undefined}
+                    min={0}
+                    max={MAX_WEARS_PER_WASH}
+                    onChange={(count) => chooseAttributes({ wearsPerWash: count || null })}
                 />
                 <ListRow
                     title={t('fields.isWaterResistant')}

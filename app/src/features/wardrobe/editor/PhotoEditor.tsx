@@ -1,22 +1,23 @@
-import { getCoverPhotoId } from '@lapel/domain/wardrobe/garmentForm';
-import { getCutoutFields } from '@lapel/domain/wardrobe/photoEdits';
 import { MAX_PHOTOS_PER_GARMENT } from '@lapel/domain/core/limits';
 import type { GarmentPhoto } from '@lapel/domain/photos/garmentPhoto';
+import { getCoverPhotoId } from '@lapel/domain/wardrobe/garmentForm';
+import { getCutoutFields } from '@lapel/domain/wardrobe/photoEdits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '../../../components/core/Chip';
+import { Chip, ChipGroup, ChipRow } from '../../../components/core/Chip';
+import { Icon } from '../../../components/core/Icon';
 import { IconButton } from '../../../components/core/IconButton';
 import { showToast } from '../../../components/core/ToastHost';
 import { GarmentIllustration } from '../../../components/illustrations/GarmentIllustration';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppDispatch } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { removeBackground } from '../../photos/analysisThunks';
 import { PhotoAdjuster } from '../../photos/components/PhotoAdjuster';
 import { PhotoCarousel, PhotoStrip } from '../../photos/components/PhotoCarousel';
-import { Icon } from '../../../components/core/Icon';
 import type { GarmentForm } from './useGarmentForm';
 import type { PhotoIntake } from './usePhotoIntake';
 
@@ -31,6 +32,7 @@ interface PhotoEditorProps {
 export function PhotoEditor({ form, intake }: PhotoEditorProps): ReactElement {
     const { t } = useTranslation('photos');
     const dispatch = useAppDispatch();
+    const Chips = useIsLargeText() ? ChipGroup : ChipRow;
     const { photos } = form.values;
     const coverPhotoId = getCoverPhotoId(form.values);
     const [selectedId, setSelectedId] = useState(coverPhotoId);
@@ -97,6 +99,7 @@ export function PhotoEditor({ form, intake }: PhotoEditorProps): ReactElement {
                             onPress={intake.openCamera}
                         />
                     )}
+                    {/* With one slot left, the camera's own library button stands in. */}
                     {photos.length < MAX_PHOTOS_PER_GARMENT - 1 && (
                         <IconButton
                             variant="tonal"
@@ -109,7 +112,7 @@ export function PhotoEditor({ form, intake }: PhotoEditorProps): ReactElement {
                 </PhotoStrip>
             )}
             {photo && (
-                <ChipRow>
+                <Chips>
                     {photo.id !== coverPhotoId && (
                         <Chip
                             icon="star-outline"
@@ -127,7 +130,7 @@ export function PhotoEditor({ form, intake }: PhotoEditorProps): ReactElement {
                         label={t('adjust.action')}
                         onPress={() => setIsAdjusting(true)}
                     />
-                </ChipRow>
+                </Chips>
             )}
             {photo && isAdjusting && (
                 <PhotoAdjuster

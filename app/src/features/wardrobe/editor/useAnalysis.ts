@@ -5,7 +5,7 @@ import {
     getCoverPhotoId,
     type GarmentFormValues,
 } from '@lapel/domain/wardrobe/garmentForm';
-import { getCutoutFields } from '@lapel/domain/wardrobe/photoEdits';
+import { getCutoutFields, moveCoverFirst } from '@lapel/domain/wardrobe/photoEdits';
 import { useRef, useState } from 'react';
 
 import { playSuccessHaptic } from '../../../components/core/haptics';
@@ -21,6 +21,7 @@ import type { GarmentForm } from './useGarmentForm';
 
 export interface Analysis {
     hasConsent: boolean;
+    isOnline: boolean;
     remainingCount: number;
     isPending: boolean;
     /** Whether the form holds the analysis of its current photos. */
@@ -55,11 +56,7 @@ export function useAnalysis(form: GarmentForm): Analysis {
             request.current = { id: createId(), photoSetKey };
         }
         const coverPhotoId = getCoverPhotoId(values);
-        const photoIds = values.photos
-            .map(({ id }) => id)
-            .sort(
-                (first, second) => Number(second === coverPhotoId) - Number(first === coverPhotoId),
-            );
+        const photoIds = moveCoverFirst(values.photos, coverPhotoId).map(({ id }) => id);
         const analysis = await dispatch(analysePhotos(photoIds, request.current.id));
         if (form.isSaved()) {
             dispatch(saveCutouts(analysis.cutouts));
@@ -94,6 +91,7 @@ export function useAnalysis(form: GarmentForm): Analysis {
     return {
         ...action,
         hasConsent,
+        isOnline,
         remainingCount,
         isComplete: result?.photoSetKey === getPhotoSetKey(form.values),
         hasDoubtfulCutout: form.values.photos.some(

@@ -10,7 +10,7 @@ import {
     type GarmentFormValues,
     type ResolvedFields,
 } from '@lapel/domain/wardrobe/garmentForm';
-import { useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -42,7 +42,10 @@ export interface GarmentForm {
     save(onSaved: () => void): void;
 }
 
-/** The form of `garment` as it is on the first render, or of a new garment. */
+/**
+ * The form of a new garment, or of `garment` as it is on the first render. That of a draft follows
+ * the store until its first edit, so that it shows an analysis that arrives while it is open.
+ */
 export function useGarmentForm(garment: Garment | undefined): GarmentForm {
     const dispatch = useAppDispatch();
     const language = useLanguage();
@@ -51,14 +54,25 @@ export function useGarmentForm(garment: Garment | undefined): GarmentForm {
     const importItem = useAppSelector((state) =>
         garment?.isDraft ? state.photos.importItems.find(({ id }) => id === garmentId) : undefined,
     );
-    const [initialValues] = useState(() => ({
-        ...(garment ? createFormValues(garment, photos, language) : EMPTY_FORM_VALUES),
-        typeCandidates: importItem?.typeCandidates ?? [],
-    }));
-    const { control, formState, getValues, setValue, handleSubmit } = useForm({
-        defaultValues: initialValues,
+    const storedValues = useMemo(
+        () => ({
+            ...(garment ? createFormValues(garment, photos, language) : EMPTY_FORM_VALUES),
+            typeCandidates: importItem?.typeCandidates ?? [],
+        }),
+        [garment, photos, language, importItem],
+    );
+    const initialValues = useRef(storedValues);
+    const { control, formState, getValues, setValue, handleSubmit, reset } = useForm({
+        defaultValues: storedValues,
         resolver: zodResolver(createGarmentFormSchema(language)),
     });
+    const isUntouchedDraft = garment?.isDraft === true && !formState.isDirty;
+    useEffect(() => {
+        if (isUntouchedDraft && initialValues.current !== storedValues) {
+            initialValues.current = storedValues;
+            reset(storedValues);
+        }
+    }, [isUntouchedDraft, storedValues, reset]);
     const values = useWatch({ control, compute: (current: GarmentFormValues) => current });
     const fields = resolveFields(values, language);
     const [openAttribute, setOpenAttribute] = useState<AttributeTarget | null>(null);
@@ -74,7 +88,13 @@ export function useGarmentForm(garment: Garment | undefined): GarmentForm {
     const submit = useAsyncAction((onSaved: () => void) =>
         handleSubmit(
             (validValues) => {
-                dispatch(saveGarment({ garmentId, initialValues, values: validValues }));
+                dispatch(
+                    saveGarment({
+                        garmentId,
+                        initialValues: initialValues.current,
+                        values: validValues,
+                    }),
+                );
                 isSaved.current = true;
                 onSaved();
             },

@@ -6,10 +6,8 @@ import { batchSchema, getBatchName, type Batch } from '@lapel/domain/wardrobe/ba
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
-import { Card } from '../../../components/core/Card';
 import { ColourSwatches } from '../../../components/core/ColourSwatches';
 import { StackHeader } from '../../../components/core/Header';
 import { Screen } from '../../../components/core/Screen';
@@ -21,9 +19,8 @@ import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../store/hooks';
-import { SPACING } from '../../../styles/metrics';
 import { useUndoToast } from '../../sync/syncHooks';
-import { GarmentThumbnail } from '../components/GarmentThumbnail';
+import { BatchCard } from '../components/BatchCard';
 import { TypeGrid } from '../components/TypePicker';
 import { addBatch } from '../wardrobeThunks';
 
@@ -54,29 +51,25 @@ export function BasicsBatchScreen({ navigation }: ScreenProps<'BasicsBatch'>): R
             header={<StackHeader title={t('basics.title')} />}
             footer={<Button label={t('basics.add', { count: count.value })} onPress={save.run} />}
         >
-            <Card style={styles.summary}>
-                <GarmentThumbnail
-                    garment={{
-                        type: type.value,
-                        colours: [colour.value],
-                        pattern: null,
-                        material: null,
-                    }}
-                    size={88}
+            <BatchCard
+                garment={{
+                    type: type.value,
+                    colours: [colour.value],
+                    pattern: null,
+                    material: null,
+                }}
+            >
+                <Text weight="medium">
+                    {getBatchName({ type: type.value, colour: colour.value }, language)}
+                </Text>
+                <Stepper
+                    label={t('basics.count')}
+                    value={count.value}
+                    min={1}
+                    max={MAX_BATCH_COUNT}
+                    onChange={count.onChange}
                 />
-                <View style={styles.count}>
-                    <Text weight="medium">
-                        {getBatchName({ type: type.value, colour: colour.value }, language)}
-                    </Text>
-                    <Stepper
-                        label={t('basics.count')}
-                        value={count.value}
-                        min={1}
-                        max={MAX_BATCH_COUNT}
-                        onChange={count.onChange}
-                    />
-                </View>
-            </Card>
+            </BatchCard>
             <SectionHeader title={t('fields.type')} isSubtle />
             <TypeGrid
                 types={listTypesInCategory('basic')}
@@ -93,8 +86,3 @@ export function BasicsBatchScreen({ navigation }: ScreenProps<'BasicsBatch'>): R
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-    count: { flex: 1, gap: SPACING.sm },
-});

@@ -2,10 +2,9 @@ import type { Garment } from '@lapel/domain/garments/garment';
 import { countCleanPieces } from '@lapel/domain/wardrobe/batches';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
-import { Card } from '../../../components/core/Card';
 import { Chip } from '../../../components/core/Chip';
 import { StackHeader } from '../../../components/core/Header';
 import { IconButton } from '../../../components/core/IconButton';
@@ -14,9 +13,8 @@ import { Screen } from '../../../components/core/Screen';
 import { Text } from '../../../components/core/Text';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
-import { SPACING } from '../../../styles/metrics';
+import { BatchCard } from '../components/BatchCard';
 import { GarmentRow } from '../components/GarmentRow';
-import { GarmentThumbnail } from '../components/GarmentThumbnail';
 import { LaundryStateSheet } from '../components/LaundryStateSheet';
 import { MissingGarmentScreen } from '../components/MissingGarmentScreen';
 import { LAUNDRY_STATE_ICONS } from '../components/TileBadge';
@@ -81,13 +79,10 @@ export function BatchScreen({ navigation, route }: ScreenProps<'Batch'>): ReactE
                 />
             }
         >
-            <Card style={styles.summary}>
-                <GarmentThumbnail garment={firstPiece} size={80} />
-                <View style={styles.figures}>
-                    <Text variant="heading">{summary}</Text>
-                    <ProgressBar progress={cleanCount / pieces.length} label={summary} />
-                </View>
-            </Card>
+            <BatchCard garment={firstPiece}>
+                <Text variant="heading">{summary}</Text>
+                <ProgressBar progress={cleanCount / pieces.length} label={summary} />
+            </BatchCard>
             <View>{pieces.map(renderPiece)}</View>
             <Button
                 variant="dangerText"
@@ -112,8 +107,3 @@ export function BatchScreen({ navigation, route }: ScreenProps<'Batch'>): ReactE
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-    figures: { flex: 1, gap: SPACING.sm },
-});

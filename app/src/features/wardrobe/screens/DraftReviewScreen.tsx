@@ -1,5 +1,6 @@
 import type { Garment } from '@lapel/domain/garments/garment';
-import { useState, type ReactElement } from 'react';
+import { isBlankDraft } from '@lapel/domain/wardrobe/drafts';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';
@@ -10,11 +11,17 @@ import { Notice } from '../../../components/core/Notice';
 import { Screen } from '../../../components/core/Screen';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
-import { selectDrafts, selectImportProgress } from '../../photos/photosSelectors';
+import {
+    selectDrafts,
+    selectImportProgress,
+    selectQueuedAnalysisIds,
+} from '../../photos/importSelectors';
 import { useDocument } from '../../sync/syncHooks';
 import { MissingGarmentScreen } from '../components/MissingGarmentScreen';
+import { AnalysisPanel } from '../editor/AnalysisPanel';
 import { AttributeFields, NameField, TypeCandidates } from '../editor/AttributeFields';
 import { PhotoEditor } from '../editor/PhotoEditor';
+import { useAnalysis } from '../editor/useAnalysis';
 import { useGarmentForm } from '../editor/useGarmentForm';
 import { useGarmentActions } from '../useGarmentActions';
 
@@ -28,9 +35,17 @@ function DraftForm({ draft, remainingCount, onFinished }: DraftFormProps): React
     const { t } = useTranslation(['wardrobe', 'photos']);
     const { deleteWithUndo } = useGarmentActions();
     const form = useGarmentForm(draft);
-    const [isCutoutDoubtful] = useState(() =>
-        form.values.photos.some(({ bgRemoved, bgRemovedKey }) => bgRemovedKey && !bgRemoved),
+    const analysis = useAnalysis(form);
+    const isAwaitingAnalysis = useAppSelector((state) =>
+        selectQueuedAnalysisIds(state).has(draft.id),
     );
+    const storedPhoto = useDocument('garmentPhotos', draft.coverPhotoId);
+    const isCutoutDoubtful =
+        storedPhoto !== undefined &&
+        storedPhoto.bgRemovedKey !== null &&
+        !storedPhoto.bgRemoved &&
+        !form.values.photos.some(({ bgRemoved }) => bgRemoved);
+    const canAnalyse = analysis.hasConsent && (analysis.remainingCount > 0 || analysis.isComplete);
 
     function finishDraft(): void {
         form.allowLeaving();
@@ -38,10 +53,6 @@ function DraftForm({ draft, remainingCount, onFinished }: DraftFormProps): React
     }
 
     function keepDraft(): void {
-        // Keeping a draft confirms the type that the user was asked about.
-        if (form.fields.type !== null) {
-            form.chooseAttributes({ type: form.fields.type });
-        }
         form.save(() => {
             playSuccessHaptic();
             finishDraft();
@@ -75,6 +86,12 @@ function DraftForm({ draft, remainingCount, onFinished }: DraftFormProps): React
         >
             <PhotoEditor form={form} />
             {isCutoutDoubtful && <Notice tone="warning" message={t('photos:doubtfulCutout')} />}
+            {isAwaitingAnalysis && (
+                <Notice icon="timer-sand" message={t('drafts.awaitingAnalysis')} />
+            )}
+            {isBlankDraft(draft) && !isAwaitingAnalysis && canAnalyse && (
+                <AnalysisPanel analysis={analysis} photoCount={1} />
+            )}
             <TypeCandidates form={form} />
             <NameField form={form} />
             <AttributeFields form={form} />

@@ -1,4 +1,5 @@
 import type { Garment } from '@lapel/domain/garments/garment';
+import { TILE_ASPECT_RATIO } from '@lapel/domain/wardrobe/photoEdits';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,16 +18,15 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { ImportFailures, ImportProgressView } from '../../photos/components/ImportProgressView';
-import { TILE_ASPECT_RATIO } from '../../photos/components/PhotoImage';
 import {
     selectDrafts,
     selectDraftStatuses,
     selectImportProgress,
     type DraftStatus,
-} from '../../photos/photosSelectors';
+} from '../../photos/importSelectors';
 import { importCleared } from '../../photos/photosSlice';
 import { useUndoToast } from '../../sync/syncHooks';
-import { GarmentTile, GRID_COLUMN_COUNT, GRID_CONTENT_STYLE } from '../components/GarmentTile';
+import { GarmentTile, GRID_CONTENT_STYLE, useGridColumnCount } from '../components/GarmentTile';
 import { useGarmentActions } from '../useGarmentActions';
 import { acceptDrafts } from '../wardrobeThunks';
 
@@ -43,6 +43,7 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
     const confirm = useConfirm();
     const showUndoToast = useUndoToast();
     const { deleteWithUndo } = useGarmentActions();
+    const columnCount = useGridColumnCount();
     const drafts = useAppSelector(selectDrafts);
     const statuses = useAppSelector(selectDraftStatuses);
     const { pendingIds } = useAppSelector(selectImportProgress);
@@ -114,7 +115,7 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
         >
             <FlashList
                 data={drafts}
-                numColumns={GRID_COLUMN_COUNT}
+                numColumns={columnCount}
                 keyExtractor={({ id }) => id}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={GRID_CONTENT_STYLE}
@@ -129,7 +130,7 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
                 }
                 ListEmptyComponent={
                     <View style={styles.skeletons}>
-                        {Array.from({ length: GRID_COLUMN_COUNT }, (_, index) => (
+                        {Array.from({ length: columnCount }, (_, index) => (
                             <Skeleton key={index} style={styles.skeleton} />
                         ))}
                     </View>

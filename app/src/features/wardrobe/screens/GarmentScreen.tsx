@@ -1,8 +1,9 @@
 import { getLocalDate } from '@lapel/domain/core/dates';
 import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
+import { moveCoverFirst } from '@lapel/domain/wardrobe/photoEdits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
 import { Card } from '../../../components/core/Card';
@@ -12,6 +13,7 @@ import { Screen } from '../../../components/core/Screen';
 import { SectionHeader } from '../../../components/core/SectionHeader';
 import { Text } from '../../../components/core/Text';
 import { GarmentIllustration } from '../../../components/illustrations/GarmentIllustration';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTimeZone, useToday } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/formatters';
 import { useLabels } from '../../../i18n/useLanguage';
@@ -30,7 +32,8 @@ import { TileBadge } from '../components/TileBadge';
 import { useGarmentActions } from '../useGarmentActions';
 import { selectWearCounts } from '../wardrobeSelectors';
 
-const PHOTO_HEIGHT = 340;
+/** Leaves the name and the laundry state in view on a small phone. */
+const PHOTO_HEIGHT_RATIO = 0.41;
 const FACT_FIELDS = ['type', 'colours', 'material', 'pattern', 'fit', 'occasions'] as const;
 
 function GarmentPhotos({ garment }: { garment: Garment }): ReactElement {
@@ -38,19 +41,17 @@ function GarmentPhotos({ garment }: { garment: Garment }): ReactElement {
     const { id, coverPhotoId } = garment;
     const photos = useAppSelector((state) => selectGarmentPhotos(state, id));
     const isUploadPending = useAppSelector((state) => selectIsUploadPending(state, id));
+    const height = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
     const [index, setIndex] = useState(0);
     const pager = {
-        photos: [
-            ...photos.filter((photo) => photo.id === coverPhotoId),
-            ...photos.filter((photo) => photo.id !== coverPhotoId),
-        ],
+        photos: moveCoverFirst(photos, coverPhotoId),
         index: index < photos.length ? index : 0,
         onIndexChange: setIndex,
         fallback: <GarmentIllustration garment={garment} />,
     };
     return (
         <View style={styles.section}>
-            <PhotoCarousel {...pager} height={PHOTO_HEIGHT}>
+            <PhotoCarousel {...pager} height={height}>
                 {isUploadPending && (
                     <TileBadge icon="cloud-upload-outline" label={t('uploadPending')} />
                 )}
@@ -66,6 +67,7 @@ function WearFigures({ garment }: { garment: Garment }): ReactElement {
     const formatPrice = usePriceFormatter();
     const timeZone = useTimeZone();
     const today = useToday();
+    const isStacked = useIsLargeText();
     const recordedCount = useAppSelector((state) => selectWearCounts(state).get(garment.id));
     // A piece marked as worn by hand has no wear record.
     const wearCount = recordedCount ?? (garment.lastWornAt === null ? 0 : 1);
@@ -81,9 +83,9 @@ function WearFigures({ garment }: { garment: Garment }): ReactElement {
         figures.push({ label, value: formatPrice(price / Math.max(1, wearCount)) });
     }
     return (
-        <Card style={styles.figures}>
+        <Card style={!isStacked && styles.figures}>
             {figures.map(({ label, value }) => (
-                <View key={label} accessible style={styles.figure}>
+                <View key={label} accessible style={!isStacked && styles.fill}>
                     <Text weight="semiBold" isCentred>
                         {value}
                     </Text>
@@ -110,7 +112,7 @@ function CareInstructions({ garment }: { garment: Garment }): ReactElement {
             {garment.care.map((symbol) => (
                 <View key={symbol} style={styles.careRow}>
                     <CareSymbolIcon symbol={symbol} />
-                    <Text variant="label" style={styles.figure}>
+                    <Text variant="label" style={styles.fill}>
                         {labels.careSymbols[symbol]}
                     </Text>
                 </View>
@@ -180,6 +182,6 @@ export function GarmentScreen({ navigation, route }: ScreenProps<'Garment'>): Re
 const styles = StyleSheet.create({
     section: { gap: SPACING.sm },
     figures: { flexDirection: 'row', paddingVertical: SPACING.md },
-    figure: { flex: 1 },
+    fill: { flex: 1 },
     careRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });
