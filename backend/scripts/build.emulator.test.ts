@@ -17,7 +17,7 @@ import type { Cleanup } from '../../dev/scripts/runScript';
 import { callContract, createSignedInClient } from '../../dev/testing/emulator/emulatorClient';
 import { createTestEmail, createTestUser } from '../../dev/testing/emulator/emulatorUsers';
 import { waitUntil } from '../../dev/testing/waitUntil';
-import { MODEL_FILES } from '../src/features/vision/modelFiles';
+import { MODEL_FILES } from '../src/features/vision/inference/modelFiles';
 
 const runFile = promisify(execFile);
 

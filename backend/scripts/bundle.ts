@@ -6,7 +6,7 @@ import type { BuildOptions } from 'esbuild';
 
 import lockfile from '../../package-lock.json';
 import backendPackage from '../package.json';
-import { MODEL_FILES } from '../src/features/vision/modelFiles';
+import { MODEL_FILES } from '../src/features/vision/inference/modelFiles';
 
 export const REPOSITORY_DIRECTORY = resolve(__dirname, '../..');
 export const PRODUCTION_ENTRY_PATH = join(REPOSITORY_DIRECTORY, 'backend/src/index.ts');

@@ -1,4 +1,4 @@
-import { matchPile } from '@lapel/backend/src/features/scans/pileMatching';
+import { matchPile } from '@lapel/backend/src/features/scans/matching/pileMatching';
 import { decodePhoto } from '@lapel/backend/src/features/vision/decodePhoto';
 import type { ScanMatch } from '@lapel/domain/contracts/scans';
 import { createRandomGenerator } from '@lapel/domain/core/random';

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { findPileRegions } from '@lapel/backend/src/features/scans/pileRegions';
+import { findPileRegions } from '@lapel/backend/src/features/scans/matching/pileRegions';
 import { decodePhoto } from '@lapel/backend/src/features/vision/decodePhoto';
 import { createRandomGenerator } from '@lapel/domain/core/random';
 
@@ -9,7 +9,7 @@ import { readPhotoRows } from '../evaluate/support/photoData';
 import { createPile, loadWardrobe } from '../evaluate/support/pileData';
 import { fitMatchModel, labelRegions, type TrainingPile } from './fitMatchModel';
 
-const MODEL_PATH = join(__dirname, '../../backend/src/features/scans/matchModel.json');
+const MODEL_PATH = join(__dirname, '../../backend/src/features/scans/matching/matchModel.json');
 const WARDROBE_COUNT = 5;
 const PILES_PER_WARDROBE = 25;
 /** Far from the evaluation's seeds. */

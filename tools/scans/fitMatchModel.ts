@@ -1,11 +1,14 @@
-import type { PileLayout, PileRegion } from '@lapel/backend/src/features/scans/pileRegions';
+import type {
+    PileLayout,
+    PileRegion,
+} from '@lapel/backend/src/features/scans/matching/pileRegions';
 import {
     getProbabilities,
     subtractValues,
     scoreRegions,
     type DescribedGarment,
     type MatchModel,
-} from '@lapel/backend/src/features/scans/regionScoring';
+} from '@lapel/backend/src/features/scans/matching/regionScoring';
 import { SIGNATURE_LENGTH } from '@lapel/backend/src/features/scans/signature';
 import { pickRandom, type RandomGenerator } from '@lapel/domain/core/random';
 

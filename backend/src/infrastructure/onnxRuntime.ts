@@ -3,8 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { InferenceSession } from 'onnxruntime-web';
 
-import type { ModelFile } from '../features/vision/modelFiles';
-import type { ModelRuntime } from '../features/vision/modelRuntime';
+import type { ModelFile } from '../features/vision/inference/modelFiles';
+import type { ModelRuntime } from '../features/vision/inference/modelRuntime';
 
 /** Caches `load` by file. A failed load is not cached, so the next call retries it. */
 function cacheByFile<Value>(

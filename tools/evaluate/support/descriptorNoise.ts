@@ -1,4 +1,4 @@
-import type { DescribedGarment } from '@lapel/backend/src/features/scans/regionScoring';
+import type { DescribedGarment } from '@lapel/backend/src/features/scans/matching/regionScoring';
 import { SIGNATURE_LENGTH } from '@lapel/backend/src/features/scans/signature';
 import type { RandomGenerator } from '@lapel/domain/core/random';
 

@@ -1,4 +1,4 @@
-import { LABELS, listLabelTypes } from '@lapel/backend/src/features/vision/typeLabels';
+import { LABELS, listLabelTypes } from '@lapel/backend/src/features/vision/attributes/typeLabels';
 import type { GarmentAttributes } from '@lapel/backend/src/features/vision/photoAnalysis';
 import { getColourFamily } from '@lapel/domain/garments/colours';
 import type { GarmentType } from '@lapel/domain/garments/garmentTypes';

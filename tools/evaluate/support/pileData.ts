@@ -12,7 +12,7 @@ import {
     type RgbaImage,
     type RgbImage,
 } from '@lapel/backend/src/features/vision/raster';
-import { segmentGarment } from '@lapel/backend/src/features/vision/segmentation';
+import { segmentGarment } from '@lapel/backend/src/features/vision/segmentation/segmentation';
 import { createRandomGenerator, type RandomGenerator } from '@lapel/domain/core/random';
 
 import { sourceModelRuntime } from '../../../dev/testing/modelRuntime';

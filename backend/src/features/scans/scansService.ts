@@ -7,7 +7,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { decodePhoto } from '../vision/decodePhoto';
 import { getMediaReference, readMedia } from '../vision/mediaRepository';
 import { deleteDescriptors, readDescriptors } from './descriptorRepository';
-import { matchPile, type ScanTarget } from './pileMatching';
+import { matchPile, type ScanTarget } from './matching/pileMatching';
 import { isGarmentPhoto, readGarments, readPhotos } from './wardrobeRepository';
 
 /** Of garments with the same colours, the likeliest to lie in a pile is offered first. */

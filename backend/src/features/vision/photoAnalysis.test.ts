@@ -7,7 +7,7 @@ import {
     renderLabelPhoto,
 } from '../../../../dev/testing/factories/photoFactories';
 import { decodePhoto } from './decodePhoto';
-import { withAbortSignal } from './modelRuntime';
+import { withAbortSignal } from './inference/modelRuntime';
 import { analysePhotos } from './photoAnalysis';
 
 async function analyseFiles(...files: Promise<Buffer>[]) {

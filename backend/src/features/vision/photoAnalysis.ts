@@ -2,17 +2,22 @@ import type { GarmentAnalysis } from '@lapel/domain/contracts/vision';
 import { ANALYSED_FIELDS, type AnalysedField } from '@lapel/domain/garments/garment';
 import { getTypeDefaults } from '@lapel/domain/garments/garmentTypes';
 
-import { keepFirstOfEachGroup, parseCareLabel, type CareLabel } from './careLabel';
-import { combineAngles } from './classifier';
-import { chooseColours } from './colourChoice';
-import { findColourClusters } from './colourClusters';
+import { keepFirstOfEachGroup, parseCareLabel, type CareLabel } from './careLabels/careLabel';
+import { combineAngles } from './attributes/classifier';
+import { chooseColours } from './attributes/colourChoice';
+import { findColourClusters } from './attributes/colourClusters';
 import type { Photo } from './decodePhoto';
-import { chooseMaterial, estimateCare, estimateFit, estimateOccasions } from './estimates';
-import { computeGarmentView, type GarmentView } from './garmentView';
-import type { ModelRuntime } from './modelRuntime';
-import { detectText } from './textDetection';
-import { recogniseText } from './textRecognition';
-import { chooseType } from './typeChoice';
+import {
+    chooseMaterial,
+    estimateCare,
+    estimateFit,
+    estimateOccasions,
+} from './attributes/estimates';
+import { computeGarmentView, type GarmentView } from './attributes/garmentView';
+import type { ModelRuntime } from './inference/modelRuntime';
+import { detectText } from './careLabels/textDetection';
+import { recogniseText } from './careLabels/textRecognition';
+import { chooseType } from './attributes/typeChoice';
 
 export type GarmentAttributes = Omit<GarmentAnalysis, 'cutouts'>;
 

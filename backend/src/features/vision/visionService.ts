@@ -4,12 +4,12 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../../core/callable';
 import { storePhotoDescriptor } from '../scans/descriptorRepository';
-import { renderCutout } from './cutout';
+import { renderCutout } from './segmentation/cutout';
 import { decodePhoto, type Photo } from './decodePhoto';
 import { readMedia, writeWebpMedia } from './mediaRepository';
-import { withAbortSignal, type ModelRuntime } from './modelRuntime';
+import { withAbortSignal, type ModelRuntime } from './inference/modelRuntime';
 import { analysePhotos } from './photoAnalysis';
-import { segmentGarment, type Segmentation } from './segmentation';
+import { segmentGarment, type Segmentation } from './segmentation/segmentation';
 
 export interface VisionDependencies {
     firestore: Firestore;

@@ -1,8 +1,8 @@
-import type { Photo } from './decodePhoto';
+import type { Photo } from '../decodePhoto';
 import { cleanMask, getUncertainty, isMaskDoubtful } from './maskCleanup';
-import { MODEL_FILES, type ModelFile } from './modelFiles';
-import type { ModelRuntime } from './modelRuntime';
-import { getMaskCoverage, resizeRaster, toPlanarFloats, type Mask, type RgbImage } from './raster';
+import { MODEL_FILES, type ModelFile } from '../inference/modelFiles';
+import type { ModelRuntime } from '../inference/modelRuntime';
+import { getMaskCoverage, resizeRaster, toPlanarFloats, type Mask, type RgbImage } from '../raster';
 
 export interface Segmentation {
     /** Has the size of the photo. */

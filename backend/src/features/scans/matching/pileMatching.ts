@@ -1,7 +1,7 @@
 import { MAX_SCAN_MATCH_COUNT, type ScanMatch } from '@lapel/domain/contracts/scans';
 import { MIN_PRESELECTED_CONFIDENCE } from '@lapel/domain/scans/checklist';
 
-import type { RgbImage } from '../vision/raster';
+import type { RgbImage } from '../../vision/raster';
 import { matchByColour, type ColouredGarment } from './colourMatching';
 import { computeConfidences } from './confidence';
 import matchModel from './matchModel.json';

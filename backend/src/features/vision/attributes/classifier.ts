@@ -3,10 +3,10 @@ import { colourFamilySchema, type ColourFamily } from '@lapel/domain/garments/co
 import { garmentTypeSchema, type GarmentType } from '@lapel/domain/garments/garmentTypes';
 import { z } from 'zod';
 
-import manifest from '../../../models/manifest.json';
-import { MODEL_FILES } from './modelFiles';
-import type { ModelRuntime } from './modelRuntime';
-import { toPlanarFloats, type RgbaImage } from './raster';
+import manifest from '../../../../models/manifest.json';
+import { MODEL_FILES } from '../inference/modelFiles';
+import type { ModelRuntime } from '../inference/modelRuntime';
+import { toPlanarFloats, type RgbaImage } from '../raster';
 import { labelSchema, type Label } from './typeLabels';
 
 /** Classes with their probabilities, the likeliest first. */

@@ -1,8 +1,8 @@
 import { clampValue } from '@lapel/domain/core/numbers';
 import { MAX_MEDIA_BASE64_LENGTH } from '@lapel/domain/core/limits';
 
-import type { Photo } from './decodePhoto';
-import { cropRaster, getMaskBounds, joinAlpha, openRaster, type Mask } from './raster';
+import type { Photo } from '../decodePhoto';
+import { cropRaster, getMaskBounds, joinAlpha, openRaster, type Mask } from '../raster';
 
 const MAX_BYTE_COUNT = (MAX_MEDIA_BASE64_LENGTH / 4) * 3;
 const ENCODINGS = [

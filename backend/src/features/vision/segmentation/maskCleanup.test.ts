@@ -1,5 +1,5 @@
 import { cleanMask, isMaskDoubtful } from './maskCleanup';
-import type { Mask } from './raster';
+import type { Mask } from '../raster';
 
 const SIZE = 100;
 

@@ -1,9 +1,9 @@
 import { classifyCrop, type Classification } from './classifier';
-import type { Photo } from './decodePhoto';
+import type { Photo } from '../decodePhoto';
 import { cropGarment } from './garmentCrop';
-import type { ModelRuntime } from './modelRuntime';
-import type { RgbaImage } from './raster';
-import { segmentGarment, type Segmentation } from './segmentation';
+import type { ModelRuntime } from '../inference/modelRuntime';
+import type { RgbaImage } from '../raster';
+import { segmentGarment, type Segmentation } from '../segmentation/segmentation';
 
 /** Everything that the models compute for one photo of a garment. */
 export interface GarmentView extends Segmentation {

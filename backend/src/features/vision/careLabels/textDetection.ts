@@ -1,7 +1,7 @@
-import { findComponents } from './connectedComponents';
-import { MODEL_FILES } from './modelFiles';
-import type { FloatTensor, ModelRuntime } from './modelRuntime';
-import { resizeRaster, toPlanarFloats, type RgbImage } from './raster';
+import { findComponents } from '../connectedComponents';
+import { MODEL_FILES } from '../inference/modelFiles';
+import type { FloatTensor, ModelRuntime } from '../inference/modelRuntime';
+import { resizeRaster, toPlanarFloats, type RgbImage } from '../raster';
 
 /** A rotated rectangle around one line of text, in the photo's pixels. */
 export interface TextBox {

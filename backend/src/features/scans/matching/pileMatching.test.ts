@@ -2,16 +2,16 @@ import type { ScanMatch } from '@lapel/domain/contracts/scans';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { isPreselected } from '@lapel/domain/scans/checklist';
 
-import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
+import { buildGarment } from '../../../../../dev/testing/factories/coreFactories';
 import {
     renderCutoutPhoto,
     renderPilePhoto,
     type PilePhotoOptions,
-} from '../../../../dev/testing/factories/pileFactories';
-import { decodePhoto } from '../vision/decodePhoto';
-import { computePhotoDescriptor } from './photoDescriptor';
+} from '../../../../../dev/testing/factories/pileFactories';
+import { decodePhoto } from '../../vision/decodePhoto';
+import { computePhotoDescriptor } from '../photoDescriptor';
 import { matchPile, type ScanTarget } from './pileMatching';
-import { SIGNATURE_LENGTH } from './signature';
+import { SIGNATURE_LENGTH } from '../signature';
 
 const jeans = buildGarment({ id: 'jeans', type: 'jeans', colours: ['denim'] });
 const sweater = buildGarment({ id: 'sweater', type: 'sweater', colours: ['burgundy'] });

@@ -12,7 +12,7 @@ import {
     type GarmentType,
 } from '@lapel/domain/garments/garmentTypes';
 
-import { getMaskBounds, getMaskCoverage, type Mask } from './raster';
+import { getMaskBounds, getMaskCoverage, type Mask } from '../raster';
 
 const MACHINE_CARE: CareSymbol[] = ['wash30', 'noTumbleDry', 'ironLow', 'noBleach'];
 const KNIT_CARE: CareSymbol[] = ['handWash', 'dryFlat', 'ironLow', 'noBleach'];

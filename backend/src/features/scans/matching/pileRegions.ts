@@ -1,10 +1,10 @@
 import type { Lab } from '@lapel/domain/garments/colours';
 import convert from 'color-convert';
 
-import type { RgbImage } from '../vision/raster';
-import { computeFeatureMap, erodeCells, listNeighbourCells, type FeatureMap } from './featureMap';
+import type { RgbImage } from '../../vision/raster';
+import { computeFeatureMap, erodeCells, listNeighbourCells, type FeatureMap } from '../featureMap';
 import { buildRegionTree, type TreeRegion } from './regionTree';
-import { computeSignature, samplePixels, type Signature } from './signature';
+import { computeSignature, samplePixels, type Signature } from '../signature';
 
 /** A part of the photo that may be the visible part of one piece. */
 export interface PileRegion {

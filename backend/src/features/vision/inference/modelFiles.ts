@@ -1,4 +1,4 @@
-import manifest from '../../../models/manifest.json';
+import manifest from '../../../../models/manifest.json';
 
 export interface ModelFile {
     /** The name in the deployed `models` directory. */

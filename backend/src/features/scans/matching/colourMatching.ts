@@ -1,6 +1,6 @@
 import { getColourLab, type Colour, type Lab } from '@lapel/domain/garments/colours';
 
-import { getColourDistance } from '../vision/colourClusters';
+import { getColourDistance } from '../../vision/attributes/colourClusters';
 import { selectDisjointRegions, type PileRegion } from './pileRegions';
 
 export interface ColouredGarment {

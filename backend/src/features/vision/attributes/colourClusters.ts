@@ -1,7 +1,7 @@
 import { getLabDistance, type Lab } from '@lapel/domain/garments/colours';
 import convert from 'color-convert';
 
-import type { RgbaImage } from './raster';
+import type { RgbaImage } from '../raster';
 
 export interface ColourCluster {
     lab: Lab;

@@ -1,5 +1,5 @@
-import { findComponents, type Component } from './connectedComponents';
-import { FOREGROUND_THRESHOLD, getMaskCoverage, type Mask } from './raster';
+import { findComponents, type Component } from '../connectedComponents';
+import { FOREGROUND_THRESHOLD, getMaskCoverage, type Mask } from '../raster';
 
 /** A second object, such as the other shoe, is kept from this share of the largest one. */
 const MIN_SECONDARY_AREA_RATIO = 0.2;

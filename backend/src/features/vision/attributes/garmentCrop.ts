@@ -6,7 +6,7 @@ import {
     type Mask,
     type RgbaImage,
     type RgbImage,
-} from './raster';
+} from '../raster';
 
 /** Side of the classifiers' input. It equals `CROP_SIZE` in tools/training. */
 export const CROP_SIZE = 224;

@@ -1,8 +1,8 @@
 import { clampValue } from '@lapel/domain/core/numbers';
 
-import { MODEL_FILES } from './modelFiles';
-import type { ModelRuntime } from './modelRuntime';
-import type { RgbImage } from './raster';
+import { MODEL_FILES } from '../inference/modelFiles';
+import type { ModelRuntime } from '../inference/modelRuntime';
+import type { RgbImage } from '../raster';
 import { toTextModelInput, type TextBox } from './textDetection';
 
 interface Reading {

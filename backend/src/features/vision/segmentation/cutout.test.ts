@@ -1,17 +1,17 @@
 import { MAX_MEDIA_BASE64_LENGTH } from '@lapel/domain/core/limits';
 import sharp from 'sharp';
 
-import { sourceModelRuntime } from '../../../../dev/testing/modelRuntime';
+import { sourceModelRuntime } from '../../../../../dev/testing/modelRuntime';
 import {
     PHOTO_HEIGHT,
     PHOTO_WIDTH,
     renderGarmentPhoto,
     type GarmentPhotoOptions,
-} from '../../../../dev/testing/factories/photoFactories';
-import { findComponents } from './connectedComponents';
+} from '../../../../../dev/testing/factories/photoFactories';
+import { findComponents } from '../connectedComponents';
 import { renderCutout } from './cutout';
-import { decodePhoto } from './decodePhoto';
-import { getMaskBounds, type Mask } from './raster';
+import { decodePhoto } from '../decodePhoto';
+import { getMaskBounds, type Mask } from '../raster';
 import { segmentGarment } from './segmentation';
 
 async function cutOutFile(bytes: Buffer) {
