@@ -1,8 +1,5 @@
 import { createTestUser } from '../dev/testing/emulator/emulatorUsers';
-import { closeBrowser, closePages, openSignedInPage } from './support/browser';
-
-afterEach(closePages);
-afterAll(closeBrowser);
+import { openSignedInPage } from './support/browser';
 
 it('asks for a city when location is denied, and then shows its weather', async () => {
     const page = await openSignedInPage(await createTestUser({ profile: { homeLocation: null } }));

@@ -49,7 +49,7 @@ it('finds no position when location services are off', async () => {
     expect(await deviceLocation.getPosition()).toBeNull();
 });
 
-it('gives up on a fix that never comes', async () => {
+it('returns no position after the timeout', async () => {
     jest.useFakeTimers();
     location.getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
 

@@ -10,6 +10,15 @@ export const LONDON: City = {
     timeZone: 'Europe/London',
 };
 
+export const MUNICH: City = {
+    name: 'Munich',
+    region: null,
+    country: 'Germany',
+    lat: 48.137,
+    lon: 11.575,
+    timeZone: 'Europe/Berlin',
+};
+
 /**
  * Ten dry days at 9 °C from local midnight on the day of `fetchedAt`, in London unless overridden.
  * `getHour` receives the number of hours since that midnight.

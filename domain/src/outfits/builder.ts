@@ -30,6 +30,11 @@ export function findGarmentInSlot(
     return placements.find((placement) => isInSlot(placement, slot))?.garment;
 }
 
+/** The garments picked for `slot`. A dress is listed only for the top. */
+export function listIdsInSlot(placements: readonly Placement[], slot: BuilderSlot): string[] {
+    return placements.flatMap((placement) => (placement.slot === slot ? placement.garment.id : []));
+}
+
 export function findEmptyRequiredSlot(placements: readonly Placement[]): BuilderSlot | undefined {
     return REQUIRED_SLOTS.find((slot) => findGarmentInSlot(placements, slot) === undefined);
 }

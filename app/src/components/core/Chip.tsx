@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -90,9 +90,16 @@ export function ChipGroup({
 }
 
 /** One scrolling line of chips that runs under the screen's side padding. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({
+    children,
+    ref,
+}: {
+    children: ReactNode;
+    ref?: Ref<ScrollView>;
+}): ReactElement {
     return (
         <ScrollView
+            ref={ref}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '../../components/core/Card';
 import { TabHeader } from '../../components/core/Header';
 import { IconButton } from '../../components/core/IconButton';
 import { ListRow } from '../../components/core/ListRow';
@@ -79,7 +80,7 @@ export function HomeScreen(): ReactElement {
             <FeaturedOutfitSection />
             <LaundrySummaryCard />
             {hasGarments && (
-                <View>
+                <Card style={styles.links}>
                     <ListRow
                         icon="hanger"
                         title={t('outfits:actions.build')}
@@ -92,7 +93,7 @@ export function HomeScreen(): ReactElement {
                         subtitle={t('swipeHint')}
                         onPress={() => navigation.navigate('StyleSwipe')}
                     />
-                </View>
+                </Card>
             )}
         </Screen>
     );
@@ -100,5 +101,6 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
     headerButtons: { flexDirection: 'row', marginRight: -SPACING.md },
+    links: { paddingVertical: SPACING.sm, gap: 0 },
     request: { gap: SPACING.sm, marginBottom: -SPACING.xs },
 });

@@ -1,12 +1,13 @@
 import type { SuggestedOutfit } from '@lapel/domain/contracts/outfits';
 import type { IsoDate } from '@lapel/domain/core/primitives';
+import { isAvailable } from '@lapel/domain/garments/garment';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import type { NoOutfit } from '@lapel/domain/stylist/results';
 
 import type { RootState } from '../../store/rootReducer';
-import { selectVisibleOutfits } from '../outfits/outfitsSelectors';
+import { selectOutfitGarments, selectVisibleOutfits } from '../outfits/outfitsSelectors';
 import { selectHasStylistGarments } from '../outfits/stylistSelectors';
-import type { Suggestion } from '../outfits/suggestion';
+import { getWearDate, type Suggestion } from '../outfits/suggestion';
 import { selectDocument, selectDocuments, selectProfile } from '../sync/syncSelectors';
 
 export type FeaturedOutfit =
@@ -30,6 +31,20 @@ function selectFeaturedSuggestion(
     return outfit && { kind: 'suggestion', suggestion, outfit };
 }
 
+/** Whether `suggestion` was asked for today, or earlier for today and its pieces are still clean. */
+function selectIsSuggestionCurrent(
+    state: RootState,
+    suggestion: Suggestion,
+    today: IsoDate,
+): boolean {
+    if (suggestion.date === today) {
+        return true;
+    }
+    const [outfit] =
+        getWearDate(suggestion) === today ? selectVisibleOutfits(state, suggestion) : [];
+    return outfit !== undefined && selectOutfitGarments(state, outfit.itemIds).every(isAvailable);
+}
+
 function selectFeaturedDailyOutfit(state: RootState, today: IsoDate): FeaturedOutfit {
     const result = state.outfits.daily?.result;
     if (result?.kind === 'noOutfit') {
@@ -42,8 +57,8 @@ function selectFeaturedDailyOutfit(state: RootState, today: IsoDate): FeaturedOu
 }
 
 /**
- * What Home shows: the later of today's last wear and today's last suggestion, else Today's
- * outfit. Compare results with `shallowEqual`.
+ * What Home shows: the later of today's last wear and the last current suggestion, else
+ * Today's outfit. Compare results with `shallowEqual`.
  */
 export function selectFeaturedOutfit(state: RootState, today: IsoDate): FeaturedOutfit {
     if (!selectHasStylistGarments(state)) {
@@ -53,7 +68,8 @@ export function selectFeaturedOutfit(state: RootState, today: IsoDate): Featured
         .filter(({ date }) => date === today)
         .sort((first, second) => second.createdAt - first.createdAt);
     const [latestSuggestion] = state.outfits.suggestions
-        .filter(({ date, createdAt }) => date === today && createdAt > (wear?.createdAt ?? 0))
+        .filter(({ createdAt }) => createdAt > (wear?.createdAt ?? 0))
+        .filter((suggestion) => selectIsSuggestionCurrent(state, suggestion, today))
         .flatMap((suggestion) => selectFeaturedSuggestion(state, suggestion) ?? []);
     if (latestSuggestion !== undefined) {
         return latestSuggestion;

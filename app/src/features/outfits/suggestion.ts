@@ -1,4 +1,5 @@
 import type { SuggestedOutfit } from '@lapel/domain/contracts/outfits';
+import { addDaysToDate, countDaysBetween } from '@lapel/domain/core/dates';
 import type { IsoDate } from '@lapel/domain/core/primitives';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { EMPTY_REQUEST, type OutfitRequest } from '@lapel/domain/requests/outfitRequest';
@@ -39,6 +40,21 @@ export interface Suggestion {
     query: OutfitQuery;
     outfits: SuggestedOutfit[];
     weather: WearWeather | null;
+}
+
+/** The date that the outfits are meant for. */
+export function getWearDate({ date, query, weather }: Suggestion): IsoDate {
+    return weather?.date ?? addDaysToDate(date, query.request.dayOffset ?? 0);
+}
+
+/** Counts the request's `dayOffset` from `today`: yesterday's "tomorrow" becomes today. */
+export function rebaseSuggestion(suggestion: Suggestion, today: IsoDate): Suggestion {
+    const { date, query } = suggestion;
+    if (query.request.dayOffset === null || date >= today) {
+        return suggestion;
+    }
+    const dayOffset = Math.max(0, query.request.dayOffset - countDaysBetween(date, today));
+    return { ...suggestion, query: { ...query, request: { ...query.request, dayOffset } } };
 }
 
 export function toOutfitDocument(suggestion: Suggestion, outfit: SuggestedOutfit): Outfit {

@@ -10,6 +10,7 @@ import { playSelectionHaptic } from '../../../components/core/haptics';
 import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppDispatch } from '../../../store/hooks';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
@@ -34,6 +35,7 @@ function listTags(kind: FeedbackKind): FeedbackTag[] {
 export function WearFeedback({ outfit }: { outfit: Outfit }): ReactElement {
     const { t } = useTranslation('feedback');
     const colours = useColours();
+    const isStacked = useIsLargeText();
     const dispatch = useAppDispatch();
     const feedback = useDocument('feedback', getWearFeedbackId(outfit));
     return (
@@ -41,7 +43,7 @@ export function WearFeedback({ outfit }: { outfit: Outfit }): ReactElement {
             <Text variant="label" weight="semiBold" aria-live="polite">
                 {t(feedback ? 'thanks' : 'question')}
             </Text>
-            <View role="radiogroup" style={styles.answers}>
+            <View role="radiogroup" style={[styles.answers, !isStacked && styles.row]}>
                 {ANSWERS.map(({ kind, icon }) => {
                     const isSelected = feedback?.kind === kind;
                     const colour = isSelected ? 'onPrimary' : 'primary';
@@ -51,7 +53,11 @@ export function WearFeedback({ outfit }: { outfit: Outfit }): ReactElement {
                             key={kind}
                             role="radio"
                             aria-checked={isSelected}
-                            style={[styles.answer, { backgroundColor }]}
+                            style={[
+                                styles.answer,
+                                isStacked ? styles.stackedAnswer : styles.fill,
+                                { backgroundColor },
+                            ]}
                             onPress={() => {
                                 playSelectionHaptic();
                                 dispatch(
@@ -91,9 +97,11 @@ export function WearFeedback({ outfit }: { outfit: Outfit }): ReactElement {
 
 const styles = StyleSheet.create({
     feedback: { gap: SPACING.sm },
-    answers: { flexDirection: 'row', gap: SPACING.sm },
+    answers: { gap: SPACING.sm },
+    row: { flexDirection: 'row' },
+    fill: { flex: 1 },
+    stackedAnswer: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
     answer: {
-        flex: 1,
         alignItems: 'center',
         paddingVertical: SPACING.sm,
         paddingHorizontal: SPACING.xs,

@@ -1,4 +1,5 @@
 import type { SuggestedOutfit } from '@lapel/domain/contracts/outfits';
+import { capitaliseText } from '@lapel/domain/core/text';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { getTripPhase } from '@lapel/domain/trips/tripDates';
 import { useNavigation } from '@react-navigation/native';
@@ -13,6 +14,7 @@ import { SectionHeader } from '../../../components/core/SectionHeader';
 import { StateView } from '../../../components/core/StateView';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
@@ -57,17 +59,17 @@ function OutfitSection({ title, outfit, openAction, children }: OutfitSectionPro
     );
 }
 
-function SuggestionSection(props: {
+interface SuggestionSectionProps {
     suggestion: Suggestion;
-    outfit: SuggestedOutfit;
-}): ReactElement {
+    suggestedOutfit: SuggestedOutfit;
+}
+
+function SuggestionSection({ suggestion, suggestedOutfit }: SuggestionSectionProps): ReactElement {
     const { t } = useTranslation(['home', 'outfits']);
     const navigation = useNavigation();
-    const {
-        suggestion,
-        outfit: { rating, gaps },
-    } = props;
-    const outfit = toOutfitDocument(suggestion, props.outfit);
+    const isStacked = useIsLargeText();
+    const { rating, gaps } = suggestedOutfit;
+    const outfit = toOutfitDocument(suggestion, suggestedOutfit);
     const openResult = (): void =>
         navigation.navigate('OutfitResult', { suggestionId: suggestion.id });
     const { wear } = useOutfitWear(outfit, openResult);
@@ -77,8 +79,13 @@ function SuggestionSection(props: {
             outfit={outfit}
             openAction={{ label: t('why'), onPress: openResult }}
         >
-            <View style={styles.summary}>
-                <View style={styles.texts}>
+            <View style={isStacked ? styles.section : styles.summary}>
+                <View style={!isStacked && styles.texts}>
+                    {outfit.promptText !== null && (
+                        <Text variant="label" colour="textSecondary" numberOfLines={2}>
+                            {capitaliseText(outfit.promptText)}
+                        </Text>
+                    )}
                     <Text weight="medium">{outfit.headline}</Text>
                     <RatingBadge rating={rating} />
                 </View>
@@ -86,7 +93,7 @@ function SuggestionSection(props: {
                     isCompact
                     label={t('outfits:actions.wear')}
                     onPress={wear}
-                    style={styles.wearButton}
+                    style={!isStacked && styles.wearButton}
                 />
             </View>
             {/* The weather card above already says when there is no forecast. */}
@@ -100,7 +107,12 @@ function FeaturedOutfitView({ featured }: { featured: FeaturedOutfit }): ReactEl
     const navigation = useNavigation();
     switch (featured.kind) {
         case 'suggestion':
-            return <SuggestionSection suggestion={featured.suggestion} outfit={featured.outfit} />;
+            return (
+                <SuggestionSection
+                    suggestion={featured.suggestion}
+                    suggestedOutfit={featured.outfit}
+                />
+            );
         case 'worn':
             return (
                 <OutfitSection

@@ -5,11 +5,14 @@ import { AccessibilityInfo, Keyboard, type TextInput } from 'react-native';
 
 import { IconButton } from '../../../components/core/IconButton';
 import { TextField } from '../../../components/core/TextField';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useOpenRequest } from '../../outfits/request/useOpenRequest';
 
 export function PromptBox(): ReactElement {
     const { t } = useTranslation('home');
     const openRequest = useOpenRequest();
+    // A placeholder cannot wrap, so large text shows the question as the field's label.
+    const isLargeText = useIsLargeText();
     const input = useRef<TextInput>(null);
     const [text, setText] = useState('');
     const [isHintShown, setIsHintShown] = useState(false);
@@ -38,9 +41,9 @@ export function PromptBox(): ReactElement {
     return (
         <TextField
             ref={input}
-            isLabelHidden
+            isLabelHidden={!isLargeText}
             label={t('prompt.label')}
-            placeholder={t('prompt.label')}
+            placeholder={isLargeText ? undefined : t('prompt.label')}
             value={text}
             returnKeyType="go"
             error={isTooLong ? t('prompt.tooLong', { max: MAX_REQUEST_LENGTH }) : undefined}

@@ -9,6 +9,7 @@ import { Card } from '../../../components/core/Card';
 import { Icon } from '../../../components/core/Icon';
 import { SectionHeader } from '../../../components/core/SectionHeader';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useFormatters } from '../../../i18n/formatters';
 import { SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
@@ -17,8 +18,7 @@ import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
 import { GapNotices } from '../components/GapNotices';
 import { RatingBadge, RatingBar } from '../components/RatingBar';
 import { ReasonList } from '../components/ReasonList';
-
-export type BestSwap = NonNullable<OutfitAnalysis['bestSwap']>;
+import type { BestSwap } from './useBuilder';
 
 const TRENDS = {
     increase: { icon: 'trending-up', colour: 'success' },
@@ -63,11 +63,12 @@ function BestSwapCard({
 }): ReactElement {
     const { t } = useTranslation('outfits');
     const garment = useDocument('garments', bestSwap.addId ?? bestSwap.removeId);
+    const isStacked = useIsLargeText();
     return (
         <Card>
-            <View style={styles.row}>
+            <View style={isStacked ? styles.stack : styles.row}>
                 {garment && <GarmentThumbnail garment={garment} size={64} />}
-                <View style={styles.fill}>
+                <View style={!isStacked && styles.fill}>
                     <Text variant="label" weight="semiBold" colour="primary">
                         {t('builder.bestSwap')}
                     </Text>
@@ -84,30 +85,40 @@ function BestSwapCard({
     );
 }
 
-/** The score and what changed, for the footer, where they show without scrolling. */
+/** The score and what changed, for the footer. At large text sizes the change is in the details. */
 export function AnalysisSummary({ analysis, previousAnalysis }: AnalysisProps): ReactElement {
+    const isLargeText = useIsLargeText();
     return (
         <View
             aria-live="polite"
             style={[styles.summary, styles.footerSummary, { borderColor: useColours().divider }]}
         >
             <RatingBar rating={analysis.rating} />
-            {previousAnalysis && <RatingTrend previous={previousAnalysis} current={analysis} />}
+            {previousAnalysis && !isLargeText && (
+                <RatingTrend previous={previousAnalysis} current={analysis} />
+            )}
         </View>
     );
 }
 
-interface AnalysisDetailsProps {
-    analysis: OutfitAnalysis;
+interface AnalysisDetailsProps extends AnalysisProps {
     onApplySwap(bestSwap: BestSwap): void;
 }
 
-export function AnalysisDetails({ analysis, onApplySwap }: AnalysisDetailsProps): ReactElement {
+export function AnalysisDetails({
+    analysis,
+    previousAnalysis,
+    onApplySwap,
+}: AnalysisDetailsProps): ReactElement {
     const { t } = useTranslation('outfits');
+    const isLargeText = useIsLargeText();
     const { bestSwap, weakest, reasons, gaps } = analysis;
     return (
         <>
             <SectionHeader title={analysis.headline} />
+            {previousAnalysis && isLargeText && (
+                <RatingTrend previous={previousAnalysis} current={analysis} />
+            )}
             {bestSwap && <BestSwapCard bestSwap={bestSwap} onApply={() => onApplySwap(bestSwap)} />}
             <ReasonList reasons={reasons} />
             {weakest && (
@@ -131,5 +142,6 @@ const styles = StyleSheet.create({
         borderTopWidth: 1,
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    stack: { gap: SPACING.sm },
     fill: { flex: 1 },
 });

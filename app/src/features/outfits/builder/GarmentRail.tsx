@@ -1,14 +1,16 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SPACING } from '../../../styles/metrics';
-import { PieceTile } from '../components/PieceTile';
+import { getPieceTileHeight, PieceTile } from '../components/PieceTile';
 
 const TILE_SIZE = 76;
-/** A tile, its ring and two lines of caption at the largest text size that they allow. */
-const RAIL_HEIGHT = 128;
+const LARGE_TEXT_TILE_SIZE = 136;
+/** The largest scale of the caption variant. */
+const MAX_FONT_SCALE = 2;
 
 interface GarmentRailProps {
     garments: readonly Garment[];
@@ -17,8 +19,10 @@ interface GarmentRailProps {
 }
 
 export function GarmentRail({ garments, selectedIds, onToggle }: GarmentRailProps): ReactElement {
+    const tileSize = useIsLargeText() ? LARGE_TEXT_TILE_SIZE : TILE_SIZE;
+    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
     return (
-        <View style={styles.rail}>
+        <View style={[styles.rail, { height: getPieceTileHeight(tileSize, fontScale) }]}>
             <FlashList
                 horizontal
                 data={garments}
@@ -32,7 +36,7 @@ export function GarmentRail({ garments, selectedIds, onToggle }: GarmentRailProp
                         garment={item}
                         label={item.name}
                         caption={item.name}
-                        size={TILE_SIZE}
+                        size={tileSize}
                         isSelected={selectedIds.includes(item.id)}
                         onPress={() => onToggle(item)}
                     />
@@ -43,6 +47,6 @@ export function GarmentRail({ garments, selectedIds, onToggle }: GarmentRailProp
 }
 
 const styles = StyleSheet.create({
-    rail: { height: RAIL_HEIGHT, marginHorizontal: -SPACING.lg },
+    rail: { marginHorizontal: -SPACING.lg },
     content: { paddingHorizontal: SPACING.md },
 });

@@ -4,13 +4,15 @@ import {
     canFillBuilderSlot,
     findEmptyRequiredSlot,
     findGarmentInSlot,
+    listIdsInSlot,
     togglePlacement,
     type BuilderSlot,
     type Placement,
 } from '@lapel/domain/outfits/builder';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, ChipRow } from '../../../components/core/Chip';
 import { Notice } from '../../../components/core/Notice';
@@ -20,8 +22,47 @@ interface SlotPickerProps {
     cleanGarments: readonly Garment[];
     placements: readonly Placement[];
     activeSlot: BuilderSlot;
+    /** The pieces that the rail lists first. A change scrolls it to its start. */
+    leadingIds: readonly string[];
     onChangeSlot(slot: BuilderSlot): void;
     onChange(placements: Placement[]): void;
+}
+
+/** Leaves the end of the previous chip in view, so that the row reads as scrolled. */
+const ACTIVE_CHIP_OFFSET = 96;
+
+function SlotChips({
+    placements,
+    activeSlot,
+    onChangeSlot,
+}: Pick<SlotPickerProps, 'placements' | 'activeSlot' | 'onChangeSlot'>): ReactElement {
+    const { t } = useTranslation('outfits');
+    const isMotionReduced = useReducedMotion();
+    const row = useRef<ScrollView>(null);
+    const chipOffsets = useRef<Partial<Record<BuilderSlot, number>>>({});
+    useEffect(() => {
+        const x = Math.max(0, (chipOffsets.current[activeSlot] ?? 0) - ACTIVE_CHIP_OFFSET);
+        row.current?.scrollTo({ x, animated: !isMotionReduced });
+    }, [activeSlot, isMotionReduced]);
+    return (
+        <ChipRow ref={row}>
+            {BUILDER_SLOTS.map((slot) => (
+                <View
+                    key={slot}
+                    onLayout={({ nativeEvent }) => {
+                        chipOffsets.current[slot] = nativeEvent.layout.x;
+                    }}
+                >
+                    <Chip
+                        label={t(`builder.slots.${slot}`)}
+                        icon={findGarmentInSlot(placements, slot) ? 'check' : 'plus'}
+                        isSelected={slot === activeSlot}
+                        onPress={() => onChangeSlot(slot)}
+                    />
+                </View>
+            ))}
+        </ChipRow>
+    );
 }
 
 /** The builder's slots, and under them the rail of clean pieces for the active one. */
@@ -29,46 +70,43 @@ export function SlotPicker({
     cleanGarments,
     placements,
     activeSlot,
+    leadingIds,
     onChangeSlot,
     onChange,
 }: SlotPickerProps): ReactElement {
     const { t } = useTranslation('outfits');
-    const slotGarments = useMemo(
-        () => cleanGarments.filter((garment) => canFillBuilderSlot(garment, activeSlot)),
-        [cleanGarments, activeSlot],
-    );
+    const slotGarments = useMemo(() => {
+        const garments = cleanGarments.filter((garment) => canFillBuilderSlot(garment, activeSlot));
+        return [
+            ...garments.filter(({ id }) => leadingIds.includes(id)),
+            ...garments.filter(({ id }) => !leadingIds.includes(id)),
+        ];
+    }, [cleanGarments, activeSlot, leadingIds]);
 
     function toggleGarment(garment: Garment): void {
         const nextPlacements = togglePlacement(placements, { slot: activeSlot, garment });
         onChange(nextPlacements);
         // The first pick leads on to the next slot; a swap stays, so that pieces can be compared.
-        if (findGarmentInSlot(placements, activeSlot) === undefined) {
-            onChangeSlot(findEmptyRequiredSlot(nextPlacements) ?? activeSlot);
+        const nextSlot = findEmptyRequiredSlot(nextPlacements);
+        if (nextSlot !== undefined && findGarmentInSlot(placements, activeSlot) === undefined) {
+            onChangeSlot(nextSlot);
         }
     }
 
     return (
         <View>
-            <ChipRow>
-                {BUILDER_SLOTS.map((slot) => (
-                    <Chip
-                        key={slot}
-                        label={t(`builder.slots.${slot}`)}
-                        icon={findGarmentInSlot(placements, slot) ? 'check' : 'plus'}
-                        isSelected={slot === activeSlot}
-                        onPress={() => onChangeSlot(slot)}
-                    />
-                ))}
-            </ChipRow>
+            <SlotChips
+                placements={placements}
+                activeSlot={activeSlot}
+                onChangeSlot={onChangeSlot}
+            />
             {slotGarments.length === 0 ? (
                 <Notice message={t('builder.emptySlot')} />
             ) : (
                 <GarmentRail
-                    key={activeSlot}
+                    key={[activeSlot, ...leadingIds].join()}
                     garments={slotGarments}
-                    selectedIds={placements
-                        .filter(({ slot }) => slot === activeSlot)
-                        .map(({ garment }) => garment.id)}
+                    selectedIds={listIdsInSlot(placements, activeSlot)}
                     onToggle={toggleGarment}
                 />
             )}

@@ -1,7 +1,12 @@
 import type { Occasion } from '@lapel/domain/garments/attributes';
 import { GARMENT_TYPES } from '@lapel/domain/garments/garmentTypes';
 import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
-import { createPlacements, type Placement } from '@lapel/domain/outfits/builder';
+import {
+    createPlacements,
+    listIdsInSlot,
+    type BuilderSlot,
+    type Placement,
+} from '@lapel/domain/outfits/builder';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
 import type { OutfitAnalysis } from '@lapel/domain/stylist/results';
@@ -36,6 +41,8 @@ interface Draft {
     isEdited: boolean;
 }
 
+type DraftFields = Partial<Pick<Draft, 'placements' | 'occasion'>>;
+
 interface Analyses {
     /** Identifies the pieces and the occasion of `latest`. */
     inputKey: string;
@@ -43,10 +50,31 @@ interface Analyses {
     previous: OutfitAnalysis | null;
 }
 
-export interface Builder {
+export type BestSwap = NonNullable<OutfitAnalysis['bestSwap']>;
+
+/** The slot being edited, with the pieces that it held when it was opened. */
+interface Rail {
+    slot: BuilderSlot;
+    leadingIds: string[];
+}
+
+function createRail(placements: readonly Placement[], slot: BuilderSlot): Rail {
+    return { slot, leadingIds: listIdsInSlot(placements, slot) };
+}
+
+function listItemIds(placements: readonly Placement[]): string[] {
+    return placements.map(({ garment }) => garment.id);
+}
+
+function getInputKey({ placements, occasion }: Draft): string {
+    return [occasion, ...listItemIds(placements).sort()].join();
+}
+
+interface Builder {
     cleanGarments: Garment[];
     placements: Placement[];
     occasion: Occasion | null;
+    rail: Rail;
     /** The stored document once the outfit is saved. */
     outfit: Outfit;
     /** Null until the current pieces have been analysed. */
@@ -55,8 +83,11 @@ export interface Builder {
     isEdited: boolean;
     hasAnalysed: boolean;
     isAnalysing: boolean;
-    edit(fields: Partial<Pick<Draft, 'placements' | 'occasion'>>): void;
+    edit(fields: DraftFields): void;
+    openSlot(slot: BuilderSlot): void;
     analyse(): void;
+    /** Also analyses the outfit that results. */
+    applySwap(bestSwap: BestSwap): void;
 }
 
 export function useBuilder(initialItemIds: readonly string[]): Builder {
@@ -70,6 +101,7 @@ export function useBuilder(initialItemIds: readonly string[]): Builder {
         occasion: null,
         isEdited: false,
     }));
+    const [rail, setRail] = useState(() => createRail(draft.placements, 'top'));
     const [analyses, setAnalyses] = useState<Analyses | null>(null);
 
     // A sync can make a chosen piece dirty, which takes it out of its slot.
@@ -78,21 +110,39 @@ export function useBuilder(initialItemIds: readonly string[]): Builder {
         return garment ? { slot, garment } : [];
     });
     const { occasion } = draft;
-    const itemIds = placements.map(({ garment }) => garment.id);
-    const inputKey = [occasion, ...[...itemIds].sort()].join();
-    const analysis = analyses?.inputKey === inputKey ? analyses.latest : null;
+    const currentDraft = { ...draft, placements };
+    const analysis = analyses?.inputKey === getInputKey(currentDraft) ? analyses.latest : null;
 
-    const { run, isPending } = useAsyncAction(async () => {
-        const latest = await dispatch(analyseOutfit(itemIds, { ...EMPTY_REQUEST, occasion }));
-        setAnalyses({ inputKey, latest, previous: analyses?.latest ?? null });
-        dispatch(storeAnalysis(draft.id, latest));
+    const { run, isPending } = useAsyncAction(async (analysedDraft: Draft) => {
+        const request = { ...EMPTY_REQUEST, occasion: analysedDraft.occasion };
+        const itemIds = listItemIds(analysedDraft.placements);
+        const latest = await dispatch(analyseOutfit(itemIds, request));
+        const previous = analyses?.latest ?? null;
+        setAnalyses({ inputKey: getInputKey(analysedDraft), latest, previous });
+        dispatch(storeAnalysis(analysedDraft.id, latest));
     });
+
+    function editDraft(fields: DraftFields): Draft {
+        const editedDraft = { ...currentDraft, ...fields, id: createId(), isEdited: true };
+        setDraft(editedDraft);
+        return editedDraft;
+    }
+
+    function applySwap({ removeId, addId }: BestSwap): void {
+        const swappedPlacements = createPlacements([
+            ...placements.map(({ garment }) => garment).filter(({ id }) => id !== removeId),
+            ...cleanGarments.filter(({ id }) => id === addId),
+        ]);
+        const addedPlacement = swappedPlacements.find(({ garment }) => garment.id === addId);
+        setRail(createRail(swappedPlacements, addedPlacement?.slot ?? rail.slot));
+        void run(editDraft({ placements: swappedPlacements }));
+    }
 
     const outfit = useDocument('outfits', draft.id) ?? {
         id: draft.id,
         createdAt: now,
         deletedAt: null,
-        itemIds: analysis?.itemIds ?? itemIds,
+        itemIds: analysis?.itemIds ?? listItemIds(placements),
         source: 'builder',
         promptText: null,
         occasion,
@@ -107,13 +157,16 @@ export function useBuilder(initialItemIds: readonly string[]): Builder {
         cleanGarments,
         placements,
         occasion,
+        rail,
         outfit,
         analysis,
         previousAnalysis: analyses?.previous ?? null,
         isEdited: draft.isEdited,
         hasAnalysed: analyses !== null,
         isAnalysing: isPending,
-        edit: (fields) => setDraft({ ...draft, ...fields, id: createId(), isEdited: true }),
-        analyse: run,
+        edit: editDraft,
+        openSlot: (slot) => setRail(createRail(placements, slot)),
+        analyse: () => void run(currentDraft),
+        applySwap,
     };
 }

@@ -1,10 +1,10 @@
 import type { NoOutfit } from '@lapel/domain/stylist/results';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '../../../components/core/action';
 import { StateView } from '../../../components/core/StateView';
+import { useWardrobeActions } from '../useWardrobeActions';
 
 interface NoOutfitViewProps {
     noOutfit: NoOutfit;
@@ -17,15 +17,7 @@ interface NoOutfitViewProps {
 /** Names what is missing or in the laundry, with the step that helps. */
 export function NoOutfitView({ noOutfit, action, note }: NoOutfitViewProps): ReactElement {
     const { t } = useTranslation('outfits');
-    const navigation = useNavigation();
-    const laundryAction = {
-        label: t('actions.openLaundry'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Laundry' }, { pop: true }),
-    };
-    const addAction = {
-        label: t('actions.addGarment'),
-        onPress: () => navigation.navigate('GarmentEditor', {}),
-    };
+    const { laundryAction, addAction } = useWardrobeActions();
     const [firstAction, secondAction] = [
         ...(action ? [action] : []),
         ...(noOutfit.unavailableIds.length > 0 ? [laundryAction] : []),

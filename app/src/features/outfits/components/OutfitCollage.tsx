@@ -1,12 +1,12 @@
 import type { Garment } from '@lapel/domain/garments/garment';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '../../../components/core/Icon';
 import { Touchable } from '../../../components/core/Touchable';
 import { useLabels } from '../../../i18n/useLanguage';
-import { RADIUS, SPACING } from '../../../styles/metrics';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import {
     GarmentImage,
@@ -43,6 +43,21 @@ function toFrameStyle({ left, top, width, height, zIndex }: CollageFrame): ViewS
     };
 }
 
+/** Pads the touch target of a small piece, which keeps its own size and position. */
+function toTargetStyle(frame: CollageFrame, collageWidth: number, aspectRatio: number): ViewStyle {
+    const getPadding = (percent: number, length: number): number =>
+        Math.max(0, Math.ceil((TOUCH_TARGET_SIZE - (percent / 100) * length) / 2));
+    const paddingHorizontal = getPadding(frame.width, collageWidth);
+    const paddingVertical = getPadding(frame.height, collageWidth / aspectRatio);
+    return {
+        boxSizing: 'content-box',
+        paddingHorizontal,
+        paddingVertical,
+        marginLeft: -paddingHorizontal,
+        marginTop: -paddingVertical,
+    };
+}
+
 /** A head-to-toe flat lay, as wide as its parent. */
 export function OutfitCollage<Piece extends CollagePiece>({
     garments,
@@ -55,6 +70,7 @@ export function OutfitCollage<Piece extends CollagePiece>({
     const { t } = useTranslation('outfits');
     const colours = useColours();
     const labels = useLabels();
+    const [width, setWidth] = useState(0);
     const shapes = useImageShapes(garments);
     const frames = layOutCollage(
         garments.map(({ type }, index) => ({ type, aspectRatio: shapes[index]?.aspectRatio ?? 1 })),
@@ -68,10 +84,11 @@ export function OutfitCollage<Piece extends CollagePiece>({
     function renderPiece(garment: Piece, index: number): ReactElement {
         const frame = frames[index];
         const frameStyle = frame && toFrameStyle(frame);
+        const targetStyle = frame && width > 0 && toTargetStyle(frame, width, aspectRatio);
         const isRemoved = Boolean(garment.deletedAt);
         const badgeIcon = isRemoved ? 'close' : getBadgeIcon?.(garment);
         const content = (
-            <>
+            <View style={styles.piece}>
                 <View
                     style={[
                         StyleSheet.absoluteFill,
@@ -86,19 +103,19 @@ export function OutfitCollage<Piece extends CollagePiece>({
                         <Icon name={badgeIcon} size={isLarge ? 18 : 10} colour="onOverlaySurface" />
                     </View>
                 )}
-            </>
+            </View>
         );
         return onPressGarment && !isRemoved ? (
             <Touchable
                 key={index}
                 aria-label={getName(garment)}
                 onPress={() => onPressGarment(garment)}
-                style={[frameStyle, styles.piece]}
+                style={[frameStyle, targetStyle]}
             >
                 {content}
             </Touchable>
         ) : (
-            <View key={index} style={[frameStyle, styles.piece]}>
+            <View key={index} style={frameStyle}>
                 {content}
             </View>
         );
@@ -115,6 +132,7 @@ export function OutfitCollage<Piece extends CollagePiece>({
         <View
             {...accessibilityProps}
             style={[styles.collage, { aspectRatio, backgroundColor: colours.garmentTile }, style]}
+            onLayout={onPressGarment && (({ nativeEvent }) => setWidth(nativeEvent.layout.width))}
         >
             {garments.map(renderPiece)}
         </View>
@@ -123,7 +141,7 @@ export function OutfitCollage<Piece extends CollagePiece>({
 
 const styles = StyleSheet.create({
     collage: { width: '100%', overflow: 'hidden', borderRadius: RADIUS.card },
-    piece: { alignItems: 'center', justifyContent: 'center' },
+    piece: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     photo: { overflow: 'hidden', borderRadius: SPACING.sm },
     removed: { opacity: 0.2 },
     badge: { padding: SPACING.xs, borderRadius: RADIUS.full },

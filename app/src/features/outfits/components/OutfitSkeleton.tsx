@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Skeleton } from '../../../components/core/Skeleton';
-import { RADIUS, SPACING } from '../../../styles/metrics';
+import { SPACING } from '../../../styles/metrics';
 import { COLLAGE_ASPECT_RATIO } from './OutfitCollage';
+import { OutfitOutline } from './OutfitOutline';
 
 export function OutfitSkeleton({
     aspectRatio = COLLAGE_ASPECT_RATIO,
@@ -14,7 +15,7 @@ export function OutfitSkeleton({
     const { t } = useTranslation('outfits');
     return (
         <View accessible aria-busy aria-label={t('result.loading')} style={styles.skeleton}>
-            <Skeleton style={{ width: '100%', aspectRatio, borderRadius: RADIUS.card }} />
+            <OutfitOutline isPending message={t('result.loading')} aspectRatio={aspectRatio} />
             <Skeleton style={styles.headline} />
             <Skeleton style={styles.line} />
             <Skeleton style={[styles.line, styles.lastLine]} />

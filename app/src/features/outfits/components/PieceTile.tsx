@@ -11,6 +11,14 @@ import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
 
 const RING_WIDTH = 2;
 const RING_PADDING = 2;
+const RING_SIZE = 2 * (RING_WIDTH + RING_PADDING);
+const CAPTION_LINE_COUNT = 2;
+const CAPTION_LINE_HEIGHT = 16;
+
+/** The height of a tile with its longest caption. */
+export function getPieceTileHeight(size: number, fontScale: number): number {
+    return size + RING_SIZE + Math.ceil(CAPTION_LINE_COUNT * CAPTION_LINE_HEIGHT * fontScale);
+}
 
 interface PieceTileProps {
     role: 'radio' | 'checkbox';
@@ -38,7 +46,7 @@ export function PieceTile({
             role={role}
             aria-checked={isSelected}
             aria-label={label}
-            style={{ width: size + 2 * (RING_WIDTH + RING_PADDING) }}
+            style={{ width: size + RING_SIZE }}
             onPress={() => {
                 playSelectionHaptic();
                 onPress();
@@ -54,8 +62,7 @@ export function PieceTile({
                     variant="caption"
                     weight={isSelected ? 'semiBold' : 'regular'}
                     colour={isSelected ? 'primary' : 'text'}
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={1.2}
+                    numberOfLines={CAPTION_LINE_COUNT}
                     isCentred
                     style={styles.caption}
                 >
@@ -68,5 +75,5 @@ export function PieceTile({
 
 const styles = StyleSheet.create({
     ring: { padding: RING_PADDING, borderWidth: RING_WIDTH, borderRadius: RADIUS.card },
-    caption: { paddingHorizontal: SPACING.xs, lineHeight: 16 },
+    caption: { paddingHorizontal: SPACING.xs, lineHeight: CAPTION_LINE_HEIGHT },
 });

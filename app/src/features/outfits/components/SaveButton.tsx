@@ -7,13 +7,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { useUndoToast } from '../../sync/syncHooks';
 import { toggleOutfitSaved } from '../outfitThunks';
 
-export function SaveButton({
-    outfit,
-    isDisabled,
-}: {
-    outfit: Outfit;
-    isDisabled?: boolean;
-}): ReactElement {
+export function SaveButton({ outfit }: { outfit: Outfit }): ReactElement {
     const { t } = useTranslation('outfits');
     const dispatch = useAppDispatch();
     const showUndoToast = useUndoToast();
@@ -23,7 +17,6 @@ export function SaveButton({
             variant="text"
             icon={isSaved ? 'bookmark' : 'bookmark-outline'}
             label={t(isSaved ? 'actions.saved' : 'actions.save')}
-            isDisabled={isDisabled}
             onPress={() =>
                 showUndoToast(
                     t(isSaved ? 'toasts.unsaved' : 'toasts.saved'),

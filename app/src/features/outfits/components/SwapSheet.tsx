@@ -10,6 +10,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '../../../components/core/Icon';
 import { Notice } from '../../../components/core/Notice';
 import { SectionHeader } from '../../../components/core/SectionHeader';
 import { Sheet } from '../../../components/core/Sheet';
@@ -124,6 +125,7 @@ export function SwapSheet({
                         </Text>
                         <RatingBadge rating={outfit.rating} />
                     </View>
+                    <Icon name="swap-horizontal" colour="primary" />
                 </Touchable>
             )
         );

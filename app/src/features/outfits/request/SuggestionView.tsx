@@ -10,9 +10,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/core/Button';
 import { Chip, ChipGroup } from '../../../components/core/Chip';
 import { playSelectionHaptic } from '../../../components/core/haptics';
+import { Notice } from '../../../components/core/Notice';
 import { Screen } from '../../../components/core/Screen';
 import { showToast } from '../../../components/core/ToastHost';
 import { toggleItem } from '../../../components/core/toggleItem';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { createId } from '../../../store/createId';
 import { useAppDispatch } from '../../../store/hooks';
 import { DismissSheet } from '../../feedback/components/DismissSheet';
@@ -55,6 +57,7 @@ export function SuggestionView({
     const { t } = useTranslation(['outfits', 'common']);
     const dispatch = useAppDispatch();
     const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
     const showUndoToast = useUndoToast();
     const { text, request, pinnedIds, isFilledFromWardrobe } = suggestion.query;
     const [pageIndex, setPageIndex] = useState(0);
@@ -116,35 +119,39 @@ export function SuggestionView({
         );
     }
 
+    const actions = (
+        <ActionRow>
+            {!outfitWear.isWornToday && (
+                <Button
+                    variant="text"
+                    icon="swap-horizontal"
+                    label={t('actions.swap')}
+                    onPress={openSwapSheet}
+                />
+            )}
+            <SaveButton outfit={outfit} />
+            {outfitWear.isWornToday ? (
+                <Button
+                    variant="text"
+                    icon="check"
+                    label={t('common:done')}
+                    onPress={navigation.goBack}
+                />
+            ) : (
+                <Button
+                    variant="text"
+                    icon="thumb-down-outline"
+                    label={t('actions.dismiss')}
+                    onPress={() => setSheet({ kind: 'dismiss' })}
+                />
+            )}
+        </ActionRow>
+    );
+    // At large text sizes the actions take several lines, which the footer has no room for.
     const footer = (
         <>
             <WearButton outfit={outfit} outfitWear={outfitWear} />
-            <ActionRow>
-                {!outfitWear.isWornToday && (
-                    <Button
-                        variant="text"
-                        icon="swap-horizontal"
-                        label={t('actions.swap')}
-                        onPress={openSwapSheet}
-                    />
-                )}
-                <SaveButton outfit={outfit} />
-                {outfitWear.isWornToday ? (
-                    <Button
-                        variant="text"
-                        icon="check"
-                        label={t('common:done')}
-                        onPress={navigation.goBack}
-                    />
-                ) : (
-                    <Button
-                        variant="text"
-                        icon="thumb-down-outline"
-                        label={t('actions.dismiss')}
-                        onPress={() => setSheet({ kind: 'dismiss' })}
-                    />
-                )}
-            </ActionRow>
+            {!isLargeText && actions}
         </>
     );
 
@@ -159,6 +166,10 @@ export function SuggestionView({
                 lockedIds={activeLockedIds}
                 onPressGarment={outfitWear.isWornToday ? undefined : openSwapSheet}
             />
+            {isLargeText && actions}
+            {suggestion.origin === 'offline' && (
+                <Notice icon="cloud-off-outline" message={t('result.offline')} />
+            )}
             {lockedGarments.length > 0 && (
                 <ChipGroup>
                     {lockedGarments.map(({ id, name }) => (

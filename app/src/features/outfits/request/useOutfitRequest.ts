@@ -5,6 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { showToast } from '../../../components/core/ToastHost';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
+import { useToday } from '../../../hooks/useNow';
 import { createId } from '../../../store/createId';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectPlan } from '../../subscription/subscriptionSelectors';
@@ -12,7 +13,7 @@ import { selectProfile } from '../../sync/syncSelectors';
 import type { OutfitsParams } from '../outfitsRoutes';
 import { selectSuggestion } from '../outfitsSelectors';
 import { assertRequestAllowed, createQuery, requestOutfits } from '../requestThunks';
-import { EMPTY_QUERY, type OutfitQuery, type Suggestion } from '../suggestion';
+import { EMPTY_QUERY, rebaseSuggestion, type OutfitQuery, type Suggestion } from '../suggestion';
 
 interface Attempt {
     query: OutfitQuery;
@@ -20,7 +21,7 @@ interface Attempt {
     isRetry: boolean;
 }
 
-export interface OutfitRequestState {
+interface OutfitRequestState {
     /** The query of `result`, or the one that is pending or has no result. */
     query: OutfitQuery;
     /** The pieces locked for the last request, whether or not it was answered. */
@@ -47,7 +48,9 @@ export function useOutfitRequest(params: OutfitsParams['OutfitResult']): OutfitR
         'suggestionId' in params ? params.suggestionId : null,
     );
     const [noOutfit, setNoOutfit] = useState<{ result: NoOutfit; query: OutfitQuery } | null>(null);
-    const suggestion = useAppSelector((state) => selectSuggestion(state, suggestionId));
+    const today = useToday();
+    const storedSuggestion = useAppSelector((state) => selectSuggestion(state, suggestionId));
+    const suggestion = storedSuggestion && rebaseSuggestion(storedSuggestion, today);
 
     async function sendAttempt({ query, requestId, isRetry }: Attempt): Promise<void> {
         // A retry may already have been counted, in which case the server replays its result.

@@ -1,12 +1,11 @@
 import { OCCASIONS } from '@lapel/domain/garments/attributes';
-import { createPlacements, type BuilderSlot } from '@lapel/domain/outfits/builder';
+import type { Garment } from '@lapel/domain/garments/garment';
 import { canFormOutfit } from '@lapel/domain/stylist/slots';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
-import { Card } from '../../../components/core/Card';
 import { Chip, ChipRow } from '../../../components/core/Chip';
 import { StackHeader } from '../../../components/core/Header';
 import { Screen } from '../../../components/core/Screen';
@@ -16,39 +15,22 @@ import { Text } from '../../../components/core/Text';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useLabels } from '../../../i18n/useLanguage';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { useWearOutfit } from '../../laundry/useWearOutfit';
 import { ConsentNotice } from '../../preferences/components/ConsentNotice';
 import { useProfile } from '../../sync/syncHooks';
-import type { DrawableGarment } from '../../wardrobe/components/GarmentImage';
 import { ActionRow } from '../components/ActionRow';
-import { AnalysisDetails, AnalysisSummary, type BestSwap } from '../builder/AnalysisDetails';
+import { AnalysisDetails, AnalysisSummary } from '../builder/AnalysisDetails';
 import { OutfitCollage } from '../components/OutfitCollage';
+import { OutfitOutline } from '../components/OutfitOutline';
 import { SaveButton } from '../components/SaveButton';
 import { SlotPicker } from '../builder/SlotPicker';
 import { useBuilder } from '../builder/useBuilder';
+import { selectHasStylistGarments } from '../stylistSelectors';
+import { useWardrobeActions } from '../useWardrobeActions';
 
 const CANVAS_ASPECT_RATIO = 1.3;
-
-const OUTLINE_PIECES = (['blazer', 'shirt', 'trousers', 'loafers'] as const).map(
-    (type): DrawableGarment => ({ type, colours: ['white'], pattern: null, material: null }),
-);
-
-function EmptyCanvas(): ReactElement {
-    const { t } = useTranslation('outfits');
-    return (
-        <View style={styles.canvas}>
-            <View aria-hidden style={styles.outline}>
-                <OutfitCollage garments={OUTLINE_PIECES} aspectRatio={CANVAS_ASPECT_RATIO} />
-            </View>
-            <Card colour="primaryContainer" style={styles.hint}>
-                <Text variant="label" weight="medium" colour="primary" isCentred>
-                    {t('builder.hint')}
-                </Text>
-            </Card>
-        </View>
-    );
-}
 
 export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): ReactElement {
     const { t } = useTranslation('outfits');
@@ -56,8 +38,10 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
     const { aiConsent } = useProfile();
     const wearOutfit = useWearOutfit();
     const builder = useBuilder(route.params?.itemIds ?? []);
-    const { cleanGarments, placements, occasion, outfit, analysis } = builder;
-    const [activeSlot, setActiveSlot] = useState<BuilderSlot>('top');
+    const { cleanGarments, placements, occasion, rail, outfit, analysis, previousAnalysis } =
+        builder;
+    const { laundryAction, addAction } = useWardrobeActions();
+    const hasGarments = useAppSelector(selectHasStylistGarments);
     const garments = placements.map(({ garment }) => garment);
     const isComplete = canFormOutfit(garments);
     const allowLeaving = useUnsavedChangesGuard(
@@ -72,25 +56,22 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
         }
     }
 
-    function applySwap({ removeId, addId }: BestSwap): void {
-        const swappedGarments = [
-            ...garments.filter(({ id }) => id !== removeId),
-            ...cleanGarments.filter(({ id }) => id === addId),
-        ];
-        builder.edit({ placements: createPlacements(swappedGarments) });
+    function openSlotOf({ id }: Garment): void {
+        const placement = placements.find(({ garment }) => garment.id === id);
+        if (placement !== undefined) {
+            builder.openSlot(placement.slot);
+        }
     }
 
     if (cleanGarments.length === 0) {
         return (
             <Screen header={header}>
                 <StateView
-                    artwork="hanger"
+                    artwork={hasGarments ? 'washing-machine' : 'hanger'}
                     title={t('builder.emptyTitle')}
                     message={t('builder.emptyMessage')}
-                    action={{
-                        label: t('actions.addGarment'),
-                        onPress: () => navigation.navigate('GarmentEditor', {}),
-                    }}
+                    action={hasGarments ? laundryAction : addAction}
+                    secondaryAction={hasGarments ? addAction : undefined}
                 />
             </Screen>
         );
@@ -100,10 +81,7 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
         <>
             {analysis ? (
                 <>
-                    <AnalysisSummary
-                        analysis={analysis}
-                        previousAnalysis={builder.previousAnalysis}
-                    />
+                    <AnalysisSummary analysis={analysis} previousAnalysis={previousAnalysis} />
                     <Button label={t('actions.wear')} onPress={wearAndOpenOutfit} />
                 </>
             ) : (
@@ -145,27 +123,30 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
         <Screen header={header} footer={footer}>
             <ConsentNotice consents={['aiConsent']} />
             {garments.length === 0 ? (
-                <EmptyCanvas />
+                <OutfitOutline message={t('builder.hint')} aspectRatio={CANVAS_ASPECT_RATIO} />
             ) : (
                 <OutfitCollage
                     isLarge
                     garments={garments}
                     aspectRatio={CANVAS_ASPECT_RATIO}
-                    onPressGarment={({ id }) =>
-                        setActiveSlot(
-                            placements.find(({ garment }) => garment.id === id)?.slot ?? activeSlot,
-                        )
-                    }
+                    onPressGarment={openSlotOf}
                 />
             )}
             <SlotPicker
                 cleanGarments={cleanGarments}
                 placements={placements}
-                activeSlot={activeSlot}
-                onChangeSlot={setActiveSlot}
+                activeSlot={rail.slot}
+                leadingIds={rail.leadingIds}
+                onChangeSlot={builder.openSlot}
                 onChange={(nextPlacements) => builder.edit({ placements: nextPlacements })}
             />
-            {analysis && <AnalysisDetails analysis={analysis} onApplySwap={applySwap} />}
+            {analysis && (
+                <AnalysisDetails
+                    analysis={analysis}
+                    previousAnalysis={previousAnalysis}
+                    onApplySwap={builder.applySwap}
+                />
+            )}
             <View>
                 <SectionHeader isSubtle title={t('request.occasion')} />
                 <ChipRow>
@@ -186,8 +167,5 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
 }
 
 const styles = StyleSheet.create({
-    canvas: { justifyContent: 'center' },
-    outline: { opacity: 0.5 },
-    hint: { position: 'absolute', left: SPACING.xxl, right: SPACING.xxl },
     requirement: { paddingVertical: 15, paddingHorizontal: SPACING.md },
 });

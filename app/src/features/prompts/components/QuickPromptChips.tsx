@@ -1,3 +1,4 @@
+import { listLiveGarments } from '@lapel/domain/garments/garmentsById';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/core/Chip';
 import { useAppSelector } from '../../../store/hooks';
 import { useOpenRequest } from '../../outfits/request/useOpenRequest';
+import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 import { selectQuickPrompts } from '../promptsSelectors';
 
 const STARTERS = ['work', 'dinner', 'outdoors'] as const;
@@ -15,6 +17,7 @@ export function QuickPromptChips(): ReactElement {
     const navigation = useNavigation();
     const openRequest = useOpenRequest();
     const prompts = useAppSelector(selectQuickPrompts);
+    const garmentsById = useAppSelector(selectGarmentsById);
     const hasPrompts = prompts.length > 0;
     return (
         <ChipRow>
@@ -22,7 +25,11 @@ export function QuickPromptChips(): ReactElement {
                 <Chip
                     key={id}
                     label={text}
-                    icon={pinnedItemIds.length > 0 ? 'pin-outline' : undefined}
+                    icon={
+                        listLiveGarments(pinnedItemIds, garmentsById).length > 0
+                            ? 'pin-outline'
+                            : undefined
+                    }
                     onPress={() => openRequest(text, pinnedItemIds)}
                 />
             ))}

@@ -6,8 +6,6 @@ import { createDocument, deleteDocument, updateDocument } from '@lapel/domain/sy
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { Button } from '../../../components/core/Button';
@@ -15,17 +13,16 @@ import { FormTextField } from '../../../components/core/FormTextField';
 import { StackHeader } from '../../../components/core/Header';
 import { IconButton } from '../../../components/core/IconButton';
 import { Screen } from '../../../components/core/Screen';
-import { Text } from '../../../components/core/Text';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { createId } from '../../../store/createId';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { SPACING } from '../../../styles/metrics';
 import { useDocument, useUndoToast } from '../../sync/syncHooks';
 import { commitChanges } from '../../sync/syncThunks';
 import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 import { PinnedPiecePicker } from '../components/PinnedPiecePicker';
+import { PinnedPiecesCard } from '../components/PinnedPiecesCard';
 
 const formSchema = z.object({
     text: z.string().trim().pipe(quickPromptSchema.shape.text),
@@ -43,7 +40,11 @@ export function QuickPromptEditorScreen({
     const showUndoToast = useUndoToast();
     const prompt = useDocument('quickPrompts', route.params.promptId);
     const garmentsById = useAppSelector(selectGarmentsById);
-    const { control, handleSubmit, formState } = useForm({
+    const {
+        control,
+        handleSubmit,
+        formState: { isDirty },
+    } = useForm({
         resolver: zodResolver(formSchema),
         defaultValues: {
             text: prompt?.text ?? route.params.text ?? '',
@@ -53,11 +54,8 @@ export function QuickPromptEditorScreen({
         },
     });
     const { field: pinnedField } = useController({ control, name: 'pinnedItemIds' });
-    const pinnedCount = pinnedField.value.length;
-    const [isEditingText, setIsEditingText] = useState(false);
-    // While the keyboard serves the picker's search, the form makes room for the matches.
-    const isSearching = useKeyboardState(({ isVisible }) => isVisible) && !isEditingText;
-    const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+    const [isPicking, setIsPicking] = useState(false);
+    const allowLeaving = useUnsavedChangesGuard(isDirty && !isPicking);
 
     function closeEditor(): void {
         allowLeaving();
@@ -85,9 +83,17 @@ export function QuickPromptEditorScreen({
         closeEditor();
     }
 
+    if (isPicking) {
+        return (
+            <PinnedPiecePicker
+                pinnedIds={pinnedField.value}
+                onChange={pinnedField.onChange}
+                onClose={() => setIsPicking(false)}
+            />
+        );
+    }
     return (
         <Screen
-            hasOwnList
             header={
                 <StackHeader
                     title={t(prompt ? 'edit' : 'add')}
@@ -104,32 +110,18 @@ export function QuickPromptEditorScreen({
             }
             footer={<Button label={t('common:save')} onPress={handleSubmit(savePrompt)} />}
         >
-            <View style={[styles.fields, isSearching && styles.hidden]}>
-                <FormTextField
-                    control={control}
-                    name="text"
-                    label={t('textLabel')}
-                    placeholder={t('textPlaceholder')}
-                    returnKeyType="done"
-                    onFocus={() => setIsEditingText(true)}
-                    onEndEditing={() => setIsEditingText(false)}
-                    invalidMessage={t('textInvalid', { max: MAX_PROMPT_LENGTH })}
-                />
-                <View>
-                    <Text variant="label" weight="medium" aria-live="polite">
-                        {pinnedCount > 0 ? t('pinnedCount', { count: pinnedCount }) : t('pinned')}
-                    </Text>
-                    <Text variant="caption" colour="textSecondary" maxFontSizeMultiplier={1.3}>
-                        {t('pinnedHint')}
-                    </Text>
-                </View>
-            </View>
-            <PinnedPiecePicker pinnedIds={pinnedField.value} onChange={pinnedField.onChange} />
+            <FormTextField
+                control={control}
+                name="text"
+                label={t('textLabel')}
+                hint={t('textHint')}
+                returnKeyType="done"
+                invalidMessage={t('textInvalid', { max: MAX_PROMPT_LENGTH })}
+            />
+            <PinnedPiecesCard
+                garments={listLiveGarments(pinnedField.value, garmentsById)}
+                onChoose={() => setIsPicking(true)}
+            />
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    hidden: { display: 'none' },
-    fields: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-});

@@ -11,6 +11,7 @@ import { Skeleton } from '../../../components/core/Skeleton';
 import { Text } from '../../../components/core/Text';
 import { TextField } from '../../../components/core/TextField';
 import { useErrorMessage } from '../../../hooks/useErrorHandler';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SPACING } from '../../../styles/metrics';
 import { useCitySearch } from '../useCitySearch';
 
@@ -23,6 +24,7 @@ interface CitySearchProps {
 export function CitySearch({ onSelect, autoFocus }: CitySearchProps): ReactElement {
     const { t } = useTranslation(['weather', 'common']);
     const getErrorMessage = useErrorMessage();
+    const isLargeText = useIsLargeText();
     const [text, setText] = useState('');
     const { status, cities, error, retry } = useCitySearch(text);
 
@@ -35,9 +37,9 @@ export function CitySearch({ onSelect, autoFocus }: CitySearchProps): ReactEleme
     return (
         <View style={styles.search}>
             <TextField
-                isLabelHidden
+                isLabelHidden={!isLargeText}
                 label={t('search.label')}
-                placeholder={t('search.label')}
+                placeholder={isLargeText ? undefined : t('search.label')}
                 icon="magnify"
                 value={text}
                 onChangeText={setText}

@@ -14,6 +14,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { TEXT_STYLES } from '../../../styles/typography';
 
 const ATTRIBUTION_URL = 'https://open-meteo.com/';
+const LINK_PADDING = (TOUCH_TARGET_SIZE - TEXT_STYLES.caption.lineHeight) / 2;
 
 interface ForecastAttributionProps {
     forecast: Forecast;
@@ -45,7 +46,7 @@ export function ForecastAttribution({ forecast, isStale }: ForecastAttributionPr
                 onPress={() => openLink.run()}
                 style={styles.link}
             >
-                <Text variant="caption" colour="textSecondary" maxFontSizeMultiplier={1.4}>
+                <Text variant="caption" colour="textSecondary">
                     Open-Meteo.com
                 </Text>
                 <Icon name="open-in-new" size={12} colour="textSecondary" />
@@ -57,16 +58,24 @@ export function ForecastAttribution({ forecast, isStale }: ForecastAttributionPr
 const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'flex-end',
-        gap: SPACING.sm,
+        columnGap: SPACING.sm,
     },
-    age: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    age: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.xs,
+    },
     ageText: { flexShrink: 1 },
     // The touch target overlaps the space above and below, so that the row stays one line high.
     link: {
         minHeight: TOUCH_TARGET_SIZE,
-        marginVertical: (TEXT_STYLES.caption.lineHeight - TOUCH_TARGET_SIZE) / 2,
+        marginVertical: -LINK_PADDING,
+        paddingVertical: LINK_PADDING,
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.xs,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/core/Card';
 import { Icon, type IconName } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SPACING } from '../../../styles/metrics';
 
 interface WeatherMessageProps {
@@ -21,11 +22,12 @@ export function WeatherMessage({
     message,
     children,
 }: WeatherMessageProps): ReactElement {
+    const isStacked = useIsLargeText();
     return (
         <Card style={styles.card}>
-            <View style={styles.row}>
+            <View style={isStacked ? styles.stack : styles.row}>
                 <Icon name={icon} size={32} colour="primary" />
-                <View style={styles.texts}>
+                <View style={!isStacked && styles.texts}>
                     <Text weight="semiBold">{title}</Text>
                     <Text variant="label" colour="textSecondary">
                         {message}
@@ -40,5 +42,6 @@ export function WeatherMessage({
 const styles = StyleSheet.create({
     card: { gap: SPACING.md },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    stack: { gap: SPACING.sm },
     texts: { flex: 1 },
 });
