@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { getDay } from 'date-fns/getDay';
 import { parseISO } from 'date-fns/parseISO';
@@ -13,6 +14,12 @@ const WEEK_LENGTH = 7;
 export function getMonthStart(date: IsoDate, monthOffset = 0): IsoDate {
     const monthStart = parseISO(`${date.slice(0, 7)}-01`);
     return formatISO(addMonths(monthStart, monthOffset), { representation: 'date' });
+}
+
+/** Lists the first day of each month from that of `startDate` to that of `endDate`. */
+export function listMonthStarts(startDate: IsoDate, endDate: IsoDate): IsoDate[] {
+    const length = differenceInCalendarMonths(parseISO(endDate), parseISO(startDate)) + 1;
+    return Array.from({ length }, (_, index) => getMonthStart(startDate, index));
 }
 
 /** Lists the whole weeks that cover a month. `firstWeekday` is 0 for Sunday and 1 for Monday. */

@@ -1,8 +1,19 @@
+import type { Page } from 'playwright-core';
+
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
+import { buildGarment, buildOutfit } from '../../../dev/testing/factories/coreFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
+import { pressButton } from '../../../e2e/support/controls';
 import type { Scene } from '../scene';
 
 const REMOVED_ID = 'demo-red-ballet-flats';
+
+function scrollToText(page: Page, text: string, block: 'start' | 'end'): Promise<void> {
+    return page
+        .getByText(text, { exact: true })
+        .first()
+        .evaluate((element, options) => element.scrollIntoView(options), { block });
+}
 
 export const scenes: Scene[] = [
     {
@@ -15,18 +26,19 @@ export const scenes: Scene[] = [
             );
             const page = await openApp({ documents: { ...history, garments } });
             await page.getByRole('tab', { name: t('tabs.Outfits'), exact: true }).click();
+            await page.getByText(t('history:availability.ready')).first().waitFor();
             await capture(page, 'saved');
+            await scrollToText(page, t('history:availability.ready'), 'end');
+            await capture(page, 'saved-tiles');
 
             await page.getByRole('tab', { name: t('history:tabs.insights') }).click();
             await capture(page, 'insights');
-            await page
-                .getByText(t('history:insights.costPerWear'))
-                .evaluate((element) => element.scrollIntoView({ block: 'end' }));
+            await scrollToText(page, t('history:insights.colourMix'), 'start');
             await capture(page, 'insights-colours');
-            await page
-                .getByText(t('history:insights.costPerWear'))
-                .evaluate((element) => element.scrollIntoView());
+            await scrollToText(page, t('history:insights.costPerWear'), 'start');
             await capture(page, 'insights-cost');
+            await scrollToText(page, t('history:insights.leastWorn'), 'start');
+            await capture(page, 'insights-least-worn');
 
             await page.getByRole('tab', { name: t('history:tabs.calendar') }).click();
             await capture(page, 'calendar');
@@ -38,14 +50,26 @@ export const scenes: Scene[] = [
                 .click();
             await capture(page, 'calendar-day');
 
-            await page
-                .getByRole('button', { name: t('history:calendar.log') })
-                .last()
-                .click();
+            await pressButton(page, t('history:calendar.log'));
             await capture(page, 'log-outfit');
             await page.getByRole('tab', { name: t('history:log.pieces') }).click();
             await page.getByRole('checkbox', { name: 'Black slim jeans' }).click();
             await capture(page, 'log-pieces');
+        },
+    },
+    {
+        name: 'history-none-ready',
+        async run({ openApp, capture, t }) {
+            const garments = [buildGarment({ laundryState: 'dirty' })];
+            const page = await openApp({
+                documents: { garments, outfits: [buildOutfit(garments, { status: 'saved' })] },
+            });
+            await page.getByRole('tab', { name: t('tabs.Outfits'), exact: true }).click();
+            await page
+                .getByRole('checkbox', { name: t('history:saved.ready', { count: 0 }) })
+                .click();
+            await scrollToText(page, t('history:saved.openLaundry'), 'end');
+            await capture(page, 'saved-none-ready');
         },
     },
     {
@@ -56,6 +80,9 @@ export const scenes: Scene[] = [
             await capture(page, 'saved-empty');
             await page.getByRole('tab', { name: t('history:tabs.insights') }).click();
             await capture(page, 'insights-empty');
+            await pressButton(page, t('history:calendar.log'));
+            await page.getByText(t('history:log.emptyTitle')).waitFor();
+            await capture(page, 'log-empty');
         },
     },
 ];

@@ -122,6 +122,25 @@ describe('the calendar', () => {
         ).toBeOnTheScreen();
     });
 
+    it('asks before the chosen pieces are discarded', async () => {
+        await renderOutfits('Calendar', { garments: [jeans] });
+        await pressControl('button', 'Monday 11 January');
+        await pressControl('checkbox', /Jeans/);
+
+        await pressControl('button', 'Back');
+
+        expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    });
+
+    it('offers to add a piece where there is nothing to log', async () => {
+        const { navigation } = await renderOutfits('Calendar', {});
+
+        await pressControl('button', 'Log an outfit');
+        await pressControl('button', 'Add a piece');
+
+        expect(navigation.getCurrentRoute()?.name).toBe('GarmentEditor');
+    });
+
     it('shows "Item removed" on a past outfit that lost a piece', async () => {
         await renderOutfits('Calendar');
 

@@ -59,6 +59,9 @@ export const historyCatalogue = defineCatalogue({
             confirm_other: 'Log {{count}} pieces',
             tooMany: 'An outfit has at most {{count}} pieces.',
             question: 'What did you wear?',
+            emptyTitle: 'Nothing to log yet',
+            emptyMessage: 'Add what you wore to your wardrobe, then log it here.',
+            addPiece: 'Add a piece',
         },
         insights: {
             days: '{{count}} days',
@@ -147,6 +150,9 @@ export const historyCatalogue = defineCatalogue({
             confirm_other: 'Noter {{count}} pièces',
             tooMany: 'Une tenue compte au plus {{count}} pièces.',
             question: 'Qu’avez-vous porté ?',
+            emptyTitle: 'Rien à noter pour l’instant',
+            emptyMessage: 'Ajoutez à votre penderie ce que vous avez porté, puis notez-le ici.',
+            addPiece: 'Ajouter une pièce',
         },
         insights: {
             days: '{{count}} jours',
@@ -236,6 +242,9 @@ export const historyCatalogue = defineCatalogue({
             confirm_other: 'Anotar {{count}} prendas',
             tooMany: 'Un look tiene como máximo {{count}} prendas.',
             question: '¿Qué te pusiste?',
+            emptyTitle: 'Aún no hay nada que anotar',
+            emptyMessage: 'Añade a tu armario lo que te pusiste y anótalo aquí.',
+            addPiece: 'Añadir una prenda',
         },
         insights: {
             days: '{{count}} días',
@@ -324,6 +333,10 @@ export const historyCatalogue = defineCatalogue({
             confirm_other: '{{count}} Teile eintragen',
             tooMany: 'Ein Outfit hat höchstens {{count}} Teile.',
             question: 'Was hast du getragen?',
+            emptyTitle: 'Noch nichts einzutragen',
+            emptyMessage:
+                'Füge deinem Schrank hinzu, was du getragen hast, und trag es dann hier ein.',
+            addPiece: 'Teil hinzufügen',
         },
         insights: {
             days: '{{count}} Tage',
@@ -412,6 +425,9 @@ export const historyCatalogue = defineCatalogue({
             confirm_other: 'Registra {{count}} capi',
             tooMany: 'Un outfit ha al massimo {{count}} capi.',
             question: 'Cosa hai indossato?',
+            emptyTitle: 'Ancora niente da registrare',
+            emptyMessage: 'Aggiungi all’armadio ciò che hai indossato, poi registralo qui.',
+            addPiece: 'Aggiungi un capo',
         },
         insights: {
             days: '{{count}} giorni',

@@ -6,6 +6,7 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { ColourToken } from '../../../styles/colours';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
@@ -31,6 +32,7 @@ export function BarChart({
 }: BarChartProps): ReactElement {
     const navigation = useNavigation();
     const colours = useColours();
+    const isLargeText = useIsLargeText();
     const bar = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
     return (
         <View style={styles.chart}>
@@ -43,8 +45,8 @@ export function BarChart({
                 >
                     <GarmentThumbnail garment={garment} size={TOUCH_TARGET_SIZE} />
                     <View style={styles.content}>
-                        <View style={styles.texts}>
-                            <Text variant="label" numberOfLines={1} style={styles.name}>
+                        <View style={!isLargeText && styles.textRow}>
+                            <Text variant="label" style={styles.name}>
                                 {garment.name}
                             </Text>
                             <Text variant="label" weight="semiBold">
@@ -70,6 +72,6 @@ const styles = StyleSheet.create({
     chart: { gap: SPACING.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     content: { flex: 1, gap: 6 },
-    texts: { flexDirection: 'row', gap: SPACING.sm },
-    name: { flex: 1 },
+    textRow: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+    name: { flexShrink: 1 },
 });

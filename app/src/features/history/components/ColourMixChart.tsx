@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/core/Card';
 import { DonutChart } from '../../../components/core/DonutChart';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLabels } from '../../../i18n/useLanguage';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
@@ -16,12 +17,59 @@ const SERIES = [
     { name: 'worn', field: 'wornShare' },
 ] as const;
 
+function Swatch({ family }: Pick<ColourShare, 'family'>): ReactElement {
+    const borderColor = useColours().outline;
+    return <View style={[styles.swatch, { backgroundColor: getColourHex(family), borderColor }]} />;
+}
+
+/** A table, or at large text sizes one sentence for each colour. */
+function Legend({ shares }: { shares: readonly ColourShare[] }): ReactElement {
+    const { t } = useTranslation('history');
+    const labels = useLabels();
+    const isLargeText = useIsLargeText();
+    const columns = isLargeText ? [] : SERIES;
+    const formatShare = (share: number): string =>
+        t('insights.percent', { value: Math.round(share * 100) });
+
+    function renderRow(share: ColourShare): ReactElement {
+        const colour = labels.colours[share.family];
+        const sentence = t('insights.colourShares', {
+            colour,
+            owned: formatShare(share.ownedShare),
+            worn: formatShare(share.wornShare),
+        });
+        return (
+            <View key={share.family} accessible aria-label={sentence} style={styles.legendRow}>
+                <Swatch family={share.family} />
+                <Text variant="label" style={styles.name}>
+                    {isLargeText ? sentence : colour}
+                </Text>
+                {columns.map(({ name, field }) => (
+                    <Text key={name} variant="label" weight="medium" style={styles.value}>
+                        {formatShare(share[field])}
+                    </Text>
+                ))}
+            </View>
+        );
+    }
+
+    return (
+        <View style={{ gap: isLargeText ? SPACING.lg : 6 }}>
+            <View aria-hidden style={styles.legendRow}>
+                {columns.map(({ name }) => (
+                    <Text key={name} variant="caption" colour="textSecondary" style={styles.value}>
+                        {t(`insights.${name}Column`)}
+                    </Text>
+                ))}
+            </View>
+            {shares.map(renderRow)}
+        </View>
+    );
+}
+
 export function ColourMixChart({ shares }: { shares: readonly ColourShare[] }): ReactElement {
     const { t } = useTranslation('history');
     const colours = useColours();
-    const labels = useLabels();
-    const formatShare = (share: number): string =>
-        t('insights.percent', { value: Math.round(share * 100) });
     return (
         <Card style={styles.card}>
             <View style={styles.charts}>
@@ -43,51 +91,7 @@ export function ColourMixChart({ shares }: { shares: readonly ColourShare[] }): 
                     </View>
                 ))}
             </View>
-            <View style={styles.legend}>
-                <View aria-hidden style={styles.legendRow}>
-                    <View style={styles.name} />
-                    {SERIES.map(({ name }) => (
-                        <Text
-                            key={name}
-                            variant="caption"
-                            colour="textSecondary"
-                            style={styles.value}
-                        >
-                            {t(`insights.${name}Column`)}
-                        </Text>
-                    ))}
-                </View>
-                {shares.map((share) => (
-                    <View
-                        key={share.family}
-                        accessible
-                        aria-label={t('insights.colourShares', {
-                            colour: labels.colours[share.family],
-                            owned: formatShare(share.ownedShare),
-                            worn: formatShare(share.wornShare),
-                        })}
-                        style={styles.legendRow}
-                    >
-                        <View
-                            style={[
-                                styles.swatch,
-                                {
-                                    backgroundColor: getColourHex(share.family),
-                                    borderColor: colours.outline,
-                                },
-                            ]}
-                        />
-                        <Text variant="label" style={styles.name}>
-                            {labels.colours[share.family]}
-                        </Text>
-                        {SERIES.map(({ name, field }) => (
-                            <Text key={name} variant="label" weight="medium" style={styles.value}>
-                                {formatShare(share[field])}
-                            </Text>
-                        ))}
-                    </View>
-                ))}
-            </View>
+            <Legend shares={shares} />
         </Card>
     );
 }
@@ -96,8 +100,12 @@ const styles = StyleSheet.create({
     card: { gap: SPACING.lg },
     charts: { flexDirection: 'row' },
     chart: { flex: 1, alignItems: 'center', gap: SPACING.sm },
-    legend: { gap: 6 },
-    legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    legendRow: {
+        flexDirection: 'row',
+        justifyContent: 'flex-end',
+        alignItems: 'center',
+        gap: SPACING.sm,
+    },
     swatch: {
         width: 16,
         height: 16,

@@ -12,6 +12,7 @@ import { Notice } from '../../../components/core/Notice';
 import { SectionHeader } from '../../../components/core/SectionHeader';
 import { StateView } from '../../../components/core/StateView';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTimeZone, useToday } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/formatters';
 import { useAppSelector } from '../../../store/hooks';
@@ -39,21 +40,22 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
 function UsageCard({ pieceCount, wornPieceCount, wornDayCount }: Insights): ReactElement {
     const { t } = useTranslation('history');
     const colours = useColours();
+    const isLargeText = useIsLargeText();
     const share = wornPieceCount / Math.max(1, pieceCount);
     return (
-        <Card colour="primaryContainer" style={styles.usage}>
+        <Card colour="primaryContainer" style={!isLargeText && styles.usageRow}>
             <DonutChart
                 hasRoundEnds
-                size={92}
+                size={isLargeText ? 140 : 92}
                 thickness={10}
                 trackColour={colours.background}
                 slices={[{ share, colour: colours.primary }]}
             >
-                <Text variant="heading" colour="primary" maxFontSizeMultiplier={1.1}>
+                <Text variant="heading" colour="primary">
                     {t('insights.percent', { value: Math.round(share * 100) })}
                 </Text>
             </DonutChart>
-            <View style={styles.usageTexts}>
+            <View style={[styles.usageTexts, !isLargeText && styles.fill]}>
                 <Text weight="semiBold">{t('insights.usageTitle')}</Text>
                 <Text variant="label" colour="textSecondary">
                     {t('insights.usage', { wornCount: wornPieceCount, totalCount: pieceCount })}
@@ -198,6 +200,7 @@ export function InsightsView(): ReactElement {
 const styles = StyleSheet.create({
     overview: { gap: SPACING.sm, marginTop: -SPACING.xs },
     section: { gap: SPACING.md, marginTop: SPACING.sm },
-    usage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-    usageTexts: { flex: 1, gap: 2 },
+    usageRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+    usageTexts: { gap: 2 },
+    fill: { flex: 1 },
 });

@@ -1,9 +1,8 @@
 import type { IsoDate } from '@lapel/domain/core/primitives';
 import { capitaliseText } from '@lapel/domain/core/text';
-import { getMonthStart, listMonthWeeks } from '@lapel/domain/history/calendar';
+import { getMonthStart } from '@lapel/domain/history/calendar';
 import type { Wear } from '@lapel/domain/outfits/outfit';
 import { useNavigation } from '@react-navigation/native';
-import { getCalendars } from 'expo-localization';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,10 +19,8 @@ import { OutfitCollage } from '../../outfits/components/OutfitCollage';
 import { useOutfitGarments } from '../../outfits/useOutfitGarments';
 import { useDocument } from '../../sync/syncHooks';
 import { selectWearsByDate } from '../historySelectors';
+import { MonthWeeks, WeekdayNames } from './MonthWeeks';
 
-const MONDAY = 2;
-/** expo-localization counts from Sunday = 1. */
-const FIRST_WEEKDAY = (getCalendars()[0]?.firstWeekday ?? MONDAY) - 1;
 const CELL_ASPECT_RATIO = 0.9;
 
 function DayCollage({ wear }: { wear: Wear }): ReactElement {
@@ -41,47 +38,44 @@ interface DayCellProps {
     wears: readonly Wear[] | undefined;
 }
 
-/** Opens the day's outfits, or the screen that logs one. */
+/** Opens the day's outfits, or the screen that logs one. A future day is only a number. */
 const DayCell = memo(function DayCell({ date, today, wears = [] }: DayCellProps): ReactElement {
     const { t } = useTranslation('history');
     const navigation = useNavigation();
     const colours = useColours();
     const fullDate = useFormatters().formatDate(date, 'full');
     const [wear] = wears;
-    const isFuture = date > today;
     const isToday = date === today;
+    const dayNumber = (
+        <Text
+            variant="caption"
+            weight={isToday ? 'semiBold' : 'regular'}
+            colour={isToday ? 'primary' : 'textSecondary'}
+            isCentred
+        >
+            {Number(date.slice(-2))}
+        </Text>
+    );
+    if (date > today) {
+        return <View aria-hidden>{dayNumber}</View>;
+    }
     return (
         <Touchable
             aria-label={
                 wear ? t('calendar.day', { date: fullDate, count: wears.length }) : fullDate
             }
-            disabled={isFuture}
-            style={styles.cell}
             onPress={() => navigation.navigate(wear ? 'WearDay' : 'LogWear', { date })}
         >
-            <Text
-                variant="caption"
-                weight={isToday ? 'semiBold' : 'regular'}
-                colour={isToday ? 'primary' : 'textSecondary'}
-                maxFontSizeMultiplier={1.4}
-                isCentred
-            >
-                {Number(date.slice(-2))}
-            </Text>
-            {(wear || !isFuture) && (
-                <View
-                    aria-hidden
-                    style={[styles.frame, isToday && { borderColor: colours.primary }]}
-                >
-                    {wear ? (
-                        <DayCollage wear={wear} />
-                    ) : (
-                        <View style={[styles.blank, { backgroundColor: colours.surface }]}>
-                            <Icon name="plus" size={16} colour={isToday ? 'primary' : 'outline'} />
-                        </View>
-                    )}
-                </View>
-            )}
+            {dayNumber}
+            <View aria-hidden style={[styles.frame, isToday && { borderColor: colours.primary }]}>
+                {wear ? (
+                    <DayCollage wear={wear} />
+                ) : (
+                    <View style={[styles.blank, { backgroundColor: colours.surface }]}>
+                        <Icon name="plus" size={16} colour={isToday ? 'primary' : 'outline'} />
+                    </View>
+                )}
+            </View>
         </Touchable>
     );
 });
@@ -97,16 +91,6 @@ export function MonthGrid({ today, monthStart, onChangeMonth }: MonthGridProps):
     const { formatDate } = useFormatters();
     const wearsByDate = useAppSelector(selectWearsByDate);
     const nextMonthStart = getMonthStart(monthStart, 1);
-    const weeks = listMonthWeeks(monthStart, FIRST_WEEKDAY);
-
-    function renderDay(date: IsoDate): ReactElement {
-        return date < monthStart || date >= nextMonthStart ? (
-            <View key={date} style={styles.cell} />
-        ) : (
-            <DayCell key={date} date={date} today={today} wears={wearsByDate.get(date)} />
-        );
-    }
-
     return (
         <View style={styles.month}>
             <View style={styles.header}>
@@ -115,7 +99,7 @@ export function MonthGrid({ today, monthStart, onChangeMonth }: MonthGridProps):
                     label={t('calendar.previousMonth')}
                     onPress={() => onChangeMonth(getMonthStart(monthStart, -1))}
                 />
-                <Text role="heading" weight="semiBold" isCentred style={styles.cell}>
+                <Text role="heading" weight="semiBold" isCentred style={styles.title}>
                     {capitaliseText(formatDate(monthStart, 'monthYear'))}
                 </Text>
                 <IconButton
@@ -125,34 +109,22 @@ export function MonthGrid({ today, monthStart, onChangeMonth }: MonthGridProps):
                     onPress={() => onChangeMonth(nextMonthStart)}
                 />
             </View>
-            <View aria-hidden style={styles.week}>
-                {weeks[0]?.map((date) => (
-                    <Text
-                        key={date}
-                        variant="caption"
-                        weight="medium"
-                        maxFontSizeMultiplier={1.2}
-                        isCentred
-                        style={styles.cell}
-                    >
-                        {formatDate(date, 'shortWeekday')}
-                    </Text>
-                ))}
-            </View>
-            {weeks.map((week) => (
-                <View key={week[0]} style={styles.week}>
-                    {week.map(renderDay)}
-                </View>
-            ))}
+            <WeekdayNames monthStart={monthStart} />
+            <MonthWeeks
+                monthStart={monthStart}
+                rowGap={SPACING.md}
+                renderDay={(date) => (
+                    <DayCell date={date} today={today} wears={wearsByDate.get(date)} />
+                )}
+            />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    month: { gap: SPACING.xs, marginHorizontal: -SPACING.xs },
+    month: { gap: SPACING.sm, marginHorizontal: -SPACING.xs },
     header: { flexDirection: 'row', alignItems: 'center' },
-    week: { minHeight: SPACING.xxl, flexDirection: 'row' },
-    cell: { flex: 1 },
+    title: { flex: 1 },
     frame: { borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.control },
     collage: { borderRadius: RADIUS.control - 2 },
     blank: {

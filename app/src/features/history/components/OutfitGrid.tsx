@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SPACING } from '../../../styles/metrics';
 import { OutfitCollage } from '../../outfits/components/OutfitCollage';
 import { useOutfitGarments } from '../../outfits/useOutfitGarments';
@@ -24,10 +25,11 @@ function OutfitTile({
     onPress,
 }: TileOptions & { outfit: Outfit }): ReactElement {
     const garments = useOutfitGarments(outfit.itemIds);
+    const aspectRatio = useIsLargeText() ? 1.3 : 0.9;
     return (
         <Touchable onPress={() => onPress(outfit)} style={styles.tile}>
-            <OutfitCollage garments={garments} aspectRatio={0.9} />
-            <Text variant="label" weight="medium" numberOfLines={2} style={styles.headline}>
+            <OutfitCollage garments={garments} aspectRatio={aspectRatio} />
+            <Text variant="label" weight="medium" style={styles.headline}>
                 {outfit.headline}
             </Text>
             {hasAvailability && <AvailabilityLabel outfit={outfit} />}
@@ -41,7 +43,7 @@ interface OutfitGridProps extends TileOptions {
     emptyView?: ReactElement;
 }
 
-/** Two columns of collages. It fills a `Screen` that has `hasOwnList`. */
+/** A grid of collages. It fills a `Screen` that has `hasOwnList`. */
 export function OutfitGrid({
     outfits,
     header,
@@ -49,10 +51,11 @@ export function OutfitGrid({
     ...tileOptions
 }: OutfitGridProps): ReactElement {
     const refresh = useSyncRefresh();
+    const columnCount = useIsLargeText() ? 1 : 2;
     return (
         <FlashList
             data={outfits}
-            numColumns={2}
+            numColumns={columnCount}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <OutfitTile outfit={item} {...tileOptions} />}
             maintainVisibleContentPosition={{ disabled: true }}

@@ -9,6 +9,7 @@ import { Chip, ChipGroup } from '../../../components/core/Chip';
 import { Icon } from '../../../components/core/Icon';
 import { StateView } from '../../../components/core/StateView';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
@@ -25,6 +26,7 @@ export function SavedOutfits(): ReactElement {
     const navigation = useNavigation();
     const outfits = useAppSelector(selectSavedOutfits);
     const garmentsById = useAppSelector(selectGarmentsById);
+    const isLargeText = useIsLargeText();
     const [isReadyOnly, setIsReadyOnly] = useState(false);
     const readyOutfits = outfits.filter(
         (outfit) => getAvailability(outfit, garmentsById).status === 'ready',
@@ -32,13 +34,13 @@ export function SavedOutfits(): ReactElement {
 
     const header = (
         <View style={styles.header}>
-            <View style={styles.entryPoints}>
+            <View style={[styles.entryPoints, !isLargeText && styles.row]}>
                 {ENTRY_POINTS.map(({ key, icon, route }) => (
                     <Card
                         key={key}
                         accessibilityLabel={t(`${key}.title`)}
                         onPress={() => navigation.navigate(route)}
-                        style={styles.entryPoint}
+                        style={[styles.entryPoint, !isLargeText && styles.column]}
                     >
                         <Icon name={icon} colour="primary" />
                         <Text variant="label" weight="semiBold" style={styles.entryTitle}>
@@ -103,7 +105,9 @@ export function SavedOutfits(): ReactElement {
 
 const styles = StyleSheet.create({
     header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-    entryPoints: { flexDirection: 'row', gap: SPACING.md },
-    entryPoint: { flex: 1, gap: 0, padding: SPACING.md },
+    row: { flexDirection: 'row' },
+    column: { flex: 1 },
+    entryPoints: { gap: SPACING.md },
+    entryPoint: { gap: 0, padding: SPACING.md },
     entryTitle: { marginTop: SPACING.xs },
 });

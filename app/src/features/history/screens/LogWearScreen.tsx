@@ -1,4 +1,5 @@
 import { MAX_OUTFIT_ITEM_COUNT } from '@lapel/domain/core/limits';
+import { capitaliseText } from '@lapel/domain/core/text';
 import { isInLaundry, type Garment } from '@lapel/domain/garments/garment';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -10,9 +11,12 @@ import { StackHeader } from '../../../components/core/Header';
 import { Screen } from '../../../components/core/Screen';
 import { SectionHeader } from '../../../components/core/SectionHeader';
 import { SegmentedControl } from '../../../components/core/SegmentedControl';
+import { StateView } from '../../../components/core/StateView';
 import { showToast } from '../../../components/core/ToastHost';
 import { toggleItem } from '../../../components/core/toggleItem';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useToday } from '../../../hooks/useNow';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useFormatters } from '../../../i18n/formatters';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
@@ -41,11 +45,13 @@ export function LogWearScreen({ navigation, route }: ScreenProps<'LogWear'>): Re
     const logWear = useLogWear();
     const outfits = useAppSelector(selectLoggableOutfits);
     const garments = useDocuments('garments');
+    const isLargeText = useIsLargeText();
     const isPast = date < useToday();
     const [source, setSource] = useState<Source>(outfits.length > 0 ? 'outfits' : 'pieces');
     const [itemIds, setItemIds] = useState<string[]>([]);
     // One id for the screen, so that a second tap cannot log a second outfit.
     const [outfitId] = useState(createId);
+    const allowLeaving = useUnsavedChangesGuard(itemIds.length > 0);
     const candidates = useMemo(
         () =>
             garments
@@ -56,6 +62,7 @@ export function LogWearScreen({ navigation, route }: ScreenProps<'LogWear'>): Re
 
     function logOutfit(outfit: Outfit): void {
         if (logWear(outfit, date)) {
+            allowLeaving();
             navigation.goBack();
         }
     }
@@ -86,11 +93,27 @@ export function LogWearScreen({ navigation, route }: ScreenProps<'LogWear'>): Re
         }
     }
 
+    const header = <StackHeader title={capitaliseText(formatDate(date, 'short'))} />;
+    if (candidates.length === 0 && outfits.length === 0) {
+        return (
+            <Screen header={header}>
+                <StateView
+                    artwork="hanger"
+                    title={t('log.emptyTitle')}
+                    message={t('log.emptyMessage')}
+                    action={{
+                        label: t('log.addPiece'),
+                        onPress: () => navigation.navigate('GarmentEditor', {}),
+                    }}
+                />
+            </Screen>
+        );
+    }
     const count = itemIds.length;
     return (
         <Screen
             hasOwnList
-            header={<StackHeader title={formatDate(date, 'full')} />}
+            header={header}
             footer={
                 source === 'pieces' && (
                     <Button
@@ -102,7 +125,7 @@ export function LogWearScreen({ navigation, route }: ScreenProps<'LogWear'>): Re
             }
         >
             <View style={styles.sources}>
-                <SectionHeader title={t('log.question')} />
+                {!isLargeText && <SectionHeader title={t('log.question')} />}
                 {outfits.length > 0 && (
                     <SegmentedControl<Source>
                         segments={SOURCES.map((value) => ({ value, label: t(`log.${value}`) }))}

@@ -1,3 +1,4 @@
+import { capitaliseText } from '@lapel/domain/core/text';
 import type { ReactElement } from 'react';
 
 import { StackHeader } from '../../../components/core/Header';
@@ -8,8 +9,9 @@ import { DayWears } from '../components/DayWears';
 
 export function WearDayScreen({ route }: ScreenProps<'WearDay'>): ReactElement {
     const { date } = route.params;
+    const title = capitaliseText(useFormatters().formatDate(date, 'short'));
     return (
-        <Screen header={<StackHeader title={useFormatters().formatDate(date, 'full')} />}>
+        <Screen header={<StackHeader title={title} />}>
             <DayWears date={date} />
         </Screen>
     );
