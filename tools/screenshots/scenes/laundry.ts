@@ -1,11 +1,13 @@
 import { addDaysToDate, getLocalDate, MINUTE_MS } from '@lapel/domain/core/dates';
 import type { Garment } from '@lapel/domain/garments/garment';
+import type { Page } from 'playwright-core';
 
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
-import { type SyncedDocuments } from '../../../dev/testing/emulator/emulatorUsers';
+import type { SyncedDocuments } from '../../../dev/testing/emulator/emulatorUsers';
 import { buildWash } from '../../../dev/testing/factories/laundryFactories';
-import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import { buildPackingItem, buildTrip } from '../../../dev/testing/factories/tripFactories';
+import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import type { Scene } from '../scene';
 
 const WASHING_NAMES = ['Black T-shirt', 'Black leggings', 'Forest green polo'];
@@ -38,12 +40,27 @@ function createLaundryDocuments(elapsedMin: number): SyncedDocuments {
     };
 }
 
+/** The list renders only the rows near its viewport, so this scrolls until the row exists. */
+async function pressRow(page: Page, name: string): Promise<void> {
+    const row = page.getByRole('checkbox', { name });
+    await page.mouse.move(160, 160);
+    await waitUntil(async () => {
+        if ((await row.count()) === 0) {
+            await page.mouse.wheel(0, 300);
+            throw new Error(`Row "${name}" is not rendered`);
+        }
+    });
+    await row.click();
+}
+
 export const scenes: Scene[] = [
     {
         name: 'laundry',
         async run({ openApp, capture, t }) {
             const page = await openApp({ documents: createLaundryDocuments(13) });
-            await page.getByText(t('laundry:review.yesterday')).scrollIntoViewIfNeeded();
+            await page
+                .getByText(t('laundry:review.question'))
+                .evaluate((element) => element.scrollIntoView({ block: 'center' }));
             await capture(page, 'home-review');
 
             await page
@@ -52,14 +69,13 @@ export const scenes: Scene[] = [
             await capture(page, 'home-summary');
 
             await page.getByRole('tab', { name: t('tabs.Laundry'), exact: true }).click();
-            await page.getByText('White T-shirt').waitFor();
+            await page.getByText(t('laundry:tabs.dirty', { count: 10 })).waitFor();
             await capture(page, 'dirty');
 
             await page.getByText(t('selectAll')).first().click();
             await capture(page, 'dirty-selected');
 
-            await page.mouse.wheel(0, 2000);
-            await page.getByText('Burgundy cable knit').click();
+            await pressRow(page, 'Burgundy cable knit');
             await capture(page, 'dirty-warning');
 
             await page.getByText(t('laundry:actions.startWash', { count: 4 })).click();
@@ -70,16 +86,21 @@ export const scenes: Scene[] = [
             await page.getByText(t('laundry:start.confirm')).click();
             await capture(page, 'started-notifications-off');
             await page.getByText(t('laundry:tabs.washing', { count: 7 })).click();
+            await page.getByText(t('undo')).waitFor({ state: 'hidden' });
+            await pressRow(page, 'Black T-shirt');
             await capture(page, 'in-wash');
 
             await page.getByText(t('laundry:tabs.worn', { count: 3 })).click();
             await capture(page, 'being-worn');
+            await pressRow(page, 'White leather trainers');
+            await capture(page, 'being-worn-selected');
 
             await page.getByRole('tab', { name: t('tabs.Outfits'), exact: true }).click();
             await page.getByRole('button', { name: 'Little black dress' }).click();
             await page.getByText(t('laundry:basics.title')).scrollIntoViewIfNeeded();
             await capture(page, 'outfit-basics');
             await page.getByText(t('laundry:basics.title')).click();
+            await page.getByRole('dialog').waitFor();
             await capture(page, 'basics-sheet');
         },
     },
@@ -93,6 +114,11 @@ export const scenes: Scene[] = [
             const page = await openApp({ documents: { garments: washingGarments, laundryLoads } });
             await page.getByRole('tab', { name: t('tabs.Laundry'), exact: true }).click();
             await capture(page, 'ended-and-empty');
+            await page.getByRole('button', { name: new RegExp(`^${t('done')}`) }).click();
+            for (const tab of ['washing', 'worn'] as const) {
+                await page.getByText(t(`laundry:tabs.${tab}`, { count: 0 })).click();
+                await capture(page, `${tab}-empty`);
+            }
         },
     },
 ];

@@ -19,7 +19,6 @@ import { ScanButton } from '../scans/components/ScanButton';
 import { useSyncRefresh } from '../sync/syncHooks';
 import { LaundryFooter } from './components/LaundryFooter';
 import { LaundryGroupRow, LaundrySectionRow } from './components/LaundryRows';
-import { StartWashSheet } from './components/StartWashSheet';
 import { WashCard } from './components/WashCard';
 import {
     selectGarmentsByTab,
@@ -70,7 +69,6 @@ export function LaundryScreen({
     const listRef = useRef<FlashListRef<LaundryRow>>(null);
     const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
     const [splitBatchIds, setSplitBatchIds] = useState<readonly string[]>([]);
-    const [isSheetOpen, setIsSheetOpen] = useState(false);
     const [isPermissionDenied, setIsPermissionDenied] = useState(false);
     const permissionRequest = useAsyncAction(async () =>
         setIsPermissionDenied(!(await dispatch(requestTimerPermission()))),
@@ -91,7 +89,6 @@ export function LaundryScreen({
 
     function clearSelection(): void {
         setSelectedIds(new Set());
-        setIsSheetOpen(false);
     }
 
     function openTab(newTab: LaundryTab): void {
@@ -173,7 +170,7 @@ export function LaundryScreen({
                         tab={tab}
                         selectedGarments={selectedGarments}
                         onLeaveOut={(garments) => setIsSelected(garments, false)}
-                        onStartWash={() => setIsSheetOpen(true)}
+                        onStartWash={startWash}
                         onComplete={clearSelection}
                     />
                 ) : null
@@ -207,13 +204,6 @@ export function LaundryScreen({
                     </View>
                 }
             />
-            {isSheetOpen && selectedGarments.length > 0 && (
-                <StartWashSheet
-                    garments={selectedGarments}
-                    onStart={startWash}
-                    onClose={() => setIsSheetOpen(false)}
-                />
-            )}
         </Screen>
     );
 }

@@ -2,28 +2,32 @@ import { MAX_LOAD_GARMENT_COUNT } from '@lapel/domain/core/limits';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { listLoadWarnings } from '@lapel/domain/laundry/loadGroups';
 import { isDueForWash } from '@lapel/domain/laundry/stateMachine';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
 import { Notice } from '../../../components/core/Notice';
+import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { selectGarmentsByTab, type LaundryTab } from '../laundrySelectors';
 import { useLaundryTexts } from '../laundryTexts';
 import { useLaundryActions } from '../useLaundryActions';
 import { LoadWarningNotice } from './LoadWarningNotice';
+import { StartWashSheet } from './StartWashSheet';
 
 interface FooterProps {
     selectedGarments: readonly Garment[];
     onLeaveOut(garments: readonly Garment[]): void;
-    onStartWash(): void;
+    onStartWash(durationMin: number): void;
     /** Called after an action has moved the selected pieces. */
     onComplete(): void;
 }
 
-function DirtyFooter({
+/** Mounted only while pieces are selected, so its sheet closes when the last one leaves. */
+function DirtySelectionActions({
     selectedGarments,
     onLeaveOut,
     onStartWash,
@@ -31,30 +35,26 @@ function DirtyFooter({
 }: FooterProps): ReactElement {
     const { t } = useTranslation('laundry');
     const { setState } = useLaundryActions();
+    const isLargeText = useIsLargeText();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
     const count = selectedGarments.length;
-    if (count === 0) {
-        return <Button isDisabled label={t('actions.selectToWash')} onPress={onStartWash} />;
-    }
     const isTooLarge = count > MAX_LOAD_GARMENT_COUNT;
-    const [warning] = listLoadWarnings(selectedGarments);
+    // At large text sizes a warning would cover the list, so only the sheet shows it.
+    const [warning] = isTooLarge || isLargeText ? [] : listLoadWarnings(selectedGarments);
     return (
         <>
-            {(isTooLarge || warning) && (
-                <View style={styles.warning}>
-                    {warning && !isTooLarge ? (
-                        <LoadWarningNotice warning={warning} onLeaveOut={onLeaveOut} />
-                    ) : (
-                        <Notice
-                            tone="error"
-                            message={t('warnings.tooMany', { count: MAX_LOAD_GARMENT_COUNT })}
-                        />
-                    )}
-                </View>
+            {isTooLarge && (
+                <Notice
+                    tone="error"
+                    message={t('warnings.tooMany', { count: MAX_LOAD_GARMENT_COUNT })}
+                />
             )}
+            {warning && <LoadWarningNotice warning={warning} onLeaveOut={onLeaveOut} />}
             <Button
                 label={t('actions.startWash', { count })}
                 isDisabled={isTooLarge}
-                onPress={onStartWash}
+                style={styles.startButton}
+                onPress={() => setIsSheetOpen(true)}
             />
             <Button
                 variant="text"
@@ -65,7 +65,26 @@ function DirtyFooter({
                     onComplete();
                 }}
             />
+            {isSheetOpen && (
+                <StartWashSheet
+                    garments={selectedGarments}
+                    onLeaveOut={onLeaveOut}
+                    onStart={onStartWash}
+                    onClose={() => setIsSheetOpen(false)}
+                />
+            )}
         </>
+    );
+}
+
+function DirtyFooter(props: FooterProps): ReactElement {
+    const { t } = useTranslation('laundry');
+    return props.selectedGarments.length > 0 ? (
+        <DirtySelectionActions {...props} />
+    ) : (
+        <Text variant="label" colour="textSecondary" isCentred>
+            {t('actions.selectToWash')}
+        </Text>
     );
 }
 
@@ -137,8 +156,8 @@ export function LaundryFooter({ tab, ...props }: FooterProps & { tab: LaundryTab
 }
 
 const styles = StyleSheet.create({
-    warning: { marginBottom: SPACING.xs },
+    startButton: { marginTop: SPACING.xs },
     secondaryButton: { marginBottom: -SPACING.sm },
-    buttons: { flexDirection: 'row', gap: SPACING.sm },
-    halfButton: { flex: 1 },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    halfButton: { flexGrow: 1, minWidth: '40%' },
 });

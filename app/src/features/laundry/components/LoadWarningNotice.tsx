@@ -9,7 +9,7 @@ const MAX_NAME_COUNT = 2;
 
 interface LoadWarningNoticeProps {
     warning: LoadWarning;
-    onLeaveOut?(garments: readonly Garment[]): void;
+    onLeaveOut(garments: readonly Garment[]): void;
 }
 
 export function LoadWarningNotice({ warning, onLeaveOut }: LoadWarningNoticeProps): ReactElement {
@@ -22,12 +22,10 @@ export function LoadWarningNotice({ warning, onLeaveOut }: LoadWarningNoticeProp
         <Notice
             tone="warning"
             message={t(`warnings.${warning.kind}`, { names })}
-            action={
-                onLeaveOut && {
-                    label: t('warnings.leaveOut'),
-                    onPress: () => onLeaveOut(warning.garments),
-                }
-            }
+            action={{
+                label: t('warnings.leaveOut'),
+                onPress: () => onLeaveOut(warning.garments),
+            }}
         />
     );
 }

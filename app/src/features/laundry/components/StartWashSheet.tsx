@@ -25,11 +25,17 @@ const DURATION_STEP_MIN = 5;
 
 interface StartWashSheetProps {
     garments: readonly Garment[];
+    onLeaveOut(garments: readonly Garment[]): void;
     onStart(durationMin: number): void;
     onClose(): void;
 }
 
-export function StartWashSheet({ garments, onStart, onClose }: StartWashSheetProps): ReactElement {
+export function StartWashSheet({
+    garments,
+    onLeaveOut,
+    onStart,
+    onClose,
+}: StartWashSheetProps): ReactElement {
     const { t } = useTranslation(['laundry', 'common']);
     const { formatTime } = useFormatters();
     const { formatDuration, formatLoadTitle } = useLaundryTexts();
@@ -38,7 +44,7 @@ export function StartWashSheet({ garments, onStart, onClose }: StartWashSheetPro
     return (
         <Sheet title={formatLoadTitle(garments)} onClose={onClose}>
             {listLoadWarnings(garments).map((warning) => (
-                <LoadWarningNotice key={warning.kind} warning={warning} />
+                <LoadWarningNotice key={warning.kind} warning={warning} onLeaveOut={onLeaveOut} />
             ))}
             <View style={styles.duration}>
                 <Stepper

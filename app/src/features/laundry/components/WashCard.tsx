@@ -8,6 +8,7 @@ import { DonutChart } from '../../../components/core/DonutChart';
 import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useNow } from '../../../hooks/useNow';
 import type { ColourToken } from '../../../styles/colours';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
@@ -28,6 +29,7 @@ function useCardTokens(): Record<'background' | 'text' | 'accent', ColourToken> 
     return TOKENS_BY_SCHEME[useColorScheme() === 'dark' ? 'dark' : 'light'];
 }
 
+/** The ring has a fixed size, so its text barely scales. The card also gives the end time. */
 function TimerRing({
     remainingMin,
     durationMin,
@@ -75,6 +77,7 @@ export function WashCard({ wash }: { wash: Wash }): ReactElement {
     const texts = useLaundryTexts();
     const { finishWash } = useLaundryActions();
     const remainingMin = getRemainingMinutes(wash, useNow(TIMER_REFRESH_MS));
+    const isLargeText = useIsLargeText();
     const isEnded = remainingMin === 0;
     const name = texts.formatLoadName(wash.garments);
     return (
@@ -93,6 +96,7 @@ export function WashCard({ wash }: { wash: Wash }): ReactElement {
                 onPress={() => finishWash(wash)}
                 style={[
                     styles.doneButton,
+                    isLargeText && styles.fullWidth,
                     { borderColor: colours[isEnded ? tokens.accent : tokens.text] },
                     isEnded && { backgroundColor: colours[tokens.accent] },
                 ]}
@@ -101,7 +105,7 @@ export function WashCard({ wash }: { wash: Wash }): ReactElement {
                     variant="label"
                     weight="medium"
                     colour={isEnded ? tokens.background : tokens.text}
-                    maxFontSizeMultiplier={1.4}
+                    isCentred
                 >
                     {t('common:done')}
                 </Text>
@@ -111,10 +115,17 @@ export function WashCard({ wash }: { wash: Wash }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
+    card: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: SPACING.md,
+        padding: 14,
+    },
     unit: { marginTop: -6 },
     texts: { flex: 1 },
     status: { opacity: 0.8 },
+    fullWidth: { width: '100%' },
     doneButton: {
         minHeight: TOUCH_TARGET_SIZE,
         justifyContent: 'center',

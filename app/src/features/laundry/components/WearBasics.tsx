@@ -5,23 +5,22 @@ import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { groupBatches, type GarmentGroup } from '@lapel/domain/wardrobe/batches';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Button } from '../../../components/core/Button';
 import { ListRow } from '../../../components/core/ListRow';
 import { Sheet } from '../../../components/core/Sheet';
-import { Stepper } from '../../../components/core/Stepper';
 import { Text } from '../../../components/core/Text';
 import { useToday } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../store/hooks';
-import { SPACING } from '../../../styles/metrics';
 import { GarmentRow } from '../../wardrobe/components/GarmentRow';
 import { GarmentThumbnail } from '../../wardrobe/components/GarmentThumbnail';
 import { selectGarments, selectGarmentsById } from '../../wardrobe/wardrobeSelectors';
 import { useLaundryTexts } from '../laundryTexts';
 import { useWear } from '../useWearOutfit';
 import { selectWearBasics } from '../wearThunks';
+import { CountRow } from './CountRow';
 
 interface BasicsSheetProps {
     cleanBasics: readonly Garment[];
@@ -56,18 +55,13 @@ function BasicsSheet({
                     onPress={() => setCount(count > 0 ? 0 : 1)}
                 />
                 {count > 0 && pieces.length > 1 && (
-                    <View style={styles.quantity}>
-                        <Text variant="label" colour="textSecondary">
-                            {t('basics.quantity')}
-                        </Text>
-                        <Stepper
-                            label={pieces[0].name}
-                            value={count}
-                            min={1}
-                            max={max}
-                            onChange={setCount}
-                        />
-                    </View>
+                    <CountRow
+                        question={t('basics.quantity')}
+                        garmentName={pieces[0].name}
+                        count={count}
+                        maxCount={max}
+                        onChange={setCount}
+                    />
                 )}
             </View>
         );
@@ -134,13 +128,3 @@ export function WearBasics({ outfit, basicIds, onChange }: WearBasicsProps): Rea
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    quantity: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'flex-end',
-        gap: SPACING.md,
-        marginBottom: SPACING.sm,
-    },
-});
