@@ -12,6 +12,8 @@ const COLOURS = { background, text, textSecondary, primary };
 export function createLockScreenTimer(): LockScreenTimer {
     const factory = createLiveActivity('Countdown', renderCountdownLayout);
     const pressUrl = `${Constants.expoConfig?.scheme}://countdown`;
+    // `getInitialURL` keeps its answer, which a later sign-in must not take for a new tap.
+    let isLaunchUrlHandled = false;
     return {
         // An activity's content cannot be read back, so each running one is given a countdown anew.
         async setCountdowns(countdowns) {
@@ -36,7 +38,10 @@ export function createLockScreenTimer(): LockScreenTimer {
                     listener();
                 }
             }
-            void Linking.getInitialURL().then(handleUrl);
+            if (!isLaunchUrlHandled) {
+                isLaunchUrlHandled = true;
+                void Linking.getInitialURL().then(handleUrl);
+            }
             const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
             return () => subscription.remove();
         },

@@ -113,6 +113,18 @@ function describeLiveActivity(): void {
 
         expect(listener).toHaveBeenCalledTimes(1);
     });
+
+    it('does not report the launching tap again to a later subscriber', async () => {
+        jest.spyOn(Linking, 'getInitialURL').mockResolvedValue('lapel://countdown');
+        const timer = createLockScreenTimer();
+        timer.subscribeToPresses(jest.fn());
+        const laterListener = jest.fn();
+
+        timer.subscribeToPresses(laterListener);
+        await Promise.resolve();
+
+        expect(laterListener).not.toHaveBeenCalled();
+    });
 }
 
 function describeOngoingNotification(): void {
