@@ -1,11 +1,11 @@
 import type { ScanMatch } from '@lapel/domain/contracts/scans';
 import type { Garment } from '@lapel/domain/garments/garment';
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
 import { renderPilePhoto } from '../../../dev/testing/factories/pileFactories';
 import { buildMatch } from '../../../dev/testing/factories/scanFactories';
-import { pressButton } from '../../../e2e/support/controls';
+import { pressButton, waitForHeading } from '../../../e2e/support/controls';
 import { choosePhotos } from '../../../e2e/support/photos';
 import type { Scene, SceneContext } from '../scene';
 
@@ -52,12 +52,19 @@ export const scenes: Scene[] = [
 
             await openScan(page, t);
             await capture(page, 'introduction');
+            await page.getByText(t('scans:introduction.tips.privacy')).scrollIntoViewIfNeeded();
+            await capture(page, 'introduction-bottom');
 
-            await page.route(SCAN_URL, async (route) => {
-                await capture(page, 'scanning');
-                await route.abort();
-            });
+            const routePromise = new Promise<Route>(
+                (resolve) => void page.route(SCAN_URL, resolve),
+            );
             await pickPile();
+            const pendingRoute = await routePromise;
+            await capture(page, 'scanning');
+            await pressButton(page, t('back'));
+            await capture(page, 'scanning-leave');
+            await pressButton(page, t('scans:keepWaiting'));
+            await pendingRoute.abort();
             await page.getByText(t('scans:failedTitle')).waitFor();
             await capture(page, 'failed');
 
@@ -69,10 +76,12 @@ export const scenes: Scene[] = [
             await answerScan(rows.map(({ garment, match }) => buildMatch(garment, match)));
             await pressButton(page, t('scans:useAnotherPhoto'));
             await pickPile();
-            await page.getByText(t('scans:result.title')).waitFor();
+            await waitForHeading(page, t('scans:result.title'));
             await capture(page, 'checklist');
             await page.getByRole('checkbox', { name: 'Navy socks' }).click();
-            await page.getByText(t('scans:row.inWash')).scrollIntoViewIfNeeded();
+            await page
+                .getByText(t('scans:row.howMany'))
+                .evaluate((element) => element.scrollIntoView({ block: 'center' }));
             await capture(page, 'checklist-count');
 
             await pressButton(page, t('scans:result.addMissed'));

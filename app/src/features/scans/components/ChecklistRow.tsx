@@ -1,13 +1,10 @@
 import type { ChecklistEntry } from '@lapel/domain/scans/checklist';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Stepper } from '../../../components/core/Stepper';
-import { Text } from '../../../components/core/Text';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { RADIUS, SPACING } from '../../../styles/metrics';
-import { useColours } from '../../../styles/theme';
+import { CountRow } from '../../laundry/components/CountRow';
 import { GarmentRow } from '../../wardrobe/components/GarmentRow';
 
 interface ChecklistRowProps {
@@ -32,7 +29,6 @@ function getMatchKind({
 
 export function ChecklistRow({ entry, onChangeCount }: ChecklistRowProps): ReactElement {
     const { t } = useTranslation(['scans', 'common']);
-    const colours = useColours();
     const { pieces, markablePieces, match, count } = entry;
     const [garment] = pieces;
 
@@ -64,32 +60,14 @@ export function ChecklistRow({ entry, onChangeCount }: ChecklistRowProps): React
                 onPress={() => onChangeCount(count > 0 ? 0 : (match?.count ?? 1))}
             />
             {count > 0 && markablePieces.length > 1 && (
-                <View style={[styles.count, { backgroundColor: colours.surface }]}>
-                    <Text variant="label" weight="medium" style={styles.question}>
-                        {t('row.howMany')}
-                    </Text>
-                    <Stepper
-                        label={garment.name}
-                        value={count}
-                        min={1}
-                        max={markablePieces.length}
-                        onChange={onChangeCount}
-                    />
-                </View>
+                <CountRow
+                    question={t('row.howMany')}
+                    garmentName={garment.name}
+                    count={count}
+                    maxCount={markablePieces.length}
+                    onChange={onChangeCount}
+                />
             )}
         </View>
     );
 }
-
-const styles = StyleSheet.create({
-    count: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: SPACING.sm,
-        marginBottom: SPACING.sm,
-        padding: SPACING.sm,
-        paddingLeft: SPACING.lg,
-        borderRadius: RADIUS.card,
-    },
-    question: { flex: 1 },
-});

@@ -16,6 +16,7 @@ import { Screen } from '../../../components/core/Screen';
 import { SectionHeader } from '../../../components/core/SectionHeader';
 import { StateView } from '../../../components/core/StateView';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { ImageSource } from '../../../services/ImageEncoder';
 import { useAppSelector } from '../../../store/hooks';
@@ -38,6 +39,7 @@ export function ScanChecklist({ source, matches, onRetake }: ScanChecklistProps)
     const { t } = useTranslation(['scans', 'common']);
     const navigation = useNavigation();
     const laundryActions = useLaundryActions();
+    const isLargeText = useIsLargeText();
     const [chosenCounts, setChosenCounts] = useState<ReadonlyMap<string, number>>(new Map());
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const entries = createChecklist(useAppSelector(selectWardrobe), matches, chosenCounts);
@@ -107,12 +109,14 @@ export function ScanChecklist({ source, matches, onRetake }: ScanChecklistProps)
             }
         >
             <Card style={styles.summary}>
-                <Image
-                    aria-hidden
-                    source={{ uri: source.uri }}
-                    resizeMethod="resize"
-                    style={styles.photo}
-                />
+                {!isLargeText && (
+                    <Image
+                        aria-hidden
+                        source={{ uri: source.uri }}
+                        resizeMethod="resize"
+                        style={styles.photo}
+                    />
+                )}
                 <View style={styles.summaryTexts}>
                     <Text role="heading" variant="heading">
                         {t('result.title')}

@@ -44,14 +44,10 @@ const EMPTY_ARTWORK = [
     ['jeans', 'denim'],
 ] as const;
 
-function LimitNotice(): ReactElement {
-    const { t } = useTranslation(['scans', 'subscription']);
-    const navigation = useNavigation();
+function LimitNotice({ onOpenPaywall }: { onOpenPaywall(): void }): ReactElement {
+    const { t } = useTranslation('scans');
     const hasHigherPlan = useAppSelector(selectPlan) !== 'stylist';
-    const upgradeAction = {
-        label: t('introduction.seePlans'),
-        onPress: () => navigation.navigate('Paywall', { counter: 'laundryScans' }),
-    };
+    const upgradeAction = { label: t('introduction.seePlans'), onPress: onOpenPaywall };
     return (
         <Notice
             tone="warning"
@@ -79,8 +75,9 @@ export function ScanIntroduction({ onOpenCamera, onPick }: ScanIntroductionProps
         }
     });
     const { consents } = scanLaundryContract;
-    const isDisabled =
-        !isOnline || remainingCount === 0 || consents.some((consent) => !profile[consent]);
+    const isDisabled = !isOnline || consents.some((consent) => !profile[consent]);
+    const isAtLimit = remainingCount === 0;
+    const openPaywall = (): void => navigation.navigate('Paywall', { counter: 'laundryScans' });
     const header = <StackHeader title={t('title')} />;
 
     if (!hasGarments) {
@@ -107,19 +104,19 @@ export function ScanIntroduction({ onOpenCamera, onPick }: ScanIntroductionProps
                         icon="camera-outline"
                         label={t('introduction.takePhoto')}
                         isDisabled={isDisabled}
-                        onPress={onOpenCamera}
+                        onPress={isAtLimit ? openPaywall : onOpenCamera}
                     />
                     <Button
                         variant="text"
                         label={t('photos:chooseFromLibrary')}
                         isDisabled={isDisabled}
-                        onPress={pick.run}
+                        onPress={isAtLimit ? openPaywall : pick.run}
                     />
                 </>
             }
         >
             <ConsentNotice consents={consents} />
-            {remainingCount === 0 && <LimitNotice />}
+            {isAtLimit && <LimitNotice onOpenPaywall={openPaywall} />}
             {!isOnline && <Notice icon="cloud-off-outline" message={t('introduction.offline')} />}
             <PileArtwork />
             <View style={styles.titles}>
@@ -127,7 +124,7 @@ export function ScanIntroduction({ onOpenCamera, onPick }: ScanIntroductionProps
                     {t('introduction.title')}
                 </Text>
                 <Text colour="textSecondary">{t('introduction.message')}</Text>
-                {remainingCount > 0 && (
+                {!isAtLimit && (
                     <Text variant="label" weight="medium" colour="primary">
                         {t('introduction.remaining', { count: remainingCount })}
                     </Text>

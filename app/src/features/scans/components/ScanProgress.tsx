@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated';
 
+import { useConfirm } from '../../../components/core/ConfirmProvider';
 import { StackHeader } from '../../../components/core/Header';
 import { Screen } from '../../../components/core/Screen';
 import { Skeleton } from '../../../components/core/Skeleton';
@@ -20,9 +22,29 @@ const PHOTO_HEIGHT = 280;
 const SWEEP_DURATION_MS = 1600;
 const SKELETON_WIDTHS = ['55%', '40%', '48%'] as const;
 
+/** The server finishes and counts a scan that the user has left, so leaving asks first. */
+function useLeaveConfirmation(): void {
+    const { t } = useTranslation('scans');
+    const navigation = useNavigation();
+    const confirm = useConfirm();
+    usePreventRemove(true, async ({ data }) => {
+        const isConfirmed = await confirm({
+            title: t('leaveTitle'),
+            message: t('leaveMessage'),
+            confirmLabel: t('leave'),
+            cancelLabel: t('keepWaiting'),
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            navigation.dispatch(data.action);
+        }
+    });
+}
+
 export function ScanProgress({ source }: { source: ImageSource }): ReactElement {
     const { t } = useTranslation('scans');
     const colours = useColours();
+    useLeaveConfirmation();
     const offset = useSharedValue(0);
     useEffect(() => {
         offset.set(withRepeat(withTiming(PHOTO_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true));
