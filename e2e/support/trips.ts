@@ -1,8 +1,14 @@
+import type { Language } from '@lapel/domain/core/language';
 import type { IsoDate } from '@lapel/domain/core/primitives';
 import type { Page } from 'playwright-core';
 
-/** Taps `date` in the open calendar, whose test ids count months from 0. */
-export async function chooseTripDate(page: Page, date: IsoDate): Promise<void> {
-    const [year, month = 1, day] = date.split('-').map(Number);
-    await page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
+/** Taps `date` in the open calendar. Its label must give the day before the month. */
+export async function chooseTripDate(
+    page: Page,
+    date: IsoDate,
+    language: Language = 'en',
+): Promise<void> {
+    const month = new Date(date).toLocaleDateString(language, { month: 'long', timeZone: 'UTC' });
+    const name = new RegExp(` ${Number(date.slice(-2))}\\.? ${month}$`);
+    await page.getByRole('dialog').getByRole('button', { name }).first().click();
 }

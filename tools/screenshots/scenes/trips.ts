@@ -4,8 +4,10 @@ import type { Page } from 'playwright-core';
 
 import { createDemoTrip } from '../../../dev/demo/demoTrip';
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
-import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
+import { createDeferred } from '../../../dev/testing/createDeferred';
+import type { SyncedDocuments } from '../../../dev/testing/emulator/emulatorUsers';
 import { buildPackingItem, buildPlannedTrip } from '../../../dev/testing/factories/tripFactories';
+import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import { chooseTripDate } from '../../../e2e/support/trips';
 import type { Scene } from '../scene';
 
@@ -25,7 +27,7 @@ function getDate(dayOffset: number): string {
     return addDaysToDate(getLocalDate(Date.now(), TEST_TIME_ZONE), dayOffset);
 }
 
-function packSuitcase(trip: Trip): PackingItem[] {
+function buildPackedItems(trip: Trip): PackingItem[] {
     return SUITCASE_IDS.map((id) => buildPackingItem(trip.id, id, { packed: true }));
 }
 
@@ -33,44 +35,109 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
     return page.getByRole('button', { name, exact: true }).last().click();
 }
 
+function openTab(page: Page, name: string): Promise<void> {
+    return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Holds each request to `url`. The returned function times them out, and any later one too. */
+async function holdRequests(page: Page, url: RegExp): Promise<() => void> {
+    const release = createDeferred();
+    await page.route(url, async (route) => {
+        await release.promise;
+        await route.fulfill({ status: 504, json: { error: { status: 'DEADLINE_EXCEEDED' } } });
+    });
+    return release.resolve;
+}
+
+function createDemoDocuments(): SyncedDocuments {
+    return { garments: createDemoWardrobe(Date.now()), ...createDemoTrip(Date.now()) };
+}
+
 export const scenes: Scene[] = [
     {
         name: 'new-trip',
         async run({ openApp, capture, t, language }) {
             const page = await openApp({});
-            await page.getByLabel(t('tabs.Trips')).click();
+            const chooseDay = (dayOffset: number): Promise<void> =>
+                chooseTripDate(page, getDate(dayOffset), language);
+            await openTab(page, t('tabs.Trips'));
+            await page.getByText(t('trips:list.emptyTitle')).waitFor();
             await capture(page, 'list-empty');
 
             await pressButton(page, t('trips:list.planTrip'));
             await pressButton(page, t('save'));
+            await page.getByText(t('trips:editor.datesMissing')).waitFor();
             await capture(page, 'editor-errors');
             await page.getByLabel(t('weather:search.label')).fill('Auckl');
             await pressButton(page, /^Auckland/);
             await page.getByText(t('trips:editor.chooseDates')).click();
-            await chooseTripDate(page, getDate(8));
-            await chooseTripDate(page, getDate(12));
+            await chooseDay(1);
+            await chooseDay(31);
+            await capture(page, 'editor-dates-too-long');
+            await chooseDay(8);
+            await chooseDay(12);
             await capture(page, 'editor-dates');
             await pressButton(page, t('done'));
             await page
                 .getByRole('textbox')
                 .first()
                 .fill(language === 'de' ? 'Strand' : 'Beach');
+            await page.getByRole('textbox').nth(2).scrollIntoViewIfNeeded();
             await capture(page, 'editor-plans');
 
             await pressButton(page, t('save'));
             await page.getByText('Open-Meteo.com').waitFor();
             await capture(page, 'trip-consent-off');
+            await page.getByLabel(t('trips:packing.textLabel')).scrollIntoViewIfNeeded();
+            await capture(page, 'packing-empty');
+            await pressButton(page, t('trips:packing.fromWardrobe'));
+            await page.getByText(t('trips:packing.emptyWardrobe')).waitFor();
+            await capture(page, 'picker-empty');
+            await pressButton(page, t('back'));
+            await openTab(page, t('trips:tips.tab'));
+            await page.getByText(t('trips:tips.consentMessage')).scrollIntoViewIfNeeded();
+            await capture(page, 'tips-consent-off');
+
+            await pressButton(page, t('trips:editor.editTitle'));
+            await pressButton(page, /: Auckland$/);
+            await capture(page, 'editor-destination');
+            await pressButton(page, t('trips:editor.keepDestination', { name: 'Auckland' }));
+            await pressButton(page, new RegExp(`^${t('trips:editor.dates')}:`));
+            await chooseDay(10);
+            await pressButton(page, t('done'));
+            await pressButton(page, t('save'));
+            await page.getByRole('alertdialog').waitFor();
+            await capture(page, 'editor-drop-plans');
+            await pressButton(page, t('unsavedChanges.keepEditing'));
+            await pressButton(page, t('trips:editor.delete'));
+            await page.getByRole('alertdialog').waitFor();
+            await capture(page, 'editor-delete');
         },
     },
     {
         name: 'packing',
         async run({ openApp, capture, t }) {
-            const documents = {
-                garments: createDemoWardrobe(Date.now()),
-                ...createDemoTrip(Date.now()),
-            };
-            const page = await openApp({ profile: { aiConsent: true }, documents });
-            await page.getByLabel(t('tabs.Trips')).click();
+            const page = await openApp({
+                profile: { aiConsent: true },
+                documents: createDemoDocuments(),
+            });
+            const timeOutRequests = await holdRequests(page, /\/(getWeather|tripTips)$/);
+            await openTab(page, t('tabs.Trips'));
+            await pressButton(page, /^Lisbon/);
+            await openTab(page, t('trips:tips.tab'));
+            await capture(page, 'tips-loading');
+            await openTab(page, t('trips:packing.tab'));
+            await pressButton(page, t('trips:review.title'));
+            await capture(page, 'review-loading');
+            timeOutRequests();
+            await page.getByRole('alert').waitFor();
+            await capture(page, 'review-failed');
+            await pressButton(page, t('done'));
+            await page.getByText(t('trips:forecast.unavailable')).scrollIntoViewIfNeeded();
+            await capture(page, 'forecast-failed');
+
+            await page.unrouteAll({ behavior: 'wait' });
+            await pressButton(page, t('back'));
             await pressButton(page, /^Lisbon/);
             await page.getByText(/^4\s.* · 5 /).waitFor();
             await capture(page, 'trip-packing');
@@ -80,19 +147,36 @@ export const scenes: Scene[] = [
             await pressButton(page, t('done'));
             await pressButton(page, t('trips:complete.action'));
             await page.getByText(t('undo')).waitFor();
-            await page.getByText(t('undo')).waitFor({ state: 'hidden' });
             await page.getByText('Straight jeans').last().scrollIntoViewIfNeeded();
             await capture(page, 'trip-completed');
+            await page.getByText(t('undo')).waitFor({ state: 'hidden' });
+            const removalChip = page.getByRole('checkbox', { name: t('remove'), exact: true });
+            await removalChip.click();
+            await page.getByLabel(t('trips:packing.textLabel')).scrollIntoViewIfNeeded();
+            await capture(page, 'packing-removal');
+            await removalChip.click();
 
+            await pressButton(page, t('trips:review.title'));
+            await page.getByText(t('trips:review.checking')).waitFor({ state: 'hidden' });
+            await capture(page, 'review-after-completion');
+            await pressButton(page, t('done'));
             await pressButton(page, t('trips:steps.title'));
             await capture(page, 'step-by-step');
-            await pressButton(page, t('back'));
+            await pressButton(page, t('skip'));
+            while (await page.getByText(t('trips:steps.packed'), { exact: true }).isVisible()) {
+                await pressButton(page, t('trips:steps.packed'));
+            }
+            await capture(page, 'steps-skipped');
+            await pressButton(page, t('trips:steps.again'));
+            await pressButton(page, t('trips:steps.packed'));
+            await capture(page, 'steps-done');
+            await pressButton(page, t('done'));
             await pressButton(page, t('trips:packing.fromWardrobe'));
             await capture(page, 'picker');
             await pressButton(page, t('back'));
 
             await page.context().setOffline(true);
-            await page.getByRole('tab', { name: t('trips:tips.tab') }).click();
+            await openTab(page, t('trips:tips.tab'));
             await capture(page, 'tips-offline');
             await page.context().setOffline(false);
             await pressButton(page, t('outfits:actions.swap'));
@@ -123,15 +207,24 @@ export const scenes: Scene[] = [
                 documents: {
                     garments: createDemoWardrobe(Date.now()),
                     trips: [...trips],
-                    packingItems: [...packSuitcase(trips[0]), ...packSuitcase(trips[2])],
+                    packingItems: [...buildPackedItems(trips[0]), ...buildPackedItems(trips[2])],
                 },
             });
             await page.getByText(/Paris, −?\d+°/).waitFor();
             await capture(page, 'home-travel-mode');
-            await page.getByLabel(t('tabs.Trips')).click();
+            await openTab(page, t('tabs.Trips'));
             await capture(page, 'list');
+            await page
+                .getByText(t('trips:list.past'), { exact: true })
+                .evaluate((element) => element.scrollIntoView());
+            await capture(page, 'list-bottom');
 
+            await page.route('**/seasonNote', (route) => route.abort());
             await pressButton(page, /^Santa Cruz/);
+            await page.getByText(t('trips:forecast.noteFailed')).waitFor();
+            await capture(page, 'season-note-failed');
+            await page.unrouteAll();
+            await pressButton(page, t('tryAgain'));
             await page.getByText(/^Typi.*°/).waitFor();
             await capture(page, 'trip-season-note');
             await pressButton(page, t('back'));
@@ -142,6 +235,8 @@ export const scenes: Scene[] = [
                 .scrollIntoViewIfNeeded();
             await capture(page, 'tips-today');
             await pressButton(page, t('back'));
+            await pressButton(page, /^Lisbon/);
+            await capture(page, 'trip-past');
             await pressButton(page, t('trips:unpack.title'));
             await capture(page, 'unpack');
         },

@@ -36,7 +36,7 @@ export function TripsScreen(): ReactElement {
     const now = useNow();
     const trips = useDocuments('trips');
     const tripToUnpack = useAppSelector((state) => selectTripToUnpack(state, now));
-    const { formatRange, describeTiming } = useTripTexts();
+    const { formatRangeWithTiming } = useTripTexts();
     const openEditor = (): void => navigation.navigate('TripEditor', {});
 
     function renderPhase(phase: TripPhase): ReactElement | null {
@@ -53,7 +53,7 @@ export function TripsScreen(): ReactElement {
                             key={trip.id}
                             icon="map-marker-outline"
                             title={trip.destinationName}
-                            subtitle={`${formatRange(trip)} · ${describeTiming(trip)}`}
+                            subtitle={formatRangeWithTiming(trip)}
                             onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
                         />
                     ) : (

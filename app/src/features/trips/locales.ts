@@ -39,6 +39,7 @@ export const tripsCatalogue = defineCatalogue({
                 'Choose where and when. Lapel checks the weather and packs for each day’s plan.',
             destination: 'Destination',
             destinationMissing: 'Search for a city and choose it from the list.',
+            keepDestination: 'Keep {{name}}',
             dates: 'Dates',
             chooseDates: 'Choose dates',
             datesHint: 'Tap the first day, then the last',
@@ -46,11 +47,12 @@ export const tripsCatalogue = defineCatalogue({
             tooLong: 'A trip can last {{maxDayCount}} days at most.',
             endBeforeStart: 'The last day can’t be before the first.',
             plans: 'What’s the plan?',
-            plansHint: 'In your own words. Leave a day empty for everyday clothes.',
+            plansHint:
+                'In your own words, such as “Museums, then dinner out”. Leave a day empty for everyday clothes.',
             planExamples: {
-                arrival: 'e.g. Flight, then dinner',
+                arrival: 'e.g. Flight',
                 sights: 'e.g. Sightseeing',
-                work: 'e.g. Client meeting',
+                work: 'e.g. Meeting',
                 outdoors: 'e.g. Hiking',
             },
             dropPlans_one: 'Drop the plan that’s outside the new dates?',
@@ -88,7 +90,7 @@ export const tripsCatalogue = defineCatalogue({
             pickerDone_other: 'Done · {{count}} pieces',
             other: 'Other things',
             textLabel: 'Add something else',
-            textPlaceholder: 'Passport, charger…',
+            textPlaceholder: 'e.g. Passport',
             add: 'Add: {{name}}',
             added: 'Added to the list: {{name}}',
             remove: 'Remove: {{name}}',
@@ -128,6 +130,8 @@ export const tripsCatalogue = defineCatalogue({
                 'Nothing else in your wardrobe suits this. Put “{{name}}” on the list as a reminder.',
             clearTitle: 'Nothing is missing',
             clearMessage: 'Your list covers every day’s plan and weather.',
+            consentMessage:
+                'Allow AI analysis to check your list against each day’s plan and weather.',
         },
         warnings: {
             noOutfit: 'No whole outfit for {{days}}.',
@@ -157,7 +161,9 @@ export const tripsCatalogue = defineCatalogue({
             tab: 'Daily tips',
             today: 'Today',
             emptyTitle: 'An outfit for every day',
-            emptyMessage: 'Once your list has clothes on it, each day gets an outfit and a tip.',
+            emptyMessage: 'Once your list makes a whole outfit, each day gets one, with a tip.',
+            consentMessage:
+                'Allow AI analysis, and each day gets an outfit from your list, with a tip.',
             noOutfit: 'Nothing on your list fits this plan.',
             typicalFar: 'Forecast not yet available, so this is for the typical weather.',
             typicalUnavailable:
@@ -168,6 +174,7 @@ export const tripsCatalogue = defineCatalogue({
             offerTitle: 'Back from {{name}}?',
             offerMessage: 'Unpack straight into the laundry.',
             dismiss: 'No thanks',
+            dismissed: 'Your pieces stay as they are.',
             message: 'Tick what needs a wash. The rest goes back in your wardrobe.',
             toLaundry: 'Needs a wash',
             toWardrobe: 'Back in the wardrobe',
@@ -217,6 +224,7 @@ export const tripsCatalogue = defineCatalogue({
                 'Choisissez le lieu et les dates. Lapel consulte la météo et prépare la valise selon le programme de chaque jour.',
             destination: 'Destination',
             destinationMissing: 'Cherchez une ville et choisissez-la dans la liste.',
+            keepDestination: 'Garder {{name}}',
             dates: 'Dates',
             chooseDates: 'Choisir les dates',
             datesHint: 'Touchez le premier jour, puis le dernier',
@@ -224,11 +232,12 @@ export const tripsCatalogue = defineCatalogue({
             tooLong: 'Un voyage dure {{maxDayCount}} jours au plus.',
             endBeforeStart: 'Le dernier jour ne peut pas précéder le premier.',
             plans: 'Quel est le programme ?',
-            plansHint: 'Avec vos mots. Laissez un jour vide pour une tenue de tous les jours.',
+            plansHint:
+                'Avec vos mots, comme « Musées, puis dîner ». Laissez un jour vide pour une tenue de tous les jours.',
             planExamples: {
-                arrival: 'ex. Avion, puis dîner',
-                sights: 'ex. Visite de la ville',
-                work: 'ex. Réunion client',
+                arrival: 'ex. Avion',
+                sights: 'ex. Musée',
+                work: 'ex. Réunion',
                 outdoors: 'ex. Randonnée',
             },
             dropPlans_one: 'Supprimer le programme hors des nouvelles dates ?',
@@ -266,7 +275,7 @@ export const tripsCatalogue = defineCatalogue({
             pickerDone_other: 'Terminé · {{count}} pièces',
             other: 'Autres affaires',
             textLabel: 'Ajouter autre chose',
-            textPlaceholder: 'Passeport, chargeur…',
+            textPlaceholder: 'ex. Passeport',
             add: 'Ajouter : {{name}}',
             added: 'Ajout à la liste : {{name}}',
             remove: 'Retirer : {{name}}',
@@ -306,6 +315,8 @@ export const tripsCatalogue = defineCatalogue({
                 'Rien d’autre ne convient dans votre penderie. Notez « {{name}} » sur la liste pour y penser.',
             clearTitle: 'Il ne manque rien',
             clearMessage: 'Votre liste couvre le programme et la météo de chaque jour.',
+            consentMessage:
+                'Autorisez l’analyse par IA pour comparer votre liste au programme et à la météo de chaque jour.',
         },
         warnings: {
             noOutfit: '{{days}} : aucune tenue complète.',
@@ -336,7 +347,9 @@ export const tripsCatalogue = defineCatalogue({
             today: 'Aujourd’hui',
             emptyTitle: 'Une tenue pour chaque jour',
             emptyMessage:
-                'Dès que votre liste contient des vêtements, chaque jour a sa tenue et son conseil.',
+                'Dès que votre liste forme une tenue complète, chaque jour a la sienne, avec un conseil.',
+            consentMessage:
+                'Autorisez l’analyse par IA : chaque jour aura une tenue tirée de votre liste, avec un conseil.',
             noOutfit: 'Rien sur votre liste ne convient à ce programme.',
             typicalFar: 'Prévisions pas encore disponibles : tenue prévue pour le temps habituel.',
             typicalUnavailable:
@@ -347,6 +360,7 @@ export const tripsCatalogue = defineCatalogue({
             offerTitle: '{{name}}, c’est fini ?',
             offerMessage: 'Videz la valise directement dans le linge sale.',
             dismiss: 'Non merci',
+            dismissed: 'Vos pièces restent comme elles sont.',
             message: 'Cochez ce qui doit être lavé. Le reste retourne dans votre penderie.',
             toLaundry: 'À laver',
             toWardrobe: 'Retour dans la penderie',
@@ -396,6 +410,7 @@ export const tripsCatalogue = defineCatalogue({
                 'Elige dónde y cuándo. Lapel consulta el tiempo y hace la maleta según lo que hagas cada día.',
             destination: 'Destino',
             destinationMissing: 'Busca una ciudad y elígela en la lista.',
+            keepDestination: 'Mantener {{name}}',
             dates: 'Fechas',
             chooseDates: 'Elegir fechas',
             datesHint: 'Toca el primer día y luego el último',
@@ -403,12 +418,13 @@ export const tripsCatalogue = defineCatalogue({
             tooLong: 'Un viaje puede durar {{maxDayCount}} días como máximo.',
             endBeforeStart: 'El último día no puede ser anterior al primero.',
             plans: '¿Cuál es el plan?',
-            plansHint: 'Con tus palabras. Deja un día vacío para ir de diario.',
+            plansHint:
+                'Con tus palabras, como «Museos y luego cena». Deja un día vacío para ir de diario.',
             planExamples: {
-                arrival: 'p. ej. Vuelo y luego cena',
+                arrival: 'p. ej. Vuelo',
                 sights: 'p. ej. Turismo',
-                work: 'p. ej. Reunión de trabajo',
-                outdoors: 'p. ej. Senderismo',
+                work: 'p. ej. Reunión',
+                outdoors: 'p. ej. Playa',
             },
             dropPlans_one: '¿Quitar el plan que queda fuera de las nuevas fechas?',
             dropPlans_other: '¿Quitar los {{count}} planes que quedan fuera de las nuevas fechas?',
@@ -444,7 +460,7 @@ export const tripsCatalogue = defineCatalogue({
             pickerDone_other: 'Listo · {{count}} prendas',
             other: 'Otras cosas',
             textLabel: 'Añadir otra cosa',
-            textPlaceholder: 'Pasaporte, cargador…',
+            textPlaceholder: 'p. ej. Pasaporte',
             add: 'Añadir: {{name}}',
             added: 'Añadido a la lista: {{name}}',
             remove: 'Quitar: {{name}}',
@@ -485,6 +501,8 @@ export const tripsCatalogue = defineCatalogue({
                 'Nada más de tu armario encaja. Apunta «{{name}}» en la lista para acordarte.',
             clearTitle: 'No falta nada',
             clearMessage: 'Tu lista cubre el plan y el tiempo de cada día.',
+            consentMessage:
+                'Permite el análisis con IA para comparar tu lista con el plan y el tiempo de cada día.',
         },
         warnings: {
             noOutfit: '{{days}}: ningún look completo.',
@@ -514,7 +532,10 @@ export const tripsCatalogue = defineCatalogue({
             tab: 'Día a día',
             today: 'Hoy',
             emptyTitle: 'Un look para cada día',
-            emptyMessage: 'Cuando haya ropa en tu lista, cada día tendrá su look y su consejo.',
+            emptyMessage:
+                'Cuando tu lista dé para un look completo, cada día tendrá el suyo y un consejo.',
+            consentMessage:
+                'Permite el análisis con IA y cada día tendrá un look de tu lista y un consejo.',
             noOutfit: 'Nada de tu lista encaja con este plan.',
             typicalFar: 'Previsión aún no disponible: pensado para el tiempo habitual.',
             typicalUnavailable: 'Ahora no hay previsión: pensado para el tiempo habitual.',
@@ -524,6 +545,7 @@ export const tripsCatalogue = defineCatalogue({
             offerTitle: '¿De vuelta de {{name}}?',
             offerMessage: 'Pasa la maleta directamente a la colada.',
             dismiss: 'No, gracias',
+            dismissed: 'Tus prendas se quedan como están.',
             message: 'Marca lo que hay que lavar. El resto vuelve al armario.',
             toLaundry: 'Para lavar',
             toWardrobe: 'De vuelta al armario',
@@ -573,6 +595,7 @@ export const tripsCatalogue = defineCatalogue({
                 'Wähle Ziel und Zeitraum. Lapel prüft das Wetter und packt für die Pläne jedes Tages.',
             destination: 'Reiseziel',
             destinationMissing: 'Such eine Stadt und wähle sie aus der Liste.',
+            keepDestination: '{{name}} beibehalten',
             dates: 'Reisedaten',
             chooseDates: 'Daten wählen',
             datesHint: 'Tippe auf den ersten Tag, dann auf den letzten',
@@ -580,11 +603,12 @@ export const tripsCatalogue = defineCatalogue({
             tooLong: 'Eine Reise kann höchstens {{maxDayCount}} Tage dauern.',
             endBeforeStart: 'Der letzte Tag kann nicht vor dem ersten liegen.',
             plans: 'Was hast du vor?',
-            plansHint: 'In deinen Worten. Lass einen Tag leer für Alltagskleidung.',
+            plansHint:
+                'In deinen Worten, etwa „Museum, dann Abendessen“. Lass einen Tag leer für Alltagskleidung.',
             planExamples: {
-                arrival: 'z. B. Flug, dann Abendessen',
-                sights: 'z. B. Stadtbummel',
-                work: 'z. B. Kundentermin',
+                arrival: 'z. B. Flug',
+                sights: 'z. B. Museum',
+                work: 'z. B. Meeting',
                 outdoors: 'z. B. Wandern',
             },
             dropPlans_one: 'Den Plan außerhalb der neuen Daten verwerfen?',
@@ -622,7 +646,7 @@ export const tripsCatalogue = defineCatalogue({
             pickerDone_other: 'Fertig · {{count}} Teile',
             other: 'Sonstiges',
             textLabel: 'Etwas anderes hinzufügen',
-            textPlaceholder: 'Pass, Ladekabel …',
+            textPlaceholder: 'z. B. Reisepass',
             add: 'Hinzufügen: {{name}}',
             added: 'Hinzugefügt: {{name}}',
             remove: 'Entfernen: {{name}}',
@@ -662,6 +686,8 @@ export const tripsCatalogue = defineCatalogue({
                 'Aus deinem Schrank passt dafür nichts. Setz „{{name}}“ als Erinnerung auf die Liste.',
             clearTitle: 'Es fehlt nichts',
             clearMessage: 'Deine Liste passt zu Plan und Wetter jedes Tages.',
+            consentMessage:
+                'Erlaube die KI-Analyse, um deine Liste mit Plan und Wetter jedes Tages abzugleichen.',
         },
         warnings: {
             noOutfit: '{{days}}: kein vollständiges Outfit.',
@@ -692,7 +718,9 @@ export const tripsCatalogue = defineCatalogue({
             today: 'Heute',
             emptyTitle: 'Ein Outfit für jeden Tag',
             emptyMessage:
-                'Sobald Kleidung auf deiner Liste steht, bekommt jeder Tag ein Outfit und einen Tipp.',
+                'Sobald deine Liste ein ganzes Outfit ergibt, bekommt jeder Tag eines und einen Tipp.',
+            consentMessage:
+                'Erlaube die KI-Analyse, und jeder Tag bekommt ein Outfit aus deiner Liste und einen Tipp.',
             noOutfit: 'Nichts auf deiner Liste passt zu diesem Plan.',
             typicalFar: 'Vorhersage noch nicht verfügbar, daher für das typische Wetter geplant.',
             typicalUnavailable:
@@ -703,6 +731,7 @@ export const tripsCatalogue = defineCatalogue({
             offerTitle: 'Zurück aus {{name}}?',
             offerMessage: 'Pack direkt in die Wäsche aus.',
             dismiss: 'Nein danke',
+            dismissed: 'Deine Teile bleiben, wie sie sind.',
             message: 'Hak ab, was in die Wäsche muss. Der Rest kommt zurück in den Schrank.',
             toLaundry: 'In die Wäsche',
             toWardrobe: 'Zurück in den Schrank',
@@ -752,6 +781,7 @@ export const tripsCatalogue = defineCatalogue({
                 'Scegli dove e quando. Lapel controlla il meteo e prepara la valigia per il programma di ogni giorno.',
             destination: 'Destinazione',
             destinationMissing: 'Cerca una città e sceglila dall’elenco.',
+            keepDestination: 'Mantieni {{name}}',
             dates: 'Date',
             chooseDates: 'Scegli le date',
             datesHint: 'Tocca il primo giorno, poi l’ultimo',
@@ -759,11 +789,12 @@ export const tripsCatalogue = defineCatalogue({
             tooLong: 'Un viaggio può durare al massimo {{maxDayCount}} giorni.',
             endBeforeStart: 'L’ultimo giorno non può precedere il primo.',
             plans: 'Qual è il programma?',
-            plansHint: 'Con parole tue. Lascia vuoto un giorno per un outfit quotidiano.',
+            plansHint:
+                'Con parole tue, come «Musei, poi cena». Lascia vuoto un giorno per un outfit quotidiano.',
             planExamples: {
-                arrival: 'es. Volo, poi cena',
-                sights: 'es. Giro della città',
-                work: 'es. Riunione di lavoro',
+                arrival: 'es. Volo',
+                sights: 'es. Museo',
+                work: 'es. Riunione',
                 outdoors: 'es. Escursione',
             },
             dropPlans_one: 'Eliminare il programma fuori dalle nuove date?',
@@ -801,7 +832,7 @@ export const tripsCatalogue = defineCatalogue({
             pickerDone_other: 'Fatto · {{count}} capi',
             other: 'Altre cose',
             textLabel: 'Aggiungi altro',
-            textPlaceholder: 'Passaporto, caricatore…',
+            textPlaceholder: 'es. Passaporto',
             add: 'Aggiungi: {{name}}',
             added: 'Aggiunto alla lista: {{name}}',
             remove: 'Rimuovi: {{name}}',
@@ -841,6 +872,8 @@ export const tripsCatalogue = defineCatalogue({
                 'Nel tuo armadio non c’è altro di adatto. Segna «{{name}}» nella lista come promemoria.',
             clearTitle: 'Non manca niente',
             clearMessage: 'La tua lista copre programma e meteo di ogni giorno.',
+            consentMessage:
+                'Consenti l’analisi IA per confrontare la lista con programma e meteo di ogni giorno.',
         },
         warnings: {
             noOutfit: '{{days}}: nessun outfit completo.',
@@ -871,7 +904,9 @@ export const tripsCatalogue = defineCatalogue({
             today: 'Oggi',
             emptyTitle: 'Un outfit per ogni giorno',
             emptyMessage:
-                'Quando ci saranno capi in lista, ogni giorno avrà un outfit e un consiglio.',
+                'Quando la lista basta per un outfit completo, ogni giorno avrà il suo, con un consiglio.',
+            consentMessage:
+                'Consenti l’analisi IA e ogni giorno avrà un outfit dalla tua lista, con un consiglio.',
             noOutfit: 'Niente nella lista è adatto a questo programma.',
             typicalFar: 'Previsioni non ancora disponibili: pensato per il tempo tipico.',
             typicalUnavailable: 'Al momento non ci sono previsioni: pensato per il tempo tipico.',
@@ -881,6 +916,7 @@ export const tripsCatalogue = defineCatalogue({
             offerTitle: 'Di ritorno da {{name}}?',
             offerMessage: 'Svuota la valigia direttamente nel bucato.',
             dismiss: 'No, grazie',
+            dismissed: 'I tuoi capi restano come sono.',
             message: 'Spunta ciò che va lavato. Il resto torna nell’armadio.',
             toLaundry: 'Da lavare',
             toWardrobe: 'Torna nell’armadio',

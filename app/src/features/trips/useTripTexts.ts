@@ -2,6 +2,7 @@ import { countDaysBetween, getLocalDate } from '@lapel/domain/core/dates';
 import type { IsoDate } from '@lapel/domain/core/primitives';
 import { capitaliseText } from '@lapel/domain/core/text';
 import { isInLaundry } from '@lapel/domain/garments/garment';
+import { getMonthStart } from '@lapel/domain/history/calendar';
 import type { PackingRow } from '@lapel/domain/trips/packingList';
 import type { TripTip } from '@lapel/domain/trips/results';
 import type { Trip } from '@lapel/domain/trips/trip';
@@ -14,9 +15,14 @@ import { joinDetails } from '../../i18n/joinDetails';
 
 const DAYS_PER_WEEK = 7;
 const MAX_NAMED_DAY_COUNT = 3;
+/** The day in a formatted date, with the full stop that German puts after it. */
+const DAY_NUMBER_PATTERN = /\b\d{1,2}\b\.?/;
 
 interface TripTexts {
+    /** "15–18 Jan", or "30 Jan – 2 Feb". */
     formatRange(range: DateRange): string;
+    formatRangeWithLength(range: DateRange): string;
+    formatRangeWithTiming(trip: Trip): string;
     /** Weekdays while each occurs once in the trip, else dates. */
     formatDays(trip: Trip, dates: readonly IsoDate[]): string;
     /** "In 3 days", "Day 2 of 4", or the length of a past trip. */
@@ -27,10 +33,37 @@ interface TripTexts {
 }
 
 export function useTripTexts(): TripTexts {
-    const { t } = useTranslation(['trips', 'common']);
+    const { t } = useTranslation('trips');
     const { formatDate } = useFormatters();
     const now = useNow();
     const today = getLocalDate(now, useTimeZone());
+
+    function formatRange({ startDate, endDate }: DateRange): string {
+        const isThisYear = endDate.slice(0, 4) === today.slice(0, 4);
+        const end = formatDate(endDate, isThisYear ? 'dayMonth' : 'dayMonthYear');
+        if (startDate === endDate) {
+            return end;
+        }
+        const start = formatDate(startDate, 'dayMonth');
+        // Hermes has no `Intl.DateTimeFormat.formatRange`.
+        return getMonthStart(startDate) === getMonthStart(endDate)
+            ? end.replace(
+                  DAY_NUMBER_PATTERN,
+                  (endDay) => `${start.match(DAY_NUMBER_PATTERN)?.[0]}–${endDay}`,
+              )
+            : `${start} – ${end}`;
+    }
+
+    function describeTiming(trip: Trip): string {
+        const dayIndex = countDaysBetween(trip.startDate, getLocalDate(now, trip.timeZone));
+        const dayCount = countTripDays(trip);
+        if (dayIndex < 0) {
+            return t('timing.startsIn', { count: -dayIndex });
+        }
+        return dayIndex < dayCount
+            ? t('timing.dayOf', { day: dayIndex + 1, dayCount })
+            : t('dayCount', { count: dayCount });
+    }
 
     function formatDays(trip: Trip, dates: readonly IsoDate[]): string {
         const weekdayStyle = dates.length > 2 ? 'shortWeekday' : 'weekday';
@@ -67,21 +100,11 @@ export function useTripTexts(): TripTexts {
 
     return {
         formatDays,
-        formatRange({ startDate, endDate }) {
-            const isThisYear = endDate.slice(0, 4) === today.slice(0, 4);
-            const end = formatDate(endDate, isThisYear ? 'dayMonth' : 'dayMonthYear');
-            return startDate === endDate ? end : `${formatDate(startDate, 'dayMonth')} – ${end}`;
-        },
-        describeTiming(trip) {
-            const dayIndex = countDaysBetween(trip.startDate, getLocalDate(now, trip.timeZone));
-            const dayCount = countTripDays(trip);
-            if (dayIndex < 0) {
-                return t('timing.startsIn', { count: -dayIndex });
-            }
-            return dayIndex < dayCount
-                ? t('timing.dayOf', { day: dayIndex + 1, dayCount })
-                : t('dayCount', { count: dayCount });
-        },
+        formatRange,
+        formatRangeWithLength: (range) =>
+            joinDetails([formatRange(range), t('dayCount', { count: countTripDays(range) })]),
+        formatRangeWithTiming: (trip) => joinDetails([formatRange(trip), describeTiming(trip)]),
+        describeTiming,
         getRowTitle({ garments, items }) {
             const name = garments[0]?.name ?? items[0].text ?? '';
             return garments.length > 1 ? `${name} × ${garments.length}` : name;

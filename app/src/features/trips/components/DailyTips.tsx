@@ -15,6 +15,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/formatters';
 import { SPACING } from '../../../styles/metrics';
 import { OutfitSkeleton } from '../../outfits/components/OutfitSkeleton';
+import { useProfile } from '../../sync/syncHooks';
 import type { AdviceResult } from '../useTripAdvice';
 import { AdviceFailure } from './AdviceFailure';
 import { TipCard } from './TipCard';
@@ -23,6 +24,7 @@ export function DailyTips({ trip, advice }: { trip: Trip; advice: AdviceResult }
     const { t } = useTranslation('trips');
     const { formatDate } = useFormatters();
     const now = useNow();
+    const { aiConsent } = useProfile();
     const [selectedDate, setSelectedDate] = useState<IsoDate>();
     const today = getLocalDate(now, trip.timeZone);
     const dates = [...new Set(advice.tips.map(({ date }) => date))];
@@ -39,7 +41,7 @@ export function DailyTips({ trip, advice }: { trip: Trip; advice: AdviceResult }
             <StateView
                 artwork="lightbulb-on-outline"
                 title={t('tips.emptyTitle')}
-                message={t('tips.emptyMessage')}
+                message={t(aiConsent ? 'tips.emptyMessage' : 'tips.consentMessage')}
             />
         );
     }

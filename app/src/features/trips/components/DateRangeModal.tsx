@@ -1,12 +1,10 @@
 import { MAX_TRIP_DAY_COUNT } from '@lapel/domain/core/limits';
-import { countTripDays, type DateRange } from '@lapel/domain/trips/tripDates';
+import type { IsoDate } from '@lapel/domain/core/primitives';
+import type { DateRange } from '@lapel/domain/trips/tripDates';
 import { getDateRangeError } from '@lapel/domain/trips/tripForm';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { Calendar, de, en, es, fr, it, registerTranslation } from 'react-native-paper-dates';
+import { Modal, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
 import { StackHeader } from '../../../components/core/Header';
@@ -14,28 +12,22 @@ import { Notice } from '../../../components/core/Notice';
 import { Screen } from '../../../components/core/Screen';
 import { Text } from '../../../components/core/Text';
 import { useToday } from '../../../hooks/useNow';
-import { useLanguage } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
 import { useTripTexts } from '../useTripTexts';
+import { RangeCalendar } from './RangeCalendar';
 
-for (const [language, translation] of Object.entries({ en, fr, es, de, it })) {
-    registerTranslation(language, translation);
-}
-
-/** The calendar works in the runtime's local dates, and only their year, month and day are read. */
 interface Selection {
-    startDate: Date | undefined;
-    endDate: Date | undefined;
+    range: DateRange | null;
+    isEndPending: boolean;
 }
 
-/** A single date is a day trip. */
-function toDateRange({ startDate, endDate = startDate }: Selection): DateRange | null {
-    return startDate && endDate
-        ? {
-              startDate: formatISO(startDate, { representation: 'date' }),
-              endDate: formatISO(endDate, { representation: 'date' }),
-          }
-        : null;
+/** The first tap makes a day trip, and a second one on a later date extends it. */
+function reduceSelection({ range, isEndPending }: Selection, date: IsoDate): Selection {
+    const isEnd = isEndPending && range !== null && date >= range.startDate;
+    return {
+        range: { startDate: isEnd ? range.startDate : date, endDate: date },
+        isEndPending: !isEnd,
+    };
 }
 
 interface DateRangeModalProps {
@@ -51,17 +43,13 @@ export function DateRangeModal({
     onClose,
 }: DateRangeModalProps): ReactElement {
     const { t } = useTranslation(['trips', 'common']);
-    const language = useLanguage();
     const today = useToday();
-    const { formatRange } = useTripTexts();
-    const [selection, setSelection] = useState<Selection>({
-        startDate: initialRange ? parseISO(initialRange.startDate) : undefined,
-        endDate: initialRange ? parseISO(initialRange.endDate) : undefined,
+    const { formatRangeWithLength } = useTripTexts();
+    const [{ range }, selectDate] = useReducer(reduceSelection, {
+        range: initialRange,
+        isEndPending: false,
     });
-    const firstDate =
-        initialRange && initialRange.startDate < today ? initialRange.startDate : today;
-    const validRange = useMemo(() => ({ startDate: parseISO(firstDate) }), [firstDate]);
-    const range = toDateRange(selection);
+    const minDate = initialRange && initialRange.startDate < today ? initialRange.startDate : today;
     const error = range && getDateRangeError(range);
 
     const footer = (
@@ -93,21 +81,9 @@ export function DateRangeModal({
                     isCentred
                     style={styles.summary}
                 >
-                    {range
-                        ? `${formatRange(range)} · ${t('dayCount', { count: countTripDays(range) })}`
-                        : t('editor.datesHint')}
+                    {range ? formatRangeWithLength(range) : t('editor.datesHint')}
                 </Text>
-                <View style={styles.calendar}>
-                    <Calendar
-                        mode="range"
-                        locale={language}
-                        startWeekOnMonday
-                        validRange={validRange}
-                        startDate={selection.startDate}
-                        endDate={selection.endDate}
-                        onChange={setSelection}
-                    />
-                </View>
+                <RangeCalendar minDate={minDate} range={range} onPressDate={selectDate} />
             </Screen>
         </Modal>
     );
@@ -115,5 +91,4 @@ export function DateRangeModal({
 
 const styles = StyleSheet.create({
     summary: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-    calendar: { flex: 1 },
 });

@@ -22,10 +22,18 @@ interface DayForecastProps {
     date: IsoDate;
     forecast: Forecast | null;
     now: number;
+    /** Puts the low under the high. */
+    isNarrow: boolean;
 }
 
 /** One column of the trip's forecast. */
-export function DayForecast({ trip, date, forecast, now }: DayForecastProps): ReactElement {
+export function DayForecast({
+    trip,
+    date,
+    forecast,
+    now,
+    isNarrow,
+}: DayForecastProps): ReactElement {
     const { t } = useTranslation(['trips', 'weather']);
     const { formatDate } = useFormatters();
     const { temperatureUnit } = useProfile();
@@ -63,18 +71,26 @@ export function DayForecast({ trip, date, forecast, now }: DayForecastProps): Re
                     colour="textSecondary"
                 />
             )}
-            <Text
-                variant="label"
-                weight="medium"
-                colour={summary ? 'text' : 'textSecondary'}
-                maxFontSizeMultiplier={1.4}
-            >
-                {temperatures ? `${temperatures.high} / ${temperatures.low}` : '–'}
-            </Text>
+            {temperatures === null ? (
+                <Text variant="label" colour="textSecondary">
+                    –
+                </Text>
+            ) : (
+                <View style={isNarrow ? styles.stacked : styles.inline}>
+                    <Text variant="label" weight="medium">
+                        {temperatures.high}
+                    </Text>
+                    <Text variant="label" colour="textSecondary">
+                        {temperatures.low}
+                    </Text>
+                </View>
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    day: { flexGrow: 1, minWidth: 68, alignItems: 'center', gap: 2, paddingHorizontal: SPACING.xs },
+    day: { flexGrow: 1, minWidth: 58, alignItems: 'center', gap: 2, paddingHorizontal: 6 },
+    stacked: { alignItems: 'center' },
+    inline: { flexDirection: 'row', gap: SPACING.xs },
 });

@@ -33,7 +33,13 @@ interface PackingListProps {
     advice: AdviceResult;
 }
 
-export function PackingList({ trip, sections, advice }: PackingListProps): ReactElement {
+/** Mounted only while the list has rows, so removing the last one also ends `isRemoving`. */
+function PackingRows({
+    trip,
+    sections,
+    advice,
+    onOpenPicker,
+}: PackingListProps & { onOpenPicker(): void }): ReactElement {
     const { t } = useTranslation(['trips', 'common']);
     const dispatch = useAppDispatch();
     const navigation = useNavigation();
@@ -45,7 +51,6 @@ export function PackingList({ trip, sections, advice }: PackingListProps): React
     const { packedCount, rowCount } = countPackedRows(sections);
     const [warning] = advice.status === 'ready' ? advice.warnings : [];
     const fix = warning && getFix(warning);
-    const openPicker = (): void => navigation.navigate('PackingPicker', { tripId: trip.id });
 
     function renderRow(row: PackingRow): ReactElement {
         const name = getRowTitle(row);
@@ -79,9 +84,58 @@ export function PackingList({ trip, sections, advice }: PackingListProps): React
         );
     }
 
-    if (rowCount === 0) {
-        return (
-            <>
+    return (
+        <View style={styles.controls}>
+            <PackingProgress sections={sections} />
+            <ChipRow>
+                {packedCount < rowCount && (
+                    <Chip
+                        icon="play-outline"
+                        label={t('steps.title')}
+                        onPress={() => navigation.navigate('PackingSteps', { tripId: trip.id })}
+                    />
+                )}
+                <Chip
+                    icon="plus"
+                    label={t('common:add')}
+                    accessibilityLabel={t('packing.fromWardrobe')}
+                    onPress={onOpenPicker}
+                />
+                <Chip
+                    icon="minus"
+                    label={t('common:remove')}
+                    isSelected={isRemoving}
+                    onPress={() => setIsRemoving(!isRemoving)}
+                />
+            </ChipRow>
+            {fix && (
+                <Notice tone="warning" icon={fix.icon} message={fix.message} action={fix.action} />
+            )}
+            {sections.map(({ category, rows }) => (
+                <View key={category}>
+                    <SectionHeader
+                        isSubtle
+                        title={
+                            category === 'other' ? t('packing.other') : labels.categories[category]
+                        }
+                    />
+                    {rows.map(renderRow)}
+                </View>
+            ))}
+        </View>
+    );
+}
+
+export function PackingList(props: PackingListProps): ReactElement {
+    const { t } = useTranslation('trips');
+    const navigation = useNavigation();
+    const tripId = props.trip.id;
+    const openPicker = (): void => navigation.navigate('PackingPicker', { tripId });
+    return (
+        <>
+            {props.sections.length > 0 ? (
+                <PackingRows {...props} onOpenPicker={openPicker} />
+            ) : (
                 <StateView
                     artwork={[
                         ['jeans', 'denim'],
@@ -92,58 +146,8 @@ export function PackingList({ trip, sections, advice }: PackingListProps): React
                     message={t('packing.emptyMessage')}
                     secondaryAction={{ label: t('packing.fromWardrobe'), onPress: openPicker }}
                 />
-                <TextItemField tripId={trip.id} />
-            </>
-        );
-    }
-    return (
-        <>
-            <View style={styles.controls}>
-                <PackingProgress sections={sections} />
-                <ChipRow>
-                    {packedCount < rowCount && (
-                        <Chip
-                            icon="play-outline"
-                            label={t('steps.title')}
-                            onPress={() => navigation.navigate('PackingSteps', { tripId: trip.id })}
-                        />
-                    )}
-                    <Chip
-                        icon="plus"
-                        label={t('common:add')}
-                        accessibilityLabel={t('packing.fromWardrobe')}
-                        onPress={openPicker}
-                    />
-                    <Chip
-                        icon="minus"
-                        label={t('common:remove')}
-                        isSelected={isRemoving}
-                        onPress={() => setIsRemoving(!isRemoving)}
-                    />
-                </ChipRow>
-                {fix && (
-                    <Notice
-                        tone="warning"
-                        icon={fix.icon}
-                        message={fix.message}
-                        action={fix.action}
-                    />
-                )}
-                {sections.map(({ category, rows }) => (
-                    <View key={category}>
-                        <SectionHeader
-                            isSubtle
-                            title={
-                                category === 'other'
-                                    ? t('packing.other')
-                                    : labels.categories[category]
-                            }
-                        />
-                        {rows.map(renderRow)}
-                    </View>
-                ))}
-            </View>
-            <TextItemField tripId={trip.id} />
+            )}
+            <TextItemField tripId={tripId} />
         </>
     );
 }

@@ -54,13 +54,14 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-    field: { gap: SPACING.xs },
+    field: { gap: 6 },
     box: {
         minHeight: BUTTON_HEIGHT,
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.sm,
-        paddingHorizontal: SPACING.md,
+        paddingHorizontal: 14,
+        paddingVertical: SPACING.sm,
         borderWidth: 1,
         borderRadius: RADIUS.control,
     },

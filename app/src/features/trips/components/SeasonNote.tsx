@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../../components/core/Button';
 import { Icon } from '../../../components/core/Icon';
 import { Skeleton } from '../../../components/core/Skeleton';
 import { Text } from '../../../components/core/Text';
@@ -21,19 +22,25 @@ interface SeasonNoteProps {
 }
 
 export function SeasonNote({ trip, firstDate }: SeasonNoteProps): ReactElement {
-    const { t } = useTranslation('trips');
+    const { t } = useTranslation(['trips', 'common']);
     const dispatch = useAppDispatch();
     const { formatDate } = useFormatters();
     const { aiConsent, language, temperatureUnit } = useProfile();
     const note = useAppSelector((state) => selectSeasonNote(state, trip));
     const isOnline = useAppSelector((state) => state.device.isOnline);
     const [hasFailed, setHasFailed] = useState(false);
+    const [retryCount, setRetryCount] = useState(0);
 
     useEffect(() => {
         if (aiConsent) {
             dispatch(loadSeasonNote(trip)).catch(() => setHasFailed(true));
         }
-    }, [dispatch, trip, firstDate, aiConsent, language, temperatureUnit, isOnline]);
+    }, [dispatch, trip, firstDate, aiConsent, language, temperatureUnit, isOnline, retryCount]);
+
+    function retryLoading(): void {
+        setHasFailed(false);
+        setRetryCount(retryCount + 1);
+    }
 
     const missingNoteText = aiConsent
         ? hasFailed && t('forecast.noteFailed')
@@ -55,6 +62,14 @@ export function SeasonNote({ trip, firstDate }: SeasonNoteProps): ReactElement {
                 ) : (
                     <Skeleton style={styles.skeleton} />
                 )}
+                {hasFailed && aiConsent && note === undefined && (
+                    <Button
+                        variant="text"
+                        label={t('common:tryAgain')}
+                        style={styles.retryButton}
+                        onPress={retryLoading}
+                    />
+                )}
             </View>
         </View>
     );
@@ -64,4 +79,5 @@ const styles = StyleSheet.create({
     note: { flexDirection: 'row', gap: SPACING.sm },
     texts: { flex: 1, gap: 2 },
     skeleton: { height: 58 },
+    retryButton: { alignSelf: 'flex-start', marginLeft: -SPACING.xs, marginBottom: -SPACING.md },
 });

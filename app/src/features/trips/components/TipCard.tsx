@@ -125,6 +125,6 @@ export function TipCard({ trip, tip, outfit, now, today }: TipCardProps): ReactE
 
 const styles = StyleSheet.create({
     card: { gap: SPACING.md, marginBottom: SPACING.sm },
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-    title: { flex: 1 },
+    header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+    title: { flexGrow: 1, flexShrink: 1 },
 });

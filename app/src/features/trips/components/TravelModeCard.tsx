@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/core/Card';
 import { ListRow } from '../../../components/core/ListRow';
 import { useNow } from '../../../hooks/useNow';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { useDocuments } from '../../sync/syncHooks';
@@ -34,7 +35,7 @@ export function TravelModeCard(): ReactElement | null {
             <ListRow
                 icon="airplane"
                 title={t(travelModeTrip ? 'travelMode.on' : 'travelMode.off')}
-                subtitle={`${trip.destinationName} · ${describeTiming(trip)}`}
+                subtitle={joinDetails([trip.destinationName, describeTiming(trip)])}
                 onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
                 trailing={<TravelModeSwitch trip={trip} />}
             />

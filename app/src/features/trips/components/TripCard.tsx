@@ -17,14 +17,14 @@ import { selectPackingSections } from '../tripsSelectors';
 import { useTripTexts } from '../useTripTexts';
 import { GarmentStrip } from './GarmentStrip';
 import { PackingProgress } from './PackingProgress';
-import { TravelModeSwitch } from './TravelModeSwitch';
+import { TravelModeRow } from './TravelModeRow';
 
 /** A current or upcoming trip in the list. */
 export function TripCard({ trip }: { trip: Trip }): ReactElement {
     const { t } = useTranslation('trips');
     const navigation = useNavigation();
     const colours = useColours();
-    const { formatRange, describeTiming } = useTripTexts();
+    const { formatRangeWithTiming } = useTripTexts();
     const isTravelModeOn = useProfile().travelModeTripId === trip.id;
     const sections = useAppSelector((state) => selectPackingSections(state, trip.id));
     const garments = listSectionGarments(sections);
@@ -36,11 +36,9 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
             >
                 <View style={styles.row}>
                     <View style={styles.fill}>
-                        <Text variant="heading" numberOfLines={2}>
-                            {trip.destinationName}
-                        </Text>
+                        <Text variant="heading">{trip.destinationName}</Text>
                         <Text variant="label" colour="textSecondary">
-                            {formatRange(trip)} · {describeTiming(trip)}
+                            {formatRangeWithTiming(trip)}
                         </Text>
                     </View>
                     <Icon name="chevron-right" colour="textSecondary" />
@@ -54,12 +52,8 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
                     </Text>
                 )}
             </Touchable>
-            <View style={[styles.row, styles.footer, { borderColor: colours.divider }]}>
-                <Icon name="airplane" size={20} colour="primary" />
-                <Text aria-hidden variant="label" weight="medium" style={styles.fill}>
-                    {t('travelMode.title')}
-                </Text>
-                <TravelModeSwitch trip={trip} />
+            <View style={[styles.footer, { borderColor: colours.divider }]}>
+                <TravelModeRow trip={trip} />
             </View>
         </Card>
     );

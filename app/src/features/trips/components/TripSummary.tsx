@@ -14,6 +14,7 @@ import { Card } from '../../../components/core/Card';
 import { Notice } from '../../../components/core/Notice';
 import { Skeleton } from '../../../components/core/Skeleton';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useNow } from '../../../hooks/useNow';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { SPACING } from '../../../styles/metrics';
@@ -22,11 +23,17 @@ import { useForecast } from '../../weather/useForecast';
 import { useTripTexts } from '../useTripTexts';
 import { DayForecast } from './DayForecast';
 import { SeasonNote } from './SeasonNote';
+import { TravelModeRow } from './TravelModeRow';
 import { TravelModeSwitch } from './TravelModeSwitch';
+
+/** This many days fit a 320-point screen with the high and low on one line. */
+const MAX_WIDE_COLUMN_COUNT = 4;
 
 function TripForecast({ trip, now }: { trip: Trip; now: number }): ReactElement {
     const { t } = useTranslation(['trips', 'common']);
     const { forecast, status, reload } = useForecast(trip);
+    const dates = listRemainingDates(trip, now);
+    const isNarrow = useIsLargeText() || dates.length > MAX_WIDE_COLUMN_COUNT;
     if (forecast === null) {
         return status === 'loading' ? (
             <Skeleton style={styles.skeleton} />
@@ -46,8 +53,15 @@ function TripForecast({ trip, now }: { trip: Trip; now: number }): ReactElement 
                 style={styles.days}
                 contentContainerStyle={styles.daysContent}
             >
-                {listRemainingDates(trip, now).map((date) => (
-                    <DayForecast key={date} trip={trip} date={date} forecast={forecast} now={now} />
+                {dates.map((date) => (
+                    <DayForecast
+                        key={date}
+                        trip={trip}
+                        date={date}
+                        forecast={forecast}
+                        now={now}
+                        isNarrow={isNarrow}
+                    />
                 ))}
             </ScrollView>
             <ForecastAttribution forecast={forecast} isStale={status === 'stale'} />
@@ -65,7 +79,9 @@ export function TripSummary({ trip, sections, tips }: TripSummaryProps): ReactEl
     const { t } = useTranslation(['trips', 'common']);
     const now = useNow();
     const { formatRange } = useTripTexts();
+    const isLargeText = useIsLargeText();
     const remainingDates = listRemainingDates(trip, now);
+    const hasTravelMode = remainingDates.length > 0;
     const [firstFarDate] = listDatesBeyondForecast(trip, now);
     const pieceCount = listSectionGarments(sections).filter(
         ({ category }) => category !== 'basic',
@@ -84,22 +100,18 @@ export function TripSummary({ trip, sections, tips }: TripSummaryProps): ReactEl
                         {joinDetails(facts)}
                     </Text>
                 </View>
-                {remainingDates.length > 0 && (
+                {hasTravelMode && !isLargeText && (
                     <View style={styles.travelMode}>
                         <View style={styles.switch}>
                             <TravelModeSwitch trip={trip} />
                         </View>
-                        <Text
-                            aria-hidden
-                            variant="caption"
-                            colour="textSecondary"
-                            maxFontSizeMultiplier={1.4}
-                        >
+                        <Text aria-hidden variant="caption" colour="textSecondary">
                             {t('travelMode.title')}
                         </Text>
                     </View>
                 )}
             </View>
+            {hasTravelMode && isLargeText && <TravelModeRow trip={trip} />}
             {remainingDates[0] !== firstFarDate && <TripForecast trip={trip} now={now} />}
             {firstFarDate && <SeasonNote trip={trip} firstDate={firstFarDate} />}
         </Card>

@@ -9,12 +9,14 @@ import { Card } from '../../../components/core/Card';
 import { ListRow } from '../../../components/core/ListRow';
 import { useAppDispatch } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
+import { useUndoToast } from '../../sync/syncHooks';
 import { unpackTrip } from '../tripThunks';
 
 export function UnpackOffer({ trip }: { trip: Trip }): ReactElement {
     const { t } = useTranslation('trips');
     const dispatch = useAppDispatch();
     const navigation = useNavigation();
+    const showUndoToast = useUndoToast();
     return (
         <Card colour="primaryContainer" style={styles.card}>
             <ListRow
@@ -26,7 +28,9 @@ export function UnpackOffer({ trip }: { trip: Trip }): ReactElement {
                 <Button
                     variant="text"
                     label={t('unpack.dismiss')}
-                    onPress={() => dispatch(unpackTrip(trip.id, [], []))}
+                    onPress={() =>
+                        showUndoToast(t('unpack.dismissed'), dispatch(unpackTrip(trip.id, [], [])))
+                    }
                 />
                 <Button
                     isCompact

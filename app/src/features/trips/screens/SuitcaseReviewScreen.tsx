@@ -15,7 +15,9 @@ import { Skeleton } from '../../../components/core/Skeleton';
 import { StateView } from '../../../components/core/StateView';
 import { Text } from '../../../components/core/Text';
 import { SPACING } from '../../../styles/metrics';
+import { useLaundryTexts } from '../../laundry/laundryTexts';
 import { ConsentNotice } from '../../preferences/components/ConsentNotice';
+import { useProfile } from '../../sync/syncHooks';
 import { GarmentRow } from '../../wardrobe/components/GarmentRow';
 import { AdviceFailure } from '../components/AdviceFailure';
 import { useTripAdvice } from '../useTripAdvice';
@@ -23,6 +25,7 @@ import { useWarningFix, type WarningFix } from '../useWarningFix';
 
 function WarningCard({ fix, isStale }: { fix: WarningFix; isStale: boolean }): ReactElement {
     const { t } = useTranslation('trips');
+    const { formatBatchName } = useLaundryTexts();
     return (
         <Card>
             <View style={styles.row}>
@@ -32,11 +35,11 @@ function WarningCard({ fix, isStale }: { fix: WarningFix; isStale: boolean }): R
                 </Text>
             </View>
             <View>
-                {groupBatches(fix.garments).map(({ id, pieces }) => (
+                {groupBatches(fix.garments).map((group) => (
                     <GarmentRow
-                        key={id}
-                        garment={pieces[0]}
-                        value={pieces.length > 1 ? `× ${pieces.length}` : undefined}
+                        key={group.id}
+                        garment={group.pieces[0]}
+                        title={formatBatchName(group)}
                     />
                 ))}
                 {fix.reminder && (
@@ -55,6 +58,7 @@ export function SuitcaseReviewScreen({ trip }: { trip: Trip }): ReactElement {
     const navigation = useNavigation();
     const advice = useTripAdvice(trip);
     const getFix = useWarningFix(trip);
+    const { aiConsent } = useProfile();
     const { status, warnings } = advice;
     return (
         <Screen
@@ -96,7 +100,11 @@ export function SuitcaseReviewScreen({ trip }: { trip: Trip }): ReactElement {
                 />
             )}
             {status === 'idle' && (
-                <StateView artwork="bag-suitcase-outline" title={t('packing.emptyTitle')} />
+                <StateView
+                    artwork="bag-suitcase-outline"
+                    title={t(aiConsent ? 'packing.emptyTitle' : 'review.title')}
+                    message={aiConsent ? undefined : t('review.consentMessage')}
+                />
             )}
         </Screen>
     );

@@ -3,7 +3,6 @@ import { listDates } from '@lapel/domain/core/dates';
 import { MAX_PROMPT_LENGTH } from '@lapel/domain/core/limits';
 import { capitaliseText } from '@lapel/domain/core/text';
 import type { Trip } from '@lapel/domain/trips/trip';
-import { countTripDays } from '@lapel/domain/trips/tripDates';
 import {
     listDroppedPlanDates,
     toTripFormValues,
@@ -64,7 +63,20 @@ function DestinationField({ control }: FieldProps): ReactElement {
             error={fieldState.error && t('editor.destinationMissing')}
             onPress={() => setIsSearching(true)}
         >
-            {isSearching && <CitySearch autoFocus onSelect={selectCity} />}
+            {isSearching && (
+                <>
+                    <CitySearch autoFocus onSelect={selectCity} />
+                    {field.value && (
+                        <Button
+                            variant="text"
+                            label={t('editor.keepDestination', {
+                                name: field.value.destinationName,
+                            })}
+                            onPress={() => setIsSearching(false)}
+                        />
+                    )}
+                </>
+            )}
         </PickerField>
     );
 }
@@ -72,7 +84,7 @@ function DestinationField({ control }: FieldProps): ReactElement {
 function DayFields({ control }: FieldProps): ReactElement {
     const { t } = useTranslation('trips');
     const { formatDate } = useFormatters();
-    const { formatRange } = useTripTexts();
+    const { formatRangeWithLength } = useTripTexts();
     const { field, fieldState } = useController({ control, name: 'dates' });
     const [isCalendarOpen, setIsCalendarOpen] = useState(false);
     const range = field.value;
@@ -103,10 +115,7 @@ function DayFields({ control }: FieldProps): ReactElement {
             <PickerField
                 label={t('editor.dates')}
                 icon="calendar-range"
-                value={
-                    range &&
-                    `${formatRange(range)} · ${t('dayCount', { count: countTripDays(range) })}`
-                }
+                value={range && formatRangeWithLength(range)}
                 placeholder={t('editor.chooseDates')}
                 error={fieldState.error && t('editor.datesMissing')}
                 onPress={() => {

@@ -27,6 +27,11 @@ import { UnpackOffer } from '../components/UnpackOffer';
 import { selectPackingSections, selectTripToUnpack } from '../tripsSelectors';
 import { useTripAdvice } from '../useTripAdvice';
 
+/** Resolves once the pending state is drawn: the timer runs after the frame that shows it. */
+function waitForPaint(): Promise<void> {
+    return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
 function SuitcaseActions({ trip, hasPieces }: { trip: Trip; hasPieces: boolean }): ReactElement {
     const { t } = useTranslation('trips');
     const dispatch = useAppDispatch();
@@ -35,6 +40,8 @@ function SuitcaseActions({ trip, hasPieces }: { trip: Trip; hasPieces: boolean }
     const { aiConsent } = useProfile();
     const hasWardrobe = useAppSelector((state) => canFormOutfit(selectStylistGarments(state)));
     const completion = useAsyncAction(async () => {
+        // Offline, the engine runs on this thread and blocks rendering until it ends.
+        await waitForPaint();
         const { addedCount, undoChanges } = await dispatch(completeTripSuitcase(trip));
         if (addedCount > 0) {
             showUndoToast(t('complete.added', { count: addedCount }), undoChanges);

@@ -1,6 +1,6 @@
 import type { Trip } from '@lapel/domain/trips/trip';
 import { listPiecesToUnpack, needsWashAfterTrip } from '@lapel/domain/trips/unpacking';
-import { groupBatches } from '@lapel/domain/wardrobe/batches';
+import { groupBatches, type GarmentGroup } from '@lapel/domain/wardrobe/batches';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { Screen } from '../../../components/core/Screen';
 import { Text } from '../../../components/core/Text';
 import { toggleItem } from '../../../components/core/toggleItem';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useLaundryTexts } from '../../laundry/laundryTexts';
 import { useUndoToast } from '../../sync/syncHooks';
 import { GarmentRow } from '../../wardrobe/components/GarmentRow';
 import { selectPackingSections } from '../tripsSelectors';
@@ -22,6 +23,7 @@ export function UnpackScreen({ trip }: { trip: Trip }): ReactElement {
     const dispatch = useAppDispatch();
     const navigation = useNavigation();
     const showUndoToast = useUndoToast();
+    const { formatBatchName } = useLaundryTexts();
     const sections = useAppSelector((state) => selectPackingSections(state, trip.id));
     const garments = listPiecesToUnpack(sections);
     const groups = groupBatches(garments);
@@ -39,6 +41,20 @@ export function UnpackScreen({ trip }: { trip: Trip }): ReactElement {
         navigation.goBack();
     }
 
+    function renderGroup(group: GarmentGroup): ReactElement {
+        const isWashNeeded = washGroupIds.includes(group.id);
+        return (
+            <GarmentRow
+                key={group.id}
+                garment={group.pieces[0]}
+                title={formatBatchName(group)}
+                subtitle={t(isWashNeeded ? 'unpack.toLaundry' : 'unpack.toWardrobe')}
+                isChecked={isWashNeeded}
+                onPress={() => setWashGroupIds(toggleItem(washGroupIds, group.id))}
+            />
+        );
+    }
+
     return (
         <Screen
             header={<StackHeader title={t('unpack.title')} />}
@@ -50,20 +66,7 @@ export function UnpackScreen({ trip }: { trip: Trip }): ReactElement {
             }
         >
             <Text colour="textSecondary">{t('unpack.message')}</Text>
-            <View>
-                {groups.map(({ id, pieces }) => (
-                    <GarmentRow
-                        key={id}
-                        garment={pieces[0]}
-                        subtitle={t(
-                            washGroupIds.includes(id) ? 'unpack.toLaundry' : 'unpack.toWardrobe',
-                        )}
-                        value={pieces.length > 1 ? `× ${pieces.length}` : undefined}
-                        isChecked={washGroupIds.includes(id)}
-                        onPress={() => setWashGroupIds(toggleItem(washGroupIds, id))}
-                    />
-                ))}
-            </View>
+            <View>{groups.map(renderGroup)}</View>
         </Screen>
     );
 }
