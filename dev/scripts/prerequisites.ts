@@ -26,9 +26,11 @@ export function assertEmulatorPrerequisites(): void {
     }
 }
 
+/** Prefers the headless shell, which draws no browser window and so opens a page much faster. */
 export function getChromiumPath(): string {
     const path =
         process.env.CHROMIUM_PATH ??
+        findExecutable('chromium-headless-shell') ??
         findExecutable('chromium') ??
         findExecutable('chromium-browser') ??
         findExecutable('google-chrome');

@@ -28,7 +28,7 @@ const pageErrors: Error[] = [];
 function getBrowser(): Promise<Browser> {
     browserPromise ??= chromium.launch({
         executablePath: getChromiumPath(),
-        args: ['--disable-gpu', '--disable-quic'],
+        args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
     });
     return browserPromise;
 }
