@@ -1,33 +1,19 @@
-import { analyseGarmentContract, removeBackgroundContract } from '@lapel/domain/contracts/vision';
-import { DAY_MS } from '@lapel/domain/core/dates';
-import { AppError } from '@lapel/domain/core/errors';
 import { OCCASIONS } from '@lapel/domain/garments/attributes';
-import { createDocument, updateDocument } from '@lapel/domain/sync/change';
+import { updateDocument } from '@lapel/domain/sync/change';
 
 import { createMemoryStorage } from '../../../dev/fakes/fakeDevice';
-import { buildGarment, buildProfile } from '../../../dev/testing/factories/coreFactories';
 import { buildGarments } from '../../../dev/testing/factories/laundryFactories';
-import { createTestServices, TEST_NOW, TEST_USER } from '../../../dev/testing/testServices';
+import { disconnectSyncServer } from '../../../dev/testing/disconnectSyncServer';
+import { createTestServices } from '../../../dev/testing/testServices';
 import { createTestStore } from '../../../dev/testing/testStore';
 import { userDataCleared } from '../features/auth/sessionSlice';
 import { selectDocument, selectDocuments } from '../features/sync/syncSelectors';
-import { commitChanges, syncNow, updateProfile } from '../features/sync/syncThunks';
-import { callFunction } from './callFunction';
+import { commitChanges, syncNow } from '../features/sync/syncThunks';
 import { createStore } from './createStore';
 import { MAX_RECENT_ENTRY_COUNT } from './documentSnapshot';
 
 const STORAGE_KEY = 'persist:lapel';
 const SNAPSHOT_KEY = 'lapel:documents';
-const CUTOUT = { photoKey: 'photo', cutoutKey: 'photo_cutout', isDoubtful: false };
-
-function disconnectServer(services) {
-    const error = new AppError('offline', 'no network');
-    const spies = [
-        jest.spyOn(services.syncServer, 'push').mockRejectedValue(error),
-        jest.spyOn(services.syncServer, 'pull').mockRejectedValue(error),
-    ];
-    return () => spies.forEach((spy) => spy.mockRestore());
-}
 
 describe('persistence', () => {
     it('restores 3 MB of state and its offline edits after a restart', async () => {
@@ -38,7 +24,7 @@ describe('persistence', () => {
             keyValueStorage: createMemoryStorage(storedValues),
         };
         const { store } = await createTestStore({ garments, services });
-        disconnectServer(services);
+        disconnectSyncServer(services);
         store.dispatch(
             commitChanges([updateDocument('garments', garments[0]!.id, { name: 'Edited' })]),
         );
@@ -104,7 +90,7 @@ describe('the snapshot of the documents', () => {
 
         async function restartOffline() {
             store.dispose();
-            disconnectServer(services);
+            disconnectSyncServer(services);
             return (await createTestStore({ services })).store.getState();
         }
 
@@ -177,141 +163,5 @@ describe('the snapshot of the documents', () => {
         await store.persistState();
 
         expect([...storedValues.values()].join()).not.toContain('Stored shirt');
-    });
-});
-
-describe('outbox', () => {
-    it('refuses an invalid change before queueing anything', async () => {
-        const { store } = await createTestStore();
-        const changes = [
-            createDocument('garments', buildGarment()),
-            createDocument('garments', buildGarment({ warmth: 9 })),
-        ];
-
-        expect(() => store.dispatch(commitChanges(changes))).toThrow(/warmth/);
-
-        expect(store.getState().outbox.pending).toEqual([]);
-    });
-
-    it('persists an operation before sending it', async () => {
-        const { store, services } = await createTestStore();
-        let storedText;
-        jest.spyOn(services.syncServer, 'push').mockImplementationOnce(async () => {
-            storedText = await services.keyValueStorage.getItem(STORAGE_KEY);
-            return { revision: null, entries: [] };
-        });
-
-        store.dispatch(
-            commitChanges([createDocument('garments', buildGarment({ name: 'Linen shirt' }))]),
-        );
-        await store.dispatch(syncNow());
-
-        expect(storedText).toContain('Linen shirt');
-    });
-
-    it('sets aside an operation first sent over 180 days ago', async () => {
-        const { store, services } = await createTestStore();
-        const reconnectServer = disconnectServer(services);
-        store.dispatch(updateProfile({ dressiness: 5 }));
-        await expect(store.dispatch(syncNow())).rejects.toThrow();
-        reconnectServer();
-        services.clock.setNow(TEST_NOW + 181 * DAY_MS);
-
-        await store.dispatch(syncNow());
-
-        expect(store.getState().outbox.rejected).toMatchObject([{ reason: 'operationExpired' }]);
-    });
-
-    it('keeps the identity of the garments that an edit does not touch', async () => {
-        const [first, second] = [buildGarment(), buildGarment()];
-        const { store, services } = await createTestStore({ garments: [first, second] });
-        disconnectServer(services);
-        store.dispatch(commitChanges([updateDocument('garments', first.id, { price: 1 })]));
-        const editedFirst = selectDocument(store.getState(), 'garments', first.id);
-
-        store.dispatch(commitChanges([updateDocument('garments', second.id, { price: 2 })]));
-
-        expect(selectDocument(store.getState(), 'garments', first.id)).toBe(editedFirst);
-    });
-});
-
-describe('session', () => {
-    it('sends the outbox once the same user signs in after an expired token', async () => {
-        const { store, services } = await createTestStore();
-        services.auth.setUser(null);
-        store.dispatch(updateProfile({ dressiness: 5 }));
-        await store.dispatch(syncNow());
-        expect(store.getState().outbox.pending).toHaveLength(1);
-
-        services.auth.setUser(TEST_USER);
-        await store.dispatch(syncNow());
-
-        expect(store.getState().outbox.pending).toEqual([]);
-    });
-
-    it('sends nothing while another user’s token is present', async () => {
-        const { store, services } = await createTestStore();
-        const push = jest.spyOn(services.syncServer, 'push');
-        services.auth.setUser({ uid: 'other', email: 'other@example.com' });
-
-        store.dispatch(updateProfile({ dressiness: 5 }));
-        await store.dispatch(syncNow());
-
-        expect(push).not.toHaveBeenCalled();
-    });
-
-    it('drops a result that arrives after another user has signed in', async () => {
-        const { store, services } = await createTestStore();
-        let finishCall;
-        const lateThunk = store.dispatch(async (dispatch) => {
-            await new Promise((resolve) => (finishCall = resolve));
-            dispatch(commitChanges([createDocument('garments', buildGarment())]));
-        });
-        store.dispatch(userDataCleared());
-        await services.auth.signIn('other@example.com', 'password');
-
-        finishCall();
-
-        await expect(lateThunk).rejects.toMatchObject({ reason: 'sessionEnded' });
-        expect(selectDocuments(store.getState(), 'garments')).toEqual([]);
-    });
-});
-
-describe('callFunction', () => {
-    it('sends nothing and names the consent that is missing', async () => {
-        const { store, services } = await createTestStore({
-            profiles: [buildProfile({ aiConsent: true })],
-        });
-
-        const call = store.dispatch(callFunction(analyseGarmentContract, { photoKeys: ['photo'] }));
-
-        await expect(call).rejects.toMatchObject({ reason: 'photoConsentRequired' });
-        expect(services.callableClient.calls).toEqual([]);
-    });
-
-    it('sends nothing if the consent is withdrawn while the profile syncs', async () => {
-        const { store, services } = await createTestStore();
-        services.callableClient.setHandler(removeBackgroundContract, () => CUTOUT);
-        store.dispatch(updateProfile({ photoConsent: true }));
-
-        const call = store.dispatch(callFunction(removeBackgroundContract, { photoKey: 'photo' }));
-        store.dispatch(updateProfile({ photoConsent: false }));
-
-        await expect(call).rejects.toMatchObject({ reason: 'photoConsentRequired' });
-        expect(services.callableClient.calls).toEqual([]);
-    });
-
-    it('syncs a consent just given before it calls', async () => {
-        const { store, services } = await createTestStore();
-        let serverProfile;
-        services.callableClient.setHandler(removeBackgroundContract, async () => {
-            serverProfile = (await services.syncServer.pull(TEST_USER.uid, 0)).entries[0]?.document;
-            return CUTOUT;
-        });
-
-        store.dispatch(updateProfile({ photoConsent: true }));
-        await store.dispatch(callFunction(removeBackgroundContract, { photoKey: 'photo' }));
-
-        expect(serverProfile).toMatchObject({ photoConsent: true });
     });
 });
