@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { deflateRequest } from '@lapel/app/src/services/firebase/deflateRequest';
 import type { CallRequest, CallResponse, Contract } from '@lapel/domain/contracts/contract';
 import { AppError, errorDetailsSchema } from '@lapel/domain/core/errors';
 import { initializeApp, type FirebaseApp } from 'firebase/app';
@@ -45,7 +46,7 @@ export function createCallRequest(input: unknown, options: CallOptions = {}): Ca
     return { requestId: randomUUID(), timeZone: TEST_TIME_ZONE, input, ...options };
 }
 
-/** Sends `input` unvalidated. A refusal rejects with an `AppError`. */
+/** Sends `input` as the app does, but unvalidated. A refusal rejects with an `AppError`. */
 export async function callContract<Input, Output>(
     client: TestClient,
     contract: Contract<Input, Output>,
@@ -54,7 +55,7 @@ export async function callContract<Input, Output>(
 ): Promise<CallResponse<Output>> {
     const call = httpsCallable<CallRequest, CallResponse<Output>>(client.functions, contract.name);
     try {
-        return (await call(createCallRequest(input, options))).data;
+        return (await call(deflateRequest(createCallRequest(input, options)))).data;
     } catch (error) {
         if (error instanceof FunctionsError && error.details !== undefined) {
             const details = errorDetailsSchema.parse(error.details);
