@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { createPhoto } from '@lapel/domain/wardrobe/photoEdits';
+import { strFromU8, unzipSync } from 'fflate';
 import type { Page } from 'playwright-core';
 
 import { adminAuth } from '../dev/testing/emulator/emulatorAdmin';
@@ -9,6 +11,7 @@ import {
     readDocuments,
     readUsage,
     seedAccount,
+    seedMedia,
 } from '../dev/testing/emulator/emulatorUsers';
 import { buildGarment } from '../dev/testing/factories/coreFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
@@ -156,7 +159,11 @@ it('answers one of two requests in flight mode, and counts it on reconnect', asy
 
 it('exports, then deletes the account, and a phone with pending writes signs out', async () => {
     const garment = buildGarment();
-    const user = await createTestUser({ documents: { garments: [garment] } });
+    const photo = { ...createPhoto('photo', garment.id, 1), remoteKey: 'photo' };
+    const user = await createTestUser({
+        documents: { garments: [garment], garmentPhotos: [photo] },
+    });
+    await seedMedia(user.uid, photo.id, { contentType: 'image/jpeg', base64: btoa('image bytes') });
     const otherPage = await openSignedInPage(user);
     await pressButton(otherPage, 'Preferences');
     await otherPage.context().setOffline(true);
@@ -169,14 +176,16 @@ it('exports, then deletes the account, and a phone with pending writes signs out
         page.waitForEvent('download'),
         pressButton(page, 'Export my data'),
     ]);
+    await pressButton(page, 'Close');
     await pressButton(page, 'Delete my account');
     await pressButton(page, 'Delete for good');
     await page.getByRole('button', { name: 'Get started' }).waitFor();
     await otherPage.context().setOffline(false);
     await otherPage.getByRole('button', { name: 'Get started' }).waitFor();
 
-    const exportedData = JSON.parse(await readFile(await download.path(), 'utf8'));
-    expect(exportedData.garments).toMatchObject([garment]);
+    const files = unzipSync(await readFile(await download.path()));
+    expect(JSON.parse(strFromU8(files['data.json']!)).garments).toMatchObject([garment]);
+    expect(strFromU8(files[`photos/${photo.id}.jpeg`]!)).toBe('image bytes');
     expect(await readDocuments(user.uid, 'garments')).toEqual([]);
     expect(await readDocuments(user.uid, 'profiles')).toEqual([]);
     await expect(adminAuth.getUser(user.uid)).rejects.toThrow();

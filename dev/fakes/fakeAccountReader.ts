@@ -21,6 +21,7 @@ export function createFakeAccountReader(
     return {
         read: async () => ({ account, usage, serverTime }),
         readStylingNote: async (_uid, outfitId) => notesByOutfitId.get(outfitId) ?? null,
+        listStylingNotes: async () => Object.fromEntries(notesByOutfitId),
         setStylingNote: (outfitId, text) => void notesByOutfitId.set(outfitId, text),
         setAccount(fields) {
             account = { ...account, ...fields };

@@ -1,6 +1,7 @@
 import type { Clock } from '@lapel/app/src/services/Clock';
 import type { Connectivity } from '@lapel/app/src/services/Connectivity';
 import type { KeyValueStorage } from '@lapel/app/src/services/KeyValueStorage';
+import type { UptimeClock } from '@lapel/app/src/services/UptimeClock';
 
 export interface FakeClock extends Clock {
     setNow(timestamp: number): void;
@@ -18,6 +19,20 @@ export function createFakeClock(initialNow: number, initialTimeZone: string): Fa
         },
         setTimeZone(newTimeZone) {
             timeZone = newTimeZone;
+        },
+    };
+}
+
+export interface FakeUptimeClock extends UptimeClock {
+    setUptime(uptime: number): void;
+}
+
+export function createFakeUptimeClock(): FakeUptimeClock {
+    let uptime = 0;
+    return {
+        getUptime: () => uptime,
+        setUptime(newUptime) {
+            uptime = newUptime;
         },
     };
 }

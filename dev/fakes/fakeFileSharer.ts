@@ -1,14 +1,20 @@
 import type { FileSharer } from '@lapel/app/src/services/FileSharer';
 
 export interface FakeFileSharer extends FileSharer {
-    sharedFiles: Map<string, string>;
+    sharedFiles: Map<string, Uint8Array>;
 }
 
 export function createFakeFileSharer(): FakeFileSharer {
-    const sharedFiles = new Map<string, string>();
+    const sharedFiles = new Map<string, Uint8Array>();
     return {
         sharedFiles,
-        shareJson: async (fileName, json) => void sharedFiles.set(fileName, json),
+        createZipFile(fileName) {
+            const chunks: Uint8Array[] = [];
+            return {
+                append: (bytes) => void chunks.push(bytes),
+                share: async () => void sharedFiles.set(fileName, Buffer.concat(chunks)),
+            };
+        },
         clear: async () => sharedFiles.clear(),
     };
 }

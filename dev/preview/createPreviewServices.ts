@@ -28,6 +28,7 @@ export function createPreviewServices(): Services {
     return {
         ...createFirebaseServices(clients),
         clock: systemClock,
+        uptimeClock: { getUptime: () => performance.now() },
         connectivity: networkConnectivity,
         keyValueStorage: browserStorage,
         billing: createFakeBilling(systemClock),
@@ -35,6 +36,10 @@ export function createPreviewServices(): Services {
         lockScreenTimer: createFakeLockScreenTimer(),
         push: createFakePush(),
         location: deviceLocation,
+        legalUrls: {
+            terms: 'https://example.com/terms',
+            privacyPolicy: 'https://example.com/privacy',
+        },
         camera: deviceCamera,
         photoPicker: libraryPicker,
         imageEncoder: manipulatorEncoder,

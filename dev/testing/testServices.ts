@@ -8,9 +8,11 @@ import { createFakeCallableClient, type FakeCallableClient } from '../fakes/fake
 import {
     createFakeClock,
     createFakeConnectivity,
+    createFakeUptimeClock,
     createMemoryStorage,
     type FakeClock,
     type FakeConnectivity,
+    type FakeUptimeClock,
 } from '../fakes/fakeDevice';
 import { createFakeFileSharer, type FakeFileSharer } from '../fakes/fakeFileSharer';
 import { createFakeLocation, type FakeLocation } from '../fakes/fakeLocation';
@@ -29,6 +31,7 @@ export interface TestServices extends Omit<Services, keyof FakePhotoServices>, F
     auth: FakeAuthService;
     callableClient: FakeCallableClient;
     clock: FakeClock;
+    uptimeClock: FakeUptimeClock;
     connectivity: FakeConnectivity;
     accountReader: FakeAccountReader;
     billing: FakeBilling;
@@ -45,6 +48,7 @@ export function createTestServices(user: AuthUser | null = TEST_USER): TestServi
         callableClient: createFakeCallableClient(),
         syncServer: createFakeSyncServer(),
         clock,
+        uptimeClock: createFakeUptimeClock(),
         connectivity: createFakeConnectivity(),
         keyValueStorage: createMemoryStorage(),
         accountReader: createFakeAccountReader(TEST_NOW, TEST_TIME_ZONE),
@@ -54,5 +58,9 @@ export function createTestServices(user: AuthUser | null = TEST_USER): TestServi
         push: createFakePush(),
         ...createFakePhotoServices(),
         location: createFakeLocation(),
+        legalUrls: {
+            terms: 'https://example.com/terms',
+            privacyPolicy: 'https://example.com/privacy',
+        },
     };
 }

@@ -12,10 +12,12 @@ import { deviceCamera } from './deviceCamera';
 import { deviceLocation } from './deviceLocation';
 import { documentFileStorage } from './documentFileStorage';
 import { FastTileImage } from './FastTileImage';
+import { readLegalUrls } from './legalUrls';
 import { libraryPicker } from './libraryPicker';
 import { createLocalPush } from './localPush';
 import { createLockScreenTimer } from './lockScreenTimer';
 import { manipulatorEncoder } from './manipulatorEncoder';
+import { createNativeUptimeClock } from './nativeUptimeClock';
 import { networkConnectivity } from './networkConnectivity';
 import { shareSheet } from './shareSheet';
 import { sqliteStorage } from './sqliteStorage';
@@ -30,6 +32,7 @@ export function createPhoneServices(clients: FirebaseClients): Services {
     return {
         ...createFirebaseServices(clients),
         clock: systemClock,
+        uptimeClock: createNativeUptimeClock(),
         connectivity: networkConnectivity,
         keyValueStorage: sqliteStorage,
         billing: unavailableBilling,
@@ -37,6 +40,7 @@ export function createPhoneServices(clients: FirebaseClients): Services {
         lockScreenTimer: createLockScreenTimer(),
         push: createLocalPush(),
         location: deviceLocation,
+        legalUrls: readLegalUrls(),
         camera: deviceCamera,
         photoPicker: libraryPicker,
         imageEncoder: manipulatorEncoder,

@@ -5,23 +5,35 @@ import { shareSheet } from './shareSheet';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-function getSharedFile(): File {
+async function shareChunks(fileName: string, chunks: number[][]): Promise<File> {
+    const file = shareSheet.createZipFile(fileName);
+    chunks.forEach((chunk) => file.append(Uint8Array.from(chunk)));
+    await file.share();
     return new File(jest.mocked(shareAsync).mock.lastCall![0]);
 }
 
 describe('share sheet', () => {
-    it('shares a file that holds the latest JSON', async () => {
-        await shareSheet.shareJson('lapel.json', '{"version":1}');
-        await shareSheet.shareJson('lapel.json', '{"version":2}');
+    it('shares a file that holds the latest chunks, in order', async () => {
+        await shareChunks('lapel.zip', [[9, 9, 9, 9]]);
 
-        expect(await getSharedFile().text()).toBe('{"version":2}');
+        const sharedFile = await shareChunks('lapel.zip', [[1, 2], [3]]);
+
+        expect([...(await sharedFile.bytes())]).toEqual([1, 2, 3]);
+    });
+
+    it('deletes the file of an earlier export', async () => {
+        const earlierFile = await shareChunks('earlier.zip', [[1]]);
+
+        await shareChunks('later.zip', [[2]]);
+
+        expect(earlierFile.exists).toBe(false);
     });
 
     it('deletes the shared file on clear', async () => {
-        await shareSheet.shareJson('lapel.json', '{}');
+        const sharedFile = await shareChunks('lapel.zip', [[1]]);
 
         await shareSheet.clear();
 
-        expect(getSharedFile().exists).toBe(false);
+        expect(sharedFile.exists).toBe(false);
     });
 });

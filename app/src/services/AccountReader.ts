@@ -13,4 +13,6 @@ export interface AccountSnapshot {
 export interface AccountReader {
     read(uid: string): Promise<AccountSnapshot>;
     readStylingNote(uid: string, outfitId: string): Promise<string | null>;
+    /** Resolves with the text of every note, by outfit id. */
+    listStylingNotes(uid: string): Promise<Record<string, string>>;
 }

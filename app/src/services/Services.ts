@@ -6,11 +6,13 @@ import type { Clock } from './Clock';
 import type { Connectivity } from './Connectivity';
 import type { FileSharer } from './FileSharer';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { LegalUrls } from './LegalUrls';
 import type { LocationService } from './LocationService';
 import type { LockScreenTimer } from './LockScreenTimer';
 import type { PhotoServices } from './PhotoServices';
 import type { Push } from './Push';
 import type { SyncServer } from './SyncServer';
+import type { UptimeClock } from './UptimeClock';
 
 export interface FirebaseServices {
     accountReader: AccountReader;
@@ -21,6 +23,7 @@ export interface FirebaseServices {
 
 export interface DeviceServices {
     clock: Clock;
+    uptimeClock: UptimeClock;
     connectivity: Connectivity;
     keyValueStorage: KeyValueStorage;
     billing: Billing;
@@ -28,6 +31,7 @@ export interface DeviceServices {
     lockScreenTimer: LockScreenTimer;
     push: Push;
     location: LocationService;
+    legalUrls: LegalUrls;
 }
 
 /** Everything that does I/O. An entry builds these and hands them to `App`. */

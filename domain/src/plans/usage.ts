@@ -16,16 +16,18 @@ export const usageSchema = z.object({
     lifetimeGarmentPhotosAnalysed: countSchema,
 });
 export type Usage = z.infer<typeof usageSchema>;
-export type Counter = Exclude<keyof Usage, 'date' | 'timeZone'>;
+/** The local day that the daily counters belong to. */
+export type UsageDay = Pick<Usage, 'date' | 'timeZone'>;
+export type Counter = Exclude<keyof Usage, keyof UsageDay>;
 
 /**
  * Returns when the daily counters reset: once the date has advanced in both the stored zone and
  * `timeZone`, so that changing the phone's zone cannot bring the reset forward.
  */
-export function getResetTimestamp(usage: Usage, timeZone: string): number {
-    const nextDate = addDaysToDate(usage.date, 1);
+export function getResetTimestamp(day: UsageDay, timeZone: string): number {
+    const nextDate = addDaysToDate(day.date, 1);
     return Math.max(
-        getLocalTimestamp(nextDate, 0, usage.timeZone),
+        getLocalTimestamp(nextDate, 0, day.timeZone),
         getLocalTimestamp(nextDate, 0, timeZone),
     );
 }

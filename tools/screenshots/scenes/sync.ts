@@ -1,3 +1,4 @@
+import { pressButton } from '../../../e2e/support/controls';
 import type { Scene } from '../scene';
 
 const FIRESTORE_URL_PATTERN = /\/v1\/projects\/.*\/documents/;
@@ -32,14 +33,20 @@ export const scenes: Scene[] = [
             await page.route(/documents:commit/, (route) =>
                 route.fulfill({ status: 403, json: { error: { status: 'PERMISSION_DENIED' } } }),
             );
-            await page.getByRole('button', { name: t('preferences:title') }).click();
+            await pressButton(page, t('preferences:title'));
             await page.getByText('°F').click();
-            await page.getByRole('button', { name: t('back') }).click();
+            await pressButton(page, t('back'));
             const banner = page.getByText(t('sync:rejected', { count: 1 }));
             await banner.waitFor();
             await capture(page, 'rejected-banner');
             await banner.click();
             await capture(page, 'rejected-operations');
+            await pressButton(page, t('sync:discard'));
+            await page.getByText(t('sync:discardTitle')).waitFor();
+            await capture(page, 'discard-question');
+            await pressButton(page, t('sync:discard'));
+            await page.getByText(t('sync:emptyTitle')).waitFor();
+            await capture(page, 'rejected-empty');
 
             await page.evaluate("previewServices.keyValueStorage.setItem('persist:lapel', '{')");
             await page.reload();

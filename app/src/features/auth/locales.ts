@@ -84,7 +84,7 @@ export const authCatalogue = defineCatalogue({
     },
     fr: {
         welcome: {
-            headline: 'Redécouvrez votre penderie.',
+            headline: 'Portez ce que vous avez.',
             message: 'Des tenues avec vos vêtements, selon la météo et vos projets.',
             start: 'Commencer',
         },
@@ -166,7 +166,7 @@ export const authCatalogue = defineCatalogue({
     },
     es: {
         welcome: {
-            headline: 'Redescubre tu armario.',
+            headline: 'Luce lo que ya tienes.',
             message: 'Looks con tu propia ropa, según el tiempo y tus planes.',
             start: 'Empezar',
         },

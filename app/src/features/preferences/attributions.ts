@@ -5,18 +5,23 @@ interface Attribution {
     url: string;
 }
 
-/** Third-party works that the app or its server ships. Proper names only, so not translated. */
+/** Third-party works that the app or its server ships. As in docs/credits.md, untranslated. */
 export const ATTRIBUTIONS = {
     data: [
         {
             name: 'Open-Meteo',
-            attribution: 'Open-Meteo.com · CC BY 4.0',
-            url: 'https://open-meteo.com/',
+            attribution: 'Weather data by Open-Meteo.com, adapted · CC BY 4.0',
+            url: 'https://open-meteo.com/en/licence',
         },
         {
             name: 'GeoNames',
-            attribution: 'geonames.org · CC BY 4.0',
+            attribution: 'geonames.org, adapted · CC BY 4.0',
             url: 'https://www.geonames.org/',
+        },
+        {
+            name: 'CC BY 4.0',
+            attribution: 'Creative Commons Attribution 4.0 International',
+            url: 'https://creativecommons.org/licenses/by/4.0/',
         },
         {
             name: 'Köppen-Geiger',
@@ -29,20 +34,20 @@ export const ATTRIBUTIONS = {
             url: 'https://github.com/evansiroky/timezone-boundary-builder',
         },
         {
-            name: 'Polyvore dataset',
-            attribution: 'xthan, WangXin93 · MIT',
+            name: 'Polyvore-T',
+            attribution: 'Xintong Han et al. · Apache 2.0, WangXin93 · MIT',
             url: 'https://github.com/WangXin93/fashion_compatibility_mcn',
         },
     ],
     models: [
         {
-            name: 'U²-Net',
-            attribution: 'Xuebin Qin et al. · Apache 2.0',
+            name: 'U²-Netp',
+            attribution: 'Xuebin Qin et al., modified · Apache 2.0',
             url: 'https://github.com/xuebinqin/U-2-Net',
         },
         {
-            name: 'PaddleOCR',
-            attribution: 'PaddlePaddle · Apache 2.0',
+            name: 'PP-OCRv4',
+            attribution: 'PaddlePaddle Authors · Apache 2.0',
             url: 'https://github.com/PaddlePaddle/PaddleOCR',
         },
         {

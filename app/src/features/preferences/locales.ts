@@ -65,7 +65,20 @@ export const preferencesCatalogue = defineCatalogue({
         },
         export: {
             title: 'Export my data',
-            subtitle: 'A JSON file, without photos',
+            subtitle: 'Your records and photos, as a ZIP file',
+            writing: 'Collecting your records and photos. Keep Lapel open.',
+            complete: 'Your export is ready, with all your photos.',
+            missingPhotos_one:
+                '{{count}} photo is missing. It’s on another phone, or on our server, which needs a connection.',
+            missingPhotos_other:
+                '{{count}} photos are missing. They’re on another phone, or on our server, which needs a connection.',
+            missingNotes: 'Some styling notes may be missing. They need a connection.',
+            share: 'Save or share',
+        },
+        legal: {
+            terms: 'Terms of use',
+            privacyPolicy: 'Privacy policy',
+            agreement: 'By continuing, you accept the terms of use.',
         },
         about: {
             title: 'About Lapel',
@@ -152,7 +165,20 @@ export const preferencesCatalogue = defineCatalogue({
         },
         export: {
             title: 'Exporter mes données',
-            subtitle: 'Un fichier JSON, sans les photos',
+            subtitle: 'Vos données et photos, en fichier ZIP',
+            writing: 'Préparation de vos données et photos. Gardez Lapel ouvert.',
+            complete: 'Votre export est prêt, avec toutes vos photos.',
+            missingPhotos_one:
+                'Il manque {{count}} photo. Elle est sur un autre téléphone, ou sur notre serveur, qui demande une connexion.',
+            missingPhotos_other:
+                'Il manque {{count}} photos. Elles sont sur un autre téléphone, ou sur notre serveur, qui demande une connexion.',
+            missingNotes: 'Il manque peut-être des conseils de style. Ils demandent une connexion.',
+            share: 'Enregistrer ou partager',
+        },
+        legal: {
+            terms: 'Conditions d’utilisation',
+            privacyPolicy: 'Politique de confidentialité',
+            agreement: 'En continuant, vous acceptez les conditions d’utilisation.',
         },
         about: {
             title: 'À propos de Lapel',
@@ -239,7 +265,20 @@ export const preferencesCatalogue = defineCatalogue({
         },
         export: {
             title: 'Exportar mis datos',
-            subtitle: 'Un archivo JSON, sin fotos',
+            subtitle: 'Tus datos y fotos, en un archivo ZIP',
+            writing: 'Reuniendo tus datos y fotos. Mantén Lapel abierto.',
+            complete: 'Tu exportación está lista, con todas tus fotos.',
+            missingPhotos_one:
+                'Falta {{count}} foto. Está en otro móvil o en nuestro servidor, que necesita conexión.',
+            missingPhotos_other:
+                'Faltan {{count}} fotos. Están en otro móvil o en nuestro servidor, que necesita conexión.',
+            missingNotes: 'Puede que falten notas de estilo. Necesitan conexión.',
+            share: 'Guardar o compartir',
+        },
+        legal: {
+            terms: 'Condiciones de uso',
+            privacyPolicy: 'Política de privacidad',
+            agreement: 'Al continuar, aceptas las condiciones de uso.',
         },
         about: {
             title: 'Acerca de Lapel',
@@ -273,7 +312,7 @@ export const preferencesCatalogue = defineCatalogue({
         language: 'Sprache',
         temperature: 'Temperatur',
         homeCity: 'Deine Stadt',
-        notSet: 'Keiner',
+        notSet: 'Keine',
         styleSwipe: {
             title: 'Stil-Swipe',
             subtitle: 'Zeig Lapel deinen Geschmack',
@@ -326,7 +365,20 @@ export const preferencesCatalogue = defineCatalogue({
         },
         export: {
             title: 'Daten exportieren',
-            subtitle: 'Eine JSON-Datei, ohne Fotos',
+            subtitle: 'Deine Daten und Fotos als ZIP-Datei',
+            writing: 'Deine Daten und Fotos werden gesammelt. Lass Lapel geöffnet.',
+            complete: 'Dein Export ist fertig, mit all deinen Fotos.',
+            missingPhotos_one:
+                '{{count}} Foto fehlt. Es liegt auf einem anderen Handy oder auf unserem Server, der eine Verbindung braucht.',
+            missingPhotos_other:
+                '{{count}} Fotos fehlen. Sie liegen auf einem anderen Handy oder auf unserem Server, der eine Verbindung braucht.',
+            missingNotes: 'Es fehlen vielleicht Styling-Tipps. Sie brauchen eine Verbindung.',
+            share: 'Sichern oder teilen',
+        },
+        legal: {
+            terms: 'Nutzungsbedingungen',
+            privacyPolicy: 'Datenschutzerklärung',
+            agreement: 'Wenn du fortfährst, akzeptierst du die Nutzungsbedingungen.',
         },
         about: {
             title: 'Über Lapel',
@@ -413,7 +465,20 @@ export const preferencesCatalogue = defineCatalogue({
         },
         export: {
             title: 'Esporta i miei dati',
-            subtitle: 'Un file JSON, senza foto',
+            subtitle: 'I tuoi dati e le tue foto, in un file ZIP',
+            writing: 'Stiamo raccogliendo dati e foto. Tieni aperta Lapel.',
+            complete: 'L’esportazione è pronta, con tutte le tue foto.',
+            missingPhotos_one:
+                'Manca {{count}} foto. È su un altro telefono o sul nostro server, che richiede una connessione.',
+            missingPhotos_other:
+                'Mancano {{count}} foto. Sono su un altro telefono o sul nostro server, che richiede una connessione.',
+            missingNotes: 'Potrebbero mancare alcune note di stile. Richiedono una connessione.',
+            share: 'Salva o condividi',
+        },
+        legal: {
+            terms: 'Termini d’uso',
+            privacyPolicy: 'Informativa sulla privacy',
+            agreement: 'Continuando, accetti i termini d’uso.',
         },
         about: {
             title: 'Informazioni su Lapel',

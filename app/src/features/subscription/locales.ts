@@ -38,7 +38,7 @@ export const subscriptionCatalogue = defineCatalogue({
         },
         remaining: '{{remaining}} of {{limit}} left',
         resetsAt: 'Requests and scans reset at {{time}}.',
-        resetsOnline: 'Daily limits reset only while you’re online.',
+        resetsOnline: 'Go online to reset today’s limits.',
         limit: {
             outfitRequests: 'You’ve used today’s outfit requests',
             laundryScans: 'You’ve used today’s laundry scans',
@@ -96,7 +96,7 @@ export const subscriptionCatalogue = defineCatalogue({
         },
         remaining: 'Encore {{remaining}} sur {{limit}}',
         resetsAt: 'Les demandes et les scans se renouvellent à {{time}}.',
-        resetsOnline: 'Les limites quotidiennes ne se renouvellent qu’en ligne.',
+        resetsOnline: 'Connectez-vous à Internet pour réinitialiser les limites du jour.',
         limit: {
             outfitRequests: 'Vos demandes du jour sont épuisées',
             laundryScans: 'Vos scans du jour sont épuisés',
@@ -155,7 +155,7 @@ export const subscriptionCatalogue = defineCatalogue({
         },
         remaining: '{{remaining}} de {{limit}} disponibles',
         resetsAt: 'Las peticiones y los escaneos se renuevan a las {{time}}.',
-        resetsOnline: 'Los límites diarios solo se renuevan con conexión.',
+        resetsOnline: 'Conéctate a internet para restablecer los límites de hoy.',
         limit: {
             outfitRequests: 'Has usado las peticiones de hoy',
             laundryScans: 'Has usado los escaneos de hoy',
@@ -213,7 +213,7 @@ export const subscriptionCatalogue = defineCatalogue({
         },
         remaining: 'Noch {{remaining}} von {{limit}}',
         resetsAt: 'Anfragen und Scans gibt es um {{time}} Uhr wieder.',
-        resetsOnline: 'Tageslimits werden nur online zurückgesetzt.',
+        resetsOnline: 'Geh online, um die Tageslimits zurückzusetzen.',
         limit: {
             outfitRequests: 'Deine Anfragen für heute sind aufgebraucht',
             laundryScans: 'Deine Scans für heute sind aufgebraucht',
@@ -271,7 +271,7 @@ export const subscriptionCatalogue = defineCatalogue({
         },
         remaining: 'Ancora {{remaining}} su {{limit}}',
         resetsAt: 'Richieste e scansioni si rinnovano alle {{time}}.',
-        resetsOnline: 'I limiti giornalieri si rinnovano solo online.',
+        resetsOnline: 'Vai online per azzerare i limiti di oggi.',
         limit: {
             outfitRequests: 'Hai usato le richieste di oggi',
             laundryScans: 'Hai usato le scansioni di oggi',

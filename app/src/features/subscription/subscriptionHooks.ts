@@ -10,13 +10,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useNow, useTimeZone } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n/formatters';
+import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPlan, selectUsage } from './subscriptionSelectors';
 import { refreshAccount } from './subscriptionThunks';
 
 function useUsage(): Usage {
-    const now = useNow();
-    return useAppSelector((state) => selectUsage(state, now));
+    const { uptimeClock } = useServices();
+    const subscription = useAppSelector((state) => state.subscription);
+    const device = useAppSelector((state) => state.device);
+    return selectUsage({ subscription, device }, useNow(), uptimeClock.getUptime());
 }
 
 export function useRemainingCount(counter: Counter): number {

@@ -1,35 +1,43 @@
 import type { Plan } from '@lapel/domain/plans/plans';
-import { getCurrentUsage, type Usage } from '@lapel/domain/plans/usage';
-import { createSelector } from '@reduxjs/toolkit';
+import { getCurrentUsage, getResetTimestamp, type Usage } from '@lapel/domain/plans/usage';
 
 import type { RootState } from '../../store/rootReducer';
+
+type UsageState = Pick<RootState, 'subscription' | 'device'>;
 
 export function selectPlan(state: RootState): Plan {
     return state.subscription.plan;
 }
 
-/** The counters at `timestamp`, with the requests that the server has not counted yet. */
-const selectUsageAt = createSelector(
-    [
-        (state: RootState) => state.subscription.usage,
-        (state: RootState) => state.subscription.offlineRequestIds.length,
-        (state: RootState) => state.device.timeZone,
-        (_state: RootState, timestamp: number) => timestamp,
-    ],
-    (storedUsage, offlineRequestCount, timeZone, timestamp): Usage => {
-        const usage = getCurrentUsage(storedUsage, timestamp, timeZone);
-        return { ...usage, outfitRequests: usage.outfitRequests + offlineRequestCount };
-    },
-);
-
-/** Resets by the server's time only, so that changing the phone's clock renews nothing. */
-export function selectOfflineUsage(state: RootState): Usage {
-    return selectUsageAt(state, state.subscription.serverTime);
+/** A time that the server has certainly reached. It does not depend on the phone's wall clock. */
+export function selectTrustedTime({ subscription }: UsageState, uptime: number): number {
+    const { serverTime, serverTimeUptime } = subscription;
+    if (serverTimeUptime === null) {
+        return serverTime;
+    }
+    const hasRebooted = uptime < serverTimeUptime;
+    return serverTime + (hasRebooted ? uptime : uptime - serverTimeUptime);
 }
 
-/** Online, the phone's clock can be believed, because the server checks each call again. */
-export function selectUsage(state: RootState, now: number): Usage {
-    return state.device.isOnline
-        ? selectUsageAt(state, Math.max(now, state.subscription.serverTime))
-        : selectOfflineUsage(state);
+/** The unreported requests that still count at `timestamp`. Those of an earlier day do not. */
+export function selectOfflineRequestIds(
+    { subscription, device }: UsageState,
+    timestamp: number,
+): string[] {
+    const { offlineRequestIds, offlineRequestDay: day } = subscription;
+    const isDayOver = day !== null && timestamp >= getResetTimestamp(day, device.timeZone);
+    return isDayOver ? [] : offlineRequestIds;
+}
+
+/** The counters at `timestamp`, with the requests that the server has not counted yet. */
+export function selectUsageAt(state: UsageState, timestamp: number): Usage {
+    const usage = getCurrentUsage(state.subscription.usage, timestamp, state.device.timeZone);
+    const offlineRequestCount = selectOfflineRequestIds(state, timestamp).length;
+    return { ...usage, outfitRequests: usage.outfitRequests + offlineRequestCount };
+}
+
+/** Online, the wall clock can be believed, because the server checks each call again. */
+export function selectUsage(state: UsageState, now: number, uptime: number): Usage {
+    const trustedTime = selectTrustedTime(state, uptime);
+    return selectUsageAt(state, state.device.isOnline ? Math.max(now, trustedTime) : trustedTime);
 }

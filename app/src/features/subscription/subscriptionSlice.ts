@@ -1,5 +1,5 @@
 import { getActivePlan, type Account, type Plan } from '@lapel/domain/plans/plans';
-import type { Usage } from '@lapel/domain/plans/usage';
+import type { Usage, UsageDay } from '@lapel/domain/plans/usage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { usageReceived } from '../../store/sendCall';
@@ -12,8 +12,12 @@ export interface SubscriptionState {
     usage: Usage | null;
     /** The latest time that the server is known to have reached. */
     serverTime: number;
+    /** The phone's uptime when `serverTime` was first read. */
+    serverTimeUptime: number | null;
     /** Outfit requests that the phone answered and the server has not counted yet. */
     offlineRequestIds: string[];
+    /** The day that `offlineRequestIds` count against. With null they count until reported. */
+    offlineRequestDay: UsageDay | null;
 }
 
 const initialState: SubscriptionState = {
@@ -21,7 +25,9 @@ const initialState: SubscriptionState = {
     planExpiresAt: null,
     usage: null,
     serverTime: 0,
+    serverTimeUptime: null,
     offlineRequestIds: [],
+    offlineRequestDay: null,
 };
 
 export const subscriptionSlice = createSlice({
@@ -32,14 +38,25 @@ export const subscriptionSlice = createSlice({
             state.plan = getActivePlan(payload.account, Math.max(payload.now, state.serverTime));
             state.planExpiresAt = payload.account.planExpiresAt;
         },
-        serverTimeReceived(state, { payload: serverTime }: PayloadAction<number>) {
-            state.serverTime = serverTime;
+        serverTimeReceived(
+            state,
+            { payload }: PayloadAction<{ serverTime: number; uptime: number }>,
+        ) {
+            // Every read reports the same time until the ID token is refreshed.
+            if (payload.serverTime !== state.serverTime || state.serverTimeUptime === null) {
+                state.serverTime = payload.serverTime;
+                state.serverTimeUptime = payload.uptime;
+            }
         },
         planExpired(state) {
             state.plan = 'free';
         },
-        offlineRequestCounted(state, { payload: requestId }: PayloadAction<string>) {
-            state.offlineRequestIds.push(requestId);
+        offlineRequestsChanged(
+            state,
+            { payload }: PayloadAction<{ requestIds: string[]; day: UsageDay }>,
+        ) {
+            state.offlineRequestIds = payload.requestIds;
+            state.offlineRequestDay = payload.day;
         },
         offlineRequestReported(state, { payload: requestId }: PayloadAction<string>) {
             state.offlineRequestIds = state.offlineRequestIds.filter((id) => id !== requestId);
@@ -56,6 +73,6 @@ export const {
     accountReceived,
     serverTimeReceived,
     planExpired,
-    offlineRequestCounted,
+    offlineRequestsChanged,
     offlineRequestReported,
 } = subscriptionSlice.actions;

@@ -1,4 +1,5 @@
-import { DAY_MS } from '@lapel/domain/core/dates';
+import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
+import { DAY_MS, HOUR_MS } from '@lapel/domain/core/dates';
 import { getCurrentUsage } from '@lapel/domain/plans/usage';
 
 import { TEST_NOW } from '../../../../dev/testing/testServices';
@@ -6,7 +7,7 @@ import { createTestStore } from '../../../../dev/testing/testStore';
 import { TEST_TIME_ZONE } from '../../../../dev/testing/testTimeZone';
 import { deviceChanged } from '../../store/deviceSlice';
 import { usageReceived } from '../../store/sendCall';
-import { selectPlan, selectUsage } from './subscriptionSelectors';
+import { selectPlan, selectUsageAt } from './subscriptionSelectors';
 import {
     assertAllowance,
     countOfflineRequest,
@@ -55,7 +56,7 @@ describe('online allowance', () => {
         store.dispatch(usageReceived({ ...usage, outfitRequests: 2 }));
         await refresh;
 
-        expect(selectUsage(store.getState(), TEST_NOW).outfitRequests).toBe(2);
+        expect(selectUsageAt(store.getState(), TEST_NOW).outfitRequests).toBe(2);
     });
 });
 
@@ -74,7 +75,7 @@ describe('offline allowance', () => {
         store.dispatch(countOfflineRequest('first'));
         store.dispatch(countOfflineRequest('first'));
 
-        expect(selectUsage(store.getState(), TEST_NOW).outfitRequests).toBe(3);
+        expect(selectUsageAt(store.getState(), TEST_NOW).outfitRequests).toBe(3);
     });
 
     it('is not renewed by the phone’s clock, even one advanced while online', async () => {
@@ -102,6 +103,85 @@ describe('offline allowance', () => {
         await expect(store.dispatch(reportOfflineRequests())).rejects.toThrow();
 
         expect(store.getState().subscription.offlineRequestIds).toEqual(['first']);
+    });
+});
+
+describe('midnight without a network', () => {
+    /** From `TEST_NOW`, at which the uptime is 0. */
+    const MIDNIGHT_UPTIME = 15 * HOUR_MS;
+
+    async function createOfflineStore(outfitRequests: number) {
+        const { store, services } = await createStoreWithRequests(outfitRequests);
+        services.connectivity.setIsOnline(false);
+        const countRequests = (...requestIds: string[]): void =>
+            requestIds.forEach((requestId) => store.dispatch(countOfflineRequest(requestId)));
+        return { store, services, countRequests };
+    }
+
+    it('renews the allowance at midnight and not before', async () => {
+        const { store, services } = await createOfflineStore(3);
+
+        services.uptimeClock.setUptime(MIDNIGHT_UPTIME - 1);
+        expect(() => store.dispatch(assertAllowance('outfitRequests'))).toThrow(LIMIT_ERROR);
+
+        services.uptimeClock.setUptime(MIDNIGHT_UPTIME);
+        expect(() => store.dispatch(assertAllowance('outfitRequests'))).not.toThrow();
+    });
+
+    it('allows the plan’s limit, and no more, on each further day', async () => {
+        const { services, countRequests } = await createOfflineStore(0);
+
+        for (const dayIndex of [0, 1, 2]) {
+            services.uptimeClock.setUptime(dayIndex * DAY_MS);
+            countRequests(`${dayIndex}-a`, `${dayIndex}-b`, `${dayIndex}-c`);
+
+            expect(() => countRequests(`${dayIndex}-d`)).toThrow(LIMIT_ERROR);
+        }
+    });
+
+    it('renews the allowance after a restart of the app', async () => {
+        const { store, services } = await createOfflineStore(3);
+        await store.persistState();
+        store.dispose();
+        services.uptimeClock.setUptime(MIDNIGHT_UPTIME);
+
+        const { store: restartedStore } = await createTestStore({ services });
+
+        expect(() => restartedStore.dispatch(countOfflineRequest('first'))).not.toThrow();
+    });
+
+    it('is not brought forward by another zone', async () => {
+        const { store, services, countRequests } = await createOfflineStore(0);
+        countRequests('a', 'b', 'c');
+        services.uptimeClock.setUptime(MIDNIGHT_UPTIME - HOUR_MS);
+
+        store.dispatch(deviceChanged({ timeZone: 'Pacific/Auckland' }));
+
+        expect(() => countRequests('d')).toThrow(LIMIT_ERROR);
+    });
+
+    it('is not brought forward by a reboot', async () => {
+        const { store, services } = await createStoreWithRequests(3);
+        services.uptimeClock.setUptime(30 * DAY_MS);
+        services.accountReader.setServerTime(TEST_NOW + HOUR_MS);
+        await store.dispatch(refreshAccount());
+
+        services.uptimeClock.setUptime(0);
+
+        expect(() => store.dispatch(countOfflineRequest('first'))).toThrow(LIMIT_ERROR);
+    });
+
+    it('does not charge yesterday’s requests to today on reconnect', async () => {
+        const { store, services, countRequests } = await createOfflineStore(0);
+        services.callableClient.setHandler(recordOfflineRequestContract, () => ({}));
+        countRequests('yesterday');
+        services.uptimeClock.setUptime(MIDNIGHT_UPTIME);
+        services.connectivity.setIsOnline(true);
+
+        await store.dispatch(reportOfflineRequests());
+
+        expect(services.callableClient.calls).toEqual([]);
+        expect(store.getState().subscription.offlineRequestIds).toEqual([]);
     });
 });
 

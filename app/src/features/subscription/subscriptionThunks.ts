@@ -9,39 +9,60 @@ import { callFunction } from '../../store/callFunction';
 import { usageReceived } from '../../store/sendCall';
 import type { AppThunk } from '../../store/types';
 import { addNotification } from '../notifications/notificationsThunks';
-import { selectOfflineUsage, selectPlan, selectUsage } from './subscriptionSelectors';
+import {
+    selectOfflineRequestIds,
+    selectPlan,
+    selectTrustedTime,
+    selectUsage,
+    selectUsageAt,
+} from './subscriptionSelectors';
 import {
     accountReceived,
-    offlineRequestCounted,
     offlineRequestReported,
+    offlineRequestsChanged,
     serverTimeReceived,
 } from './subscriptionSlice';
 
 /** Throws `limitReached` without a round trip. Skip it on a retry, which may already be counted. */
 export function assertAllowance(counter: Counter, cost = 1): AppThunk {
-    return (_dispatch, getState, { services }) => {
-        const usage = selectUsage(getState(), services.clock.now());
+    return (_dispatch, getState, { services: { clock, uptimeClock } }) => {
+        const usage = selectUsage(getState(), clock.now(), uptimeClock.getUptime());
         assertCostAllowed(counter, cost, getRemainingCount(selectPlan(getState()), usage, counter));
     };
 }
 
 /** Counts a request that the phone answered, once for each `requestId`, or throws `limitReached`. */
 export function countOfflineRequest(requestId: string): AppThunk {
-    return (dispatch, getState) => {
+    return (dispatch, getState, { services }) => {
         const state = getState();
-        if (!state.subscription.offlineRequestIds.includes(requestId)) {
-            const usage = selectOfflineUsage(state);
-            const remainingCount = getRemainingCount(selectPlan(state), usage, 'outfitRequests');
-            assertCostAllowed('outfitRequests', 1, remainingCount);
-            dispatch(offlineRequestCounted(requestId));
+        const trustedTime = selectTrustedTime(state, services.uptimeClock.getUptime());
+        const requestIds = selectOfflineRequestIds(state, trustedTime);
+        if (requestIds.includes(requestId)) {
+            return;
         }
+        const usage = selectUsageAt(state, trustedTime);
+        const remainingCount = getRemainingCount(selectPlan(state), usage, 'outfitRequests');
+        assertCostAllowed('outfitRequests', 1, remainingCount);
+        const { date, timeZone } = usage;
+        dispatch(
+            offlineRequestsChanged({
+                requestIds: [...requestIds, requestId],
+                day: { date, timeZone },
+            }),
+        );
     };
 }
 
+/** Drops the requests of an earlier day, which the server would count against today. */
 export function reportOfflineRequests(): AppThunk<Promise<void>> {
-    return async (dispatch, getState) => {
-        for (const requestId of getState().subscription.offlineRequestIds) {
-            await dispatch(callFunction(recordOfflineRequestContract, {}, requestId));
+    return async (dispatch, getState, { services }) => {
+        const state = getState();
+        const trustedTime = selectTrustedTime(state, services.uptimeClock.getUptime());
+        const currentIds = selectOfflineRequestIds(state, trustedTime);
+        for (const requestId of state.subscription.offlineRequestIds) {
+            if (currentIds.includes(requestId)) {
+                await dispatch(callFunction(recordOfflineRequestContract, {}, requestId));
+            }
             dispatch(offlineRequestReported(requestId));
         }
     };
@@ -71,7 +92,7 @@ export function refreshAccount(): AppThunk<Promise<void>> {
             return;
         }
         const { account, usage, serverTime } = await services.accountReader.read(session.owner.uid);
-        dispatch(serverTimeReceived(serverTime));
+        dispatch(serverTimeReceived({ serverTime, uptime: services.uptimeClock.getUptime() }));
         // A call that was answered during the read has brought newer values.
         const after = getState().subscription;
         if (usage !== null && after.usage === before.usage) {

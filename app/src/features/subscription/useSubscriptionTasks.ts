@@ -25,8 +25,10 @@ export function useSubscriptionTasks(): void {
     useForegroundEffect(
         useCallback(() => {
             if (isConnected) {
-                dispatch(refreshAccount()).catch(ignoreAppError);
-                dispatch(reportOfflineRequests()).catch(ignoreAppError);
+                // The server's time decides which offline requests belong to today.
+                dispatch(refreshAccount())
+                    .then(() => dispatch(reportOfflineRequests()))
+                    .catch(ignoreAppError);
             }
         }, [dispatch, isConnected]),
     );

@@ -26,7 +26,6 @@ export const syncCatalogue = defineCatalogue({
         },
         firstSync: {
             failed: 'Your wardrobe didn’t load',
-            signOut: 'Sign out',
         },
     },
     fr: {
@@ -54,7 +53,6 @@ export const syncCatalogue = defineCatalogue({
         },
         firstSync: {
             failed: 'Votre penderie n’a pas pu être chargée',
-            signOut: 'Se déconnecter',
         },
     },
     es: {
@@ -82,7 +80,6 @@ export const syncCatalogue = defineCatalogue({
         },
         firstSync: {
             failed: 'No se ha podido cargar tu armario',
-            signOut: 'Cerrar sesión',
         },
     },
     de: {
@@ -110,7 +107,6 @@ export const syncCatalogue = defineCatalogue({
         },
         firstSync: {
             failed: 'Dein Schrank wurde nicht geladen',
-            signOut: 'Abmelden',
         },
     },
     it: {
@@ -138,7 +134,6 @@ export const syncCatalogue = defineCatalogue({
         },
         firstSync: {
             failed: 'Impossibile caricare l’armadio',
-            signOut: 'Esci',
         },
     },
 });

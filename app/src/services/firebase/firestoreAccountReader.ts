@@ -3,7 +3,7 @@ import { AppError } from '@lapel/domain/core/errors';
 import { accountSchema } from '@lapel/domain/plans/plans';
 import { usageSchema } from '@lapel/domain/plans/usage';
 import { getIdTokenResult, type Auth } from 'firebase/auth';
-import { doc, getDoc, type Firestore } from 'firebase/firestore/lite';
+import { collection, doc, getDoc, getDocs, type Firestore } from 'firebase/firestore/lite';
 
 import type { AccountReader } from '../AccountReader';
 import { runRequest } from './runRequest';
@@ -34,6 +34,14 @@ export function createFirestoreAccountReader(firestore: Firestore, auth: Auth): 
             const reference = doc(firestore, 'accounts', uid, 'stylingNotes', outfitId);
             const note = await runRequest(() => getDoc(reference));
             return note.exists() ? stylingNoteSchema.parse(note.data()).text : null;
+        },
+
+        async listStylingNotes(uid) {
+            const reference = collection(firestore, 'accounts', uid, 'stylingNotes');
+            const { docs } = await runRequest(() => getDocs(reference));
+            return Object.fromEntries(
+                docs.map((note) => [note.id, stylingNoteSchema.parse(note.data()).text]),
+            );
         },
     };
 }

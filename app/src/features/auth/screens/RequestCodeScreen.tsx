@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../store/hooks';
+import { LegalLinks } from '../../preferences/components/LegalLinks';
 import { emailFormSchema } from '../authSchemas';
 import { requestCode } from '../authThunks';
 import { AuthForm } from '../components/AuthForm';
@@ -34,6 +35,8 @@ export function RequestCodeScreen({ navigation, route }: ScreenProps<'RequestCod
             error={error}
         >
             <EmailField control={control} name="email" returnKeyType="send" onSubmitEditing={run} />
+            {/* A code for an unknown address creates an account. */}
+            <LegalLinks isAgreement />
         </AuthForm>
     );
 }

@@ -7,6 +7,7 @@ import { Button } from '../../../components/core/Button';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../store/hooks';
+import { LegalLinks } from '../../preferences/components/LegalLinks';
 import { signUpFormSchema } from '../authSchemas';
 import { signUp } from '../authThunks';
 import { AuthForm } from '../components/AuthForm';
@@ -60,6 +61,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
                 label={t('hasAccount')}
                 onPress={() => navigation.replace('SignIn', { email: getValues('email') })}
             />
+            <LegalLinks isAgreement />
         </AuthForm>
     );
 }

@@ -40,7 +40,7 @@ export function WelcomeScreen(): ReactElement {
                             <LapelMark size={28} colour={colours.primary} />
                             <Text variant="heading">Lapel</Text>
                         </View>
-                        <Text role="heading" variant="display" maxFontSizeMultiplier={1}>
+                        <Text role="heading" variant="display">
                             {t('welcome.headline')}
                         </Text>
                     </View>
@@ -56,8 +56,6 @@ export function WelcomeScreen(): ReactElement {
                 <Text colour="textSecondary" isCentred style={styles.message}>
                     {t('welcome.message')}
                 </Text>
-            </ScrollView>
-            <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
                 <View style={styles.languages}>
                     <ChipGroup isCentred>
                         {LANGUAGES.map((language) => (
@@ -70,11 +68,9 @@ export function WelcomeScreen(): ReactElement {
                         ))}
                     </ChipGroup>
                 </View>
-                <Button
-                    label={t('welcome.start')}
-                    onPress={() => navigation.navigate('SignUp')}
-                    style={styles.start}
-                />
+            </ScrollView>
+            <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
+                <Button label={t('welcome.start')} onPress={() => navigation.navigate('SignUp')} />
                 <Button
                     variant="text"
                     label={t('hasAccount')}
@@ -96,6 +92,10 @@ const styles = StyleSheet.create({
     message: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs },
     footer: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
     // Wraps the five chips as three and two on any phone.
-    languages: { alignSelf: 'center', maxWidth: 330 },
-    start: { marginTop: SPACING.sm },
+    languages: {
+        alignSelf: 'center',
+        maxWidth: 330,
+        marginTop: SPACING.md,
+        marginHorizontal: SPACING.lg,
+    },
 });

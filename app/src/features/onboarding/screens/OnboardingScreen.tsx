@@ -85,7 +85,7 @@ export function OnboardingScreen(): ReactElement {
             </View>
             {step === 'style' && (
                 <>
-                    <StyleTagsField onChange={saveAnswer} />
+                    <StyleTagsField isCentred onChange={saveAnswer} />
                     <StylePreview />
                     <Button
                         variant="text"

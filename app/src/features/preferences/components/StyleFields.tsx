@@ -23,11 +23,14 @@ export interface ProfileFieldProps {
     onChange(fields: Partial<Profile>): void;
 }
 
-export function StyleTagsField({ onChange }: ProfileFieldProps): ReactElement {
+export function StyleTagsField({
+    onChange,
+    isCentred,
+}: ProfileFieldProps & { isCentred?: boolean }): ReactElement {
     const labels = useLabels();
     const { styleTags } = useProfile();
     return (
-        <ChipGroup isCentred>
+        <ChipGroup isCentred={isCentred}>
             {STYLE_TAGS.map((tag) => (
                 <Chip
                     key={tag}

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/core/Card';
 import { StackHeader } from '../../../components/core/Header';
@@ -9,16 +9,17 @@ import { ListRow } from '../../../components/core/ListRow';
 import { Screen } from '../../../components/core/Screen';
 import { Text } from '../../../components/core/Text';
 import { LapelMark } from '../../../components/illustrations/LapelMark';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
-import { SettingsGroup } from '../components/SettingsGroup';
 import { ATTRIBUTIONS } from '../attributions';
+import { LegalLinks } from '../components/LegalLinks';
+import { SettingsGroup } from '../components/SettingsGroup';
+import { useOpenUrl } from '../useOpenUrl';
 
 export function AboutScreen(): ReactElement {
     const { t } = useTranslation('preferences');
     const colours = useColours();
-    const openLink = useAsyncAction((url: string) => Linking.openURL(url));
+    const openUrl = useOpenUrl();
     const version = Constants.expoConfig?.version;
     return (
         <Screen header={<StackHeader title={t('about.title')} />}>
@@ -30,6 +31,7 @@ export function AboutScreen(): ReactElement {
                         {t('about.version', { version })}
                     </Text>
                 )}
+                <LegalLinks />
             </Card>
             {(['data', 'models', 'design'] as const).map((group) => (
                 <SettingsGroup key={group} title={t(`about.${group}`)}>
@@ -38,7 +40,7 @@ export function AboutScreen(): ReactElement {
                             key={name}
                             title={name}
                             subtitle={attribution}
-                            onPress={() => openLink.run(url)}
+                            onPress={() => openUrl(url)}
                         />
                     ))}
                 </SettingsGroup>

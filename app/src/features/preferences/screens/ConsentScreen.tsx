@@ -8,6 +8,7 @@ import { Text } from '../../../components/core/Text';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useProfile } from '../../sync/syncHooks';
 import { ConsentCards } from '../components/ConsentCard';
+import { LegalLinks } from '../components/LegalLinks';
 import { useProfileUpdate } from '../useProfileUpdate';
 
 export function ConsentScreen({ navigation, route }: ScreenProps<'Consent'>): ReactElement {
@@ -50,6 +51,7 @@ export function ConsentScreen({ navigation, route }: ScreenProps<'Consent'>): Re
             </Text>
             <Text colour="textSecondary">{t('consent.message')}</Text>
             <ConsentCards consents={requestedConsents} onChange={changeProfile} />
+            <LegalLinks />
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';
@@ -15,7 +15,7 @@ import { useErrorMessage } from '../../../hooks/useErrorHandler';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { deleteAccount } from '../../auth/authThunks';
 import { selectPlan } from '../../subscription/subscriptionSelectors';
-import { exportUserData } from '../preferencesThunks';
+import { ExportSheet } from '../export/ExportSheet';
 
 export function DeleteAccountScreen(): ReactElement {
     const { t } = useTranslation(['preferences', 'auth']);
@@ -24,7 +24,7 @@ export function DeleteAccountScreen(): ReactElement {
     const getErrorMessage = useErrorMessage();
     const email = useAppSelector((state) => state.session.owner?.email ?? '');
     const plan = useAppSelector(selectPlan);
-    const exportData = useAsyncAction(() => dispatch(exportUserData()));
+    const [isExportOpen, setIsExportOpen] = useState(false);
     const deletion = useAsyncAction(
         async () => {
             await dispatch(deleteAccount());
@@ -75,8 +75,9 @@ export function DeleteAccountScreen(): ReactElement {
                 variant="tonal"
                 icon="export-variant"
                 label={t('export.title')}
-                onPress={exportData.run}
+                onPress={() => setIsExportOpen(true)}
             />
+            {isExportOpen && <ExportSheet onClose={() => setIsExportOpen(false)} />}
         </Screen>
     );
 }

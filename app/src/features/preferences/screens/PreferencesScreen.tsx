@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -6,10 +6,9 @@ import { StackHeader } from '../../../components/core/Header';
 import { ListRow } from '../../../components/core/ListRow';
 import { Screen } from '../../../components/core/Screen';
 import { SegmentedControl } from '../../../components/core/SegmentedControl';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLabels } from '../../../i18n/useLanguage';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useAppSelector } from '../../../store/hooks';
 import { useColours } from '../../../styles/theme';
 import { useSignOut } from '../../auth/useSignOut';
 import { PlanSummaryCard } from '../../subscription/components/PlanSummaryCard';
@@ -17,7 +16,7 @@ import { useProfile } from '../../sync/syncHooks';
 import { ConsentRow, CONSENTS } from '../components/ConsentCard';
 import { LanguageRow } from '../components/LanguageRow';
 import { SettingsGroup } from '../components/SettingsGroup';
-import { exportUserData } from '../preferencesThunks';
+import { ExportSheet } from '../export/ExportSheet';
 import { useProfileUpdate } from '../useProfileUpdate';
 
 const TEMPERATURE_SEGMENTS = [
@@ -27,13 +26,12 @@ const TEMPERATURE_SEGMENTS = [
 
 export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): ReactElement {
     const { t } = useTranslation(['preferences', 'auth']);
-    const dispatch = useAppDispatch();
     const colours = useColours();
     const labels = useLabels();
     const profile = useProfile();
     const changeProfile = useProfileUpdate();
     const email = useAppSelector((state) => state.session.owner?.email);
-    const exportData = useAsyncAction(() => dispatch(exportUserData()));
+    const [isExportOpen, setIsExportOpen] = useState(false);
     const signOut = useSignOut();
 
     return (
@@ -95,7 +93,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): R
                     icon="export-variant"
                     title={t('export.title')}
                     subtitle={t('export.subtitle')}
-                    onPress={() => exportData.run()}
+                    onPress={() => setIsExportOpen(true)}
                 />
                 <ListRow
                     icon="logout"
@@ -111,6 +109,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): R
                     onPress={() => navigation.navigate('DeleteAccount')}
                 />
             </SettingsGroup>
+            {isExportOpen && <ExportSheet onClose={() => setIsExportOpen(false)} />}
         </Screen>
     );
 }

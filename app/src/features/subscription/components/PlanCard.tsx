@@ -101,8 +101,8 @@ export function PlanCard({ isSelected, onSelect, ...props }: PlanCardProps): Rea
                 { backgroundColor, borderColor: isMarked ? colours.primary : backgroundColor },
             ]}
         >
-            <View style={styles.row}>
-                <Text variant="heading" colour={textColour} style={styles.fill}>
+            <View style={[styles.row, styles.header]}>
+                <Text variant="heading" colour={textColour}>
                     {t(`plans.${plan}`)}
                 </Text>
                 {isCurrent && (
@@ -128,6 +128,7 @@ export function PlanCard({ isSelected, onSelect, ...props }: PlanCardProps): Rea
 const styles = StyleSheet.create({
     card: { gap: SPACING.xs, padding: 14, borderWidth: 2, borderRadius: RADIUS.card },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    header: { flexWrap: 'wrap', justifyContent: 'space-between' },
     fill: { flex: 1 },
     price: {
         flexDirection: 'row',

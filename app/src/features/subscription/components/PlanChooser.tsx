@@ -13,6 +13,7 @@ import { Text } from '../../../components/core/Text';
 import { useErrorMessage } from '../../../hooks/useErrorHandler';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
+import { LegalLinks } from '../../preferences/components/LegalLinks';
 import { findOffer } from '../offers';
 import { selectPlan } from '../subscriptionSelectors';
 import { usePurchase } from '../usePurchase';
@@ -38,24 +39,20 @@ export function PlanChooser({ title, message }: { title: string; message: string
         <Screen
             header={<StackHeader title={t('title')} />}
             footer={
-                <>
-                    {purchase.failureMessage !== null && (
-                        <Notice tone="error" message={purchase.failureMessage} />
-                    )}
-                    {selectedPlan !== null && offer && (
-                        <Button
-                            label={t('choose', { plan: t(`plans.${selectedPlan}`) })}
-                            isPending={purchase.isBuying}
-                            onPress={() => purchase.buy(offer.productId)}
-                        />
-                    )}
-                    <Button
-                        variant="text"
-                        label={t('restore')}
-                        isPending={purchase.isRestoring}
-                        onPress={purchase.restore}
-                    />
-                </>
+                (purchase.failureMessage !== null || offer) && (
+                    <View style={styles.footer}>
+                        {purchase.failureMessage !== null && (
+                            <Notice tone="error" message={purchase.failureMessage} />
+                        )}
+                        {selectedPlan !== null && offer && (
+                            <Button
+                                label={t('choose', { plan: t(`plans.${selectedPlan}`) })}
+                                isPending={purchase.isBuying}
+                                onPress={() => purchase.buy(offer.productId)}
+                            />
+                        )}
+                    </View>
+                )
             }
         >
             <View style={styles.titles}>
@@ -86,14 +83,24 @@ export function PlanChooser({ title, message }: { title: string; message: string
                     />
                 ))}
             </View>
-            <Text variant="caption" colour="textSecondary" isCentred>
-                {t('terms')}
-            </Text>
+            <View>
+                <Button
+                    variant="text"
+                    label={t('restore')}
+                    isPending={purchase.isRestoring}
+                    onPress={purchase.restore}
+                />
+                <Text variant="caption" colour="textSecondary" isCentred>
+                    {t('terms')}
+                </Text>
+                <LegalLinks />
+            </View>
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
     titles: { gap: SPACING.xs },
+    footer: { gap: SPACING.sm },
     cards: { gap: SPACING.md },
 });

@@ -31,12 +31,7 @@ function Banner({
             ]}
         >
             <Icon name={icon} size={16} colour={colour} />
-            <Text
-                variant="caption"
-                colour={colour}
-                maxFontSizeMultiplier={1.4}
-                style={styles.message}
-            >
+            <Text variant="caption" colour={colour} style={styles.message}>
                 {message}
             </Text>
         </View>

@@ -13,7 +13,7 @@ import { syncNow } from '../syncThunks';
 
 /** Holds the app until the first pull, so that onboarding never runs over an existing profile. */
 export function FirstSyncScreen(): ReactElement {
-    const { t } = useTranslation(['sync', 'common', 'errors']);
+    const { t } = useTranslation(['sync', 'auth', 'common', 'errors']);
     const dispatch = useAppDispatch();
     const failure = useAppSelector((state) => state.syncStatus.failure);
     const retry = useAsyncAction(() => dispatch(syncNow()), { isErrorInline: true });
@@ -39,7 +39,7 @@ export function FirstSyncScreen(): ReactElement {
                     title={t('firstSync.failed')}
                     message={t(`errors:${failure}`)}
                     action={{ label: t('common:tryAgain'), onPress: retry.run }}
-                    secondaryAction={{ label: t('firstSync.signOut'), onPress: signOut.run }}
+                    secondaryAction={{ label: t('auth:signOut.action'), onPress: signOut.run }}
                 />
             )}
         </Screen>

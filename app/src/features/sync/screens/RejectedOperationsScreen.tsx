@@ -13,6 +13,7 @@ import { StateView } from '../../../components/core/StateView';
 import { Text } from '../../../components/core/Text';
 import { useTimeZone } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/formatters';
+import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/rootReducer';
 import { SPACING } from '../../../styles/metrics';
@@ -41,14 +42,13 @@ function RejectedOperationCard({ operation, reason }: RejectedOperation): ReactE
     );
 
     async function discardOperation(): Promise<void> {
-        if (
-            await confirm({
-                title: t('discardTitle'),
-                message: t('discardMessage'),
-                confirmLabel: t('discard'),
-                isDestructive: true,
-            })
-        ) {
+        const isConfirmed = await confirm({
+            title: t('discardTitle'),
+            message: t('discardMessage'),
+            confirmLabel: t('discard'),
+            isDestructive: true,
+        });
+        if (isConfirmed) {
             dispatch(operationDiscarded(operation.id));
         }
     }
@@ -79,8 +79,10 @@ function RejectedOperationCard({ operation, reason }: RejectedOperation): ReactE
     );
 }
 
-export function RejectedOperationsScreen(): ReactElement {
-    const { t } = useTranslation('sync');
+export function RejectedOperationsScreen({
+    navigation,
+}: ScreenProps<'RejectedOperations'>): ReactElement {
+    const { t } = useTranslation(['sync', 'common']);
     const rejected = useAppSelector((state) => state.outbox.rejected);
     return (
         <Screen header={<StackHeader title={t('title')} />}>
@@ -89,6 +91,7 @@ export function RejectedOperationsScreen(): ReactElement {
                     artwork="cloud-check-outline"
                     title={t('emptyTitle')}
                     message={t('emptyMessage')}
+                    action={{ label: t('common:done'), onPress: navigation.goBack }}
                 />
             )}
             {rejected.map((entry) => (
