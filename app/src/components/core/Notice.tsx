@@ -22,6 +22,9 @@ const TONES = {
     },
 } satisfies Record<string, { background: ColourToken; foreground: ColourToken; icon: IconName }>;
 
+/** An action that would leave the message less than this moves below it. */
+const MIN_MESSAGE_WIDTH = 200;
+
 interface NoticeProps {
     message: string;
     tone?: keyof typeof TONES;
@@ -33,10 +36,10 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
     const { background, foreground, icon: toneIcon } = TONES[tone];
     useAnnouncement(tone === 'error' ? message : undefined);
     const backgroundColor = useColours()[background];
-    const isStacked = useIsLargeText();
+    const flexBasis = useIsLargeText() ? '100%' : MIN_MESSAGE_WIDTH;
     return (
-        <View style={[styles.notice, !isStacked && styles.row, { backgroundColor }]}>
-            <View style={[styles.row, styles.body]}>
+        <View style={[styles.notice, { backgroundColor }]}>
+            <View style={[styles.body, { flexBasis }]}>
                 <Icon name={icon ?? toneIcon} size={22} colour={foreground} />
                 <Text
                     role={tone === 'error' ? 'alert' : undefined}
@@ -51,7 +54,7 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
                 <Touchable
                     aria-label={action.accessibilityLabel}
                     onPress={() => action.onPress()}
-                    style={[styles.action, isStacked ? styles.stackedAction : styles.inlineAction]}
+                    style={styles.action}
                 >
                     <Text variant="label" weight="semiBold" colour={foreground} isCentred>
                         {action.label}
@@ -63,11 +66,21 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
 }
 
 const styles = StyleSheet.create({
-    notice: { paddingHorizontal: 14, borderRadius: RADIUS.card },
-    row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-    body: { flexGrow: 1, flexShrink: 1 },
+    notice: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        columnGap: 10,
+        paddingHorizontal: 14,
+        borderRadius: RADIUS.card,
+    },
+    body: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
     message: { flex: 1, paddingVertical: SPACING.md },
-    action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center' },
-    inlineAction: { maxWidth: '40%' },
-    stackedAction: { alignSelf: 'flex-end', paddingBottom: SPACING.sm },
+    action: {
+        flexShrink: 1,
+        minHeight: TOUCH_TARGET_SIZE,
+        minWidth: TOUCH_TARGET_SIZE,
+        justifyContent: 'center',
+    },
 });
