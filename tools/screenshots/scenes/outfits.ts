@@ -1,61 +1,42 @@
 import { DAY_MS } from '@lapel/domain/core/dates';
-import type { Garment } from '@lapel/domain/garments/garment';
-import type { Page } from 'playwright-core';
+import { MAX_REQUEST_LENGTH } from '@lapel/domain/core/limits';
 
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
-import type { TestUserOptions } from '../../../dev/testing/emulator/emulatorUsers';
 import { buildOutfit } from '../../../dev/testing/factories/coreFactories';
-import { LONDON } from '../../../dev/testing/factories/weatherFactories';
-import type { Scene, SceneContext } from '../scene';
+import { buildSmallWardrobe } from '../../../dev/testing/factories/outfitFactories';
+import type { Scene } from '../scene';
+import {
+    buildStylistUser,
+    interceptCall,
+    pressExactButton,
+    scrollToText,
+    submitRequest,
+    waitForRating,
+    waitForText,
+    waitUntilToastHidden,
+} from './support/outfitSteps';
 
-const HOME_LOCATION = { lat: LONDON.lat, lon: LONDON.lon, name: LONDON.name };
-
-function buildUser(options: TestUserOptions = {}): TestUserOptions {
-    return {
-        ...options,
-        profile: { aiConsent: true, homeLocation: HOME_LOCATION, ...options.profile },
-        documents: { garments: createDemoWardrobe(Date.now()), ...options.documents },
-    };
-}
-
-function pressButton(page: Page, name: string): Promise<void> {
-    return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-function toggleCheckbox(page: Page, name: string): Promise<void> {
-    return page.getByRole('checkbox', { name }).last().click();
-}
-
-function scrollToText(page: Page, text: string): Promise<void> {
-    return page
-        .getByText(text, { exact: true })
-        .last()
-        .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
-
-async function submitRequest(page: Page, t: SceneContext['t'], text: string): Promise<void> {
-    await page.getByRole('textbox', { name: t('home:prompt.label') }).fill(text);
-    await pressButton(page, t('home:prompt.submit'));
-}
-
-function waitForRating(page: Page): Promise<void> {
-    return page.getByRole('progressbar', { name: /10:/ }).waitFor();
-}
-
-function listGarments(garments: Garment[], names: string[]): Garment[] {
-    return garments.filter(({ name }) => names.includes(name));
-}
+const STORED_PIECE_NAMES = [
+    'Camel wool coat',
+    'Floral midi dress',
+    'Tan suede loafers',
+    'Tan leather bag',
+];
 
 export const scenes: Scene[] = [
     {
         name: 'request',
         async run({ t, language, openApp, capture }) {
-            const page = await openApp(buildUser({ plan: 'stylist' }));
+            const page = await openApp(buildStylistUser({ plan: 'stylist' }));
             await page.getByRole('button', { name: t('home:why') }).waitFor();
-            await page.getByText('Open-Meteo.com').waitFor();
+            await page.getByRole('link', { name: t('weather:attribution') }).waitFor();
             await capture(page, 'home');
-            await pressButton(page, t('home:prompt.dictate'));
+            await scrollToText(page, t('home:builderHint'));
+            await capture(page, 'home-bottom');
+            await pressExactButton(page, t('home:prompt.dictate'));
             await capture(page, 'home-dictation');
+            await submitRequest(page, t, 'a '.repeat(MAX_REQUEST_LENGTH));
+            await capture(page, 'home-request-too-long');
 
             const text =
                 language === 'de'
@@ -64,12 +45,14 @@ export const scenes: Scene[] = [
             await submitRequest(page, t, text);
             await waitForRating(page);
             await capture(page, 'result');
-            await scrollToText(page, t('outfits:result.pieces'));
+            await scrollToText(page, t('outfits:result.stylingNote'));
             await capture(page, 'result-details');
+            await scrollToText(page, t('outfits:actions.savePrompt'));
+            await capture(page, 'result-bottom');
 
-            await pressButton(page, t('outfits:actions.swap'));
+            await pressExactButton(page, t('outfits:actions.swap'));
             await capture(page, 'swap');
-            await pressButton(page, t('outfits:actions.lock'));
+            await pressExactButton(page, t('outfits:actions.lock'));
             await scrollToText(page, t('outfits:actions.restyle'));
             await capture(page, 'locked');
             await page
@@ -77,68 +60,27 @@ export const scenes: Scene[] = [
                 .first()
                 .click();
             await capture(page, 'corrections');
-            await pressButton(page, t('close'));
-            await pressButton(page, t('outfits:actions.dismiss'));
+            await scrollToText(page, t('outfits:request.cost'), 'nearest');
+            await capture(page, 'corrections-bottom');
+            await pressExactButton(page, t('close'));
+            await pressExactButton(page, t('outfits:actions.dismiss'));
             await capture(page, 'dismiss');
-            await pressButton(page, t('feedback:tags.tooFormal'));
-            await pressButton(page, t('outfits:actions.wear'));
-            await page.getByRole('radio', { name: t('feedback:kinds.loved') }).click();
+            await pressExactButton(page, t('feedback:tags.tooFormal'));
+            await waitUntilToastHidden(page, t);
+            await pressExactButton(page, t('back'));
+            await scrollToText(page, t('outfits:actions.wear'));
+            await capture(page, 'home-latest-suggestion');
+
+            await pressExactButton(page, t('home:why'));
+            await pressExactButton(page, t('outfits:actions.wear'));
             await capture(page, 'worn');
-            await pressButton(page, t('done'));
-            await scrollToText(page, t('home:wearing'));
+            await waitUntilToastHidden(page, t);
+            await page.getByRole('radio', { name: t('feedback:kinds.loved') }).click();
+            await scrollToText(page, t('feedback:kinds.fine'));
+            await capture(page, 'worn-feedback');
+            await pressExactButton(page, t('done'));
+            await scrollToText(page, t('feedback:thanks'));
             await capture(page, 'home-wearing');
-        },
-    },
-    {
-        name: 'builder',
-        async run({ t, openApp, capture }) {
-            const page = await openApp(buildUser());
-            await page.getByText(t('home:builderHint')).click();
-            await capture(page, 'builder-empty');
-            for (const name of ['Black T-shirt', 'Straight jeans', 'Blue running shoes']) {
-                await toggleCheckbox(page, name);
-            }
-            await toggleCheckbox(page, t('outfits:builder.slots.outer'));
-            await toggleCheckbox(page, 'Navy wool blazer');
-            await pressButton(page, t('outfits:builder.analyse'));
-            await waitForRating(page);
-            await capture(page, 'builder-analysed');
-            await scrollToText(page, t('outfits:builder.bestSwap'));
-            await capture(page, 'builder-details');
-            await pressButton(page, t('outfits:builder.apply'));
-            await pressButton(page, t('outfits:builder.analyseAgain'));
-            await waitForRating(page);
-            await capture(page, 'builder-changed');
-            await pressButton(page, t('outfits:actions.save'));
-            await pressButton(page, t('back'));
-
-            await page.getByText(t('home:swipeHint')).click();
-            await pressButton(page, t('feedback:swipe.like'));
-            await capture(page, 'swipe');
-            await page.mouse.move(120, 300);
-            await page.mouse.down();
-            await page.mouse.move(220, 300, { steps: 5 });
-            await capture(page, 'swipe-dragging');
-            await page.mouse.up();
-            await pressButton(page, t('back'));
-
-            await pressButton(page, t('prompts:title'));
-            await capture(page, 'prompts-empty');
-            await pressButton(page, t('prompts:add'));
-            await page
-                .getByRole('textbox', { name: t('prompts:textLabel') })
-                .fill(t('prompts:starters.work'));
-            await page.getByRole('textbox').last().fill('Oxford shirt');
-            await toggleCheckbox(page, 'White Oxford shirt');
-            await capture(page, 'prompt-editor');
-            await pressButton(page, t('save'));
-            await capture(page, 'prompts');
-            await page
-                .getByText(t('prompts:pinnedCount', { count: 1 }))
-                .first()
-                .click();
-            await page.getByRole('button', { name: t('outfits:states.fill') }).waitFor();
-            await capture(page, 'pinned-incomplete');
         },
     },
     {
@@ -148,65 +90,81 @@ export const scenes: Scene[] = [
             const garments = createDemoWardrobe(now).map((garment) =>
                 garment.name === 'Tan suede loafers' ? { ...garment, deletedAt: now } : garment,
             );
-            const pieces = listGarments(garments, [
-                'Camel wool coat',
-                'Floral midi dress',
-                'Tan suede loafers',
-                'Tan leather bag',
-            ]);
+            const pieces = garments.filter(({ name }) => STORED_PIECE_NAMES.includes(name));
             const outfit = buildOutfit(pieces, { status: 'saved', wornAt: now - 9 * DAY_MS });
             const page = await openApp(
-                buildUser({
+                buildStylistUser({
                     documents: { garments, outfits: [outfit] },
                     usage: { outfitRequests: 2 },
                 }),
             );
-            await page.getByRole('button', { name: t('home:why') }).waitFor();
+            await pressExactButton(page, t('home:why'));
+            const regeneration = interceptCall(page, 'suggestOutfits');
+            await pressExactButton(page, t('outfits:actions.regenerate'));
+            const timeOutRegeneration = await regeneration;
+            await timeOutRegeneration();
+            await waitForText(page, t('errors:timeout'));
+            await capture(page, 'regeneration-failed');
+            await pressExactButton(page, t('back'));
+            await pressExactButton(page, t('home:why'));
+            await pressExactButton(page, t('outfits:actions.dismiss'));
+            await pressExactButton(page, t('feedback:dismiss.noReason'));
+            await waitUntilToastHidden(page, t);
+            await capture(page, 'all-dismissed');
+            await pressExactButton(page, t('back'));
+            await scrollToText(page, t('home:dismissed.title'));
+            await capture(page, 'home-dismissed');
 
-            const pendingRoute = new Promise<() => Promise<void>>((resolve) => {
-                void page.route('**/suggestOutfits', (route) =>
-                    resolve(() =>
-                        route.fulfill({
-                            status: 504,
-                            headers: { 'access-control-allow-origin': '*' },
-                            json: { error: { status: 'DEADLINE_EXCEEDED' } },
-                        }),
-                    ),
-                );
-            });
+            const request = interceptCall(page, 'suggestOutfits');
             await submitRequest(page, t, 'lorem ipsum');
+            const timeOutRequest = await request;
             await capture(page, 'loading');
-            await (
-                await pendingRoute
-            )();
-            await page.getByText(t('errors:timeout')).waitFor();
+            await timeOutRequest();
+            await waitForText(page, t('errors:timeout'));
             await capture(page, 'timeout');
             await page.route('**/suggestOutfits', (route) => route.abort());
-            await pressButton(page, t('tryAgain'));
+            await pressExactButton(page, t('tryAgain'));
             await waitForRating(page);
             await capture(page, 'offline-not-understood');
-            await pressButton(page, t('back'));
-
-            await page.getByRole('button', { name: t('home:why') }).click();
-            await pressButton(page, t('outfits:actions.regenerate'));
-            await page.getByText(t('subscription:plans.premium'), { exact: true }).waitFor();
-            await capture(page, 'limit-reached');
-            await page.reload();
+            await pressExactButton(page, t('back'));
 
             await page.getByLabel(t('tabs.Outfits'), { exact: true }).click();
             await page.getByText(outfit.headline).first().click();
             await capture(page, 'stored-item-removed');
+            await page.getByRole('button', { name: /^Camel wool coat/ }).click();
+            await pressExactButton(page, t('wardrobe:detail.style'));
+            await page.getByText(t('subscription:plans.premium'), { exact: true }).waitFor();
+            await pressExactButton(page, t('back'));
+            await waitForText(page, t('outfits:states.limitTitle'));
+            await capture(page, 'limit-reached');
         },
     },
     {
         name: 'gettingStarted',
         async run({ t, openApp, capture }) {
             const emptyPage = await openApp({});
-            await emptyPage.getByText(t('home:empty.title')).waitFor();
+            await waitForText(emptyPage, t('home:empty.title'));
             await capture(emptyPage, 'home-empty');
-            const page = await openApp(buildUser({ profile: { aiConsent: false } }));
-            await page.getByText(t('outfits:states.consentTitle')).waitFor();
+
+            const { whiteShirt, trousers } = buildSmallWardrobe({
+                trousers: { laundryState: 'dirty' },
+            });
+            const page = await openApp(
+                buildStylistUser({
+                    profile: { aiConsent: false },
+                    documents: { garments: [whiteShirt, trousers] },
+                }),
+            );
+            await scrollToText(page, t('outfits:states.consentTitle'));
             await capture(page, 'home-consent-off');
+            await page.getByText(t('home:builderHint')).click();
+            await waitForText(page, t('outfits:builder.hint'));
+            await capture(page, 'builder-consent-off');
+            await pressExactButton(page, t('back'));
+            await pressExactButton(page, t('outfits:states.consentAction'));
+            await pressExactButton(page, t('preferences:consent.allow'));
+            await scrollToText(page, t('outfits:states.missingSlots'));
+            await capture(page, 'home-no-outfit');
         },
     },
 ];

@@ -3,8 +3,7 @@ import type { Page } from 'playwright-core';
 
 import { buildTrip } from '../../../dev/testing/factories/tripFactories';
 import type { Scene } from '../scene';
-
-const WEATHER_CALL = '**/getWeather';
+import { interceptCall } from './support/outfitSteps';
 
 /** The app reads its clock again when it returns to the foreground. */
 async function advanceClock(page: Page, hourCount: number): Promise<void> {
@@ -33,7 +32,14 @@ export const scenes: Scene[] = [
             await capture(page, 'location-prompt');
 
             await chooseCityButton.click();
+            const searchCall = interceptCall(page, 'searchCities');
             await searchField.fill('Xqzzy');
+            const timeOutSearchCall = await searchCall;
+            await capture(page, 'search-loading');
+            await timeOutSearchCall();
+            await page.getByRole('alert').waitFor();
+            await capture(page, 'search-failed');
+            await page.getByRole('button', { name: t('common:tryAgain') }).click();
             await page.getByText(t('weather:search.noResults', { query: 'Xqzzy' })).waitFor();
             await capture(page, 'search-empty');
             await searchField.fill('Portl');
@@ -41,16 +47,11 @@ export const scenes: Scene[] = [
             await firstResult.waitFor();
             await capture(page, 'search-results');
 
-            const heldRequest = new Promise<() => Promise<void>>(
-                (resolve) =>
-                    void page.route(WEATHER_CALL, (route) => resolve(() => route.abort()), {
-                        times: 1,
-                    }),
-            );
+            const forecastCall = interceptCall(page, 'getWeather');
             await firstResult.click();
-            const abortRequest = await heldRequest;
+            const timeOutForecastCall = await forecastCall;
             await capture(page, 'loading');
-            await abortRequest();
+            await timeOutForecastCall();
             await page.getByText(t('weather:unavailable.title')).waitFor();
             await capture(page, 'unavailable');
 
@@ -64,6 +65,7 @@ export const scenes: Scene[] = [
 
             await page.context().setOffline(true);
             await advanceClock(page, 3);
+            await page.getByText(new RegExp(t('weather:lastUpdated', { time: '.+' }))).waitFor();
             await capture(page, 'stale');
             await advanceClock(page, 25);
             await page.getByText(t('weather:unavailable.offlineMessage')).waitFor();

@@ -67,7 +67,7 @@ export const weatherCatalogue = defineCatalogue({
         now: 'Maint.',
         loading: 'Chargement de la météo',
         changeLocation: 'Modifie le lieu de la météo',
-        attribution: 'Données météo fournies par Open-Meteo.com',
+        attribution: 'Données météo par Open-Meteo.com',
         lastUpdated: 'Mis à jour à {{time}}',
         lastUpdatedYesterday: 'Mis à jour hier à {{time}}',
         symbols: {
@@ -130,7 +130,7 @@ export const weatherCatalogue = defineCatalogue({
         now: 'Ahora',
         loading: 'Cargando el tiempo',
         changeLocation: 'Cambia la ubicación del tiempo',
-        attribution: 'Datos meteorológicos de Open-Meteo.com',
+        attribution: 'Datos del tiempo de Open-Meteo.com',
         lastUpdated: 'Actualizado: {{time}}',
         lastUpdatedYesterday: 'Actualizado: ayer, {{time}}',
         symbols: {

@@ -73,7 +73,12 @@ export function OutfitCollage<Piece extends CollagePiece>({
     const [width, setWidth] = useState(0);
     const shapes = useImageShapes(garments);
     const frames = layOutCollage(
-        garments.map(({ type }, index) => ({ type, aspectRatio: shapes[index]?.aspectRatio ?? 1 })),
+        garments.map(({ type }, index) => ({
+            type,
+            aspectRatio: 1,
+            isCutout: true,
+            ...shapes[index],
+        })),
         aspectRatio,
     );
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SPACING } from '../../../styles/metrics';
 
 const FACTOR_ICONS: Record<Factor, IconName> = {
@@ -19,11 +20,14 @@ const FACTOR_ICONS: Record<Factor, IconName> = {
 };
 
 export function ReasonList({ reasons }: { reasons: readonly Reason[] }): ReactElement {
+    const isLargeText = useIsLargeText();
     return (
         <View role="list" style={styles.list}>
             {reasons.map(({ factor, text }) => (
                 <View key={text} role="listitem" style={styles.reason}>
-                    <Icon name={FACTOR_ICONS[factor]} size={20} colour="primary" />
+                    <View style={isLargeText && styles.largeTextIcon}>
+                        <Icon name={FACTOR_ICONS[factor]} size={20} colour="primary" />
+                    </View>
                     <Text variant="label" style={styles.text}>
                         {text}
                     </Text>
@@ -36,5 +40,6 @@ export function ReasonList({ reasons }: { reasons: readonly Reason[] }): ReactEl
 const styles = StyleSheet.create({
     list: { gap: SPACING.md },
     reason: { flexDirection: 'row', gap: SPACING.md },
+    largeTextIcon: { marginTop: SPACING.sm },
     text: { flex: 1 },
 });

@@ -4,11 +4,21 @@ import { array, assert, constantFrom, double, property } from 'fast-check';
 
 import { layOutCollage, type CollageFrame } from './collageLayout';
 
-function layOutTypes(types: GarmentType[], aspectRatio = 1.12): CollageFrame[] {
+function layOutTypes(types: GarmentType[], aspectRatio = 1.12, isCutout = true): CollageFrame[] {
     return layOutCollage(
-        types.map((type) => ({ type, aspectRatio: getIllustrationAspectRatio(type) })),
+        types.map((type) => ({ type, aspectRatio: getIllustrationAspectRatio(type), isCutout })),
         aspectRatio,
     );
+}
+
+function isOverlapping(first: CollageFrame, second: CollageFrame): boolean {
+    const overlapWidth =
+        Math.min(first.left + first.width, second.left + second.width) -
+        Math.max(first.left, second.left);
+    const overlapHeight =
+        Math.min(first.top + first.height, second.top + second.height) -
+        Math.max(first.top, second.top);
+    return overlapWidth > 0 && overlapHeight > 0;
 }
 
 describe('layOutCollage', () => {
@@ -27,6 +37,18 @@ describe('layOutCollage', () => {
                             top + height <= 100,
                     ),
             ),
+            { seed: 1 },
+        );
+    });
+
+    it('never overlaps photos that have their backgrounds', () => {
+        assert(
+            property(array(constantFrom(...GARMENT_TYPES), { maxLength: 16 }), (types) => {
+                const frames = layOutTypes(types, 1.12, false);
+                return frames.every((frame, index) =>
+                    frames.slice(0, index).every((other) => !isOverlapping(frame, other)),
+                );
+            }),
             { seed: 1 },
         );
     });

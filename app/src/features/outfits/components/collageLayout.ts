@@ -5,6 +5,8 @@ export interface CollageItem {
     type: GarmentType;
     /** The width of the item's image divided by its height. */
     aspectRatio: number;
+    /** False for a photo with its background, which would hide what it overlaps. */
+    isCutout: boolean;
 }
 
 /** In percent of the collage's width and height. */
@@ -20,13 +22,14 @@ export interface CollageFrame {
 interface Box extends CollageFrame {
     type: GarmentType;
     slot: Slot | null;
+    isCutout: boolean;
 }
 
 interface Column {
     /** The outermost layer, at shoulder height. */
     layer?: Box;
-    /** Shoes and accessories, spread over the remaining height. */
-    smallBoxes: Box[];
+    /** Spread over the remaining height: shoes, accessories and layers that cannot overlap. */
+    lowerBoxes: Box[];
 }
 
 type Size = readonly [width: number, height: number];
@@ -71,6 +74,7 @@ const LAYER_SLOTS: readonly Slot[] = ['outer', 'mid'];
 
 const GAP_CM = 7;
 const WAIST_OVERLAP_CM = 5;
+const WAIST_GAP_CM = 2;
 const LAYER_OVERLAP_RATIO = 0.36;
 const MIN_COLUMN_HEIGHT_CM = 110;
 /** Keeps a lone piece from filling the whole collage. */
@@ -78,12 +82,21 @@ const MIN_SCENE_HEIGHT_CM = 100;
 const CONTENT_PERCENT = 88;
 
 function createBox(item: CollageItem, items: readonly CollageItem[]): Box {
-    const { type, aspectRatio } = item;
+    const { type, aspectRatio, isCutout } = item;
     const [maxWidth, maxHeight] =
         MAX_SIZES_BY_TYPE[type] ?? MAX_SIZES_BY_CATEGORY[getTypeDefaults(type).category];
     const height = Math.min(maxHeight, maxWidth / aspectRatio);
     const slot = getSlotInOutfit(item, items);
-    return { type, slot, left: 0, top: 0, width: height * aspectRatio, height, zIndex: 0 };
+    return {
+        type,
+        slot,
+        isCutout,
+        left: 0,
+        top: 0,
+        width: height * aspectRatio,
+        height,
+        zIndex: 0,
+    };
 }
 
 function sumHeights(boxes: readonly Box[]): number {
@@ -94,8 +107,8 @@ function getMaxWidth(boxes: readonly Box[]): number {
     return Math.max(0, ...boxes.map((box) => box.width));
 }
 
-function listColumnBoxes({ layer, smallBoxes }: Column): Box[] {
-    return layer ? [layer, ...smallBoxes] : smallBoxes;
+function listColumnBoxes({ layer, lowerBoxes }: Column): Box[] {
+    return layer ? [layer, ...lowerBoxes] : lowerBoxes;
 }
 
 function getUsedHeight(column: Column): number {
@@ -111,9 +124,9 @@ function distributeBoxes(boxes: readonly Box[], columns: Column[], columnHeight:
             .filter((other) => getUsedHeight(other) + GAP_CM + box.height <= columnHeight)
             .sort((first, second) => getUsedHeight(first) - getUsedHeight(second));
         if (column === undefined) {
-            columns.push({ smallBoxes: [box] });
+            columns.push({ lowerBoxes: [box] });
         } else {
-            column.smallBoxes.push(box);
+            column.lowerBoxes.push(box);
         }
     }
 }
@@ -125,9 +138,9 @@ function getVerticalRank({ type, slot }: Box): number {
     return HEAD_TYPES.includes(type) ? 0 : type === 'bag' ? 2 : 1;
 }
 
-/** Spreads the small boxes from head to toe. Shoes stand level with the hem. */
-function positionColumn({ layer, smallBoxes }: Column, columnHeight: number): void {
-    const boxes = [...smallBoxes].sort((a, b) => getVerticalRank(a) - getVerticalRank(b));
+/** Spreads the lower boxes from head to toe. Shoes stand level with the hem. */
+function positionColumn({ layer, lowerBoxes }: Column, columnHeight: number): void {
+    const boxes = [...lowerBoxes].sort((a, b) => getVerticalRank(a) - getVerticalRank(b));
     const gapCount = boxes.at(-1)?.slot === 'shoes' ? boxes.length : boxes.length + 1;
     let top = layer?.height ?? 0;
     const gap = Math.max(0, columnHeight - top - sumHeights(boxes)) / gapCount;
@@ -138,10 +151,11 @@ function positionColumn({ layer, smallBoxes }: Column, columnHeight: number): vo
 }
 
 /** Stacks the top over the waistband, as worn, and any shoes below. Returns the total height. */
-function stackBody(boxes: readonly Box[]): number {
+function stackBody(boxes: readonly Box[], canOverlap: boolean): number {
+    const waistGap = canOverlap ? -WAIST_OVERLAP_CM : WAIST_GAP_CM;
     let bottom = 0;
     boxes.forEach((box, index) => {
-        const gap = box.slot === 'shoes' ? GAP_CM : -WAIST_OVERLAP_CM;
+        const gap = box.slot === 'shoes' ? GAP_CM : waistGap;
         box.top = index === 0 ? 0 : bottom + gap;
         box.zIndex = boxes.length - index;
         bottom = box.top + box.height;
@@ -159,13 +173,20 @@ function arrangeBoxes(items: readonly CollageItem[], shoePosition: 'beside' | 'b
     const shoes = listInSlot('shoes');
     const body = [...BODY_SLOTS.flatMap(listInSlot), ...(shoePosition === 'below' ? shoes : [])];
     const [outerLayer, ...innerLayers] = LAYER_SLOTS.flatMap(listInSlot);
+    const canOverlap = [...BODY_SLOTS, ...LAYER_SLOTS]
+        .flatMap(listInSlot)
+        .every((box) => box.isCutout);
+    const fannedLayers = canOverlap ? innerLayers : [];
 
     const firstColumn: Column = {
         layer: outerLayer,
-        smallBoxes: shoePosition === 'beside' ? shoes : [],
+        lowerBoxes: [
+            ...(canOverlap ? [] : innerLayers),
+            ...(shoePosition === 'beside' ? shoes : []),
+        ],
     };
     const columnHeight = Math.max(
-        stackBody(body),
+        stackBody(body, canOverlap),
         getUsedHeight(firstColumn),
         MIN_COLUMN_HEIGHT_CM,
     );
@@ -174,7 +195,7 @@ function arrangeBoxes(items: readonly CollageItem[], shoePosition: 'beside' | 'b
     columns.forEach((column) => positionColumn(column, columnHeight));
 
     const groups = columns.map(listColumnBoxes);
-    groups.splice(1, 0, ...innerLayers.map((layer) => [layer]), body);
+    groups.splice(1, 0, ...fannedLayers.map((layer) => [layer]), body);
     let left = 0;
     groups.forEach((group, index) => {
         const width = getMaxWidth(group);
@@ -183,7 +204,7 @@ function arrangeBoxes(items: readonly CollageItem[], shoePosition: 'beside' | 'b
             box.zIndex += index;
         }
         // Two layers and the body are too wide side by side, so they are fanned out.
-        const isOverlapped = innerLayers.length > 0 && index <= innerLayers.length;
+        const isOverlapped = fannedLayers.length > 0 && index <= fannedLayers.length;
         left += isOverlapped ? width * (1 - LAYER_OVERLAP_RATIO) : width + GAP_CM;
     });
     return boxes;

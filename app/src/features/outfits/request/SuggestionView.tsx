@@ -166,10 +166,10 @@ export function SuggestionView({
                 lockedIds={activeLockedIds}
                 onPressGarment={outfitWear.isWornToday ? undefined : openSwapSheet}
             />
-            {isLargeText && actions}
             {suggestion.origin === 'offline' && (
                 <Notice icon="cloud-off-outline" message={t('result.offline')} />
             )}
+            {isLargeText && actions}
             {lockedGarments.length > 0 && (
                 <ChipGroup>
                     {lockedGarments.map(({ id, name }) => (

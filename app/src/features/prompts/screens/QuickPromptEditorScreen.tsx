@@ -39,6 +39,7 @@ export function QuickPromptEditorScreen({
     const { clock } = useServices();
     const showUndoToast = useUndoToast();
     const prompt = useDocument('quickPrompts', route.params.promptId);
+    const initialText = prompt?.text ?? route.params.text ?? '';
     const garmentsById = useAppSelector(selectGarmentsById);
     const {
         control,
@@ -47,7 +48,7 @@ export function QuickPromptEditorScreen({
     } = useForm({
         resolver: zodResolver(formSchema),
         defaultValues: {
-            text: prompt?.text ?? route.params.text ?? '',
+            text: initialText,
             pinnedItemIds: listLiveGarments(prompt?.pinnedItemIds ?? [], garmentsById).map(
                 ({ id }) => id,
             ),
@@ -115,6 +116,7 @@ export function QuickPromptEditorScreen({
                 name="text"
                 label={t('textLabel')}
                 hint={t('textHint')}
+                autoFocus={!isDirty && initialText === ''}
                 returnKeyType="done"
                 invalidMessage={t('textInvalid', { max: MAX_PROMPT_LENGTH })}
             />

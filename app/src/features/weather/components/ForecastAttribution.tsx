@@ -8,6 +8,7 @@ import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { Touchable } from '../../../components/core/Touchable';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTimeZone, useToday } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/formatters';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
@@ -26,6 +27,7 @@ export function ForecastAttribution({ forecast, isStale }: ForecastAttributionPr
     const { t } = useTranslation('weather');
     const { formatTime } = useFormatters();
     const timeZone = useTimeZone();
+    const isLargeText = useIsLargeText();
     const openLink = useAsyncAction(() => Linking.openURL(ATTRIBUTION_URL));
     const isFromToday = getLocalDate(forecast.fetchedAt, timeZone) === useToday();
     return (
@@ -33,7 +35,7 @@ export function ForecastAttribution({ forecast, isStale }: ForecastAttributionPr
             {isStale && (
                 <View style={styles.age}>
                     <Icon name="clock-outline" size={14} colour="warning" />
-                    <Text variant="caption" colour="warning" style={styles.ageText}>
+                    <Text variant="caption" colour="warning" style={styles.text}>
                         {t(isFromToday ? 'lastUpdated' : 'lastUpdatedYesterday', {
                             time: formatTime(forecast.fetchedAt, timeZone),
                         })}
@@ -46,8 +48,8 @@ export function ForecastAttribution({ forecast, isStale }: ForecastAttributionPr
                 onPress={() => openLink.run()}
                 style={styles.link}
             >
-                <Text variant="caption" colour="textSecondary">
-                    Open-Meteo.com
+                <Text variant="caption" colour="textSecondary" style={styles.text}>
+                    {isLargeText ? 'Open-Meteo.com' : t('attribution')}
                 </Text>
                 <Icon name="open-in-new" size={12} colour="textSecondary" />
             </Touchable>
@@ -70,9 +72,10 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: SPACING.xs,
     },
-    ageText: { flexShrink: 1 },
+    text: { flexShrink: 1 },
     // The touch target overlaps the space above and below, so that the row stays one line high.
     link: {
+        flexShrink: 1,
         minHeight: TOUCH_TARGET_SIZE,
         marginVertical: -LINK_PADDING,
         paddingVertical: LINK_PADDING,
