@@ -47,6 +47,9 @@ describe('pieces of the user’s own', () => {
         ['en', 'something with my Levis', blackJeans],
         ['en', 'what goes with the stan smiths', sneakers],
         ['en', 'my sweater', sweater],
+        ['en', 'something in linen', linenShirt],
+        ['en', 'white shoes', sneakers],
+        ['fr', 'des chaussures blanches', sneakers],
     ])('finds the piece in %s: %s', (language, text, garment) => {
         expect(parseRequest(text, language, garments)).toEqual({
             ...EMPTY_REQUEST,
@@ -66,6 +69,31 @@ describe('pieces of the user’s own', () => {
             ...EMPTY_REQUEST,
             excludeGarmentIds: [blackJeans.id],
         });
+    });
+
+    it('excludes a colour only in the category that is named', () => {
+        expect(parseRequest('no white shoes', 'en', garments)).toEqual({
+            ...EMPTY_REQUEST,
+            excludeGarmentIds: [sneakers.id],
+        });
+    });
+
+    it('takes "the white shirt" for the mainly white one, not one with white stripes', () => {
+        const whiteShirt = buildGarment({ type: 'shirt', colours: ['white'] });
+        const stripedShirt = buildGarment({ type: 'shirt', colours: ['navy', 'white'] });
+
+        const request = parseRequest('not the white shirt', 'en', [stripedShirt, whiteShirt]);
+
+        expect(request.excludeGarmentIds).toEqual([whiteShirt.id]);
+    });
+
+    it('meets a pattern with a piece that can be seen', () => {
+        const pyjamas = buildGarment({ type: 'pyjamas', pattern: 'striped' });
+        const top = buildGarment({ type: 'longSleeve', pattern: 'striped' });
+
+        const request = parseRequest('something with stripes', 'en', [pyjamas, top]);
+
+        expect(request.includeGarmentIds).toEqual([top.id]);
     });
 
     it('excludes every piece of a material', () => {

@@ -40,6 +40,6 @@ export function parseOutfitRequest(text: string, context: RequestContext): Outfi
         dayPart: findDayPart(terms, occasion),
         formality: findFormality(terms),
         warmth: findWarmth(terms),
-        ...resolvePieces(mentions, garments, language),
+        ...resolvePieces(mentions, garments, language, occasion?.value ?? null),
     };
 }

@@ -224,6 +224,55 @@ const EXAMPLES_BY_BEHAVIOUR: Record<string, Example[]> = {
         ],
         ['it', 'matrimono sabbato', { occasion: 'wedding', dayOffset: 5 }],
     ],
+    'reads calendar dates': [
+        ['en', 'wedding on saturday 23 january', { occasion: 'wedding', dayOffset: 12 }],
+        ['en', 'dinner on the 21st', { occasion: 'dinner', dayOffset: 10 }],
+        ['en', 'party march 3rd', { occasion: 'party', dayOffset: 51 }],
+        [
+            'en',
+            'interview on the 5th, no heels',
+            { occasion: 'interview', dayOffset: 25, excludeTypes: ['heels'] },
+        ],
+        ['en', 'interview 1/20', { occasion: 'interview', dayOffset: 9 }],
+        ['fr', 'dîner le 15 à 20h', { occasion: 'dinner', dayOffset: 4, dayPart: 'evening' }],
+        ['fr', 'mariage le 1er février', { occasion: 'wedding', dayOffset: 21 }],
+        ['es', 'entrevista el 17 de enero', { occasion: 'interview', dayOffset: 6 }],
+        ['de', 'Geburtstag am 23.1.', { occasion: 'party', dayOffset: 12 }],
+        ['it', "matrimonio l'8 marzo", { occasion: 'wedding', dayOffset: 56 }],
+    ],
+    'does not take other numbers for dates': [
+        ['en', 'meeting on the 16th floor', { occasion: 'work' }],
+        ['en', 'dinner for the 3 of us', { occasion: 'dinner' }],
+        ['en', 'working 24/7', { occasion: 'work' }],
+        ['en', "Sam's 30th", { occasion: 'party' }],
+        ['en', 'dinner at 7.15.', { occasion: 'dinner', dayPart: 'evening' }],
+        ['fr', 'mariage le 30 février', { occasion: 'wedding' }],
+    ],
+    'keeps a weekday that is part of an occasion': [
+        ['en', 'sunday roast', { occasion: 'dinner', dayOffset: 6 }],
+        ['es', 'domingo en casa', { occasion: 'lounge', dayOffset: 6 }],
+    ],
+    'reads a suit as a blazer with trousers': [
+        ['en', 'suit and tie', { includeTypes: ['trousers', 'tie', 'blazer'] }],
+        [
+            'de',
+            'Anzug ohne Krawatte',
+            { includeTypes: ['trousers', 'blazer'], excludeTypes: ['tie'] },
+        ],
+        ['it', 'giacca e cravatta', { includeTypes: ['trousers', 'tie', 'blazer'] }],
+        ['en', 'no suit', { excludeTypes: ['blazer'] }],
+        ['en', 'something to suit the weather', {}],
+    ],
+    'reads flat or comfortable shoes as no heels': [
+        ['en', 'on my feet all day', { excludeTypes: ['heels'] }],
+        ['en', 'no skirt and flat shoes', { excludeTypes: ['skirt', 'heels'] }],
+        ['en', 'no flat shoes', { excludeTypes: ['flats'] }],
+        ['fr', 'des chaussures plates', { excludeTypes: ['heels'] }],
+    ],
+    'does not dress a spectator for sport': [
+        ['en', 'watching my son play football', { occasion: 'everyday' }],
+        ['de', 'Fußball gucken', { occasion: 'everyday' }],
+    ],
     'splits German compounds': [
         [
             'de',

@@ -1,4 +1,4 @@
-import type { Material, Pattern } from '../../garments/attributes';
+import type { Category, Material, Pattern } from '../../garments/attributes';
 import type { Colour } from '../../garments/colours';
 import type { Garment } from '../../garments/garment';
 import type { GarmentType } from '../../garments/garmentTypes';
@@ -10,13 +10,16 @@ import {
     type Term,
 } from '../matching/term';
 import { isCorrected } from './candidates';
-import { isInNegationScope, isRejected } from './negation';
+import { isDirectlyNegated, isInNegationScope, isRejected } from './negation';
 
 /** A noun phrase about clothes: "my green linen shirt", "heels", "black". */
 export interface Mention {
     startIndex: number;
     endIndex: number;
     type?: GarmentType;
+    companionTypes?: readonly GarmentType[];
+    /** Set where there is no type. */
+    category?: Category;
     colours: Colour[];
     material?: Material;
     pattern?: Pattern;
@@ -84,6 +87,7 @@ function groupTerms(terms: readonly Term[], isAdjectiveFirst: boolean): Mention[
         }
         mention.endIndex = index;
         mention.type ??= term.type;
+        mention.companionTypes ??= term.companionTypes;
         mention.material ??= term.material;
         mention.pattern ??= term.pattern;
         mention.namedGarments ??= term.namedGarments;
@@ -173,8 +177,33 @@ function applyCorrections(terms: readonly Term[], mentions: readonly Mention[]):
     });
 }
 
+/** "Flat shoes" rules out heels, whatever list it is in, and "no flat shoes" rules out flats. */
+function applyExclusion(terms: readonly Term[], mention: Mention): Mention {
+    const { startIndex, endIndex } = mention;
+    if (!terms.slice(startIndex, endIndex + 1).some((term) => term.isExclusion)) {
+        return mention;
+    }
+    const type = isDirectlyNegated(terms, startIndex) ? 'flats' : mention.type;
+    return { ...createMention(terms, startIndex), type, isNegated: true };
+}
+
+/** Returns the category of the noun that the mention's adjectives describe: "chaussures en cuir". */
+function findCategory(
+    terms: readonly Term[],
+    { type, startIndex, endIndex }: Mention,
+    isAdjectiveFirst: boolean,
+): Category | undefined {
+    const neighbours = isAdjectiveFirst
+        ? terms.slice(endIndex + 1, endIndex + 2)
+        : terms.slice(Math.max(0, startIndex - 2), startIndex);
+    return type === undefined ? neighbours.find((term) => term.category)?.category : undefined;
+}
+
 export function findMentions(terms: readonly Term[], isAdjectiveFirst: boolean): Mention[] {
     const mentions = groupTerms(terms, isAdjectiveFirst);
     applyNegations(terms, mentions);
-    return applyCorrections(terms, mentions);
+    return applyCorrections(terms, mentions).map((mention) => ({
+        ...applyExclusion(terms, mention),
+        category: findCategory(terms, mention, isAdjectiveFirst),
+    }));
 }

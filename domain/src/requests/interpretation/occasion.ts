@@ -20,6 +20,18 @@ const OCCASION_PRIORITY: readonly Occasion[] = [
     'everyday',
 ];
 
+const MAX_SPECTATING_DISTANCE = 5;
+
+/** "Watching my son play football" calls for no sportswear. */
+function getOwnOccasion(terms: readonly Term[], index: number, occasion: Occasion): Occasion {
+    const isWatched =
+        occasion === 'sport' &&
+        terms
+            .slice(Math.max(0, index - MAX_SPECTATING_DISTANCE), index + 2)
+            .some((term) => hasMarker(term, 'spectating'));
+    return isWatched ? 'everyday' : occasion;
+}
+
 function listOccasions(
     terms: readonly Term[],
     field: 'occasion' | 'occasionHint',
@@ -27,7 +39,7 @@ function listOccasions(
     return listCandidates(terms, (term, index) =>
         term[field] === undefined || isDirectlyNegated(terms, index) || isCancelled(terms, index)
             ? undefined
-            : term[field],
+            : getOwnOccasion(terms, index, term[field]),
     ).sort(
         (first, second) =>
             OCCASION_PRIORITY.indexOf(first.value) - OCCASION_PRIORITY.indexOf(second.value),

@@ -1,4 +1,5 @@
 import type { Language } from '../../core/language';
+import type { Occasion } from '../../garments/attributes';
 import { getColourFamily } from '../../garments/colours';
 import { isAvailable, type Garment } from '../../garments/garment';
 import { getLexicon } from '../matching/lexicon';
@@ -89,17 +90,33 @@ function hasAttributes(garment: Garment, mention: Mention, language: Language): 
     );
 }
 
+function hasMainColour({ colours: [mainColour] }: Garment, { colours }: Mention): boolean {
+    return colours.some(
+        (colour) =>
+            mainColour !== undefined && getColourFamily(colour) === getColourFamily(mainColour),
+    );
+}
+
 /** Lists the garments that fit everything that `mention` says. */
 export function listMatchingGarments(
     mention: Mention,
     garments: readonly Garment[],
     language: Language,
 ): Garment[] {
-    return (mention.namedGarments ?? garments).filter(
+    const matches = (mention.namedGarments ?? garments).filter(
         (garment) =>
             (mention.type === undefined || garment.type === mention.type) &&
+            (mention.category === undefined || garment.category === mention.category) &&
             hasAttributes(garment, mention, language),
     );
+    // "The white blouse" is the navy one with white dots only if no blouse is mainly white.
+    const mainColourMatches = matches.filter((garment) => hasMainColour(garment, mention));
+    return mention.hasDeterminer && mainColourMatches.length > 0 ? mainColourMatches : matches;
+}
+
+/** A request has no field for a category, a material or a pattern, so a piece is chosen for them. */
+function needsChosenPiece({ category, material, pattern }: Mention): boolean {
+    return (category ?? material) !== undefined || (pattern !== undefined && pattern !== 'solid');
 }
 
 /** Returns the one piece that `mention` asks for, or null if it asks for any piece of a kind. */
@@ -107,17 +124,28 @@ export function findRequestedGarment(
     mention: Mention,
     garments: readonly Garment[],
     language: Language,
+    occasion: Occasion | null,
 ): Garment | null {
-    const isSpecific = mention.type !== undefined && (mention.isPossessed || isQualified(mention));
-    if (!isSpecific && mention.namedGarments === undefined) {
+    const { type, namedGarments, isPossessed } = mention;
+    const isSpecific = type !== undefined && (isPossessed || isQualified(mention));
+    if (!isSpecific && namedGarments === undefined && !needsChosenPiece(mention)) {
         return null;
     }
-    const matches = listMatchingGarments(mention, garments, language);
-    if (matches.length > 1 && !(mention.isPossessed && isQualified(mention))) {
+    // "Something striped" does not mean the pyjamas.
+    const matches = listMatchingGarments(mention, garments, language).filter(
+        (garment) => (type ?? namedGarments) !== undefined || garment.category !== 'basic',
+    );
+    if (
+        matches.length > 1 &&
+        !needsChosenPiece(mention) &&
+        !(isPossessed && isQualified(mention))
+    ) {
         return null;
     }
     const getRank = (garment: Garment): number =>
-        (mention.colours.some((colour) => colour === garment.colours[0]) ? 2 : 0) +
-        (isAvailable(garment) ? 1 : 0);
+        (mention.colours.some((colour) => colour === garment.colours[0]) ? 8 : 0) +
+        (isAvailable(garment) ? 4 : 0) +
+        (garment.category === 'accessory' || garment.category === 'shoes' ? 0 : 2) +
+        (garment.occasions.includes(occasion ?? 'everyday') ? 1 : 0);
     return matches.sort((first, second) => getRank(second) - getRank(first))[0] ?? null;
 }

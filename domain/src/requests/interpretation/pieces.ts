@@ -1,5 +1,6 @@
 import type { Language } from '../../core/language';
 import { MAX_OUTFIT_ITEM_COUNT } from '../../core/limits';
+import type { Occasion } from '../../garments/attributes';
 import { getColourFamily, type ColourFamily } from '../../garments/colours';
 import type { Garment } from '../../garments/garment';
 import type { GarmentType } from '../../garments/garmentTypes';
@@ -21,13 +22,15 @@ export function resolvePieces(
     mentions: readonly Mention[],
     garments: readonly Garment[],
     language: Language,
+    occasion: Occasion | null,
 ): PieceFields {
     const types = new Map<GarmentType, boolean>();
     const colours = new Map<ColourFamily, boolean>();
     const garmentIds = new Map<string, boolean>();
 
     function includeMention(mention: Mention): void {
-        const garment = findRequestedGarment(mention, garments, language);
+        mention.companionTypes?.forEach((type) => types.set(type, true));
+        const garment = findRequestedGarment(mention, garments, language, occasion);
         if (garment !== null) {
             garmentIds.set(garment.id, true);
             return;
@@ -39,8 +42,9 @@ export function resolvePieces(
     }
 
     function excludeMention(mention: Mention): void {
-        const { type, material, pattern, namedGarments } = mention;
-        if ((type ?? material ?? pattern ?? namedGarments) === undefined) {
+        const { type, category, material, pattern, namedGarments } = mention;
+        const ownedCategory = garments.find((garment) => garment.category === category)?.category;
+        if ((type ?? ownedCategory ?? material ?? pattern ?? namedGarments) === undefined) {
             mention.colours.forEach((colour) => colours.set(getColourFamily(colour), false));
         } else if (type !== undefined && !isQualified(mention)) {
             types.set(type, false);

@@ -5,6 +5,7 @@ import type { IsoDate } from '../../core/primitives';
 import type { Occasion } from '../../garments/attributes';
 import { findAdjacentIndex, hasMarker, isTimeTerm, type Term } from '../matching/term';
 import { isEveningOccasion, MAX_DAY_OFFSET, type DayPart } from '../outfitRequest';
+import { getCalendarOffset } from './calendarDate';
 import { listCandidates, type Candidate } from './candidates';
 
 const SUNDAY = 0;
@@ -47,7 +48,12 @@ export function findDayOffset(
     today: IsoDate,
     occasion: Candidate<Occasion> | null,
 ): number | null {
-    const candidates = listCandidates(terms, (_, index) => getDayOffset(terms, index, today));
+    // A date is more exact than the weekday beside it: "Saturday 23 January".
+    const dates = listCandidates(terms, (_, index) => getCalendarOffset(terms, index, today));
+    const candidates =
+        dates.length > 0
+            ? dates
+            : listCandidates(terms, (_, index) => getDayOffset(terms, index, today));
     if (candidates.length === 0 && terms.some((term) => hasMarker(term, 'weekend'))) {
         const weekday = getDay(parseISO(today));
         return weekday === SUNDAY ? 0 : SATURDAY - weekday;

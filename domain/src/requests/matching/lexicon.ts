@@ -48,9 +48,11 @@ function listNameEntries(language: Language): PhraseEntry[] {
 
 function listRequestEntries(language: Language): PhraseEntry[] {
     const vocabulary = REQUEST_VOCABULARIES[language];
+    const { suit, suitAndTie, flatShoes } = vocabulary.idioms;
     return [
         ...listEntries('occasion', vocabulary.occasions),
         ...listEntries('occasionHint', vocabulary.occasionHints),
+        ...listEntries('category', vocabulary.categories),
         ...listEntries('dayPart', vocabulary.dayParts),
         ...listEntries('formality', vocabulary.formality),
         ...listEntries('warmth', vocabulary.warmth),
@@ -60,10 +62,14 @@ function listRequestEntries(language: Language): PhraseEntry[] {
             { dayOffset: Number(offset) },
         ]),
         ...vocabulary.weekdays.map((phrases, weekday): PhraseEntry => [phrases, { weekday }]),
+        ...vocabulary.months.map((phrases, month): PhraseEntry => [phrases, { month }]),
         ...vocabulary.numbers.map((phrases, index): PhraseEntry => [
             phrases,
             { number: index + 1 },
         ]),
+        [suit, { type: 'blazer', companionTypes: ['trousers'] }],
+        [suitAndTie, { type: 'blazer', companionTypes: ['trousers', 'tie'] }],
+        [flatShoes, { type: 'heels', isExclusion: true }],
         ...Object.entries(vocabulary.markers).map(([marker, phrases]): PhraseEntry => [
             phrases,
             { markers: [marker as Marker] },

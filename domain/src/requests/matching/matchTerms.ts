@@ -2,9 +2,10 @@ import type { Language } from '../../core/language';
 import { GARMENT_VOCABULARIES } from '../vocabulary/vocabularies';
 import type { Marker } from '../vocabulary/vocabulary';
 import { getLexicon, type TextKind } from './lexicon';
-import { matchPhrase } from './phraseIndex';
+import { getWordMeaning, matchPhrase, type PhraseIndex } from './phraseIndex';
 import { findSingular, splitCompound } from './spelling';
-import type { Term } from './term';
+import { isOccasionTerm, type Term } from './term';
+import { NUMERIC_DATE_PATTERN } from './words';
 
 export interface MatchOptions {
     language: Language;
@@ -28,6 +29,9 @@ function createUnlistedTerm(text: string): Term {
     }
     if (/^\d+$/.test(text)) {
         return { text, isKnown: true, number: Number(text) };
+    }
+    if (NUMERIC_DATE_PATTERN.test(text)) {
+        return { text, isKnown: true };
     }
     if (/^\d/.test(text)) {
         return { text, isKnown: true, number: parseInt(text, 10), markers: ['clockSuffix'] };
@@ -53,6 +57,15 @@ function resolveWord(word: string, { language, kind, isCorrectable }: MatchOptio
     return (hasCompounds ? splitCompound(index, word) : null) ?? [word];
 }
 
+/** An occasion keeps the weekday that is part of its phrase: "Sunday roast". */
+function addWeekday(term: Term, index: PhraseIndex): Term {
+    const weekday = term.text
+        .split(' ')
+        .map((word) => getWordMeaning(index, word)?.weekday)
+        .find((value) => value !== undefined);
+    return weekday !== undefined && isOccasionTerm(term) ? { ...term, weekday } : term;
+}
+
 /** Groups `typedWords` into terms. English phrases are understood in every language. */
 export function matchTerms(typedWords: readonly string[], options: MatchOptions): Term[] {
     const { index, ordinaryWords } = getLexicon(options.language, options.kind);
@@ -64,7 +77,7 @@ export function matchTerms(typedWords: readonly string[], options: MatchOptions)
         const word = words[wordIndex] ?? '';
         const isNative = index === englishIndex || ordinaryWords.has(word);
         const match = matchPhrase(isNative ? [index] : [index, englishIndex], words, wordIndex);
-        terms.push(match?.term ?? createUnlistedTerm(word));
+        terms.push(match ? addWeekday(match.term, index) : createUnlistedTerm(word));
         wordIndex += match?.wordCount ?? 1;
     }
     return terms;

@@ -62,7 +62,7 @@ function findEdit(typed: string, expected: string): Edit | null {
 
 function hasContent(index: PhraseIndex, word: string): boolean {
     const meaning = getWordMeaning(index, word) ?? {};
-    return Object.keys(meaning).some((field) => field !== 'markers' && field !== 'number');
+    return Object.keys(meaning).some((field) => !['markers', 'number', 'category'].includes(field));
 }
 
 /** Returns a function from a misspelt word to the word of `index` that was meant, or null. */

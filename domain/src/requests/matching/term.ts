@@ -1,4 +1,4 @@
-import type { Fit, Material, Occasion, Pattern } from '../../garments/attributes';
+import type { Category, Fit, Material, Occasion, Pattern } from '../../garments/attributes';
 import type { Colour } from '../../garments/colours';
 import type { Garment } from '../../garments/garment';
 import type { GarmentType } from '../../garments/garmentTypes';
@@ -8,6 +8,11 @@ import type { Formality, Marker, Warmth } from '../vocabulary/vocabulary';
 export interface Meaning {
     type?: GarmentType;
     genericType?: GarmentType;
+    /** Requested along with `type`: a suit is a blazer with trousers. */
+    companionTypes?: readonly GarmentType[];
+    /** The phrase rules `type` out: "flat shoes" means no heels. */
+    isExclusion?: boolean;
+    category?: Category;
     colour?: Colour;
     material?: Material;
     pattern?: Pattern;
@@ -16,6 +21,8 @@ export interface Meaning {
     occasionHint?: Occasion;
     dayOffset?: number;
     weekday?: number;
+    /** From 0 for January. */
+    month?: number;
     dayPart?: DayPart;
     number?: number;
     formality?: Formality;

@@ -1,8 +1,25 @@
 import { foldText } from '../../core/text';
 
-const WORD_PATTERN = /[a-z]+|\d{1,2}[:.]\d\d(?!\d)|\d+|[.,;:!?()°&+/−]/g;
+/** "23/1" or "23.1.", with the two numbers as groups. */
+export const NUMERIC_DATE_PATTERN = /^(\d{1,2})(?:\/|\.(?=\d+\.))(\d{1,2})/;
 
-/** Splits `text` into folded words, numbers, clock times and punctuation marks. */
+const WORD_PATTERN = new RegExp(
+    [
+        /[a-z]+/,
+        // Dates, except "24/7".
+        /\b(?!24\/7\b)\d{1,2}\/\d{1,2}(?:\/\d{2,4})?(?!\d)/,
+        /\d{1,2}\.(?:0?[1-9]|1[0-2])\.(?:\d{4})?(?!\d)/,
+        // Clock times.
+        /\d{1,2}[:.]\d\d(?!\d)/,
+        /\d+/,
+        /[.,;:!?()°&+/−]/,
+    ]
+        .map(({ source }) => source)
+        .join('|'),
+    'g',
+);
+
+/** Splits `text` into folded words, numbers, dates, clock times and punctuation marks. */
 export function splitWords(text: string): string[] {
     const markedText = text
         .replace(/[\n—–]|\s-\s/g, ';')

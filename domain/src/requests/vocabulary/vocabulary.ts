@@ -1,4 +1,4 @@
-import type { Fit, Occasion, Pattern } from '../../garments/attributes';
+import type { Category, Fit, Occasion, Pattern } from '../../garments/attributes';
 import type { Colour } from '../../garments/colours';
 import type { GarmentType } from '../../garments/garmentTypes';
 import type { DayPart, OutfitRequest } from '../outfitRequest';
@@ -46,6 +46,8 @@ export type Marker =
     | 'purpose'
     /** The next occasion is not the one to dress for: "after". */
     | 'secondary'
+    /** A sport beside it is watched, not played: "watching". */
+    | 'spectating'
     /** A following "warm" or "cool" describes the weather, not the clothes: "it's". */
     | 'weatherSubject'
     /** The same for a preceding one: "outside". */
@@ -59,6 +61,10 @@ export type Marker =
     /** "in", as in "in three days" */
     | 'delay'
     | 'days'
+    /** Makes a bare number a day of the month: "le 15". */
+    | 'datePrefix'
+    /** Follows a day of the month: "th", "er". */
+    | 'ordinal'
     | 'next'
     | 'weekend';
 
@@ -94,6 +100,8 @@ export interface RequestVocabulary {
     dayOffsets: Record<number, Phrases>;
     /** Sunday first. */
     weekdays: readonly Phrases[];
+    /** January first. */
+    months: readonly Phrases[];
     dayParts: Record<DayPart, Phrases>;
     /** From one to twelve. */
     numbers: readonly Phrases[];
@@ -102,5 +110,9 @@ export interface RequestVocabulary {
     warmth: Record<Warmth, Phrases>;
     /** Conditions, by the clothes that they call for: "freezing" is `warmer`. */
     conditions: Record<Warmth, Phrases>;
+    /** Nouns that name no type, but tie a colour or a fabric to a category: "black shoes". */
+    categories: Partial<Record<Category, Phrases>>;
+    /** Phrases that ask for several types, or that rule one out without a negation. */
+    idioms: Record<'suit' | 'suitAndTie' | 'flatShoes', Phrases>;
     markers: Record<Marker, Phrases>;
 }
