@@ -1,4 +1,4 @@
-import type { Locator, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 
 import { createRandomWardrobe } from '../dev/demo/randomWardrobe';
@@ -13,16 +13,12 @@ import {
 import { renderGarmentPhoto } from '../dev/testing/factories/photoFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
-import { choosePhotos, renderThreeAngles, waitForAnalysis } from './support/photos';
+import { choosePhotos, getButton, renderThreeAngles, waitForAnalysis } from './support/photos';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
 
 /** The first call loads the models. */
 jest.setTimeout(180_000);
-
-function getButton(page: Page, name: string | RegExp): Locator {
-    return page.getByRole('button', { name, exact: true }).last();
-}
 
 async function openWardrobe(user: TestUser): Promise<Page> {
     const page = await openSignedInPage(user);

@@ -4,15 +4,12 @@ import type { Locator, Page } from 'playwright-core';
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
 import { renderGarmentPhoto } from '../../../dev/testing/factories/photoFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
-import { choosePhotos, renderThreeAngles, waitForAnalysis } from '../../../e2e/support/photos';
+import { choosePhotos, getButton, waitForAnalysis } from '../../../e2e/support/photos';
 import type { Scene } from '../scene';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
-const IMPORT_TIMEOUT_MS = 90_000;
-
-function getButton(page: Page, name: string | RegExp): Locator {
-    return page.getByRole('button', { name, exact: true }).last();
-}
+const IMPORT_TIMEOUT_MS = 120_000;
+const ANALYSIS_URL = '**/analyseGarment';
 
 function getRow(page: Page, title: string): Locator {
     return getButton(page, new RegExp(`^${title}`));
@@ -20,7 +17,7 @@ function getRow(page: Page, title: string): Locator {
 
 async function scrollDown(page: Page): Promise<void> {
     await page.mouse.move(160, 400);
-    await page.mouse.wheel(0, 3000);
+    await page.mouse.wheel(0, 6000);
 }
 
 /** Gives the page a camera that shows `photo`. */
@@ -52,26 +49,33 @@ export const scenes: Scene[] = [
             await getButton(page, t('wardrobe:filter.title')).click();
             await page.getByRole('checkbox', { name: t('laundryStates.dirty') }).click();
             await capture(page, 'filters');
+            await scrollDown(page);
+            await capture(page, 'filters-end');
             await getButton(page, t('close')).click();
             await getButton(page, t('wardrobe:selection.start')).click();
             await getButton(page, t('selectAll')).click();
             await capture(page, 'selection');
+            await getButton(page, t('wardrobe:markAs')).click();
+            await capture(page, 'mark-as');
+            await getButton(page, t('close')).click();
             await getButton(page, t('cancel')).click();
 
             await search.fill('kimono');
             await capture(page, 'no-matches');
             await getButton(page, t('wardrobe:noMatches.action')).click();
 
+            await search.fill('navy socks');
+            await getRow(page, 'Navy socks').click();
+            await capture(page, 'batch');
+            await getButton(page, t('back')).click();
+
             await search.fill('navy wool blazer');
             await getRow(page, 'Navy wool blazer').click();
             await capture(page, 'garment');
             await scrollDown(page);
             await capture(page, 'garment-facts');
-            await getButton(page, t('back')).click();
-
-            await search.fill('navy socks');
-            await getRow(page, 'Navy socks').click();
-            await capture(page, 'batch');
+            await page.getByRole('tab', { name: t('wardrobe:badges.dirty') }).click();
+            await capture(page, 'garment-dirty');
         },
     },
     {
@@ -88,6 +92,8 @@ export const scenes: Scene[] = [
 
             await getRow(page, t('wardrobe:add.BasicsBatch.title')).click();
             await capture(page, 'basics');
+            await scrollDown(page);
+            await capture(page, 'basics-end');
             await getButton(page, t('back')).click();
 
             await addButton.click();
@@ -102,7 +108,9 @@ export const scenes: Scene[] = [
             await page.getByRole('radio', { name: labels.categories.top }).click();
             await capture(page, 'types');
             await page.getByRole('radio', { name: labels.types.cardigan }).click();
-            for (const field of ['colours', 'care'] as const) {
+            await getButton(page, t('photos:takePhotos')).scrollIntoViewIfNeeded();
+            await capture(page, 'editor-illustration');
+            for (const field of ['colours', 'material', 'care', 'occasions'] as const) {
                 await getRow(page, `${t(`wardrobe:fields.${field}`)},`).click();
                 await capture(page, field);
                 await getButton(page, t('close')).click();
@@ -116,8 +124,15 @@ export const scenes: Scene[] = [
             await choosePhotos(page, getButton(page, t('photos:chooseFromLibrary')), [
                 await renderGarmentPhoto(),
             ]);
-            await getButton(page, t('photos:analysis.start')).waitFor();
+            await getButton(page, t('photos:analysis.start')).scrollIntoViewIfNeeded();
             await capture(page, 'consent-off');
+            await getButton(page, t('back')).click();
+            await capture(page, 'discard-edits');
+            await getButton(page, t('unsavedChanges.discard')).click();
+
+            await getButton(page, t('wardrobe:add.Import.title')).click();
+            await scrollDown(page);
+            await capture(page, 'import-consent-off');
         },
     },
     {
@@ -125,17 +140,20 @@ export const scenes: Scene[] = [
         async run({ t, openApp, capture }) {
             const photo = await renderGarmentPhoto();
             const page = await openApp(
-                { profile: CONSENTS, usage: { lifetimeGarmentPhotosAnalysed: 47 } },
+                { profile: CONSENTS, usage: { lifetimeGarmentPhotosAnalysed: 48 } },
                 { prepare: (newPage) => installCamera(newPage, photo) },
             );
             await page.getByLabel(t('tabs.Wardrobe'), { exact: true }).click();
             await getButton(page, t('wardrobe:add.title')).click();
-            await choosePhotos(
-                page,
-                getButton(page, t('photos:chooseFromLibrary')),
-                await renderThreeAngles(),
-            );
-            await getButton(page, t('photos:analysis.pending')).waitFor();
+            await page.route(ANALYSIS_URL, (route) => route.abort());
+            await choosePhotos(page, getButton(page, t('photos:chooseFromLibrary')), [
+                photo,
+                await renderGarmentPhoto({ background: '#9FA8A3' }),
+            ]);
+            await getButton(page, t('tryAgain')).scrollIntoViewIfNeeded();
+            await capture(page, 'analysis-failed');
+            await page.unroute(ANALYSIS_URL);
+            await getButton(page, t('tryAgain')).click();
             await capture(page, 'analysing');
             await waitForAnalysis(
                 page.getByText(t('photos:analysis.complete')),
@@ -157,6 +175,13 @@ export const scenes: Scene[] = [
             await getButton(page, t('done')).click();
             await getButton(page, t('photos:analysis.start')).scrollIntoViewIfNeeded();
             await capture(page, 'limit-reached');
+
+            await page.context().setOffline(true);
+            await page.getByText(t('photos:analysis.offline')).scrollIntoViewIfNeeded();
+            await capture(page, 'editor-offline');
+            await getButton(page, t('save')).click();
+            await getButton(page, new RegExp(t('photos:uploadPending'))).click();
+            await capture(page, 'upload-pending');
         },
     },
     {
@@ -167,7 +192,7 @@ export const scenes: Scene[] = [
                 usage: { lifetimeGarmentPhotosAnalysed: 47 },
             });
             const photos = await Promise.all([
-                renderGarmentPhoto(),
+                renderGarmentPhoto({ colour: '#FAFAF8', background: '#F6F6F4' }),
                 renderGarmentPhoto({ outline: 'trousers', colour: '#202C4D' }),
                 renderGarmentPhoto({ colour: '#FAFAF8', stripeColour: '#1F1F23' }),
                 renderGarmentPhoto({ colour: '#37864F' }),
@@ -182,12 +207,46 @@ export const scenes: Scene[] = [
             const startButton = getButton(page, t('photos:import.start', { count: 5 }));
             await startButton.waitFor();
             await capture(page, 'import-cost');
+            await page.context().setOffline(true);
+            await page.getByText(t('photos:import.offline')).scrollIntoViewIfNeeded();
+            await capture(page, 'import-offline');
             await startButton.click();
+            const waitingDraft = page
+                .getByRole('button', { name: t('wardrobe:drafts.pending') })
+                .first();
+            await waitingDraft.waitFor();
+            await capture(page, 'import-paused');
+            await waitingDraft.click();
+            await capture(page, 'draft-waiting');
+            await getButton(page, t('back')).click();
+
+            await page.context().setOffline(false);
             await capture(page, 'import-progress');
             await page.getByText(t('wardrobe:drafts.hint')).waitFor({ timeout: IMPORT_TIMEOUT_MS });
             await capture(page, 'drafts');
+            await getButton(page, t('wardrobe:drafts.discard')).click();
+            await capture(page, 'discard-drafts');
+            await getButton(page, t('cancel')).click();
             await getButton(page, t('wardrobe:drafts.reviewEach')).click();
             await capture(page, 'draft-review');
+            await getButton(page, t('wardrobe:drafts.keepAndNext')).click();
+            await page
+                .getByRole('heading', { name: t('wardrobe:drafts.remaining', { count: 3 }) })
+                .waitFor();
+            await getButton(page, t('back')).click();
+            await getButton(page, t('back')).click();
+            await capture(page, 'drafts-card');
+
+            await page.getByText(t('wardrobe:drafts.toReview', { count: 3 })).click();
+            await getButton(page, t('wardrobe:drafts.reviewEach')).click();
+            for (const count of [3, 2, 1]) {
+                await page
+                    .getByRole('heading', { name: t('wardrobe:drafts.remaining', { count }) })
+                    .waitFor();
+                await getButton(page, t('wardrobe:deletePiece')).click();
+            }
+            await page.getByText(t('wardrobe:drafts.doneTitle')).waitFor();
+            await capture(page, 'drafts-done');
         },
     },
 ];

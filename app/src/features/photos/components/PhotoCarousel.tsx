@@ -15,14 +15,22 @@ import { useColours } from '../../../styles/theme';
 import { useLocalImage } from '../useLocalImage';
 import { hasTransparency, PhotoImage, TILE_INSET_STYLE } from './PhotoImage';
 
+/** The share of a page that a photo with edges fills. */
+const FRAME_SIZE_RATIO = 0.92;
+
 interface PhotoViewProps {
     photo: GarmentPhoto | undefined;
     /** Drawn while this phone has no image of `photo`. */
     fallback: ReactNode;
 }
 
+interface PhotoPageProps extends PhotoViewProps {
+    width: number;
+    height: number;
+}
+
 /** A page of the carousel: the whole photo, or its tile's view of it once the user has adjusted it. */
-function PhotoPage({ photo, fallback }: PhotoViewProps): ReactElement {
+function PhotoPage({ photo, fallback, width, height }: PhotoPageProps): ReactElement {
     const image = useLocalImage(photo, true);
     if (photo === undefined || image === undefined) {
         return <View style={TILE_INSET_STYLE}>{fallback}</View>;
@@ -32,13 +40,10 @@ function PhotoPage({ photo, fallback }: PhotoViewProps): ReactElement {
     if (hasTransparency(image) && !isAdjusted) {
         return <PhotoImage image={image} transform={transform} isInset isLarge />;
     }
+    const aspectRatio = isAdjusted ? TILE_ASPECT_RATIO : image.aspectRatio;
+    const frameWidth = FRAME_SIZE_RATIO * Math.min(width, height * aspectRatio);
     return (
-        <View
-            style={[
-                styles.frame,
-                { aspectRatio: isAdjusted ? TILE_ASPECT_RATIO : image.aspectRatio },
-            ]}
-        >
+        <View style={[styles.frame, { width: frameWidth, aspectRatio }]}>
             <PhotoImage image={image} transform={transform} isLarge />
         </View>
     );
@@ -104,12 +109,22 @@ export function PhotoCarousel({
                 >
                     {photos.map((photo) => (
                         <View key={photo.id} style={[styles.page, { width, height }]}>
-                            <PhotoPage photo={photo} fallback={fallback} />
+                            <PhotoPage
+                                width={width}
+                                height={height}
+                                photo={photo}
+                                fallback={fallback}
+                            />
                         </View>
                     ))}
                 </ScrollView>
             ) : (
-                <PhotoPage photo={photos[index]} fallback={fallback} />
+                <PhotoPage
+                    width={width}
+                    height={height}
+                    photo={photos[index]}
+                    fallback={fallback}
+                />
             )}
             {children}
         </View>
@@ -176,8 +191,6 @@ const styles = StyleSheet.create({
     stage: { justifyContent: 'center', overflow: 'hidden', borderRadius: RADIUS.card },
     page: { justifyContent: 'center' },
     frame: {
-        height: '92%',
-        maxWidth: '92%',
         alignSelf: 'center',
         overflow: 'hidden',
         borderRadius: RADIUS.control,

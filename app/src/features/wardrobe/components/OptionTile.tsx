@@ -18,7 +18,7 @@ const LETTER_WIDTH = 7;
 export function useOptionWidth(labels: readonly string[]): number {
     const { fontScale } = useWindowDimensions();
     const wordLengths = labels.flatMap((label) => label.split(/[ -]/)).map((word) => word.length);
-    return Math.max(MIN_OPTION_WIDTH, Math.max(...wordLengths) * LETTER_WIDTH * fontScale);
+    return Math.max(MIN_OPTION_WIDTH, Math.max(...wordLengths) * LETTER_WIDTH) * fontScale;
 }
 
 /** The width of a cell of an `OptionGrid`, which has as many columns as `labels` allow. */

@@ -2,7 +2,7 @@ import { CATEGORIES, type Category } from '@lapel/domain/garments/attributes';
 import type { Colour } from '@lapel/domain/garments/colours';
 import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 // Unlike React Native's own, this one also scrolls inside a bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -10,6 +10,9 @@ import { GarmentIllustration } from '../../../components/illustrations/GarmentIl
 import { useLabels } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
 import { OptionGrid, OptionTile, useOptionCellWidth, useOptionWidth } from './OptionTile';
+
+/** With fewer in view, as at large text, the rings are not widened. */
+const MIN_VISIBLE_RING_COUNT = 3;
 
 const CATEGORY_TYPES: Record<Category, GarmentType> = {
     top: 'tShirt',
@@ -33,6 +36,12 @@ function TypeIllustration({
     );
 }
 
+/** Widens the rings until the window's edge halves one, which shows that their row scrolls. */
+function getRingWidth(windowWidth: number, minWidth: number): number {
+    const visibleCount = Math.round(windowWidth / minWidth) - 0.5;
+    return visibleCount < MIN_VISIBLE_RING_COUNT ? minWidth : windowWidth / visibleCount;
+}
+
 interface CategoryRingsProps {
     category: Category | null;
     onSelect(category: Category): void;
@@ -40,13 +49,14 @@ interface CategoryRingsProps {
 
 export function CategoryRings({ category, onSelect }: CategoryRingsProps): ReactElement {
     const labels = useLabels();
-    const optionWidth = useOptionWidth(Object.values(labels.categories));
+    const windowWidth = useWindowDimensions().width;
+    const optionWidth = getRingWidth(windowWidth, useOptionWidth(Object.values(labels.categories)));
     const row = useRef<ScrollView>(null);
     const selectedIndex = category === null ? 0 : CATEGORIES.indexOf(category);
     useEffect(() => {
-        const x = Math.max(0, selectedIndex - 1) * optionWidth;
+        const x = Math.max(0, (selectedIndex + 0.5) * optionWidth - windowWidth / 2);
         row.current?.scrollTo({ x, animated: false });
-    }, [selectedIndex, optionWidth]);
+    }, [selectedIndex, optionWidth, windowWidth]);
     return (
         <ScrollView
             ref={row}

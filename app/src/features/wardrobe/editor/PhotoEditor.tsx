@@ -4,7 +4,7 @@ import { getCoverPhotoId } from '@lapel/domain/wardrobe/garmentForm';
 import { getCutoutFields } from '@lapel/domain/wardrobe/photoEdits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, ChipGroup, ChipRow } from '../../../components/core/Chip';
 import { Icon } from '../../../components/core/Icon';
@@ -21,7 +21,10 @@ import { PhotoCarousel, PhotoStrip } from '../../photos/components/PhotoCarousel
 import type { GarmentForm } from './useGarmentForm';
 import type { PhotoIntake } from './usePhotoIntake';
 
-export const EDITOR_PHOTO_HEIGHT = 264;
+/** A third of the window, which leaves the first fields in view on a small phone. */
+export function useEditorPhotoHeight(): number {
+    return Math.round(useWindowDimensions().height / 3);
+}
 
 interface PhotoEditorProps {
     form: GarmentForm;
@@ -33,6 +36,7 @@ export function PhotoEditor({ form, intake }: PhotoEditorProps): ReactElement {
     const { t } = useTranslation('photos');
     const dispatch = useAppDispatch();
     const Chips = useIsLargeText() ? ChipGroup : ChipRow;
+    const photoHeight = useEditorPhotoHeight();
     const { photos } = form.values;
     const coverPhotoId = getCoverPhotoId(form.values);
     const [selectedId, setSelectedId] = useState(coverPhotoId);
@@ -72,7 +76,7 @@ export function PhotoEditor({ form, intake }: PhotoEditorProps): ReactElement {
     const backgroundKey = photo?.bgRemoved ? 'restoreBackground' : 'removeBackground';
     return (
         <View style={styles.editor}>
-            <PhotoCarousel {...pager} height={EDITOR_PHOTO_HEIGHT}>
+            <PhotoCarousel {...pager} height={photoHeight}>
                 {intake && photo && (
                     <View style={styles.removeButton}>
                         <IconButton

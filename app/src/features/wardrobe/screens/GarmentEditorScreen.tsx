@@ -17,12 +17,12 @@ import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useDocument } from '../../sync/syncHooks';
 import { GarmentThumbnail } from '../components/GarmentThumbnail';
 import { MissingGarmentScreen } from '../components/MissingGarmentScreen';
-import { SOURCE_BUTTON_HEIGHT, SourceButtons } from '../components/SourceButtons';
+import { SOURCE_BUTTONS_HEIGHT, SourceButtons } from '../components/SourceButtons';
 import { CategoryRings } from '../components/TypePicker';
 import { AnalysisPanel } from '../editor/AnalysisPanel';
 import { AttributeFields, NameField, TypeCandidates } from '../editor/AttributeFields';
 import { DetailFields } from '../editor/DetailFields';
-import { EDITOR_PHOTO_HEIGHT, PhotoEditor } from '../editor/PhotoEditor';
+import { PhotoEditor, useEditorPhotoHeight } from '../editor/PhotoEditor';
 import { useAnalysis } from '../editor/useAnalysis';
 import { useGarmentForm } from '../editor/useGarmentForm';
 import { usePhotoIntake } from '../editor/usePhotoIntake';
@@ -40,6 +40,7 @@ export function GarmentEditorScreen({
     const form = useGarmentForm(garment);
     const analysis = useAnalysis(form);
     const intake = usePhotoIntake(form, () => isNew && analysis.runIfAllowed());
+    const photoHeight = useEditorPhotoHeight();
     const { fields } = form;
     const photoCount = form.values.photos.length;
 
@@ -78,16 +79,16 @@ export function GarmentEditorScreen({
         />
     );
     const emptyPhotos = intake.isPending ? (
-        <Skeleton style={styles.skeleton} />
+        <Skeleton style={[styles.skeleton, { height: photoHeight }]} />
     ) : (
         <SourceButtons
             onCamera={intake.openCamera}
             onLibrary={intake.openLibrary}
             leading={
-                fields.type && (
+                fields.type === null ? undefined : (
                     <GarmentThumbnail
                         garment={{ ...fields, type: fields.type }}
-                        size={SOURCE_BUTTON_HEIGHT}
+                        size={SOURCE_BUTTONS_HEIGHT}
                     />
                 )
             }
@@ -133,6 +134,6 @@ export function GarmentEditorScreen({
 }
 
 const styles = StyleSheet.create({
-    skeleton: { height: EDITOR_PHOTO_HEIGHT, borderRadius: RADIUS.card },
+    skeleton: { borderRadius: RADIUS.card },
     category: { gap: SPACING.sm },
 });
