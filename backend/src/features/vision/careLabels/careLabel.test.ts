@@ -46,6 +46,16 @@ describe('parseCareLabel', () => {
         [['Cool iron', 'Do not iron on print'], ['ironLow']],
         [['Lavare a 30°', 'Non lavare a secco'], ['wash30']],
         [['Do not wash with other colours', 'Wash at 40°'], ['wash40']],
+        [['Lavar a 30ºC'], ['wash30']],
+        [['Machine wash cold', 'Do not dry clean', 'Only non-chlorine bleach'], ['wash30']],
+        [['No lavar a máquina', 'Lavar a mano'], ['handWash']],
+        [['Séchage en tambour interdit'], ['noTumbleDry']],
+        [['Pas de séchage en tambour'], ['noTumbleDry']],
+        [['Nicht für den Trockner geeignet'], ['noTumbleDry']],
+        [['Nicht im Wäschetrockner trocknen'], ['noTumbleDry']],
+        [['Nicht heiß bügeln'], ['ironLow']],
+        [['Do not use a hot iron'], ['ironLow']],
+        [['Heiß bügeln'], ['ironHot']],
     ])('reads the care of %j', (lines, expected) => {
         expect(parseCareLabel(lines)?.care).toEqual(expected);
     });

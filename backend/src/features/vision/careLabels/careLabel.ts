@@ -33,7 +33,8 @@ const LINING_SECTION = new RegExp(
     `(${LINING_WORDS.join('|')}).*?(${SHELL_WORDS.join('|')}|$)`,
     'g',
 );
-const WASH_TEMPERATURE = /(?<!\d)([346]0) ?(?:[°º℃]|c\b|degr|grad)/;
+/** Folding turns the ordinal sign, which labels also use for degrees, into an "o". */
+const WASH_TEMPERATURE = /(?<!\d)([346]0)(?:o\b|oc\b| ?(?:°|c\b|degr|grad))/;
 const WASH_SYMBOLS: Record<string, CareSymbol> = { 30: 'wash30', 40: 'wash40', 60: 'wash60' };
 
 /** Drops separators, and merges the characters that OCR confuses. */
@@ -44,8 +45,8 @@ function compactText(text: string): string {
         .replace(/[1l]/g, 'i');
 }
 
-function includesPhrase(text: string, phrases: string[]): boolean {
-    return phrases.some((phrase) => compactText(text).includes(compactText(phrase)));
+function includesPhrase(compactedText: string, phrases: string[]): boolean {
+    return phrases.some((phrase) => compactedText.includes(compactText(phrase)));
 }
 
 function isFibreToken(token: string, word: string): boolean {

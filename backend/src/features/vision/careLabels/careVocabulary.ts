@@ -3,7 +3,11 @@ import type { CareSymbol, Material } from '@lapel/domain/garments/attributes';
 // English, French, Spanish, German and Italian, in lower case without accents. A space in a phrase
 // matches any separator or none, because OCR often drops spaces.
 
-/** Null marks fibres that only ever make up part of a blend. */
+/**
+ * The fibres that labels name. The request vocabulary does not serve here: it also takes weaves and
+ * imitations for a material, such as satin for silk and PU for leather. Null marks fibres that only
+ * ever make up part of a blend.
+ */
 export const FIBRE_WORDS: [Material | null, string[]][] = [
     ['cotton', ['cotton', 'coton', 'algodon', 'baumwolle', 'cotone']],
     ['linen', ['linen', 'lin', 'lino', 'leinen', 'flax']],
@@ -137,10 +141,15 @@ export const CARE_PHRASES: [CareSymbol, string[]][] = [
             'hang to dry',
             'pas secher en machine',
             'pas secher en tambour',
+            'pas de sechage en tambour',
+            'tambour interdit',
             'pas de seche linge',
             'no usar secadora',
             'no secar en secadora',
             'nicht im trockner',
+            'nicht im waschetrockner',
+            'nicht fur den trockner',
+            'nicht fur trockner',
             'nicht trommeltrocknen',
             'nicht trocknergeeignet',
             'non asciugare in asciugatrice',
@@ -162,6 +171,28 @@ export const CARE_PHRASES: [CareSymbol, string[]][] = [
     ],
     ['noIron', ['do not iron', 'ne pas repasser', 'no planchar', 'nicht bugeln', 'non stirare']],
     [
+        'ironLow',
+        [
+            'cool iron',
+            'warm iron',
+            'iron low',
+            'iron on low',
+            'low iron',
+            'not use hot iron',
+            'not use a hot iron',
+            'fer doux',
+            'repasser a basse',
+            'planchar a baja',
+            'plancha tibia',
+            'lauwarm bugeln',
+            'nicht heiss bugeln',
+            'massig heiss bugeln',
+            'temperatur bugeln',
+            'stirare a bassa',
+            'ferro tiepido',
+        ],
+    ],
+    [
         'ironHot',
         [
             'hot iron',
@@ -171,24 +202,6 @@ export const CARE_PHRASES: [CareSymbol, string[]][] = [
             'plancha caliente',
             'heiss bugeln',
             'ferro caldo',
-        ],
-    ],
-    [
-        'ironLow',
-        [
-            'cool iron',
-            'warm iron',
-            'iron low',
-            'iron on low',
-            'low iron',
-            'fer doux',
-            'repasser a basse',
-            'planchar a baja',
-            'plancha tibia',
-            'lauwarm bugeln',
-            'temperatur bugeln',
-            'stirare a bassa',
-            'ferro tiepido',
         ],
     ],
     [
@@ -215,9 +228,13 @@ export const MISLEADING_PHRASES = [
     'do not iron decoration',
     'ne pas repasser sur',
     'do not wash with',
+    'do not dry clean',
     'ne pas laver a sec',
+    'ne pas laver en machine',
     'no lavar en seco',
+    'no lavar a maquina',
     'non lavare a secco',
+    'non lavare in lavatrice',
 ];
 
 export const WASH_WORDS = ['wash', 'laver', 'lavage', 'lavar', 'lavado', 'wasch', 'lavaggio'];
