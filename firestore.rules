@@ -272,6 +272,8 @@ service cloud.firestore {
 
       match /{collection}/{id} {
         allow read: if collection in ['usage', 'descriptors', 'stylingNotes'] && isOwner(uid);
+        // A descriptor is derived from a photo, and is deleted with it.
+        allow delete: if collection == 'descriptors' && isOwner(uid);
       }
     }
   }

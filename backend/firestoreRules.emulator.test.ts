@@ -72,7 +72,7 @@ describe('access', () => {
         ['users/{uid}/unknown/id', {}, []],
         ['accounts/{uid}', { plan: 'stylist' }, ['get']],
         ['accounts/{uid}/usage/counters', { outfitRequests: 0 }, ['get', 'list']],
-        ['accounts/{uid}/descriptors/id', { colours: [] }, ['get', 'list']],
+        ['accounts/{uid}/descriptors/id', { colours: [] }, ['get', 'list', 'delete']],
         ['accounts/{uid}/stylingNotes/id', { text: 'Cuff the sleeves.' }, ['get', 'list']],
         ['accounts/{uid}/results/id', { json: '{}' }, []],
         ['accounts/{uid}/attempts/id', { count: 0 }, []],

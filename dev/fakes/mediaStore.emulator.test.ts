@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { createFirestoreMediaStore } from '@lapel/app/src/services/firebase/firestoreMediaStore';
 import type { MediaStore } from '@lapel/app/src/services/MediaStore';
 
+import { adminFirestore } from '../testing/emulator/emulatorAdmin';
 import { createSignedInClient } from '../testing/emulator/emulatorClient';
 import { createTestUser } from '../testing/emulator/emulatorUsers';
 import { createFakeFileStorage } from './fakeFileStorage';
@@ -70,4 +71,15 @@ it('is refused by the rules without photo consent', async () => {
     await expect(store.put(await createFile('refused.jpeg'))).rejects.toMatchObject({
         reason: 'permissionDenied',
     });
+});
+
+it('deletes the descriptor of a photo with it, also without photo consent', async () => {
+    const user = await createTestUser({ profile: { photoConsent: false } });
+    const descriptor = adminFirestore.doc(`accounts/${user.uid}/descriptors/described`);
+    await descriptor.set({ version: 1 });
+    const store = createFirestoreMediaStore(await createSignedInClient(user), fileStorage);
+
+    await store.remove('described');
+
+    expect((await descriptor.get()).exists).toBe(false);
 });

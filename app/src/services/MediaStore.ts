@@ -4,6 +4,6 @@ export interface MediaStore {
     put(localUri: string): Promise<string>;
     /** Resolves with a URL of the image, or rejects with `photoMissing`. */
     get(key: string): Promise<string>;
-    /** Does nothing if the key is absent. */
+    /** Also deletes the descriptor that the server derived. Does nothing if the key is absent. */
     remove(key: string): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { AppError } from '@lapel/domain/core/errors';
 import { mediaSchema, type Media } from '@lapel/domain/photos/garmentPhoto';
 import { parseImageFileName } from '@lapel/domain/photos/imageFile';
-import { deleteDoc, doc, getDoc, setDoc, type DocumentReference } from 'firebase/firestore/lite';
+import { doc, getDoc, setDoc, writeBatch, type DocumentReference } from 'firebase/firestore/lite';
 
 import type { FileStorage } from '../FileStorage';
 import type { MediaStore } from '../MediaStore';
@@ -13,11 +13,15 @@ export function createFirestoreMediaStore(
     { auth, firestore }: FirebaseClients,
     fileStorage: FileStorage,
 ): MediaStore {
-    function getReference(key: string): DocumentReference {
+    function getUid(): string {
         if (auth.currentUser === null) {
-            throw new AppError('unauthenticated', `No user is signed in for media key ${key}`);
+            throw new AppError('unauthenticated', 'No user is signed in for a media request');
         }
-        return doc(firestore, 'users', auth.currentUser.uid, 'media', key);
+        return auth.currentUser.uid;
+    }
+
+    function getReference(key: string): DocumentReference {
+        return doc(firestore, 'users', getUid(), 'media', key);
     }
 
     return {
@@ -39,6 +43,12 @@ export function createFirestoreMediaStore(
             const { contentType, base64 } = mediaSchema.parse(snapshot.data());
             return `data:${contentType};base64,${base64}`;
         },
-        remove: (key) => runRequest(() => deleteDoc(getReference(key))),
+        remove: (key) =>
+            runRequest(() =>
+                writeBatch(firestore)
+                    .delete(getReference(key))
+                    .delete(doc(firestore, 'accounts', getUid(), 'descriptors', key))
+                    .commit(),
+            ),
     };
 }
