@@ -69,11 +69,10 @@ export async function readDescriptors(
     );
 }
 
-export async function deleteDescriptors(
+export async function deleteDescriptor(
     firestore: Firestore,
     uid: string,
-    photoIds: string[],
+    photoId: string,
 ): Promise<void> {
-    const collection = getDescriptorCollection(firestore, uid);
-    await Promise.all(photoIds.map((photoId) => collection.doc(photoId).delete()));
+    await getDescriptorCollection(firestore, uid).doc(photoId).delete();
 }

@@ -117,3 +117,48 @@ it('deletes the descriptor of a deleted photo', async () => {
 
     expect(await isStored(`accounts/${uid}/descriptors/${photoKey}`)).toBe(false);
 });
+
+it('matches a cover photo without its record', async () => {
+    const coverPhotoId = `${polo.id}-photo`;
+    const { user, uid, runScan } = await createScanner([{ ...polo, coverPhotoId }]);
+    await seedDescribedPhoto(user, polo);
+    await adminFirestore.doc(`users/${uid}/garmentPhotos/${coverPhotoId}`).delete();
+
+    expect((await runScan()).output.matches).toMatchObject([{ basis: 'photo' }]);
+});
+
+it('keeps the descriptor of a deleted photo that can still be restored', async () => {
+    const { user, uid, runScan } = await createScanner([polo]);
+    const photoKey = await seedDescribedPhoto(user, polo);
+    await adminFirestore.doc(`users/${uid}/garmentPhotos/${photoKey}`).update({ deletedAt: 1 });
+
+    await runScan();
+
+    expect(await isStored(`accounts/${uid}/descriptors/${photoKey}`)).toBe(true);
+});
+
+describe('the descriptor of a photo that was never saved', () => {
+    async function createScannerWithUnsavedPhoto() {
+        const { user, uid, runScan } = await createScanner([polo]);
+        const photoKey = await seedDescribedPhoto(user, polo);
+        await adminFirestore.doc(`users/${uid}/garmentPhotos/${photoKey}`).delete();
+        return { uid, photoKey, runScan };
+    }
+
+    it('stays while the photo is uploaded', async () => {
+        const { uid, photoKey, runScan } = await createScannerWithUnsavedPhoto();
+
+        await runScan();
+
+        expect(await isStored(`accounts/${uid}/descriptors/${photoKey}`)).toBe(true);
+    });
+
+    it('is deleted once the upload is gone', async () => {
+        const { uid, photoKey, runScan } = await createScannerWithUnsavedPhoto();
+        await adminFirestore.doc(`users/${uid}/media/${photoKey}`).delete();
+
+        await runScan();
+
+        expect(await isStored(`accounts/${uid}/descriptors/${photoKey}`)).toBe(false);
+    });
+});

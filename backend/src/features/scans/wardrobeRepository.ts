@@ -1,6 +1,6 @@
 import { garmentSchema } from '@lapel/domain/garments/garment';
 import { garmentPhotoSchema } from '@lapel/domain/photos/garmentPhoto';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import { getUserReference } from '../../infrastructure/firestorePaths';
@@ -11,34 +11,53 @@ const garmentFieldsSchema = garmentSchema.pick({
     wearsPerWash: true,
     batchId: true,
     colours: true,
+    coverPhotoId: true,
     laundryState: true,
 });
-const photoFieldsSchema = garmentPhotoSchema.pick({ deletedAt: true, garmentId: true });
+const photoFieldsSchema = garmentPhotoSchema.pick({
+    deletedAt: true,
+    garmentId: true,
+    remoteKey: true,
+});
 
 export type StoredGarment = z.infer<typeof garmentFieldsSchema> & { id: string };
 export type StoredPhoto = z.infer<typeof photoFieldsSchema> & { id: string };
 
-/** Downloads only the fields of `schema`. A document that does not satisfy it is skipped. */
-async function readFields<Schema extends z.ZodObject>(
-    firestore: Firestore,
-    uid: string,
-    collectionName: string,
+/** Skips the documents that are missing or do not satisfy `schema`. */
+function parseSnapshots<Schema extends z.ZodObject>(
+    snapshots: DocumentSnapshot[],
     schema: Schema,
-): Promise<(z.infer<Schema> & { id: string })[]> {
-    const collection = getUserReference(firestore, uid).collection(collectionName);
-    const { docs } = await collection.select(...Object.keys(schema.shape)).get();
-    return docs.flatMap((snapshot) => {
+): (z.infer<Schema> & { id: string })[] {
+    return snapshots.flatMap((snapshot) => {
         const result = schema.safeParse(snapshot.data());
         return result.success ? [{ ...result.data, id: snapshot.id }] : [];
     });
 }
 
-export function readGarments(firestore: Firestore, uid: string): Promise<StoredGarment[]> {
-    return readFields(firestore, uid, 'garments', garmentFieldsSchema);
+/** Returns the garments that are not deleted. */
+export async function readGarments(firestore: Firestore, uid: string): Promise<StoredGarment[]> {
+    const { docs } = await getUserReference(firestore, uid)
+        .collection('garments')
+        .where('deletedAt', '==', null)
+        .select(...Object.keys(garmentFieldsSchema.shape))
+        .get();
+    return parseSnapshots(docs, garmentFieldsSchema);
 }
 
-export function readPhotos(firestore: Firestore, uid: string): Promise<StoredPhoto[]> {
-    return readFields(firestore, uid, 'garmentPhotos', photoFieldsSchema);
+/** Returns those of `photoIds` that have a record, by id. */
+export async function readPhotos(
+    firestore: Firestore,
+    uid: string,
+    photoIds: string[],
+): Promise<Map<string, StoredPhoto>> {
+    if (photoIds.length === 0) {
+        return new Map();
+    }
+    const collection = getUserReference(firestore, uid).collection('garmentPhotos');
+    const snapshots = await firestore.getAll(...photoIds.map((id) => collection.doc(id)), {
+        fieldMask: Object.keys(photoFieldsSchema.shape),
+    });
+    return new Map(parseSnapshots(snapshots, photoFieldsSchema).map((photo) => [photo.id, photo]));
 }
 
 export async function isGarmentPhoto(

@@ -5,15 +5,12 @@ import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/f
 import { getUserReference } from '../../infrastructure/firestorePaths';
 
 /** Addresses a photo of the user `uid`. A valid key has no slash, so it cannot leave that path. */
-export interface MediaAddress {
+interface MediaAddress {
     uid: string;
     key: string;
 }
 
-export function getMediaReference(
-    firestore: Firestore,
-    { uid, key }: MediaAddress,
-): DocumentReference {
+function getMediaReference(firestore: Firestore, { uid, key }: MediaAddress): DocumentReference {
     return getUserReference(firestore, uid).collection('media').doc(key);
 }
 
@@ -24,6 +21,18 @@ export async function readMedia(firestore: Firestore, address: MediaAddress): Pr
         throw new AppError('photoMissing', `No media is stored under the key "${address.key}"`);
     }
     return Buffer.from(mediaSchema.parse(snapshot.data()).base64, 'base64');
+}
+
+/** Downloads none of the file. */
+export async function hasMedia(firestore: Firestore, address: MediaAddress): Promise<boolean> {
+    const [snapshot] = await firestore.getAll(getMediaReference(firestore, address), {
+        fieldMask: ['contentType'],
+    });
+    return snapshot?.exists ?? false;
+}
+
+export async function deleteMedia(firestore: Firestore, address: MediaAddress): Promise<void> {
+    await getMediaReference(firestore, address).delete();
 }
 
 export function writeWebpMedia(

@@ -9,7 +9,7 @@ export interface ColouredGarment {
     colours: Colour[];
 }
 
-export interface ColourMatch {
+interface ColourMatch {
     garmentId: string;
     /** From 0 to 1. */
     similarity: number;
