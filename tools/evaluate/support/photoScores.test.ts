@@ -1,4 +1,4 @@
-import type { GarmentAttributes } from '@lapel/backend/src/features/vision/photoAnalysis';
+import type { GarmentAttributes } from '@lapel/backend/src/features/vision/attributes/garmentAttributes';
 
 import type { PhotoRow } from './photoData';
 import { scorePhotoResults, type PhotoResult } from './photoScores';

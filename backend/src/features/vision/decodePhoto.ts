@@ -2,7 +2,7 @@ import { AppError } from '@lapel/domain/core/errors';
 import { MAX_PHOTO_PIXEL_COUNT } from '@lapel/domain/core/limits';
 import sharp from 'sharp';
 
-import { FOREGROUND_THRESHOLD, splitAlpha, type Mask, type RgbImage } from './raster';
+import { getMaskCoverage, splitAlpha, type Mask, type RgbImage } from './raster';
 
 export interface Photo {
     /** Upright sRGB, at most `MAX_PHOTO_SIDE` pixels on its longer side. */
@@ -11,10 +11,10 @@ export interface Photo {
     existingMask: Mask | null;
 }
 
-export const MAX_PHOTO_SIDE = 1024;
+const MAX_PHOTO_SIDE = 1024;
 
-/** Less transparency than this is rounded corners or a border, not a cut-out. */
-const MIN_TRANSPARENT_SHARE = 0.05;
+/** An alpha channel that covers more has only rounded corners or a border. */
+const MAX_CUTOUT_COVERAGE = 0.95;
 
 /** Checked before decoding, so that libvips never parses SVG, PDF or TIFF from a client. */
 const FILE_SIGNATURES = [/^ffd8ff/, /^89504e47/, /^52494646.{8}57454250/];
@@ -28,11 +28,6 @@ function assertSupportedFormat(bytes: Buffer): void {
 
 function throwTruncated(error: Error): never {
     throw new AppError('photoTruncated', `Image data is incomplete or corrupt: ${error.message}`);
-}
-
-function isCutOut(alpha: Mask): boolean {
-    const transparentCount = alpha.data.filter((value) => value < FOREGROUND_THRESHOLD).length;
-    return transparentCount >= alpha.data.length * MIN_TRANSPARENT_SHARE;
 }
 
 /** Decodes a JPEG, PNG or WebP file, or throws an `AppError` that names why it cannot. */
@@ -59,5 +54,5 @@ export async function decodePhoto(bytes: Buffer): Promise<Photo> {
         return { image: { ...size, channels: 3, data }, existingMask: null };
     }
     const { image, alpha } = splitAlpha({ ...size, channels: 4, data });
-    return { image, existingMask: isCutOut(alpha) ? alpha : null };
+    return { image, existingMask: getMaskCoverage(alpha) <= MAX_CUTOUT_COVERAGE ? alpha : null };
 }

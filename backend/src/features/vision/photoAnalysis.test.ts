@@ -116,6 +116,22 @@ describe('analysePhotos', () => {
         expect((await analyseFiles(file)).attributes.typeCandidates).toHaveLength(3);
     });
 
+    it.each([
+        [true, [224, 320]],
+        [false, [224]],
+    ])('segments an unsure photo, with isSecondPassAllowed %s, at %j', async (isAllowed, sizes) => {
+        const runModel = jest.fn(sourceModelRuntime.runModel);
+        const photo = await decodePhoto(
+            await renderGarmentPhoto({ colour: '#F2F2F0', background: '#F2F2F0' }),
+        );
+
+        await analysePhotos({ ...sourceModelRuntime, runModel }, [photo], {
+            isSecondPassAllowed: () => isAllowed,
+        });
+
+        expect(runModel.mock.calls.flatMap(([file]) => file.inputSize ?? [])).toEqual(sizes);
+    });
+
     it('starts no inference after the deadline', async () => {
         const runtime = withAbortSignal(
             sourceModelRuntime,

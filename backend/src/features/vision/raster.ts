@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
 /** Interleaved 8-bit pixels, row by row. */
-export interface Raster<Channels extends 1 | 3 | 4> {
+interface Raster<Channels extends 1 | 3 | 4> {
     width: number;
     height: number;
     channels: Channels;
@@ -13,7 +13,7 @@ export type RgbaImage = Raster<4>;
 /** One opacity per pixel: 0 is background, 255 is garment. */
 export type Mask = Raster<1>;
 
-export interface Region {
+interface Region {
     left: number;
     top: number;
     width: number;
@@ -60,12 +60,12 @@ export function cropRaster<Channels extends 1 | 3 | 4>(
 
 export function joinAlpha(image: RgbImage, mask: Mask): RgbaImage {
     const data = new Uint8Array(mask.data.length * 4);
-    mask.data.forEach((opacity, index) => {
+    for (let index = 0; index < mask.data.length; index++) {
         data[index * 4] = image.data[index * 3] ?? 0;
         data[index * 4 + 1] = image.data[index * 3 + 1] ?? 0;
         data[index * 4 + 2] = image.data[index * 3 + 2] ?? 0;
-        data[index * 4 + 3] = opacity;
-    });
+        data[index * 4 + 3] = mask.data[index] ?? 0;
+    }
     return { width: image.width, height: image.height, channels: 4, data };
 }
 
@@ -94,16 +94,17 @@ export function getMaskBounds(mask: Mask, threshold = FOREGROUND_THRESHOLD): Reg
     let top = mask.height;
     let right = -1;
     let bottom = -1;
-    mask.data.forEach((opacity, index) => {
-        if (opacity >= threshold) {
-            const x = index % mask.width;
-            const y = (index - x) / mask.width;
-            left = Math.min(left, x);
-            right = Math.max(right, x);
-            top = Math.min(top, y);
-            bottom = y;
+    for (let y = 0; y < mask.height; y++) {
+        const row = mask.data.subarray(y * mask.width, (y + 1) * mask.width);
+        for (let x = 0; x < row.length; x++) {
+            if ((row[x] ?? 0) >= threshold) {
+                left = Math.min(left, x);
+                right = Math.max(right, x);
+                top = Math.min(top, y);
+                bottom = y;
+            }
         }
-    });
+    }
     if (right < 0) {
         return { left: 0, top: 0, width: mask.width, height: mask.height };
     }
@@ -124,5 +125,11 @@ export function toPlanarFloats({ data, channels }: Raster<1 | 3 | 4>): Float32Ar
 
 /** Returns the share of the pixels that are foreground. */
 export function getMaskCoverage({ data }: Mask): number {
-    return data.filter((opacity) => opacity >= FOREGROUND_THRESHOLD).length / data.length;
+    let foregroundCount = 0;
+    for (let index = 0; index < data.length; index++) {
+        if ((data[index] ?? 0) >= FOREGROUND_THRESHOLD) {
+            foregroundCount++;
+        }
+    }
+    return foregroundCount / data.length;
 }

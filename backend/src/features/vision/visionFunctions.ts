@@ -1,16 +1,16 @@
 import { analyseGarmentContract, removeBackgroundContract } from '@lapel/domain/contracts/vision';
 
 import { createCallable, type Callables } from '../../core/callable';
-import type { CoreDependencies } from '../../core/dependencies';
 import type { VisionDependencies } from './visionService';
 
-/** Inference occupies the instance's only JavaScript thread, so calls cannot share an instance. */
-export const VISION_RUNTIME = { memory: '2GiB', concurrency: 1 } as const;
+/**
+ * Inference occupies the instance's only JavaScript thread, so calls cannot share an instance. The
+ * second CPU is for V8, which spends as long on optimising the WebAssembly as a first call takes.
+ */
+const VISION_RUNTIME = { memory: '2GiB', cpu: 2, concurrency: 1 } as const;
 
 /** The service is imported on first use, so that other functions start without loading sharp. */
-export function createVisionFunctions(
-    dependencies: CoreDependencies & VisionDependencies,
-): Callables {
+export function createVisionFunctions(dependencies: VisionDependencies): Callables {
     return {
         removeBackground: createCallable(dependencies, removeBackgroundContract, {
             runtime: VISION_RUNTIME,

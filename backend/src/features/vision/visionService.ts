@@ -1,8 +1,10 @@
+import { SERVER_DEADLINE_MS } from '@lapel/domain/contracts/contract';
 import type { Cutout, GarmentAnalysis } from '@lapel/domain/contracts/vision';
 import { getCutoutKey } from '@lapel/domain/photos/garmentPhoto';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { CallContext } from '../../core/callable';
+import type { CoreDependencies } from '../../core/dependencies';
 import { storePhotoDescriptor } from '../scans/descriptorRepository';
 import { renderCutout } from './segmentation/cutout';
 import { decodePhoto, type Photo } from './decodePhoto';
@@ -11,8 +13,7 @@ import { withAbortSignal, type ModelRuntime } from './inference/modelRuntime';
 import { analysePhotos } from './photoAnalysis';
 import { segmentGarment, type Segmentation } from './segmentation/segmentation';
 
-export interface VisionDependencies {
-    firestore: Firestore;
+export interface VisionDependencies extends CoreDependencies {
     modelRuntime: ModelRuntime;
 }
 
@@ -20,6 +21,12 @@ interface StoredPhoto {
     photoKey: string;
     photo: Photo;
 }
+
+/**
+ * No second segmentation pass starts later than this into an analysis. The rest is enough for that
+ * pass, four more photos and the cut-outs, so a slow call gives rougher masks instead of a timeout.
+ */
+const SECOND_PASS_CUTOFF_MS = SERVER_DEADLINE_MS - 8000;
 
 async function loadPhoto(
     firestore: Firestore,
@@ -62,15 +69,16 @@ export async function removeBackground(
 
 /** Also stores the cut-outs and their descriptors, since they share the analysis's masks. */
 export async function analyseGarment(
-    { firestore, modelRuntime }: VisionDependencies,
+    { firestore, getNow, modelRuntime }: VisionDependencies,
     photoKeys: string[],
     context: CallContext,
 ): Promise<GarmentAnalysis> {
-    const { uid, signal } = context;
+    const { uid, now, signal } = context;
     const storedPhotos = await Promise.all(photoKeys.map((key) => loadPhoto(firestore, uid, key)));
     const { attributes, views } = await analysePhotos(
         withAbortSignal(modelRuntime, signal),
         storedPhotos.map(({ photo }) => photo),
+        { isSecondPassAllowed: () => getNow() - now < SECOND_PASS_CUTOFF_MS },
     );
 
     const cutouts: Cutout[] = [];

@@ -10,7 +10,7 @@ import { toPlanarFloats, type RgbaImage } from '../raster';
 import { labelSchema, type Label } from './typeLabels';
 
 /** Classes with their probabilities, the likeliest first. */
-export type Ranking<Class> = [Scored<Class>, ...Scored<Class>[]];
+type Ranking<Class> = [Scored<Class>, ...Scored<Class>[]];
 
 export interface Scored<Class> {
     value: Class;
@@ -32,7 +32,7 @@ export interface Rankings {
     colours: Ranking<ColourFamily>;
 }
 
-export interface WeightedClassification {
+interface WeightedClassification {
     classification: Classification;
     weight: number;
 }

@@ -9,7 +9,7 @@ import {
 } from '../raster';
 
 /** Side of the classifiers' input. It equals `CROP_SIZE` in tools/training. */
-export const CROP_SIZE = 224;
+const CROP_SIZE = 224;
 const CROP_MARGIN_RATIO = 1.08;
 
 /**

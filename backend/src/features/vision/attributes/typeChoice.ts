@@ -3,7 +3,7 @@ import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
 import type { Rankings, Scored } from './classifier';
 import { LABEL_TYPES, listLabelTypes, type Label } from './typeLabels';
 
-export interface TypeChoice {
+interface TypeChoice {
     type: GarmentType;
     /** Three types, starting with `type`, where the classifier is not sure. Else empty. */
     typeCandidates: GarmentType[];

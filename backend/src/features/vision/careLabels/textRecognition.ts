@@ -11,11 +11,19 @@ interface Reading {
     confidence: number;
 }
 
+interface BoxReading extends Reading {
+    /** The box's position across the lines, in the direction in which they follow each other. */
+    top: number;
+}
+
 const LINE_HEIGHT = 48;
 const MAX_LINE_WIDTH = 640;
 const MIN_CONFIDENCE = 0.6;
-/** How many lines are read both ways up to find the label's orientation. */
+/** At most this many lines are read both ways up to find the label's orientation. */
 const ORIENTATION_PROBE_COUNT = 2;
+/** A reading of this confidence and length settles the orientation. */
+const MIN_CERTAIN_CONFIDENCE = 0.95;
+const MIN_CERTAIN_LENGTH = 8;
 
 function samplePixel(image: RgbImage, x: number, y: number, channel: number): number {
     const getValue = (column: number, row: number): number => {
@@ -46,6 +54,16 @@ function extractLine(image: RgbImage, box: TextBox, readingAngle: number): RgbIm
     return { width, height: LINE_HEIGHT, channels: 3, data };
 }
 
+function findMaximumIndex(values: Float32Array): number {
+    let maximumIndex = 0;
+    for (let index = 1; index < values.length; index++) {
+        if ((values[index] ?? 0) > (values[maximumIndex] ?? 0)) {
+            maximumIndex = index;
+        }
+    }
+    return maximumIndex;
+}
+
 /** Runs the recogniser and decodes its CTC output, in which class 0 is the blank. */
 async function readLine(runtime: ModelRuntime, line: RgbImage): Promise<Reading> {
     const alphabet = await runtime.readLines(MODEL_FILES.textAlphabet);
@@ -58,12 +76,11 @@ async function readLine(runtime: ModelRuntime, line: RgbImage): Promise<Reading>
     let previousClass = 0;
     for (let offset = 0; offset < data.length; offset += classCount) {
         const probabilities = data.subarray(offset, offset + classCount);
-        const probability = probabilities.reduce((maximum, value) => Math.max(maximum, value));
-        const characterClass = probabilities.indexOf(probability);
+        const characterClass = findMaximumIndex(probabilities);
         if (characterClass !== 0 && characterClass !== previousClass) {
             // The class after the alphabet's last character is the space.
             text += alphabet[characterClass - 1] || ' ';
-            totalProbability += probability;
+            totalProbability += probabilities[characterClass] ?? 0;
         }
         previousClass = characterClass;
     }
@@ -75,31 +92,45 @@ function scoreReadings(readings: Reading[]): number {
     return readings.reduce((sum, { text, confidence }) => sum + text.length * confidence ** 4, 0);
 }
 
+function isCertain({ text, confidence }: Reading): boolean {
+    return confidence >= MIN_CERTAIN_CONFIDENCE && text.length >= MIN_CERTAIN_LENGTH;
+}
+
+/** Reads the first `boxes` both ways up. Returns the better angle, with its readings so far. */
+async function probeOrientation(
+    boxes: TextBox[],
+    readBox: (box: TextBox, angle: number) => Promise<BoxReading>,
+): Promise<{ angle: number; readings: BoxReading[] }> {
+    const forward = { angle: boxes[0]?.angle ?? 0, readings: [] as BoxReading[] };
+    const backward = { angle: forward.angle + Math.PI, readings: [] as BoxReading[] };
+    for (const box of boxes.slice(0, ORIENTATION_PROBE_COUNT)) {
+        for (const orientation of [forward, backward]) {
+            const reading = await readBox(box, orientation.angle);
+            orientation.readings.push(reading);
+            if (isCertain(reading)) {
+                return orientation;
+            }
+        }
+    }
+    return scoreReadings(forward.readings) >= scoreReadings(backward.readings) ? forward : backward;
+}
+
 /** Returns the legible lines among `boxes`, from the top of the text to its bottom. */
 export async function recogniseText(
     runtime: ModelRuntime,
     image: RgbImage,
     boxes: TextBox[],
 ): Promise<string[]> {
-    async function readBoxes(
-        selected: TextBox[],
-        angle: number,
-    ): Promise<(Reading & { top: number })[]> {
-        const readings = [];
-        for (const box of selected) {
-            const top = box.centreY * Math.cos(angle) - box.centreX * Math.sin(angle);
-            readings.push({ ...(await readLine(runtime, extractLine(image, box, angle))), top });
-        }
-        return readings;
-    }
+    const readBox = async (box: TextBox, angle: number): Promise<BoxReading> => ({
+        ...(await readLine(runtime, extractLine(image, box, angle))),
+        top: box.centreY * Math.cos(angle) - box.centreX * Math.sin(angle),
+    });
 
-    const probes = boxes.slice(0, ORIENTATION_PROBE_COUNT);
-    const angle = probes[0]?.angle ?? 0;
-    const forward = await readBoxes(probes, angle);
-    const backward = await readBoxes(probes, angle + Math.PI);
-    const isForward = scoreReadings(forward) >= scoreReadings(backward);
-    const others = await readBoxes(boxes.slice(probes.length), isForward ? angle : angle + Math.PI);
-    return [...(isForward ? forward : backward), ...others]
+    const { angle, readings } = await probeOrientation(boxes, readBox);
+    for (const box of boxes.slice(readings.length)) {
+        readings.push(await readBox(box, angle));
+    }
+    return readings
         .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
         .sort((a, b) => a.top - b.top)
         .map(({ text }) => text);

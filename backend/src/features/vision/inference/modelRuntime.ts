@@ -11,7 +11,7 @@ export interface ModelRuntime {
     readLines(file: ModelFile): Promise<string[]>;
 }
 
-export interface ModelOutputs {
+interface ModelOutputs {
     /** Returns the output called `name`, or the model's first output. */
     getTensor(name?: string): FloatTensor;
 }

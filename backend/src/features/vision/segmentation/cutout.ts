@@ -20,7 +20,10 @@ async function smoothEdge(mask: Mask): Promise<Mask> {
     const sigma = Math.max(Math.max(mask.width, mask.height) * SMOOTHING_RATIO, 1);
     const blurred = await openRaster(mask).blur(sigma).raw().toBuffer();
     const gain = Math.max(sigma * 1.5, 3);
-    const data = blurred.map((value) => clampValue((value - EDGE_LEVEL) * gain + 128, 0, 255));
+    const data = new Uint8Array(blurred.length);
+    for (let index = 0; index < data.length; index++) {
+        data[index] = clampValue(((blurred[index] ?? 0) - EDGE_LEVEL) * gain + 128, 0, 255);
+    }
     return { ...mask, data };
 }
 

@@ -11,6 +11,11 @@ export interface Segmentation {
     isDoubtful: boolean;
 }
 
+export interface SegmentationOptions {
+    /** Called before each second pass. By default all are allowed. */
+    isSecondPassAllowed?: () => boolean;
+}
+
 /** At the smaller size the model finds whole garments; at the larger it rejects more background. */
 const FIRST_PASS = { ...MODEL_FILES.segmentation, inputSize: 224 };
 const SECOND_PASS = { ...MODEL_FILES.segmentation, inputSize: 320 };
@@ -53,9 +58,14 @@ export async function computeSaliency(
 }
 
 /** Averages in a second, slower pass where the first one is unsure. */
-async function computeGarmentSaliency(runtime: ModelRuntime, image: RgbImage): Promise<Mask> {
+async function computeGarmentSaliency(
+    runtime: ModelRuntime,
+    image: RgbImage,
+    { isSecondPassAllowed = () => true }: SegmentationOptions,
+): Promise<Mask> {
     const first = await computeSaliency(runtime, image);
-    if (getUncertainty(first, cleanMask(first)) <= MAX_FIRST_PASS_UNCERTAINTY) {
+    const isSure = getUncertainty(first, cleanMask(first)) <= MAX_FIRST_PASS_UNCERTAINTY;
+    if (isSure || !isSecondPassAllowed()) {
         return first;
     }
     const second = await computeSaliency(runtime, image, SECOND_PASS);
@@ -65,12 +75,16 @@ async function computeGarmentSaliency(runtime: ModelRuntime, image: RgbImage): P
 }
 
 /** Separates the garment from its background. A photo that is already cut out keeps its alpha. */
-export async function segmentGarment(runtime: ModelRuntime, photo: Photo): Promise<Segmentation> {
+export async function segmentGarment(
+    runtime: ModelRuntime,
+    photo: Photo,
+    options: SegmentationOptions = {},
+): Promise<Segmentation> {
     const { image, existingMask } = photo;
     if (existingMask) {
         return { mask: existingMask, isDoubtful: getMaskCoverage(existingMask) === 0 };
     }
-    const saliency = await computeGarmentSaliency(runtime, image);
+    const saliency = await computeGarmentSaliency(runtime, image, options);
     const mask = cleanMask(saliency);
     return {
         mask: await resizeRaster(mask, image.width, image.height),
