@@ -140,6 +140,9 @@ export const scenes: Scene[] = [
             await pressButton(page, t('preferences:title'));
             await page.getByRole('button', { name: t('subscription:seePlans') }).waitFor();
             await capture(page, 'preferences-stylist');
+            await pressButton(page, t('subscription:seePlans'));
+            await capture(page, 'paywall-subscribed');
+            await pressButton(page, t('back'));
 
             await page.route(/:runQuery/, () => undefined);
             await pressButton(page, t('preferences:export.title'));
@@ -156,7 +159,10 @@ export const scenes: Scene[] = [
     {
         name: 'consentRequest',
         async run({ t, openApp, capture }) {
-            const page = await openApp({ documents: { garments: [buildGarment()] } });
+            const page = await openApp({
+                email: createEmail(),
+                documents: { garments: [buildGarment()] },
+            });
             await page.getByRole('textbox', { name: t('home:prompt.label') }).fill('work');
             await pressButton(page, t('home:prompt.submit'));
             await waitForHeading(page, t('preferences:consent.title'));

@@ -35,19 +35,19 @@ export const ATTRIBUTIONS = {
         },
         {
             name: 'Polyvore-T',
-            attribution: 'Xintong Han et al. · Apache 2.0, WangXin93 · MIT',
+            attribution: 'Xintong Han et al. · Apache\u00a02.0, WangXin93 · MIT',
             url: 'https://github.com/WangXin93/fashion_compatibility_mcn',
         },
     ],
     models: [
         {
             name: 'U²-Netp',
-            attribution: 'Xuebin Qin et al., modified · Apache 2.0',
+            attribution: 'Xuebin Qin et al., modified · Apache\u00a02.0',
             url: 'https://github.com/xuebinqin/U-2-Net',
         },
         {
             name: 'PP-OCRv4',
-            attribution: 'PaddlePaddle Authors · Apache 2.0',
+            attribution: 'PaddlePaddle Authors · Apache\u00a02.0',
             url: 'https://github.com/PaddlePaddle/PaddleOCR',
         },
         {
@@ -59,12 +59,12 @@ export const ATTRIBUTIONS = {
     design: [
         {
             name: 'Poppins',
-            attribution: 'The Poppins Project Authors · SIL OFL 1.1',
+            attribution: 'The Poppins Project Authors · SIL\u00a0OFL\u00a01.1',
             url: 'https://github.com/itfoundry/Poppins',
         },
         {
             name: 'Material Design Icons',
-            attribution: 'Pictogrammers · Apache 2.0',
+            attribution: 'Pictogrammers · Apache\u00a02.0',
             url: 'https://pictogrammers.com/library/mdi/',
         },
     ],

@@ -69,10 +69,10 @@ export const preferencesCatalogue = defineCatalogue({
             writing: 'Collecting your records and photos. Keep Lapel open.',
             complete: 'Your export is ready, with all your photos.',
             missingPhotos_one:
-                '{{count}} photo is missing. It’s on another phone, or on our server, which needs a connection.',
+                '{{count}} photo is missing. It’s only on another phone, or couldn’t be downloaded.',
             missingPhotos_other:
-                '{{count}} photos are missing. They’re on another phone, or on our server, which needs a connection.',
-            missingNotes: 'Some styling notes may be missing. They need a connection.',
+                '{{count}} photos are missing. They’re only on another phone, or couldn’t be downloaded.',
+            missingNotes: 'Your styling notes couldn’t be downloaded, so some may be missing.',
             share: 'Save or share',
         },
         legal: {
@@ -169,15 +169,16 @@ export const preferencesCatalogue = defineCatalogue({
             writing: 'Préparation de vos données et photos. Gardez Lapel ouvert.',
             complete: 'Votre export est prêt, avec toutes vos photos.',
             missingPhotos_one:
-                'Il manque {{count}} photo. Elle est sur un autre téléphone, ou sur notre serveur, qui demande une connexion.',
+                'Il manque {{count}} photo. Elle n’est que sur un autre téléphone, ou n’a pas pu être téléchargée.',
             missingPhotos_other:
-                'Il manque {{count}} photos. Elles sont sur un autre téléphone, ou sur notre serveur, qui demande une connexion.',
-            missingNotes: 'Il manque peut-être des conseils de style. Ils demandent une connexion.',
+                'Il manque {{count}} photos. Elles ne sont que sur un autre téléphone, ou n’ont pas pu être téléchargées.',
+            missingNotes:
+                'Vos conseils de style n’ont pas pu être téléchargés. Il peut en manquer.',
             share: 'Enregistrer ou partager',
         },
         legal: {
             terms: 'Conditions d’utilisation',
-            privacyPolicy: 'Politique de confidentialité',
+            privacyPolicy: 'Confidentialité',
             agreement: 'En continuant, vous acceptez les conditions d’utilisation.',
         },
         about: {
@@ -269,15 +270,16 @@ export const preferencesCatalogue = defineCatalogue({
             writing: 'Reuniendo tus datos y fotos. Mantén Lapel abierto.',
             complete: 'Tu exportación está lista, con todas tus fotos.',
             missingPhotos_one:
-                'Falta {{count}} foto. Está en otro móvil o en nuestro servidor, que necesita conexión.',
+                'Falta {{count}} foto. Solo está en otro móvil o no se ha podido descargar.',
             missingPhotos_other:
-                'Faltan {{count}} fotos. Están en otro móvil o en nuestro servidor, que necesita conexión.',
-            missingNotes: 'Puede que falten notas de estilo. Necesitan conexión.',
+                'Faltan {{count}} fotos. Solo están en otro móvil o no se han podido descargar.',
+            missingNotes:
+                'No se han podido descargar tus notas de estilo, así que puede faltar alguna.',
             share: 'Guardar o compartir',
         },
         legal: {
             terms: 'Condiciones de uso',
-            privacyPolicy: 'Política de privacidad',
+            privacyPolicy: 'Privacidad',
             agreement: 'Al continuar, aceptas las condiciones de uso.',
         },
         about: {
@@ -365,19 +367,19 @@ export const preferencesCatalogue = defineCatalogue({
         },
         export: {
             title: 'Daten exportieren',
-            subtitle: 'Deine Daten und Fotos als ZIP-Datei',
+            subtitle: 'Daten und Fotos als ZIP',
             writing: 'Deine Daten und Fotos werden gesammelt. Lass Lapel geöffnet.',
             complete: 'Dein Export ist fertig, mit all deinen Fotos.',
             missingPhotos_one:
-                '{{count}} Foto fehlt. Es liegt auf einem anderen Handy oder auf unserem Server, der eine Verbindung braucht.',
+                '{{count}} Foto fehlt. Es liegt nur auf einem anderen Handy oder ließ sich nicht laden.',
             missingPhotos_other:
-                '{{count}} Fotos fehlen. Sie liegen auf einem anderen Handy oder auf unserem Server, der eine Verbindung braucht.',
-            missingNotes: 'Es fehlen vielleicht Styling-Tipps. Sie brauchen eine Verbindung.',
+                '{{count}} Fotos fehlen. Sie liegen nur auf einem anderen Handy oder ließen sich nicht laden.',
+            missingNotes: 'Deine Styling-Tipps ließen sich nicht laden. Vielleicht fehlen welche.',
             share: 'Sichern oder teilen',
         },
         legal: {
             terms: 'Nutzungsbedingungen',
-            privacyPolicy: 'Datenschutzerklärung',
+            privacyPolicy: 'Datenschutz',
             agreement: 'Wenn du fortfährst, akzeptierst du die Nutzungsbedingungen.',
         },
         about: {
@@ -469,15 +471,16 @@ export const preferencesCatalogue = defineCatalogue({
             writing: 'Stiamo raccogliendo dati e foto. Tieni aperta Lapel.',
             complete: 'L’esportazione è pronta, con tutte le tue foto.',
             missingPhotos_one:
-                'Manca {{count}} foto. È su un altro telefono o sul nostro server, che richiede una connessione.',
+                'Manca {{count}} foto. È solo su un altro telefono o non è stato possibile scaricarla.',
             missingPhotos_other:
-                'Mancano {{count}} foto. Sono su un altro telefono o sul nostro server, che richiede una connessione.',
-            missingNotes: 'Potrebbero mancare alcune note di stile. Richiedono una connessione.',
+                'Mancano {{count}} foto. Sono solo su un altro telefono o non è stato possibile scaricarle.',
+            missingNotes:
+                'Non è stato possibile scaricare le note di stile, quindi potrebbe mancarne qualcuna.',
             share: 'Salva o condividi',
         },
         legal: {
             terms: 'Termini d’uso',
-            privacyPolicy: 'Informativa sulla privacy',
+            privacyPolicy: 'Privacy',
             agreement: 'Continuando, accetti i termini d’uso.',
         },
         about: {

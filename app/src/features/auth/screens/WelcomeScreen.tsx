@@ -10,6 +10,7 @@ import { Button } from '../../../components/core/Button';
 import { Chip, ChipGroup } from '../../../components/core/Chip';
 import { Text } from '../../../components/core/Text';
 import { LapelMark } from '../../../components/illustrations/LapelMark';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { deviceChanged } from '../../../store/deviceSlice';
 import { useAppDispatch } from '../../../store/hooks';
@@ -26,6 +27,12 @@ export function WelcomeScreen(): ReactElement {
     const colours = useColours();
     const insets = useSafeAreaInsets();
     const currentLanguage = useLanguage();
+    const isLargeText = useIsLargeText();
+    const message = (
+        <Text colour="textSecondary" isCentred style={styles.message}>
+            {t('welcome.message')}
+        </Text>
+    );
     return (
         <View style={[styles.screen, { backgroundColor: colours.background }]}>
             <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -53,9 +60,7 @@ export function WelcomeScreen(): ReactElement {
                         style={styles.fade}
                     />
                 </View>
-                <Text colour="textSecondary" isCentred style={styles.message}>
-                    {t('welcome.message')}
-                </Text>
+                {!isLargeText && message}
                 <View style={styles.languages}>
                     <ChipGroup isCentred>
                         {LANGUAGES.map((language) => (
@@ -68,6 +73,8 @@ export function WelcomeScreen(): ReactElement {
                         ))}
                     </ChipGroup>
                 </View>
+                {/* At large text the message would push the picker off the screen. */}
+                {isLargeText && message}
             </ScrollView>
             <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.sm }]}>
                 <Button label={t('welcome.start')} onPress={() => navigation.navigate('SignUp')} />

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/core/Card';
 import { Icon, type IconName } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTimeZone } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/formatters';
 import { RADIUS, SPACING } from '../../../styles/metrics';
@@ -38,6 +39,7 @@ export const NotificationRow = memo(function NotificationRow({
     const { title, body, read: isRead, createdAt, target } = notification;
     const { t } = useTranslation('notifications');
     const colours = useColours();
+    const isLargeText = useIsLargeText();
     const timeZone = useTimeZone();
     const { formatDate, formatTime } = useFormatters();
     const date = getLocalDate(createdAt, timeZone);
@@ -47,18 +49,20 @@ export const NotificationRow = memo(function NotificationRow({
             onPress={() => onOpen(notification)}
             style={styles.row}
         >
-            <View
-                style={[
-                    styles.icon,
-                    { backgroundColor: isRead ? colours.primaryContainer : colours.primary },
-                ]}
-            >
-                <Icon
-                    name={ICONS[target.screen]}
-                    size={22}
-                    colour={isRead ? 'primary' : 'onPrimary'}
-                />
-            </View>
+            {!isLargeText && (
+                <View
+                    style={[
+                        styles.icon,
+                        { backgroundColor: isRead ? colours.primaryContainer : colours.primary },
+                    ]}
+                >
+                    <Icon
+                        name={ICONS[target.screen]}
+                        size={22}
+                        colour={isRead ? 'primary' : 'onPrimary'}
+                    />
+                </View>
+            )}
             <View style={styles.texts}>
                 <Text weight={isRead ? 'medium' : 'semiBold'}>{title}</Text>
                 <Text variant="label" colour="textSecondary">

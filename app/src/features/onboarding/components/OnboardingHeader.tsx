@@ -32,7 +32,13 @@ export function OnboardingHeader({
                 label={t('progress', { step, stepCount })}
                 style={styles.progress}
             />
-            <Text aria-hidden variant="label" colour="textSecondary" isCentred style={styles.side}>
+            <Text
+                aria-hidden
+                variant="label"
+                colour="textSecondary"
+                isCentred
+                style={[styles.side, styles.counter]}
+            >
                 {step}/{stepCount}
             </Text>
         </View>
@@ -48,5 +54,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.xs,
     },
     side: { minWidth: TOUCH_TARGET_SIZE },
+    counter: { paddingLeft: SPACING.xs, paddingRight: SPACING.md },
     progress: { flex: 1, height: 12 },
 });

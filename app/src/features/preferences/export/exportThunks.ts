@@ -101,7 +101,8 @@ function addImages(
                 zip.addFile(path, toByteArray(image.base64), { isCompressible: false });
             }
             finishedCount += 1;
-            onProgress(finishedCount / keys.length);
+            // The last step is `data.json`.
+            onProgress(finishedCount / (keys.length + 1));
         }
 
         const limit = pLimit(IMAGE_CONCURRENCY);

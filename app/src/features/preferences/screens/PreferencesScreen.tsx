@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { StackHeader } from '../../../components/core/Header';
 import { ListRow } from '../../../components/core/ListRow';
 import { Screen } from '../../../components/core/Screen';
-import { SegmentedControl } from '../../../components/core/SegmentedControl';
 import { useLabels } from '../../../i18n/useLanguage';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
@@ -16,13 +15,9 @@ import { useProfile } from '../../sync/syncHooks';
 import { ConsentRow, CONSENTS } from '../components/ConsentCard';
 import { LanguageRow } from '../components/LanguageRow';
 import { SettingsGroup } from '../components/SettingsGroup';
+import { TemperatureRow } from '../components/TemperatureRow';
 import { ExportSheet } from '../export/ExportSheet';
 import { useProfileUpdate } from '../useProfileUpdate';
-
-const TEMPERATURE_SEGMENTS = [
-    { value: 'celsius', label: '°C' },
-    { value: 'fahrenheit', label: '°F' },
-] as const;
 
 export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): ReactElement {
     const { t } = useTranslation(['preferences', 'auth']);
@@ -63,19 +58,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): R
             </SettingsGroup>
             <SettingsGroup title={t('sections.general')}>
                 <LanguageRow onChange={changeProfile} />
-                <ListRow
-                    icon="thermometer"
-                    title={t('temperature')}
-                    trailing={
-                        <View style={styles.units}>
-                            <SegmentedControl
-                                segments={TEMPERATURE_SEGMENTS}
-                                value={profile.temperatureUnit}
-                                onChange={(temperatureUnit) => changeProfile({ temperatureUnit })}
-                            />
-                        </View>
-                    }
-                />
+                <TemperatureRow onChange={changeProfile} />
                 <ListRow
                     icon="map-marker-outline"
                     title={t('homeCity')}
@@ -113,5 +96,3 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): R
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({ units: { minWidth: 112 } });

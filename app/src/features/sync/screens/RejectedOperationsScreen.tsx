@@ -55,9 +55,12 @@ function RejectedOperationCard({ operation, reason }: RejectedOperation): ReactE
 
     return (
         <Card>
-            <Text weight="medium">
-                {[...collections, formatDate(date, 'dayMonth')].join(' · ')}
-            </Text>
+            <View>
+                <Text weight="medium">{[...collections].join(' · ')}</Text>
+                <Text variant="caption" colour="textSecondary">
+                    {formatDate(date, 'short')}
+                </Text>
+            </View>
             {garmentNames ? (
                 <Text variant="label" numberOfLines={2}>
                     {garmentNames}
