@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/core/Button';
 import { Card } from '../../components/core/Card';
 import { TabHeader } from '../../components/core/Header';
 import { IconButton } from '../../components/core/IconButton';
@@ -67,7 +68,18 @@ export function HomeScreen(): ReactElement {
         Promise.all([dispatch(syncNow()), dispatch(refreshWeather())]),
     );
     return (
-        <Screen header={<HomeHeader />} refresh={{ isRefreshing: isPending, onRefresh: run }}>
+        <Screen
+            header={<HomeHeader />}
+            footer={
+                !hasGarments && (
+                    <Button
+                        label={t('empty.action')}
+                        onPress={() => navigation.navigate('GarmentEditor', {})}
+                    />
+                )
+            }
+            refresh={{ isRefreshing: isPending, onRefresh: run }}
+        >
             <WeatherCard />
             <TravelModeCard />
             {hasGarments && (
@@ -101,6 +113,6 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
     headerButtons: { flexDirection: 'row', marginRight: -SPACING.md },
-    links: { paddingVertical: SPACING.sm, gap: 0 },
+    links: { paddingVertical: SPACING.sm, gap: SPACING.xs },
     request: { gap: SPACING.sm, marginBottom: -SPACING.xs },
 });

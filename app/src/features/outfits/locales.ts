@@ -447,8 +447,8 @@ export const outfitsCatalogue = defineCatalogue({
         result: {
             loading: 'Deine Outfits werden ausgewählt',
             position: 'Outfit {{position}} von {{total}}',
-            remaining_one: 'Noch {{count}} heute',
-            remaining_other: 'Noch {{count}} heute',
+            remaining_one: 'Heute noch {{count}}',
+            remaining_other: 'Heute noch {{count}}',
             remainingLabel_one: 'Heute noch {{count}} Anfrage. Tarife ansehen',
             remainingLabel_other: 'Heute noch {{count}} Anfragen. Tarife ansehen',
             offline: 'Offline auf diesem Handy erstellt, ohne Styling-Tipps.',

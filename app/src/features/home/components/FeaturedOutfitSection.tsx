@@ -156,10 +156,6 @@ function FeaturedOutfitView({ featured }: { featured: FeaturedOutfit }): ReactEl
                     ]}
                     title={t('empty.title')}
                     message={t('empty.message')}
-                    action={{
-                        label: t('empty.action'),
-                        onPress: () => navigation.navigate('GarmentEditor', {}),
-                    }}
                 />
             );
     }

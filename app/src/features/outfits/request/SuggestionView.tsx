@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/core/Button';
 import { Chip, ChipGroup } from '../../../components/core/Chip';
 import { playSelectionHaptic } from '../../../components/core/haptics';
-import { Notice } from '../../../components/core/Notice';
 import { Screen } from '../../../components/core/Screen';
 import { showToast } from '../../../components/core/ToastHost';
 import { toggleItem } from '../../../components/core/toggleItem';
@@ -166,9 +165,6 @@ export function SuggestionView({
                 lockedIds={activeLockedIds}
                 onPressGarment={outfitWear.isWornToday ? undefined : openSwapSheet}
             />
-            {suggestion.origin === 'offline' && (
-                <Notice icon="cloud-off-outline" message={t('result.offline')} />
-            )}
             {isLargeText && actions}
             {lockedGarments.length > 0 && (
                 <ChipGroup>

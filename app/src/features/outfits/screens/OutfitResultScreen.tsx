@@ -158,6 +158,9 @@ export function OutfitResultScreen({ route }: ScreenProps<'OutfitResult'>): Reac
                             action={{ label: t('common:tryAgain'), onPress: retry }}
                         />
                     )}
+                    {suggestion.origin === 'offline' && (
+                        <Notice icon="cloud-off-outline" message={t('result.offline')} />
+                    )}
                     {isNothingUnderstood(query) && (
                         <Notice icon="help-circle-outline" message={t('result.notUnderstood')} />
                     )}

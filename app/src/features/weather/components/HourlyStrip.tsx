@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { getPosition } from 'suncalc';
 
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useFormatters } from '../../../i18n/formatters';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { useProfile } from '../../sync/syncHooks';
@@ -23,6 +24,7 @@ export function HourlyStrip({ forecast, hours, now }: HourlyStripProps): ReactEl
     const { t } = useTranslation('weather');
     const { formatTime } = useFormatters();
     const { temperatureUnit } = useProfile();
+    const isLargeText = useIsLargeText();
     const { lat, lon, timeZone } = forecast;
     return (
         <ScrollView
@@ -45,7 +47,7 @@ export function HourlyStrip({ forecast, hours, now }: HourlyStripProps): ReactEl
                         accessible
                         role="img"
                         aria-label={description}
-                        style={styles.hour}
+                        style={[styles.hour, isLargeText && styles.largeTextHour]}
                     >
                         <Text variant="caption" colour="textSecondary">
                             {isNow
@@ -77,4 +79,5 @@ const styles = StyleSheet.create({
         gap: 2,
         paddingHorizontal: SPACING.xs,
     },
+    largeTextHour: { minWidth: 68, paddingHorizontal: SPACING.md },
 });
