@@ -5,7 +5,12 @@ import type { Page } from 'playwright-core';
 import { createDemoTrip } from '../../../dev/demo/demoTrip';
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
 import { createDeferred } from '../../../dev/testing/createDeferred';
-import type { SyncedDocuments } from '../../../dev/testing/emulator/emulatorUsers';
+import { adminAuth } from '../../../dev/testing/emulator/emulatorAdmin';
+import {
+    createTestEmail,
+    seedDocuments,
+    type SyncedDocuments,
+} from '../../../dev/testing/emulator/emulatorUsers';
 import { buildPackingItem, buildPlannedTrip } from '../../../dev/testing/factories/tripFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import { chooseTripDate } from '../../../e2e/support/trips';
@@ -130,7 +135,7 @@ export const scenes: Scene[] = [
             await pressButton(page, t('trips:review.title'));
             await capture(page, 'review-loading');
             timeOutRequests();
-            await page.getByRole('alert').waitFor();
+            await page.getByRole('heading', { name: t('trips:adviceFailed') }).waitFor();
             await capture(page, 'review-failed');
             await pressButton(page, t('done'));
             await page.getByText(t('trips:forecast.unavailable')).scrollIntoViewIfNeeded();
@@ -202,7 +207,9 @@ export const scenes: Scene[] = [
                 }),
                 buildPlannedTrip(['', '', ''], { startDate: getDate(-8) }),
             ] as const;
+            const email = createTestEmail();
             const page = await openApp({
+                email,
                 profile: { aiConsent: true, travelModeTripId: trips[0].id },
                 documents: {
                     garments: createDemoWardrobe(Date.now()),
@@ -211,6 +218,7 @@ export const scenes: Scene[] = [
                 },
             });
             await page.getByText(/Paris, −?\d+°/).waitFor();
+            await page.getByText(t('trips:tips.fromSuitcase')).waitFor();
             await capture(page, 'home-travel-mode');
             await openTab(page, t('tabs.Trips'));
             await capture(page, 'list');
@@ -227,6 +235,11 @@ export const scenes: Scene[] = [
             await pressButton(page, t('tryAgain'));
             await page.getByText(/^Typi.*°/).waitFor();
             await capture(page, 'trip-season-note');
+            await pressButton(page, t('trips:editor.editTitle'));
+            await pressButton(page, new RegExp(`^${t('trips:editor.dates')}:`));
+            await capture(page, 'editor-dates-later-month');
+            await pressButton(page, t('done'));
+            await pressButton(page, t('back'));
             await pressButton(page, t('back'));
             await pressButton(page, /^Paris/);
             await page
@@ -239,6 +252,14 @@ export const scenes: Scene[] = [
             await capture(page, 'trip-past');
             await pressButton(page, t('trips:unpack.title'));
             await capture(page, 'unpack');
+
+            const { uid } = await adminAuth.getUserByEmail(email);
+            await seedDocuments(uid, { trips: [{ ...trips[2], deletedAt: Date.now() }] });
+            // Reconnecting makes the app pull the deletion.
+            await page.context().setOffline(true);
+            await page.context().setOffline(false);
+            await page.getByRole('heading', { name: t('trips:missing.title') }).waitFor();
+            await capture(page, 'trip-deleted');
         },
     },
 ];

@@ -8,6 +8,7 @@ export const tripsCatalogue = defineCatalogue({
         moreDays_other: '{{days}} and {{count}} more days',
         outfitSummary_one: '{{pieceCount}} pieces make {{count}} outfit',
         outfitSummary_other: '{{pieceCount}} pieces make {{count}} outfits',
+        adviceFailed: 'Your suitcase couldn’t be checked',
         timing: {
             startsIn_one: 'Tomorrow',
             startsIn_other: 'In {{count}} days',
@@ -193,6 +194,7 @@ export const tripsCatalogue = defineCatalogue({
         moreDays_other: '{{days}} et {{count}} autres jours',
         outfitSummary_one: '{{pieceCount}} pièces pour {{count}} tenue',
         outfitSummary_other: '{{pieceCount}} pièces pour {{count}} tenues',
+        adviceFailed: 'Votre valise n’a pas pu être vérifiée',
         timing: {
             startsIn_one: 'Demain',
             startsIn_other: 'Dans {{count}} jours',
@@ -379,6 +381,7 @@ export const tripsCatalogue = defineCatalogue({
         moreDays_other: '{{days}} y {{count}} días más',
         outfitSummary_one: '{{pieceCount}} prendas para {{count}} look',
         outfitSummary_other: '{{pieceCount}} prendas para {{count}} looks',
+        adviceFailed: 'No se ha podido revisar tu maleta',
         timing: {
             startsIn_one: 'Mañana',
             startsIn_other: 'Dentro de {{count}} días',
@@ -564,6 +567,7 @@ export const tripsCatalogue = defineCatalogue({
         moreDays_other: '{{days}} und {{count}} weitere Tage',
         outfitSummary_one: '{{pieceCount}} Teile für {{count}} Outfit',
         outfitSummary_other: '{{pieceCount}} Teile für {{count}} Outfits',
+        adviceFailed: 'Dein Koffer konnte nicht geprüft werden',
         timing: {
             startsIn_one: 'Morgen',
             startsIn_other: 'In {{count}} Tagen',
@@ -750,6 +754,7 @@ export const tripsCatalogue = defineCatalogue({
         moreDays_other: '{{days}} e altri {{count}} giorni',
         outfitSummary_one: '{{pieceCount}} capi per {{count}} outfit',
         outfitSummary_other: '{{pieceCount}} capi per {{count}} outfit',
+        adviceFailed: 'Impossibile controllare la valigia',
         timing: {
             startsIn_one: 'Domani',
             startsIn_other: 'Tra {{count}} giorni',

@@ -1,10 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { updateDocument } from '@lapel/domain/sync/change';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildPlannedTrip } from '../../../../dev/testing/factories/tripFactories';
 import { pressControl } from '../../../../dev/testing/pressControl';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { renderTripApp } from '../../../../dev/testing/renderTrips';
 import { selectDocument } from '../sync/syncSelectors';
+import { commitChanges } from '../sync/syncThunks';
 
 describe('the trip editor', () => {
     async function pressDates(...labels: string[]): Promise<void> {
@@ -56,6 +58,24 @@ describe('the trip editor', () => {
         await pressControl('button', 'Keep Lisbon');
 
         expect(screen.getByLabelText('Destination: Lisbon')).toBeOnTheScreen();
+    });
+
+    it('keeps a destination that changed elsewhere while a plan was being edited', async () => {
+        const { trip, store, openScreen } = await renderTripApp();
+        await openScreen('TripEditor', { tripId: trip.id });
+        await userEvent.paste(screen.getByLabelText('Friday 15 January'), 'Beach');
+        await act(async () =>
+            store.dispatch(
+                commitChanges([updateDocument('trips', trip.id, { destinationName: 'Porto' })]),
+            ),
+        );
+
+        await pressControl('button', 'Save');
+
+        expect(selectDocument(store.getState(), 'trips', trip.id)).toMatchObject({
+            destinationName: 'Porto',
+            days: { '2027-01-15': { plan: 'Beach' } },
+        });
     });
 
     it('refuses 31 days', async () => {

@@ -33,7 +33,7 @@ interface TripTexts {
 }
 
 export function useTripTexts(): TripTexts {
-    const { t } = useTranslation('trips');
+    const { t } = useTranslation(['trips', 'laundry']);
     const { formatDate } = useFormatters();
     const now = useNow();
     const today = getLocalDate(now, useTimeZone());
@@ -107,7 +107,9 @@ export function useTripTexts(): TripTexts {
         describeTiming,
         getRowTitle({ garments, items }) {
             const name = garments[0]?.name ?? items[0].text ?? '';
-            return garments.length > 1 ? `${name} × ${garments.length}` : name;
+            return garments.length > 1
+                ? t('laundry:batch.name', { name, count: garments.length })
+                : name;
         },
         describeRow(trip, row, tips) {
             const laundry = describeLaundry(trip, row);

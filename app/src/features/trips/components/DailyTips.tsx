@@ -36,7 +36,7 @@ export function DailyTips({ trip, advice }: { trip: Trip; advice: AdviceResult }
             return <OutfitSkeleton />;
         }
         return advice.status === 'failed' ? (
-            <AdviceFailure advice={advice} />
+            <AdviceFailure advice={advice} hasContent={false} />
         ) : (
             <StateView
                 artwork="lightbulb-on-outline"
@@ -47,7 +47,7 @@ export function DailyTips({ trip, advice }: { trip: Trip; advice: AdviceResult }
     }
     return (
         <View style={styles.tips}>
-            <AdviceFailure advice={advice} />
+            <AdviceFailure advice={advice} hasContent />
             <ChipRow>
                 {dates.map((date) => (
                     <Chip

@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '../../../components/core/Chip';
+import { Chip, ChipGroup } from '../../../components/core/Chip';
 import { IconButton } from '../../../components/core/IconButton';
 import { ListRow } from '../../../components/core/ListRow';
 import { Notice } from '../../../components/core/Notice';
@@ -87,7 +87,7 @@ function PackingRows({
     return (
         <View style={styles.controls}>
             <PackingProgress sections={sections} />
-            <ChipRow>
+            <ChipGroup>
                 {packedCount < rowCount && (
                     <Chip
                         icon="play-outline"
@@ -107,7 +107,7 @@ function PackingRows({
                     isSelected={isRemoving}
                     onPress={() => setIsRemoving(!isRemoving)}
                 />
-            </ChipRow>
+            </ChipGroup>
             {fix && (
                 <Notice tone="warning" icon={fix.icon} message={fix.message} action={fix.action} />
             )}

@@ -38,11 +38,13 @@ function TripForecast({ trip, now }: { trip: Trip; now: number }): ReactElement 
         return status === 'loading' ? (
             <Skeleton style={styles.skeleton} />
         ) : (
-            <Notice
-                icon="cloud-off-outline"
-                message={t('forecast.unavailable')}
-                action={{ label: t('common:tryAgain'), onPress: reload }}
-            />
+            <View style={styles.notice}>
+                <Notice
+                    icon="cloud-off-outline"
+                    message={t('forecast.unavailable')}
+                    action={{ label: t('common:tryAgain'), onPress: reload }}
+                />
+            </View>
         );
     }
     return (
@@ -126,5 +128,7 @@ const styles = StyleSheet.create({
     switch: { marginVertical: -11 },
     days: { marginHorizontal: -SPACING.lg },
     daysContent: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+    // The notice has the card's colour, so its own padding would look like an indent.
+    notice: { marginHorizontal: -14, marginBottom: -SPACING.sm },
     skeleton: { height: 92 },
 });

@@ -66,8 +66,8 @@ export function SuitcaseReviewScreen({ trip }: { trip: Trip }): ReactElement {
             footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
         >
             <ConsentNotice consents={['aiConsent']} />
-            <AdviceFailure advice={advice} />
-            {warnings.length > 0 && (
+            <AdviceFailure advice={advice} hasContent={warnings.length > 0} />
+            {(warnings.length > 0 || status === 'loading') && (
                 <Text colour="textSecondary" aria-live="polite">
                     {status === 'loading'
                         ? t('review.checking')
@@ -82,12 +82,7 @@ export function SuitcaseReviewScreen({ trip }: { trip: Trip }): ReactElement {
                 />
             ))}
             {warnings.length === 0 && status === 'loading' && (
-                <View
-                    accessible
-                    role="progressbar"
-                    aria-label={t('review.checking')}
-                    style={styles.skeletons}
-                >
+                <View style={styles.skeletons}>
                     <Skeleton style={styles.skeleton} />
                     <Skeleton style={styles.skeleton} />
                 </View>

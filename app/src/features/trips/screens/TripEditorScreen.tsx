@@ -164,9 +164,11 @@ export function TripEditorScreen({ route, navigation }: ScreenProps<'TripEditor'
     const confirm = useConfirm();
     const { formatDate } = useFormatters();
     const trip = useDocument('trips', route.params.tripId);
+    // Edits are measured against this copy, so that saving does not revert another phone's edits.
+    const [openedTrip] = useState(trip);
     const { control, handleSubmit, formState } = useForm<TripFormValues, unknown, TripForm>({
         resolver: zodResolver(tripFormSchema),
-        defaultValues: toTripFormValues(trip),
+        defaultValues: toTripFormValues(openedTrip),
     });
     const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
@@ -186,7 +188,7 @@ export function TripEditorScreen({ route, navigation }: ScreenProps<'TripEditor'
 
     const saving = useAsyncAction(async (form: TripForm) => {
         if (await confirmDroppedPlans(form)) {
-            const tripId = dispatch(saveTrip(form, trip));
+            const tripId = dispatch(saveTrip(form, trip && openedTrip));
             // The trip is saved whatever the answer, and the in-app reminder needs no permission.
             void Promise.allSettled([dispatch(requestReminderPermission())]);
             allowLeaving();
