@@ -2,7 +2,7 @@ import type { GarmentsById } from '../garments/garmentsById';
 import { listUnavailablePieces } from '../laundry/wear';
 import type { Outfit } from '../outfits/outfit';
 
-export interface Availability {
+interface Availability {
     /** `removed` outranks `inLaundry`, because a wash does not resolve it. */
     status: 'ready' | 'inLaundry' | 'removed';
     /** The number of pieces that have this status; 0 when the outfit is ready. */

@@ -12,10 +12,10 @@ const LOAD_KINDS = [
     'dryClean',
     'wipeClean',
 ] as const;
-export type LoadKind = (typeof LOAD_KINDS)[number];
+type LoadKind = (typeof LOAD_KINDS)[number];
 
 type Shade = Extract<LoadKind, 'lights' | 'darks' | 'colours'>;
-export type WashProgramme = 'handWash' | 'wash30' | 'wash40' | 'wash60';
+type WashProgramme = 'handWash' | 'wash30' | 'wash40' | 'wash60';
 
 const PROGRAMMES_BY_GENTLENESS: readonly WashProgramme[] = [
     'handWash',
@@ -77,7 +77,7 @@ export function getWashProgramme(garments: readonly Garment[]): WashProgramme | 
     return PROGRAMMES_BY_GENTLENESS.find((programme) => symbols.has(programme)) ?? null;
 }
 
-export interface LoadGroup {
+interface LoadGroup {
     kind: LoadKind;
     garments: Garment[];
 }

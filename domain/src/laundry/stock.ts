@@ -4,7 +4,7 @@ import type { Garment } from '../garments/garment';
 import type { Wear } from '../outfits/outfit';
 
 const STOCK_TYPES = ['socks', 'underwear', 'bra', 'tights', 'undershirt'] as const;
-export type StockType = (typeof STOCK_TYPES)[number];
+type StockType = (typeof STOCK_TYPES)[number];
 
 const RATE_WINDOW_DAYS = 28;
 /** Wears on fewer dates than this say nothing about a rate. */
@@ -20,7 +20,7 @@ export interface LowStock {
     shortageId: string;
 }
 
-export interface StockInput {
+interface StockInput {
     garments: readonly Garment[];
     wears: readonly Wear[];
     today: IsoDate;

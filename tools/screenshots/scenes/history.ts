@@ -28,7 +28,7 @@ export const scenes: Scene[] = [
             await page.getByRole('tab', { name: t('tabs.Outfits'), exact: true }).click();
             await page.getByText(t('history:availability.ready')).first().waitFor();
             await capture(page, 'saved');
-            await scrollToText(page, t('history:availability.ready'), 'end');
+            await scrollToText(page, t('history:availability.ready'), 'start');
             await capture(page, 'saved-tiles');
 
             await page.getByRole('tab', { name: t('history:tabs.insights') }).click();

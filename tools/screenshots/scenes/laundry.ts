@@ -115,6 +115,8 @@ export const scenes: Scene[] = [
             await page.getByRole('tab', { name: t('tabs.Laundry'), exact: true }).click();
             await capture(page, 'ended-and-empty');
             await page.getByRole('button', { name: new RegExp(`^${t('done')}`) }).click();
+            await page.getByText(t('undo')).waitFor();
+            await page.getByText(t('undo')).waitFor({ state: 'hidden' });
             for (const tab of ['washing', 'worn'] as const) {
                 await page.getByText(t(`laundry:tabs.${tab}`, { count: 0 })).click();
                 await capture(page, `${tab}-empty`);

@@ -22,7 +22,7 @@ import type { RootState } from '../../store/rootReducer';
 const MAX_WEEKDAY_DISTANCE = 6;
 
 /** The texts that screens, the Lock Screen and notifications share. */
-export interface LaundryTexts {
+interface LaundryTexts {
     formatLoadName(garments: readonly Garment[]): string;
     /** The name with its programme: "Lights · 40°". */
     formatLoadTitle(garments: readonly Garment[]): string;

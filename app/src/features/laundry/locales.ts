@@ -17,7 +17,7 @@ export const laundryCatalogue = defineCatalogue({
             quantity: 'How many',
         },
         batch: {
-            name: '{{name}} × {{count}}',
+            name: '{{name}} ×\u00a0{{count}}',
             split: 'List each piece: {{name}}',
         },
         tabs: {
@@ -98,9 +98,9 @@ export const laundryCatalogue = defineCatalogue({
         },
         start: {
             duration: 'Duration',
-            minutes: '{{minutes}} min',
-            hours: '{{hours}} h',
-            hoursAndMinutes: '{{hours}} h {{minutes}} min',
+            minutes: '{{minutes}}\u00a0min',
+            hours: '{{hours}}\u00a0h',
+            hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
             readyAt: 'Ready at {{time}}',
             confirm: 'Start timer',
         },
@@ -196,7 +196,7 @@ export const laundryCatalogue = defineCatalogue({
             quantity: 'Quantité',
         },
         batch: {
-            name: '{{name}} × {{count}}',
+            name: '{{name}} ×\u00a0{{count}}',
             split: 'Afficher chaque pièce : {{name}}',
         },
         tabs: {
@@ -277,9 +277,9 @@ export const laundryCatalogue = defineCatalogue({
         },
         start: {
             duration: 'Durée',
-            minutes: '{{minutes}} min',
-            hours: '{{hours}} h',
-            hoursAndMinutes: '{{hours}} h {{minutes}} min',
+            minutes: '{{minutes}}\u00a0min',
+            hours: '{{hours}}\u00a0h',
+            hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
             readyAt: 'Fin à {{time}}',
             confirm: 'Lancer le minuteur',
         },
@@ -373,7 +373,7 @@ export const laundryCatalogue = defineCatalogue({
             quantity: 'Cantidad',
         },
         batch: {
-            name: '{{name}} × {{count}}',
+            name: '{{name}} ×\u00a0{{count}}',
             split: 'Mostrar cada prenda: {{name}}',
         },
         tabs: {
@@ -454,9 +454,9 @@ export const laundryCatalogue = defineCatalogue({
         },
         start: {
             duration: 'Duración',
-            minutes: '{{minutes}} min',
-            hours: '{{hours}} h',
-            hoursAndMinutes: '{{hours}} h {{minutes}} min',
+            minutes: '{{minutes}}\u00a0min',
+            hours: '{{hours}}\u00a0h',
+            hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
             readyAt: 'Termina a las {{time}}',
             confirm: 'Iniciar temporizador',
         },
@@ -552,7 +552,7 @@ export const laundryCatalogue = defineCatalogue({
             quantity: 'Anzahl',
         },
         batch: {
-            name: '{{name}} × {{count}}',
+            name: '{{name}} ×\u00a0{{count}}',
             split: 'Jedes Teil einzeln zeigen: {{name}}',
         },
         tabs: {
@@ -633,9 +633,9 @@ export const laundryCatalogue = defineCatalogue({
         },
         start: {
             duration: 'Dauer',
-            minutes: '{{minutes}} Min.',
-            hours: '{{hours}} Std.',
-            hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
+            minutes: '{{minutes}}\u00a0Min.',
+            hours: '{{hours}}\u00a0Std.',
+            hoursAndMinutes: '{{hours}}\u00a0Std. {{minutes}}\u00a0Min.',
             readyAt: 'Fertig um {{time}}',
             confirm: 'Timer starten',
         },
@@ -732,7 +732,7 @@ export const laundryCatalogue = defineCatalogue({
             quantity: 'Quantità',
         },
         batch: {
-            name: '{{name}} × {{count}}',
+            name: '{{name}} ×\u00a0{{count}}',
             split: 'Mostra ogni capo: {{name}}',
         },
         tabs: {
@@ -813,9 +813,9 @@ export const laundryCatalogue = defineCatalogue({
         },
         start: {
             duration: 'Durata',
-            minutes: '{{minutes}} min',
-            hours: '{{hours}} h',
-            hoursAndMinutes: '{{hours}} h {{minutes}} min',
+            minutes: '{{minutes}}\u00a0min',
+            hours: '{{hours}}\u00a0h',
+            hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
             readyAt: 'Finisce alle {{time}}',
             confirm: 'Avvia il timer',
         },

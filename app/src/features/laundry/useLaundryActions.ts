@@ -18,7 +18,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { useUndoToast } from '../sync/syncHooks';
 import { commitChanges } from '../sync/syncThunks';
 
-export interface LaundryActions {
+interface LaundryActions {
     startWash(garments: readonly Garment[], durationMin: number): void;
     finishWash(wash: Wash): void;
     cancelWash(wash: Wash): void;

@@ -226,7 +226,7 @@ export const scansCatalogue = defineCatalogue({
             message:
                 'Lapel sucht im Wäschehaufen nach deinen Teilen. Du prüfst die Liste, bevor sich etwas ändert.',
             tips: {
-                spread: 'Breite ihn aus, sodass jedes Teil zu sehen ist.',
+                spread: 'Breite den Haufen aus, sodass jedes Teil zu sehen ist.',
                 light: 'Bei Tageslicht stimmen die Farben.',
                 privacy: 'Das Foto wird gleich nach dem Scan gelöscht.',
             },

@@ -35,7 +35,7 @@ export function BarChart({
     const isLargeText = useIsLargeText();
     const bar = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
     return (
-        <View style={styles.chart}>
+        <View style={{ gap: isLargeText ? SPACING.lg : SPACING.sm }}>
             {entries.map(({ garment, value }) => (
                 <Touchable
                     key={garment.id}
@@ -69,7 +69,6 @@ export function BarChart({
 }
 
 const styles = StyleSheet.create({
-    chart: { gap: SPACING.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
     content: { flex: 1, gap: 6 },
     textRow: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },

@@ -122,7 +122,8 @@ export function MonthGrid({ today, monthStart, onChangeMonth }: MonthGridProps):
 }
 
 const styles = StyleSheet.create({
-    month: { gap: SPACING.sm, marginHorizontal: -SPACING.xs },
+    // Reaches into the screen's padding, so that a day is 44 points wide on the smallest phone.
+    month: { gap: SPACING.sm, marginHorizontal: -10 },
     header: { flexDirection: 'row', alignItems: 'center' },
     title: { flex: 1 },
     frame: { borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.control },

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     card: { gap: SPACING.md, padding: SPACING.md },
     summary: { gap: SPACING.md },
     texts: { gap: SPACING.xs },
-    actions: { flexDirection: 'row', gap: SPACING.sm },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     wearButton: { flex: 1 },
 });

@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
 import { Notice } from '../../../components/core/Notice';
-import { Text } from '../../../components/core/Text';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
@@ -82,9 +81,7 @@ function DirtyFooter(props: FooterProps): ReactElement {
     return props.selectedGarments.length > 0 ? (
         <DirtySelectionActions {...props} />
     ) : (
-        <Text variant="label" colour="textSecondary" isCentred>
-            {t('actions.selectToWash')}
-        </Text>
+        <Button isDisabled label={t('actions.selectToWash')} onPress={() => undefined} />
     );
 }
 

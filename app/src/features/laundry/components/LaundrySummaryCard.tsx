@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/core/Card';
 import { Icon } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useNow, useTimeZone } from '../../../hooks/useNow';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useAppSelector } from '../../../store/hooks';
@@ -28,6 +29,7 @@ export function LaundrySummaryCard(): ReactElement | null {
     const texts = useLaundryTexts();
     const now = useNow(TIMER_REFRESH_MS);
     const today = getLocalDate(now, useTimeZone());
+    const isLargeText = useIsLargeText();
     const hasGarments = useAppSelector((state) => selectGarments(state).length > 0);
     const { dirty, washing, worn } = useAppSelector(selectGarmentsByTab);
     const [wash] = useAppSelector(selectWashes);
@@ -63,7 +65,7 @@ export function LaundrySummaryCard(): ReactElement | null {
             style={styles.card}
             onPress={() => navigation.navigate('Tabs', { screen: 'Laundry', params: { tab } })}
         >
-            <Icon name="washing-machine" size={28} colour="primary" />
+            {!isLargeText && <Icon name="washing-machine" colour="primary" />}
             <View style={styles.texts}>
                 <Text weight="semiBold">{getTitle()}</Text>
                 {subtitle ? (
@@ -72,7 +74,7 @@ export function LaundrySummaryCard(): ReactElement | null {
                     </Text>
                 ) : null}
             </View>
-            <Icon name="chevron-right" />
+            <Icon name="chevron-right" colour="textSecondary" />
         </Card>
     );
 }
