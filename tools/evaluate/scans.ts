@@ -14,17 +14,17 @@ const SEED = 1;
 
 interface PileResult {
     expectedIds: string[];
-    found: ScanMatch[];
+    matches: ScanMatch[];
 }
 
 function scoreResults(results: PileResult[]): { precision: number; recall: number } {
-    const correctMatches = results.flatMap(({ expectedIds, found }) =>
-        found.filter(({ garmentId }) => expectedIds.includes(garmentId)),
+    const correctMatches = results.flatMap(({ expectedIds, matches }) =>
+        matches.filter(({ garmentId }) => expectedIds.includes(garmentId)),
     );
     const getShare = (items: unknown[]): number =>
         roundTo(correctMatches.length / Math.max(items.length, 1), 3);
     return {
-        precision: getShare(results.flatMap(({ found }) => found)),
+        precision: getShare(results.flatMap(({ matches }) => matches)),
         recall: getShare(results.flatMap(({ expectedIds }) => expectedIds)),
     };
 }
@@ -59,11 +59,11 @@ export async function runEvaluation(dataDirectory: string): Promise<object> {
         const matches = await matchPile(image, targets);
         durationsMs.push(performance.now() - startTime);
         const expectedIds = pile.garmentIds;
-        preselected.push({ expectedIds, found: matches.filter(isPreselected) });
-        listed.push({ expectedIds, found: matches });
+        preselected.push({ expectedIds, matches: matches.filter(isPreselected) });
+        listed.push({ expectedIds, matches });
         perturbed.push({
             expectedIds,
-            found: (await matchPile(image, perturbedTargets)).filter(isPreselected),
+            matches: (await matchPile(image, perturbedTargets)).filter(isPreselected),
         });
         visibleShares.push(...pile.visibleShares);
     }

@@ -35,7 +35,7 @@ const ROUND_COUNT = 2;
 const EPOCH_COUNT = 8;
 const BATCH_COUNT = 60;
 const LEARNING_RATE = 0.06;
-/** A candidate with a smaller error adds nothing to the gradient that is worth its time. */
+/** A candidate with a smaller error is left out of the gradient, for speed. */
 const MIN_ERROR = 1e-3;
 
 export function labelRegions(
@@ -136,9 +136,9 @@ function fitWeights(examples: Example[], initialWeights: number[]): number[] {
             parameters.map(({ weight }) => weight),
         );
         parameters.forEach((parameter, index) => {
-            const slope = gradient[index] ?? 0;
-            parameter.momentum = 0.9 * parameter.momentum + 0.1 * slope;
-            parameter.variance = 0.99 * parameter.variance + 0.01 * slope ** 2;
+            const derivative = gradient[index] ?? 0;
+            parameter.momentum = 0.9 * parameter.momentum + 0.1 * derivative;
+            parameter.variance = 0.99 * parameter.variance + 0.01 * derivative ** 2;
             const change =
                 (LEARNING_RATE * (1 - step / stepCount) * parameter.momentum) /
                 Math.sqrt(parameter.variance);

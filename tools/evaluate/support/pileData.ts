@@ -8,9 +8,7 @@ import {
     cropRaster,
     getMaskBounds,
     joinAlpha,
-    type Mask,
     type RgbaImage,
-    type RgbImage,
 } from '@lapel/backend/src/features/vision/raster';
 import { segmentGarment } from '@lapel/backend/src/features/vision/segmentation/segmentation';
 import { createRandomGenerator, type RandomGenerator } from '@lapel/domain/core/random';
@@ -23,7 +21,7 @@ const WARDROBE_SIZE = 100;
 const MIN_PIECE_COUNT = 5;
 const MAX_PIECE_COUNT = 8;
 
-export interface PhotographedGarment {
+interface PhotographedGarment {
     id: string;
     cutout: RgbaImage;
     signatures: Signature[];
@@ -43,18 +41,6 @@ function sampleItems<Item>(items: readonly Item[], count: number, random: Random
         .map(({ item }) => item);
 }
 
-async function createPhotographedGarment(
-    id: string,
-    image: RgbImage,
-    mask: Mask,
-): Promise<PhotographedGarment> {
-    return {
-        id,
-        cutout: cropRaster(joinAlpha(image, mask), getMaskBounds(mask)),
-        signatures: await computePhotoDescriptor(image, mask),
-    };
-}
-
 /** Cuts out and describes a seeded sample of `rows`. Shoes are left out, as a scan leaves them out. */
 export async function loadWardrobe(
     dataDirectory: string,
@@ -62,11 +48,20 @@ export async function loadWardrobe(
     seed: number,
 ): Promise<PhotographedGarment[]> {
     const washableRows = rows.filter(({ category }) => category !== 'shoes');
+    if (washableRows.length < MAX_PIECE_COUNT) {
+        throw new Error(
+            `labels.csv has ${washableRows.length} usable rows, expected at least ${MAX_PIECE_COUNT}`,
+        );
+    }
     const wardrobe: PhotographedGarment[] = [];
     for (const { file } of sampleItems(washableRows, WARDROBE_SIZE, createRandomGenerator(seed))) {
         const photo = await decodePhoto(await readFile(join(dataDirectory, file)));
         const { mask } = await segmentGarment(sourceModelRuntime, photo);
-        wardrobe.push(await createPhotographedGarment(file, photo.image, mask));
+        wardrobe.push({
+            id: file,
+            cutout: cropRaster(joinAlpha(photo.image, mask), getMaskBounds(mask)),
+            signatures: await computePhotoDescriptor(photo.image, mask),
+        });
     }
     return wardrobe;
 }
