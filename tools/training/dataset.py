@@ -122,5 +122,7 @@ def load_photos(data_directory: Path, crop_directory: Path) -> Photos:
         patterns=encode_annotations("pattern", PATTERNS),
         colours=encode_annotations("main_colour", COLOURS),
         contributor_sizes=torch.tensor([sizes[name] for name in contributors]),
-        is_holdout=torch.tensor([is_holdout_contributor(n, sizes[n]) for n in contributors]),
+        is_holdout=torch.tensor(
+            [is_holdout_contributor(name, sizes[name]) for name in contributors]
+        ),
     )

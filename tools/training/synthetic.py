@@ -74,12 +74,12 @@ def render_print(size: int) -> Tensor:
     return render_blotches(size) * (x**exponent + y**exponent < 1)
 
 
-def render_nothing(size: int) -> Tensor:
+def render_solid(size: int) -> Tensor:
     return torch.zeros(size, size)
 
 
 PATTERN_RENDERERS: dict[str, Callable[[int], Tensor]] = {
-    "solid": render_nothing,
+    "solid": render_solid,
     "striped": render_stripes,
     "checked": render_checks,
     "dotted": render_dots,
@@ -88,13 +88,13 @@ PATTERN_RENDERERS: dict[str, Callable[[int], Tensor]] = {
 }
 
 
-def dye_crop(crop: Tensor, fabric: Tensor) -> Tensor:
+def replace_fabric(crop: Tensor, fabric: Tensor) -> Tensor:
     """Replace the garment in `crop` with the RGB `fabric`, shaded like the original."""
     mask = crop[3:]
     lightness = crop[:3].mean(0, keepdim=True) + 0.15
     shading = lightness / (compute_masked_mean(lightness[None], mask[None])[0] + 1e-3)
-    dyed = (fabric * shading ** random.uniform(0.2, 1)).clamp(0, 1)
-    return torch.cat([torch.lerp(crop[:3], dyed, mask), mask])
+    shaded = (fabric * shading ** random.uniform(0.2, 1)).clamp(0, 1)
+    return torch.cat([torch.lerp(crop[:3], shaded, mask), mask])
 
 
 def render_pattern(crop: Tensor, pattern: str) -> Tensor:
@@ -102,9 +102,9 @@ def render_pattern(crop: Tensor, pattern: str) -> Tensor:
     colours = [dark, light + random.uniform(0.25, 0.6)]
     random.shuffle(colours)
     coverage = PATTERN_RENDERERS[pattern](crop.shape[1])
-    return dye_crop(crop, colours[0] + (colours[1] - colours[0]) * coverage)
+    return replace_fabric(crop, colours[0] + (colours[1] - colours[0]) * coverage)
 
 
 def render_colour(crop: Tensor, family: str) -> Tensor:
     shade = torch.tensor(list(bytes.fromhex(random.choice(FAMILY_SHADES[family])))) / 255
-    return dye_crop(crop, shade.view(3, 1, 1))
+    return replace_fabric(crop, shade.view(3, 1, 1))
