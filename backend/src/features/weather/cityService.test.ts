@@ -39,6 +39,7 @@ it('tells cities of one name apart by region', async () => {
 
 it.each([
     ['Paris, Texas', 'America/Chicago'],
+    ['San Francisco CA', 'America/Los_Angeles'],
     ['portland me', 'America/New_York'],
     ['cordoba spain', 'Europe/Madrid'],
 ])('narrows "%s" by its region or country', async (query, timeZone) => {

@@ -91,15 +91,35 @@ function rankQualifiedCities(index: CityIndex, key: string, language: Language):
     return [];
 }
 
+/** "San Francisco CA" means the Californian city before a village whose name starts so. */
+function mergeMatches(
+    key: string,
+    namedRecords: readonly CityRecord[],
+    qualifiedRecords: CityRecord[],
+): CityRecord[] {
+    const [bestNamedRecord] = namedRecords;
+    if (bestNamedRecord === undefined) {
+        return qualifiedRecords;
+    }
+    const likelierRecords = qualifiedRecords.filter(
+        ({ population, searchKeys }) =>
+            population > bestNamedRecord.population &&
+            !bestNamedRecord.searchKeys.includes(key) &&
+            searchKeys.some((searchKey) => key.startsWith(`${searchKey} `)),
+    );
+    return [...new Set([...likelierRecords, ...namedRecords])];
+}
+
 export async function searchCities(query: string, language: Language): Promise<City[]> {
     const key = toSearchKey(query);
     if (key === '') {
         return [];
     }
     const index = await loadCityIndex();
-    const namedRecords = rankCities(index, key, language);
-    const records = (
-        namedRecords.length > 0 ? namedRecords : rankQualifiedCities(index, key, language)
+    const records = mergeMatches(
+        key,
+        rankCities(index, key, language),
+        rankQualifiedCities(index, key, language),
     ).slice(0, MAX_CITY_RESULT_COUNT);
     return records.map((record) => {
         const isAmbiguous = records.some(
