@@ -138,7 +138,6 @@ function fitTable(dataPath: string): Record<string, Record<string, number>> {
         weight ** 2 * Math.sqrt(exampleCount);
     const keptPairs = parameters
         .filter(({ name }) => name.includes(' '))
-
         .sort((first, second) => getImpact(second) - getImpact(first))
         .slice(0, MAX_PAIR_COUNT)
         .sort((first, second) => (first.name < second.name ? -1 : 1));

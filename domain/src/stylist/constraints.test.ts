@@ -25,31 +25,40 @@ const inputs = fc
         includeTypes: fc.subarray(GARMENT_TYPES, { maxLength: 1 }),
         includeColours: fc.subarray([...COLOUR_FAMILIES], { maxLength: 1 }),
     })
-    .map(({ seed, garmentCount, language, isPinned, hasLock, ...wishes }): SuggestionInput => {
-        const input = createRandomInput(seed, garmentCount);
-        const random = createRandomGenerator(seed + 1);
-        const states: Partial<StylistGarment>[] = [
-            ...Array.from({ length: 12 }, () => ({})),
-            { laundryState: 'dirty' },
-            { laundryState: 'worn' },
-            { laundryState: 'washing' },
-            { deletedAt: 1 },
-            { isDraft: true },
-        ];
-        const garments = input.garments.map((garment) => ({
-            ...garment,
-            ...pickRandom(states, random),
-        }));
-        const sampleIds = (share: number) =>
-            garments.filter(() => random() < share).map(({ id }) => id);
-        return {
-            garments,
-            context: { ...input.context, profile: { ...input.context.profile, language } },
-            request: { ...input.request, ...wishes, excludeGarmentIds: sampleIds(0.05) },
-            pinnedIds: isPinned ? sampleIds(0.5) : [],
-            lockedIds: hasLock ? sampleIds(0.2).slice(0, 1) : [],
-        };
-    });
+    .map(
+        ({
+            seed,
+            garmentCount,
+            language,
+            isPinned,
+            hasLock,
+            ...requestFields
+        }): SuggestionInput => {
+            const input = createRandomInput(seed, garmentCount);
+            const random = createRandomGenerator(seed + 1);
+            const states: Partial<StylistGarment>[] = [
+                ...Array.from({ length: 12 }, () => ({})),
+                { laundryState: 'dirty' },
+                { laundryState: 'worn' },
+                { laundryState: 'washing' },
+                { deletedAt: 1 },
+                { isDraft: true },
+            ];
+            const garments = input.garments.map((garment) => ({
+                ...garment,
+                ...pickRandom(states, random),
+            }));
+            const sampleIds = (share: number) =>
+                garments.filter(() => random() < share).map(({ id }) => id);
+            return {
+                garments,
+                context: { ...input.context, profile: { ...input.context.profile, language } },
+                request: { ...input.request, ...requestFields, excludeGarmentIds: sampleIds(0.05) },
+                pinnedIds: isPinned ? sampleIds(0.5) : [],
+                lockedIds: hasLock ? sampleIds(0.2).slice(0, 1) : [],
+            };
+        },
+    );
 
 function listViolations(input: SuggestionInput, itemIds: string[]): string[] {
     const { garments, request, pinnedIds = [], lockedIds = [] } = input;

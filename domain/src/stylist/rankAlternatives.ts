@@ -1,9 +1,9 @@
 import { createExplainer } from './explanation/explainer';
-import { createHistory } from './search/history';
 import type { OutfitInput } from './inputs';
 import { canWearTogether, createLayout } from './pieces/layout';
 import { createBatchFilter, type Piece } from './pieces/piece';
 import type { StyledOutfit } from './results';
+import { createHistory } from './search/history';
 import { canFillSlot, getSlotInOutfit } from './slots';
 import { prepareOutfit, type PreparedOutfit } from './styleOutfit';
 

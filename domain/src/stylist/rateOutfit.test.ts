@@ -148,7 +148,6 @@ describe('analysis', () => {
         const { bestSwap, weakest } = rateOutfit(buildInput([shirt, loafers], { garments }));
 
         expect(weakest?.text).toBe('This outfit still needs trousers or a skirt.');
-
         expect(bestSwap).toMatchObject({ removeId: null, addId: trousers.id });
     });
 
@@ -171,11 +170,11 @@ describe('analysis', () => {
         expect(alternatives.map(({ garmentId }) => garmentId)).toEqual([loafers.id, sneakers.id]);
     });
 
-    it('offers a clean twin for a batch piece that got dirty', () => {
+    it('offers a clean identical piece for a batch piece that got dirty', () => {
         const dirtyTop = buildPiece('tShirt', 'white', { batchId: 'batch', laundryState: 'dirty' });
-        const twin = buildPiece('tShirt', 'white', { batchId: 'batch' });
-        const input = buildInput([dirtyTop, jeans], { garments: [dirtyTop, twin, jeans] });
+        const cleanTop = buildPiece('tShirt', 'white', { batchId: 'batch' });
+        const input = buildInput([dirtyTop, jeans], { garments: [dirtyTop, cleanTop, jeans] });
 
-        expect(rankAlternatives(input, dirtyTop.id)).toMatchObject([{ garmentId: twin.id }]);
+        expect(rankAlternatives(input, dirtyTop.id)).toMatchObject([{ garmentId: cleanTop.id }]);
     });
 });

@@ -4,17 +4,20 @@ import { createExplainer } from './explanation/explainer';
 import { describeFlaws } from './explanation/flaws';
 import { createWriter } from './explanation/writer';
 import type { OutfitInput } from './inputs';
+import { toWearWeather } from './needs/wearForecast';
 import { canWearTogether, createLayout } from './pieces/layout';
 import type { Piece } from './pieces/piece';
 import { rankReplacements } from './rankAlternatives';
 import type { OutfitAnalysis } from './results';
+import { getExposure, getExposureLimit } from './scoring/exposure';
 import { convertToRating, sumPenalties, type Finding } from './scoring/scorer';
 import { prepareOutfit, type PreparedOutfit } from './styleOutfit';
-import { toWearWeather } from './needs/wearForecast';
 
 interface OutfitEdit {
     removedPiece: Piece | null;
     addedPiece: Piece | null;
+    /** The outfit after the edit. */
+    pieces: Piece[];
     rating: number;
 }
 
@@ -32,33 +35,39 @@ function getFactorScores(findings: readonly Finding[]): Record<Factor, number> {
 
 function listOutfitEdits(outfit: PreparedOutfit): OutfitEdit[] {
     const { candidates, scorer, pieces } = outfit;
+    const createEdit = (removedPiece: Piece | null, addedPiece: Piece | null): OutfitEdit => {
+        const keptPieces = pieces.filter((piece) => piece !== removedPiece);
+        const editedPieces = addedPiece ? [...keptPieces, addedPiece] : keptPieces;
+        const rating = scorer.getRating(editedPieces);
+        return { removedPiece, addedPiece, pieces: editedPieces, rating };
+    };
     const swaps = pieces.flatMap((removedPiece) =>
-        rankReplacements(outfit, removedPiece)
-            .slice(0, 1)
-            .map(({ piece, rating }) => ({ removedPiece, addedPiece: piece, rating })),
+        rankReplacements(outfit, removedPiece).map(({ piece, ...replacement }) => ({
+            ...replacement,
+            removedPiece,
+            addedPiece: piece,
+        })),
     );
     const additions = candidates.usablePieces
         .filter((piece) => pieces.every(({ position }) => position !== piece.position))
         .filter((piece) => canWearTogether(createLayout([...pieces, piece])))
-        .map((addedPiece) => ({
-            removedPiece: null,
-            addedPiece,
-            rating: scorer.getRating([...pieces, addedPiece]),
-        }));
+        .map((piece) => createEdit(null, piece));
     const removals = pieces
         .filter((piece) => pieces.length > 1 && piece.position !== 'shoes')
-        .map((removedPiece) => ({
-            removedPiece,
-            addedPiece: null,
-            rating: scorer.getRating(pieces.filter((piece) => piece !== removedPiece)),
-        }));
+        .map((piece) => createEdit(piece, null));
     return [...swaps, ...additions, ...removals];
 }
 
+/** Never improves the look by leaving the user clearly colder or wetter. */
 function findBestSwap(outfit: PreparedOutfit): OutfitAnalysis['bestSwap'] {
     const { scorer, pieces } = outfit;
-    const [best] = listOutfitEdits(outfit).sort((first, second) => second.rating - first.rating);
-    if (best === undefined || best.rating < scorer.getRating(pieces) + MIN_SWAP_RATING_GAIN) {
+    const minRating = scorer.getRating(pieces) + MIN_SWAP_RATING_GAIN;
+    const exposureLimit = getExposureLimit(getExposure(createLayout(pieces), scorer.needs));
+    const best = listOutfitEdits(outfit)
+        .filter(({ rating }) => rating >= minRating)
+        .sort((first, second) => second.rating - first.rating)
+        .find((edit) => getExposure(createLayout(edit.pieces), scorer.needs) <= exposureLimit);
+    if (best === undefined) {
         return null;
     }
     const { removedPiece, addedPiece } = best;

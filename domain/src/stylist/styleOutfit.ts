@@ -1,10 +1,10 @@
 import { AppError } from '../core/errors';
-import { filterCandidates, findPieces, type Candidates } from './search/candidates';
 import { createExplainer } from './explanation/explainer';
 import type { OutfitInput } from './inputs';
 import type { Piece } from './pieces/piece';
 import type { StyledOutfit } from './results';
 import { createScorer, type Scorer } from './scoring/scorer';
+import { filterCandidates, findPieces, type Candidates } from './search/candidates';
 
 export interface PreparedOutfit {
     candidates: Candidates;

@@ -33,7 +33,7 @@ export function isStylable(garment: Garment): boolean {
 }
 
 /** Copies the fields by hand, because parsing 2,000 garments takes a phone tens of milliseconds. */
-function toStylistGarment(garment: StylistGarment): StylistGarment {
+export function toStylistGarment(garment: StylistGarment): StylistGarment {
     return {
         id: garment.id,
         deletedAt: garment.deletedAt,

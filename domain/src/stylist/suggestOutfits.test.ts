@@ -5,118 +5,17 @@ import {
     buildStylistContext,
     STYLIST_NOW,
 } from '../../../dev/testing/factories/stylistFactories';
-import { DAY_MS, HOUR_MS } from '../core/dates';
-import type { Garment } from '../garments/garment';
-import type { SuggestionInput } from './inputs';
-import { suggestOutfits } from './suggestOutfits';
+import {
+    getBestOutfit,
+    getSuggestion,
+    listOutfits,
+    markDirty,
+    PIECES,
+    WARDROBE,
+} from '../../../dev/testing/suggestions';
+import { DAY_MS } from '../core/dates';
 
-const shirt = buildPiece('shirt', 'white');
-const tShirt = buildPiece('tShirt', 'grey');
-const blouse = buildPiece('blouse', 'cream');
-const sweater = buildPiece('sweater', 'burgundy');
-const jeans = buildPiece('jeans', 'denim');
-const trousers = buildPiece('trousers', 'charcoal');
-const skirt = buildPiece('skirt', 'navy');
-const coat = buildPiece('coat', 'camel');
-const loafers = buildPiece('loafers', 'brown');
-const boots = buildPiece('boots', 'black', { material: 'leather' });
-const wardrobe = [shirt, tShirt, blouse, sweater, jeans, trousers, skirt, coat, loafers, boots];
-
-function getSuggestion(overrides: Partial<SuggestionInput>) {
-    const context = buildStylistContext({ hours: buildHours([20]) });
-    return suggestOutfits({ garments: wardrobe, request: buildRequest(), context, ...overrides });
-}
-
-function listOutfits(overrides: Partial<SuggestionInput>) {
-    const result = getSuggestion(overrides);
-    if (result.kind === 'noOutfit') {
-        throw new Error(`Expected an outfit, got: ${result.message}`);
-    }
-    return result.outfits;
-}
-
-function getBestOutfit(overrides: Partial<SuggestionInput>) {
-    return listOutfits(overrides)[0]!;
-}
-
-function markDirty(garments: Garment[], ...dirtyGarments: Garment[]): Garment[] {
-    return garments.map((garment) =>
-        dirtyGarments.includes(garment) ? { ...garment, laundryState: 'dirty' } : garment,
-    );
-}
-
-describe('weather', () => {
-    it('dresses for tomorrow’s dinner, not for today', () => {
-        const input = {
-            context: buildStylistContext({ hours: buildHours([25, 8]) }),
-            request: buildRequest({ occasion: 'dinner', dayOffset: 1 }),
-        };
-
-        expect(getSuggestion(input)).toMatchObject({
-            weather: { date: '2027-01-13', minTempC: 8 },
-        });
-        expect(getBestOutfit(input).itemIds).toContain(coat.id);
-    });
-
-    it('leaves the coat and the sweater at home in the heat', () => {
-        const { itemIds } = getBestOutfit({
-            context: buildStylistContext({ hours: buildHours([30]) }),
-        });
-
-        expect(itemIds.filter((id) => id === coat.id || id === sweater.id)).toEqual([]);
-    });
-
-    it('reads "work" asked for at night as the next day', () => {
-        const context = buildStylistContext({
-            hours: buildHours([25, 8]),
-            now: STYLIST_NOW + 15 * HOUR_MS,
-        });
-
-        expect(
-            getSuggestion({ context, request: buildRequest({ occasion: 'work' }) }),
-        ).toMatchObject({
-            weather: { date: '2027-01-13' },
-        });
-    });
-
-    it('chooses leather over suede and a rain layer, and names the hour of the rain', () => {
-        const suedeBoots = buildPiece('boots', 'brown', { material: 'suede' });
-        const raincoat = buildPiece('raincoat', 'navy');
-        const hours = buildHours([14], { 8: { precipMm: 3, symbol: 'rain' } });
-
-        const { itemIds, reasons } = getBestOutfit({
-            garments: [shirt, jeans, coat, raincoat, suedeBoots, boots],
-            context: buildStylistContext({ hours }),
-        });
-
-        expect(itemIds).toEqual(expect.arrayContaining([boots.id, raincoat.id]));
-        expect(reasons).toContainEqual({
-            factor: 'weather',
-            text: expect.stringContaining('08:00'),
-        });
-    });
-
-    it('gives the warmest outfit in a frost and says that the coat is in the laundry', () => {
-        const { itemIds, gaps } = getBestOutfit({
-            garments: markDirty([shirt, tShirt, sweater, jeans, skirt, coat, loafers, boots], coat),
-            context: buildStylistContext({ hours: buildHours([-5]) }),
-        });
-
-        expect(itemIds).toEqual([sweater.id, shirt.id, jeans.id, boots.id]);
-        expect(gaps).toEqual([
-            {
-                kind: 'tooCold',
-                text: 'This won’t be warm enough for −5° at 08:00. The camel coat is in the laundry.',
-            },
-        ]);
-    });
-
-    it('says so when there is no forecast', () => {
-        const { gaps } = getBestOutfit({ context: buildStylistContext() });
-
-        expect(gaps.map(({ kind }) => kind)).toEqual(['noWeather']);
-    });
-});
+const { shirt, tShirt, blouse, jeans, trousers, skirt, loafers, boots } = PIECES;
 
 describe('variety', () => {
     it('repeats no top and bottom pair over ten working days', () => {
@@ -145,7 +44,7 @@ describe('variety', () => {
 
         for (let requestIndex = 0; requestIndex < 4; requestIndex++) {
             const outfits = listOutfits({
-                garments: [...wardrobe, ...tops],
+                garments: [...WARDROBE, ...tops],
                 lockedIds: [skirt.id],
                 shownOutfits,
             });
@@ -212,6 +111,33 @@ describe('priorities', () => {
         expect(getBestOutfit({ garments, request }).itemIds).toContain(redDress.id);
     });
 
+    it('reads "in black" as the whole outfit', () => {
+        const blackPieces = (['tShirt', 'jeans'] as const).map((type) => buildPiece(type, 'black'));
+        const request = buildRequest({ includeColours: ['black'] });
+
+        const { itemIds } = getBestOutfit({ garments: [...WARDROBE, ...blackPieces], request });
+
+        expect(itemIds).toEqual([...blackPieces, boots].map(({ id }) => id));
+    });
+
+    it('sends a runner out in neither a puffer nor a leather jacket at 2 °C', () => {
+        const kit = (['hoodie', 'sportsTop', 'leggings', 'runningShoes'] as const).map((type) =>
+            buildPiece(type, 'black'),
+        );
+        const coats = [
+            buildPiece('pufferJacket', 'olive'),
+            buildPiece('jacket', 'brown', { material: 'leather' }),
+        ];
+
+        const { itemIds } = getBestOutfit({
+            garments: [...kit, ...coats],
+            context: buildStylistContext({ hours: buildHours([2]) }),
+            request: buildRequest({ occasion: 'sport' }),
+        });
+
+        expect(itemIds).toEqual(kit.map(({ id }) => id));
+    });
+
     it('keeps a requested type in every outfit', () => {
         const outfits = listOutfits({ request: buildRequest({ includeTypes: ['skirt'] }) });
 
@@ -242,12 +168,12 @@ describe('gaps', () => {
     it('says that a requested piece is in the laundry', () => {
         const request = buildRequest({ includeGarmentIds: [skirt.id] });
 
-        expect(getBestOutfit({ garments: markDirty(wardrobe, skirt), request }).gaps).toEqual([
+        expect(getBestOutfit({ garments: markDirty(WARDROBE, skirt), request }).gaps).toEqual([
             { kind: 'pieceUnavailable', text: 'The navy skirt is in the laundry.' },
         ]);
     });
 
-    it('names a wish that the wardrobe cannot meet', () => {
+    it('names a requested type and colour that the wardrobe cannot meet', () => {
         const request = buildRequest({ includeTypes: ['dress'], includeColours: ['green'] });
 
         expect(getBestOutfit({ request }).gaps).toEqual([
@@ -257,7 +183,7 @@ describe('gaps', () => {
 
     it('names the pinned pieces when all are dirty', () => {
         const result = getSuggestion({
-            garments: markDirty(wardrobe, shirt, jeans),
+            garments: markDirty(WARDROBE, shirt, jeans),
             pinnedIds: [shirt.id, jeans.id],
         });
 

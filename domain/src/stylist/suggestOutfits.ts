@@ -1,20 +1,21 @@
+import { createExplainer } from './explanation/explainer';
+import { explainNoOutfit } from './explanation/noOutfit';
+import type { SuggestionInput } from './inputs';
+import { toWearWeather } from './needs/wearForecast';
+import { createLayout } from './pieces/layout';
+import type { Piece } from './pieces/piece';
+import type { SuggestionResult } from './results';
+import { createScorer, type Scorer } from './scoring/scorer';
 import {
     filterCandidates,
     findPieces,
     selectLockablePieces,
     type Candidates,
 } from './search/candidates';
-import { createExplainer } from './explanation/explainer';
 import { createHistory, listCoreKeys } from './search/history';
-import type { SuggestionInput } from './inputs';
-import { createLayout } from './pieces/layout';
-import { explainNoOutfit } from './explanation/noOutfit';
-import type { Piece } from './pieces/piece';
-import type { SuggestionResult } from './results';
-import { createScorer, type Scorer } from './scoring/scorer';
-import { searchOutfit, type SearchResult } from './search/search';
-import { toWearWeather } from './needs/wearForecast';
 import { getInclusionCost, isRequested } from './search/inclusions';
+import type { SearchResult } from './search/search';
+import { createWeatherFirstSearch } from './search/weatherFirstSearch';
 
 const MAX_OUTFIT_COUNT = 3;
 
@@ -50,20 +51,21 @@ function searchDistinctOutfits(
         history.addShown(findPieces(candidates, itemIds), SHOWN_PIECE_COST);
     }
 
+    const searchOutfit = createWeatherFirstSearch(scorer, candidates.usablePieces, {
+        lockedPieces,
+        getOutfitCost: (layout) => getInclusionCost(layout.pieces, request),
+        isPreferred: (piece) => isRequested(piece, request),
+    });
+
     const results: SearchResult<Piece>[] = [];
     while (results.length < maxOutfitCount) {
-        const result = searchOutfit(scorer, candidates.usablePieces, {
-            lockedPieces,
-            getPieceCost: history.getPieceCost,
-            getOutfitCost: (layout) =>
-                history.getOutfitCost(layout) + getInclusionCost(layout.pieces, request),
-            isPreferred: (piece) => isRequested(piece, request),
-        });
+        const result = searchOutfit(history);
         if (result === null || history.isBanned(createLayout(result.pieces))) {
             break;
         }
         const isRedundant = results.some(
             (other) =>
+                result.isExposed ||
                 result.rating < other.rating - MAX_RATING_LOSS ||
                 hasSameCore(result, other, lockedPieces),
         );

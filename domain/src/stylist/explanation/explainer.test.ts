@@ -17,13 +17,17 @@ import { MESSAGES } from './writer';
 const shorts = buildPiece('shorts', 'beige');
 const sandals = buildPiece('sandals', 'tan');
 
-function getExplanation(garments: Garment[], context: StylistContext): string {
+function getExplanation(
+    garments: Garment[],
+    context: StylistContext,
+    request = buildRequest(),
+): string {
     const itemIds = garments.map(({ id }) => id);
     const { headline, reasons } = styleOutfit({
         garments,
         itemIds,
         context,
-        request: buildRequest(),
+        request,
     });
     return [headline, ...reasons.map(({ text }) => text)].join('\n');
 }
@@ -61,6 +65,43 @@ describe('sentences', () => {
 
         expect(getExplanation(outfit, buildStylistContext())).not.toMatch(
             /T-shirt|stripes|\bred\b/i,
+        );
+    });
+
+    it('do not call a poor outfit right for the occasion', () => {
+        const outfit = [buildPiece('dress', 'turquoise'), buildPiece('heels', 'red')];
+        const coldDay = buildStylistContext({ hours: buildHours([3]) });
+
+        expect(getExplanation(outfit, coldDay, buildRequest({ occasion: 'dinner' }))).not.toMatch(
+            /meal|table/,
+        );
+    });
+
+    it('name a kind of fault only once', () => {
+        const outfit = [buildPiece('hoodie', 'grey'), shorts, sandals];
+
+        const explanation = getExplanation(outfit, hotDay, buildRequest({ occasion: 'wedding' }));
+
+        expect(explanation.match(/out of place/g)).toHaveLength(1);
+    });
+
+    it('do not call a hoodie too casual for an ordinary day', () => {
+        const outfit = [
+            buildPiece('hoodie', 'grey'),
+            buildPiece('joggers', 'black'),
+            buildPiece('sneakers', 'white'),
+        ];
+        const request = buildRequest({ occasion: 'everyday' });
+
+        expect(getExplanation(outfit, buildStylistContext(), request)).not.toContain('more casual');
+    });
+
+    it('do not mention the shoes on a day at home', () => {
+        const idleSandals = { ...sandals, lastWornAt: 0 };
+        const outfit = [buildPiece('hoodie', 'grey'), buildPiece('joggers', 'black'), idleSandals];
+
+        expect(getExplanation(outfit, hotDay, buildRequest({ occasion: 'lounge' }))).not.toContain(
+            'sandals',
         );
     });
 

@@ -2,17 +2,14 @@ import { clampValue } from '../../core/numbers';
 import { isAvailable } from '../../garments/garment';
 import type { Factor, Reason } from '../../outfits/outfit';
 import { getRatingBand, roundRating } from '../../outfits/rating';
-import type { Candidates } from '../search/candidates';
+import { isUnwornIndoors } from '../needs/needs';
 import { createLayout, getHiddenTop, setPiece } from '../pieces/layout';
 import { sortByPosition, type Piece } from '../pieces/piece';
 import type { StyledOutfit } from '../results';
 import { convertToRating, sumPenalties, type Finding, type Scorer } from '../scoring/scorer';
+import type { Candidates } from '../search/candidates';
 import type { Claim, ClaimFinder, Subject } from './claims/claim';
 import { findColourClaims } from './claims/colourClaims';
-import { describeFlaws, MIN_NOTICEABLE_PENALTY } from './flaws';
-import { listGapNotices } from './gapNotices';
-import { writeHeadline } from './headline';
-import type { MessageId } from './messages/en';
 import {
     findAffinityClaims,
     findLayerClaims,
@@ -23,6 +20,10 @@ import {
     findTextureClaims,
 } from './claims/styleClaims';
 import { findWeatherClaims } from './claims/weatherClaims';
+import { describeFlaws, MIN_NOTICEABLE_PENALTY } from './flaws';
+import { listGapNotices } from './gapNotices';
+import { writeHeadline } from './headline';
+import type { MessageId } from './messages/en';
 import { createWriter } from './writer';
 
 const CLAIM_FINDERS: readonly [Factor, ClaimFinder][] = [
@@ -81,7 +82,7 @@ function getFactorMargins(
     return margins;
 }
 
-function listClaims(subject: Subject): Claim[] {
+function listClaims(subject: Subject, rating: number): Claim[] {
     const claims: Claim[] = [];
     const isFuneral = subject.needs.request.occasion === 'funeral';
     const finders = CLAIM_FINDERS.filter(
@@ -92,7 +93,8 @@ function listClaims(subject: Subject): Claim[] {
             claims.push({ factor, id, salience, parameters }),
         );
     }
-    return claims;
+    // A poor outfit is not called right for the occasion, whichever factor spoils it.
+    return claims.filter(({ factor }) => factor !== 'plan' || getRatingBand(rating) !== 'red');
 }
 
 function listGarmentIds({ parameters }: Claim): string[] {
@@ -173,7 +175,9 @@ export function createExplainer(
         const layout = createLayout(pieces);
         const subject: Subject = {
             layout,
-            visiblePieces: pieces.filter((piece) => piece !== getHiddenTop(layout)),
+            visiblePieces: pieces.filter(
+                (piece) => piece !== getHiddenTop(layout) && !isUnwornIndoors(piece, needs),
+            ),
             needs,
             writer,
             hasFlaw: (key) =>
@@ -185,7 +189,7 @@ export function createExplainer(
         };
         const margins = getFactorMargins(pieces, findings, scorer, candidates);
         const claims = selectClaims(
-            listClaims(subject),
+            listClaims(subject, rating),
             ({ factor, id }) =>
                 clampValue(2 * (margins.get(factor) ?? 0), 0, MAX_MARGIN_BONUS) -
                 REPEATED_MESSAGE_DISCOUNT * (useCounts.get(id) ?? 0),

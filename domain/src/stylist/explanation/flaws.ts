@@ -1,8 +1,8 @@
 import type { Reason } from '../../outfits/outfit';
 import type { Flaw } from '../factors/rules';
 import type { Needs } from '../needs/needs';
-import type { Finding } from '../scoring/scorer';
 import type { WearForecast } from '../needs/wearForecast';
+import type { Finding } from '../scoring/scorer';
 import type { TemplateParameters } from './template';
 import type { Writer } from './writer';
 
@@ -45,13 +45,16 @@ export function describeFlaw(
     });
 }
 
-/** Describes each noticeable flaw, in the order of `findings`. */
+/** Describes the first noticeable finding of each flaw, so that no sentence pattern repeats. */
 export function describeFlaws(
     findings: readonly Finding[],
     needs: Needs,
     writer: Writer,
 ): Reason[] {
-    return findings.flatMap((finding) => {
+    const firstFindings = findings.filter(
+        (finding) => finding === findings.find(({ flaw }) => flaw === finding.flaw),
+    );
+    return firstFindings.flatMap((finding) => {
         const { factor, flaw, penalty } = finding;
         const text =
             flaw !== null && penalty >= MIN_NOTICEABLE_PENALTY

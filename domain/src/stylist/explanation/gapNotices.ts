@@ -1,11 +1,11 @@
 import { isAvailable } from '../../garments/garment';
 import { getLabels } from '../../labels/labels';
-import type { Candidates } from '../search/candidates';
-import { getShortfall, selectUnmetNeeds, type UnmetNeed } from '../scoring/gaps';
 import { createLayout, isWearable, setPiece } from '../pieces/layout';
 import type { Piece } from '../pieces/piece';
 import type { Gap } from '../results';
+import { getShortfall, selectUnmetNeeds, type UnmetNeed } from '../scoring/gaps';
 import type { Scorer } from '../scoring/scorer';
+import type { Candidates } from '../search/candidates';
 import { listMissingColours, listMissingTypes } from '../search/inclusions';
 import { describeFlaw } from './flaws';
 import { createWriter } from './writer';
@@ -67,11 +67,11 @@ function listRequestGaps(pieces: readonly Piece[], scorer: Scorer, candidates: C
     const labels = getLabels(context.profile.language);
     const missingTypes = listMissingTypes(pieces, request);
     const missingColours = listMissingColours(pieces, request);
-    const wishes = [
+    const missingLabels = [
         ...missingTypes.map((type) => labels.types[type]),
         ...missingColours.map((colour) => labels.colours[colour]),
     ];
-    if (wishes.length === 0) {
+    if (missingLabels.length === 0) {
         return [];
     }
     const unavailablePiece = candidates.unavailablePieces.find(
@@ -80,7 +80,7 @@ function listRequestGaps(pieces: readonly Piece[], scorer: Scorer, candidates: C
     );
     const sentences = [
         writer.write('requestUnmet', {
-            wishes: wishes.map(writer.formatLabel).join(', '),
+            labels: missingLabels.map(writer.formatLabel).join(', '),
         }),
         ...(unavailablePiece ? [describeUnavailablePiece(unavailablePiece, pieces, scorer)] : []),
     ];

@@ -1,9 +1,9 @@
-import { filterCandidates, type Candidates } from '../search/candidates';
-import { createWriter } from './writer';
 import type { SuggestionInput } from '../inputs';
 import type { Piece } from '../pieces/piece';
 import type { NoOutfit } from '../results';
+import { filterCandidates, type Candidates } from '../search/candidates';
 import { canFillSlot, canFormOutfit, listMissingSlots } from '../slots';
+import { createWriter } from './writer';
 
 const SLOT_MESSAGE_IDS = { top: 'aTop', bottom: 'aBottom', shoes: 'someShoes' } as const;
 

@@ -66,11 +66,11 @@ function getRomanceArticle({ noun, gender, number }: TypeGrammar, language: Lang
     if (isFeminine) {
         return isPlural ? 'le ' : isElided ? 'l’' : 'la ';
     }
-    const takesLo = /^(s[^aeiou]|z|gn|ps|x|y)/.test(word);
+    const hasLoArticle = /^(s[^aeiou]|z|gn|ps|x|y)/.test(word);
     if (isPlural) {
-        return isElided || takesLo ? 'gli ' : 'i ';
+        return isElided || hasLoArticle ? 'gli ' : 'i ';
     }
-    return isElided ? 'l’' : takesLo ? 'lo ' : 'il ';
+    return isElided ? 'l’' : hasLoArticle ? 'lo ' : 'il ';
 }
 
 function addPreposition(preposition: string, article: string, language: Language): string {

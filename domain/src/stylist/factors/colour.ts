@@ -1,6 +1,6 @@
 import { getLabDistance } from '../../garments/colours';
-import { getHiddenTop, getVisibleTop, type Layout } from '../pieces/layout';
 import type { Needs } from '../needs/needs';
+import { getHiddenTop, getVisibleTop, type Layout } from '../pieces/layout';
 import type { Piece } from '../pieces/piece';
 import { getHueDistance, type Shade } from '../pieces/shades';
 import type { FactorRules, Report } from './rules';

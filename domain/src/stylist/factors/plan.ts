@@ -1,5 +1,6 @@
-import type { Layout } from '../pieces/layout';
+import type { Material } from '../../garments/attributes';
 import type { Needs } from '../needs/needs';
+import type { Layout } from '../pieces/layout';
 import type { Piece } from '../pieces/piece';
 import type { StylistGarment } from '../stylistGarment';
 import { getClassicPairing } from './affinity';
@@ -10,6 +11,8 @@ const PAIR_FORMALITY_TOLERANCE = 1.5;
 const COLD_TEMP_C = 8;
 const SHIRTSLEEVES_TEMP_C = 27;
 const TAILORING_FORMALITY = 3.9;
+const TOLERATED_COLOUR_WEIGHT = 0.3;
+const STIFF_MATERIALS: readonly (Material | null)[] = ['leather', 'suede', 'denim', 'corduroy'];
 
 export function isWhiteDress({ type, colours, pattern }: StylistGarment): boolean {
     const isOnePiece = type === 'dress' || type === 'eveningDress' || type === 'jumpsuit';
@@ -30,18 +33,33 @@ function isNeededForWeather(piece: Piece, { climate }: Needs): boolean {
     );
 }
 
-function checkOccasionColour(piece: Piece, { request }: Needs, report: Report): void {
+function hasCasualPattern({ position, garment }: Piece): boolean {
+    return position === 'top' && (garment.pattern === 'checked' || garment.pattern === 'graphic');
+}
+
+function isUnsuitable(piece: Piece, { dressCode, request }: Needs): boolean {
+    const isTooStiffForSport =
+        request.occasion === 'sport' &&
+        piece.position === 'outer' &&
+        STIFF_MATERIALS.includes(piece.garment.material);
+    return isTooStiffForSport || dressCode.unsuitableTypes.includes(piece.type);
+}
+
+function checkOccasionColour(piece: Piece, needs: Needs, report: Report): void {
+    const { request } = needs;
     const { shade, prominence, isPatterned } = piece;
     if (shade === null) {
         return;
     }
+    // A coat is taken off on arrival, so its colour is tolerated if it is neutral or needed.
+    const isTolerated =
+        piece.position === 'outer' && (shade.intensity === 0 || isNeededForWeather(piece, needs));
     if (request.occasion === 'funeral') {
         const isWhiteShirt =
             (piece.type === 'shirt' || piece.type === 'blouse') && shade.family === 'white';
         const brightness = isWhiteShirt ? 0 : Math.max(0, shade.lightness - 30) / 60;
         const penalty = 0.35 * shade.intensity + 0.2 * brightness + (isPatterned ? 0.12 : 0);
-        const weight =
-            piece.position === 'outer' && shade.intensity === 0 ? 0.3 : Math.max(0.5, prominence);
+        const weight = isTolerated ? TOLERATED_COLOUR_WEIGHT : Math.max(0.5, prominence);
         report('colourUnsuitable', weight * penalty, piece);
         report(null, shade.family === 'black' || isWhiteShirt ? 0 : 0.02);
     } else if (request.occasion === 'wedding') {
@@ -49,8 +67,10 @@ function checkOccasionColour(piece: Piece, { request }: Needs, report: Report): 
         const isSombre = shade.family === 'black' && ['dress', 'top'].includes(piece.position);
         const isBridal = shade.family === 'white' && ['blazer', 'bottom'].includes(piece.position);
         report(null, isSombre || isBridal ? 0.07 : 0);
+        report('pieceUnsuitable', hasCasualPattern(piece) ? 0.12 : 0, piece);
     } else if (request.occasion === 'interview') {
-        report('colourUnsuitable', 0.12 * prominence * shade.intensity ** 2, piece);
+        const weight = isTolerated ? TOLERATED_COLOUR_WEIGHT : prominence;
+        report('colourUnsuitable', 0.12 * weight * shade.intensity ** 2, piece);
         report(null, isPatterned ? 0.02 * prominence : 0);
         const isTailoring = piece.position === 'blazer' || piece.position === 'bottom';
         report(null, isTailoring && shade.family === 'white' ? 0.06 : 0);
@@ -66,7 +86,7 @@ function checkPiece(piece: Piece, needs: Needs, report: Report): void {
     if (isTaggedForOccasion(piece, needs) && !piece.garment.estimatedFields.includes('occasions')) {
         return;
     }
-    if (dressCode.unsuitableTypes.includes(piece.type)) {
+    if (isUnsuitable(piece, needs)) {
         report('pieceUnsuitable', piece.isAccessory ? 0.15 : 0.35, piece);
     } else if (dressCode.discouragedTypes.includes(piece.type)) {
         report(
@@ -99,6 +119,7 @@ function checkTailoring(layout: Layout, needs: Needs, report: Report): void {
         top.formality >= 3.5 &&
         bottom?.type === 'trousers';
     report(null, hasTie && !isSuited ? 0.04 : 0);
+    report(null, hasTie && top !== null && hasCasualPattern(top) ? 0.1 : 0);
     if (needs.formality < TAILORING_FORMALITY) {
         return;
     }
@@ -115,7 +136,12 @@ function checkTailoring(layout: Layout, needs: Needs, report: Report): void {
 function checkOutfit(layout: Layout, needs: Needs, report: Report): void {
     const deviation = layout.formality - needs.formality;
     const excess = Math.abs(deviation) - needs.formalityTolerance;
-    report(deviation < 0 ? 'tooCasual' : 'tooFormal', 0.28 * excess);
+    const { occasion, formality: requestedFormality } = needs.request;
+    // An ordinary day has no dress code to fall short of.
+    const hasDressCode =
+        (occasion ?? 'everyday') !== 'everyday' || requestedFormality === 'dressier';
+    const casualFlaw = hasDressCode ? 'tooCasual' : null;
+    report(deviation < 0 ? casualFlaw : 'tooFormal', 0.28 * excess);
     report(null, Math.min(0.03, (0.012 * deviation ** 2) / needs.formalityTolerance ** 3));
 
     if (layout.pendingClo === null && layout.dress === null) {

@@ -1,6 +1,6 @@
 import type { Factor } from '../../outfits/outfit';
-import type { Layout } from '../pieces/layout';
 import type { Needs } from '../needs/needs';
+import type { Layout } from '../pieces/layout';
 import type { Piece } from '../pieces/piece';
 
 /** What can be wrong with an outfit. Each has a sentence in every language. */

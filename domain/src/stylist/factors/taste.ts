@@ -30,7 +30,7 @@ const STYLE_TRAITS: Record<StyleTag, readonly Trait[]> = {
 
 const AVOIDED_COLOUR_PENALTY = 0.4;
 const DISLIKE_THRESHOLD = 0.25;
-const REST_DAY_COUNT = 10;
+const WEAR_HALF_LIFE_DAYS = 10;
 
 /** Returns the user's style word that `piece` expresses most, with how many traits show it. */
 export function findStyleMatch(
@@ -59,10 +59,10 @@ function checkAvoidedColours(piece: Piece, { context, request }: Needs, report: 
     }
     const avoidedIndex = piece.garment.colours.findIndex((colour) => {
         const family = getColourFamily(colour);
-        const isCalledFor =
+        const isRequired =
             request.includeColours.includes(family) ||
             (request.occasion === 'funeral' && family === 'black');
-        return context.profile.avoidColours.includes(family) && !isCalledFor;
+        return context.profile.avoidColours.includes(family) && !isRequired;
     });
     if (avoidedIndex >= 0) {
         report('avoidedColour', AVOIDED_COLOUR_PENALTY / (avoidedIndex + 1), piece);
@@ -108,6 +108,6 @@ export const ROTATION_RULES: FactorRules = {
         }
     },
     getAveragedPenalty(piece, needs) {
-        return 0.05 * 0.5 ** (countIdleDays(piece, needs) / REST_DAY_COUNT);
+        return 0.05 * 0.5 ** (countIdleDays(piece, needs) / WEAR_HALF_LIFE_DAYS);
     },
 };

@@ -1,7 +1,6 @@
 import type { Needs } from '../needs/needs';
 import type { Piece } from '../pieces/piece';
 import { isClassicColourPair } from '../pieces/shades';
-
 import { haveSharedKeyword } from './nameAffinity';
 import TRAIT_AFFINITIES from './traitAffinities.json';
 import { createTypePairLookup } from './typePairs';

@@ -1,7 +1,7 @@
 import type { Material } from '../../garments/attributes';
 import type { GarmentType } from '../../garments/garmentTypes';
+import { isUnwornIndoors, type Climate, type Needs } from '../needs/needs';
 import { getVisibleTop, type Layout } from '../pieces/layout';
-import type { Climate, Needs } from '../needs/needs';
 import type { Piece } from '../pieces/piece';
 import type { FactorRules, Report } from './rules';
 
@@ -28,6 +28,8 @@ const MAX_TEMPS: Partial<Record<GarmentType, TempLimit>> = {
     coat: [12, 0.03],
     trenchCoat: [19, 0.03],
     pufferJacket: [9, 0.035],
+    hoodie: [22, 0.015],
+    sweatshirt: [22, 0.015],
     beanie: [4, 0.015],
     gloves: [3, 0.02],
     scarf: [9, 0.015],
@@ -71,7 +73,11 @@ function checkRain(piece: Piece, climate: Climate, report: Report): void {
     }
 }
 
-function checkPiece(piece: Piece, { climate }: Needs, report: Report): void {
+function checkPiece(piece: Piece, needs: Needs, report: Report): void {
+    const { climate } = needs;
+    if (isUnwornIndoors(piece, needs)) {
+        return;
+    }
     const isForSun = piece.type === 'sunglasses' || piece.type === 'hat';
     if (isForSun && !(climate?.isSunny && climate.warmestC >= 20)) {
         report(null, 0.03);

@@ -1,6 +1,7 @@
 import { clampValue } from '../../core/numbers';
 import type { OutfitRequest } from '../../requests/outfitRequest';
 import type { StylistContext } from '../context';
+import type { Piece } from '../pieces/piece';
 import { learnTaste, type LearnedTaste } from './learnedTaste';
 import { DRESS_CODES, OPEN_DRESS_CODE, type DressCode } from './occasions';
 import { getFeltTempC, getWearForecast, type WearForecast } from './wearForecast';
@@ -36,16 +37,20 @@ const REQUESTED_TEMP_SHIFTS_C = { warmer: -5, cooler: 5 };
 const ASSUMED_TEMPS_C = { warmer: 12, cooler: 23 };
 const ASSUMED_BEACH_TEMP_C = 28;
 const SPORT_TEMP_GAIN_C = 9;
+/** The clothing model is for walking, and exercise produces several times that heat. */
+const SPORT_CLO_SHARE = 0.75;
+const MIN_TARGET_CLO = 0.3;
 const INDOOR_TEMPS_C = { min: 19, max: 27 };
 const FROST_ONSET_C = 6;
 
 /** The UTCI clothing model, which is nearly flat below 0 °C and so gets a term for frost. */
-function getTargetClo(tempC: number): number {
+function getTargetClo(tempC: number, { occasion }: OutfitRequest): number {
     const modelTempC = clampValue(tempC, -10, 35);
     const modelClo =
         1.372 - 0.01866 * modelTempC - 0.0004849 * modelTempC ** 2 - 0.000009333 * modelTempC ** 3;
     const frostClo = 0.016 * clampValue(FROST_ONSET_C - tempC, 0, 22);
-    return Math.max(0.3, modelClo + frostClo);
+    const share = occasion === 'sport' ? SPORT_CLO_SHARE : 1;
+    return Math.max(MIN_TARGET_CLO, share * (modelClo + frostClo));
 }
 
 function getAssumedTempC({ occasion, warmth }: OutfitRequest): number | null {
@@ -78,8 +83,8 @@ function getClimate(
     return {
         coldestC,
         warmestC,
-        coldestClo: getTargetClo(coldestC),
-        warmestClo: getTargetClo(warmestC),
+        coldestClo: getTargetClo(coldestC, request),
+        warmestClo: getTargetClo(warmestC, request),
         isWet: !isIndoors && forecast !== null && forecast.firstWetHour !== null,
         isSunny: !isIndoors && (forecast?.isSunny ?? request.occasion === 'beach'),
     };
@@ -103,4 +108,9 @@ export function createNeeds(context: StylistContext, request: OutfitRequest): Ne
         climate: getClimate(forecast, request, taste),
         taste,
     };
+}
+
+/** An outfit for a day at home has shoes for a step outside, which are neither judged nor praised. */
+export function isUnwornIndoors({ position }: Piece, { request }: Needs): boolean {
+    return position === 'shoes' && request.occasion === 'lounge';
 }

@@ -5,13 +5,14 @@ import {
     getLocalTimestamp,
     HOUR_MS,
 } from '../../core/dates';
+import { clampValue } from '../../core/numbers';
 import type { IsoDate } from '../../core/primitives';
 import type { DayPart, OutfitRequest } from '../../requests/outfitRequest';
 import type { WeatherHour } from '../../weather/forecast';
 import { isWetHour } from '../../weather/outlook';
 import type { StylistContext } from '../context';
-import { DRESS_CODES, OPEN_DRESS_CODE, type DressCode } from './occasions';
 import type { WearWeather } from '../results';
+import { DRESS_CODES, OPEN_DRESS_CODE, type DressCode } from './occasions';
 
 /** The forecast hours that decide an outfit. */
 export interface WearForecast {
@@ -40,10 +41,7 @@ export function getFeltTempC({ tempC, windMs }: WeatherHour): number {
     const speedMs = Math.max(0, windMs ?? 0);
     const windTerm = (3.6 * speedMs) ** 0.16;
     const windChillC = 13.12 + 0.6215 * tempC + (0.3965 * tempC - 11.37) * windTerm;
-    const share = Math.min(
-        1,
-        Math.max(0, speedMs - CALM_WIND_MS) / (STRONG_WIND_MS - CALM_WIND_MS),
-    );
+    const share = clampValue((speedMs - CALM_WIND_MS) / (STRONG_WIND_MS - CALM_WIND_MS), 0, 1);
     return tempC - share * Math.max(0, tempC - windChillC);
 }
 

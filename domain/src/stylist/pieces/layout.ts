@@ -1,5 +1,5 @@
-import type { Piece } from './piece';
 import { canFillSlot } from '../slots';
+import type { Piece } from './piece';
 
 /** An outfit's pieces by position, with the totals that several factors read. */
 export interface Layout {

@@ -4,8 +4,8 @@ import type { Fit, Material, Pattern } from '../../garments/attributes';
 import { getColourFamily, type ColourFamily } from '../../garments/colours';
 import { getTypeDefaults, getTypicalMaterial, type GarmentType } from '../../garments/garmentTypes';
 import type { FeedbackPiece } from '../../outfits/feedback';
-import { getShade, type Shade } from './shades';
 import type { StylistGarment } from '../stylistGarment';
+import { getShade, type Shade } from './shades';
 
 /** Finer than a slot: an outfit holds at most one piece in each position. In display order. */
 export const POSITIONS = [

@@ -4,13 +4,13 @@ import type { StylistContext } from '../context';
 import { AFFINITY_RULES } from '../factors/affinity';
 import { COLOUR_RULES } from '../factors/colour';
 import { PLAN_RULES } from '../factors/plan';
-import type { Flaw, Report } from '../factors/rules';
+import type { FactorRules, Flaw, Report } from '../factors/rules';
 import { LAYER_RULES, PROPORTION_RULES, TEXTURE_RULES } from '../factors/silhouette';
 import { ROTATION_RULES, TASTE_RULES } from '../factors/taste';
 import { getAffinityPenalty, getTraitAffinity } from '../factors/traitAffinity';
 import { WEATHER_RULES } from '../factors/weather';
-import { createLayout, getHiddenTop, type Layout } from '../pieces/layout';
 import { createNeeds, type Needs } from '../needs/needs';
+import { createLayout, getHiddenTop, type Layout } from '../pieces/layout';
 import { listPairs, POSITIONS, sortByPosition, type Piece } from '../pieces/piece';
 
 const RULES = [
@@ -24,10 +24,8 @@ const RULES = [
     TASTE_RULES,
     ROTATION_RULES,
 ];
-const PIECE_CHECKS = RULES.flatMap((rules) => rules.checkPiece ?? []);
-const PAIR_CHECKS = RULES.flatMap((rules) => rules.checkPair ?? []);
-const OUTFIT_CHECKS = RULES.flatMap((rules) => rules.checkOutfit ?? []);
-const AVERAGED_PENALTIES = RULES.flatMap((rules) => rules.getAveragedPenalty ?? []);
+/** The rules that judge whether an outfit serves the day, whatever it looks like. */
+const PRACTICAL_RULES = [WEATHER_RULES, LAYER_RULES, PLAN_RULES];
 
 const MIN_UNCOMMON_PENALTY = 0.12;
 
@@ -39,8 +37,8 @@ export interface Finding {
     pieces: Piece[];
 }
 
-/** Scores outfits for one request. Reuse it: it caches every piece and pair that it has seen. */
-export interface Scorer {
+/** What a search minimises. Reuse it: it caches every piece and pair that it has seen. */
+export interface PenaltyModel {
     needs: Needs;
     /** From 0 to 10, not rounded. */
     getRating(pieces: readonly Piece[]): number;
@@ -48,6 +46,10 @@ export interface Scorer {
     /** The part of the penalty that `piece` brings to any outfit, for pruning. */
     getPiecePenalty(piece: Piece): number;
     getPairPenalty(first: Piece, second: Piece): number;
+}
+
+/** Scores outfits for one request. */
+export interface Scorer extends PenaltyModel {
     /** The terms that add up to the outfit's penalty, largest first. Not cached. */
     listFindings(pieces: readonly Piece[]): Finding[];
 }
@@ -115,8 +117,12 @@ function listFindings(unsortedPieces: readonly Piece[], needs: Needs): Finding[]
     return findings.sort((first, second) => second.penalty - first.penalty);
 }
 
-export function createScorer(context: StylistContext, request: OutfitRequest): Scorer {
-    const needs = createNeeds(context, request);
+function createPenaltyModel(needs: Needs, ruleSets: readonly FactorRules[]): PenaltyModel {
+    const pieceChecks = ruleSets.flatMap((rules) => rules.checkPiece ?? []);
+    const pairChecks = ruleSets.flatMap((rules) => rules.checkPair ?? []);
+    const outfitChecks = ruleSets.flatMap((rules) => rules.checkOutfit ?? []);
+    const averagedPenalties = ruleSets.flatMap((rules) => rules.getAveragedPenalty ?? []);
+    const hasAffinity = ruleSets.includes(AFFINITY_RULES);
     const entries = new Map<Piece, PieceEntry>();
     let reportedPenalty = 0;
     const report: Report = (_flaw, penalty) => {
@@ -129,11 +135,11 @@ export function createScorer(context: StylistContext, request: OutfitRequest): S
         let entry = entries.get(piece);
         if (entry === undefined) {
             reportedPenalty = 0;
-            for (const checkPiece of PIECE_CHECKS) {
+            for (const checkPiece of pieceChecks) {
                 checkPiece(piece, needs, report);
             }
             entry = { summedPenalty: reportedPenalty, averagedPenalty: 0, pairs: null };
-            for (const getAveragedPenalty of AVERAGED_PENALTIES) {
+            for (const getAveragedPenalty of averagedPenalties) {
                 entry.averagedPenalty += getAveragedPenalty(piece, needs);
             }
             entries.set(piece, entry);
@@ -147,10 +153,11 @@ export function createScorer(context: StylistContext, request: OutfitRequest): S
             const isInOrder =
                 POSITIONS.indexOf(first.position) <= POSITIONS.indexOf(second.position);
             reportedPenalty = 0;
-            for (const checkPair of PAIR_CHECKS) {
+            for (const checkPair of pairChecks) {
                 checkPair(isInOrder ? first : second, isInOrder ? second : first, needs, report);
             }
-            pair = { penalty: reportedPenalty, affinity: getTraitAffinity(first, second) };
+            const affinity = hasAffinity ? getTraitAffinity(first, second) : 0;
+            pair = { penalty: reportedPenalty, affinity };
             (entry.pairs ??= new Map()).set(second, pair);
         }
         return pair;
@@ -176,7 +183,7 @@ export function createScorer(context: StylistContext, request: OutfitRequest): S
             }
         }
         reportedPenalty = 0;
-        for (const checkOutfit of OUTFIT_CHECKS) {
+        for (const checkOutfit of outfitChecks) {
             checkOutfit(layout, needs, report);
         }
         const averagedPenalty = totalProminence > 0 ? averagedSum / totalProminence : 0;
@@ -194,6 +201,18 @@ export function createScorer(context: StylistContext, request: OutfitRequest): S
             const { summedPenalty, averagedPenalty } = getEntry(piece);
             return summedPenalty + averagedPenalty / 3;
         },
+    };
+}
+
+export function createScorer(context: StylistContext, request: OutfitRequest): Scorer {
+    const needs = createNeeds(context, request);
+    return {
+        ...createPenaltyModel(needs, RULES),
         listFindings: (pieces) => listFindings(pieces, needs),
     };
+}
+
+/** Ignores colour, proportion, texture, affinity, taste and rotation. */
+export function createPracticalModel(needs: Needs): PenaltyModel {
+    return createPenaltyModel(needs, PRACTICAL_RULES);
 }

@@ -18,16 +18,15 @@ export interface Candidates {
     unavailablePieces: Piece[];
 }
 
-function isExcluded(piece: Piece, request: OutfitRequest): boolean {
+export function isExcluded(piece: Piece, request: OutfitRequest): boolean {
     const { garment } = piece;
-    const isWhiteRequested = request.includeColours.includes('white');
+    const { occasion, excludeTypes, excludeColours, excludeGarmentIds, includeColours } = request;
     return (
-        isOfTypes(piece, request.excludeTypes) ||
-        request.excludeGarmentIds.includes(garment.id) ||
-        garment.colours.some((colour) =>
-            request.excludeColours.includes(getColourFamily(colour)),
-        ) ||
-        (request.occasion === 'wedding' && !isWhiteRequested && isWhiteDress(garment))
+        (excludeTypes.length > 0 && isOfTypes(piece, excludeTypes)) ||
+        excludeGarmentIds.includes(garment.id) ||
+        (excludeColours.length > 0 &&
+            garment.colours.some((colour) => excludeColours.includes(getColourFamily(colour)))) ||
+        (occasion === 'wedding' && !includeColours.includes('white') && isWhiteDress(garment))
     );
 }
 

@@ -8,6 +8,7 @@ const MISSING_TYPE_COST = 3;
 const MISSING_COLOUR_COST = 1.5;
 const MINOR_COLOUR_COST = 0.3;
 const SPLIT_INCLUSION_COST = 0.2;
+const OTHER_COLOUR_COST = 0.15;
 
 /** Types that a word for another type also covers: "no dress" rules out an evening dress. */
 const BROADER_TYPES: Partial<Record<GarmentType, GarmentType>> = {
@@ -33,6 +34,19 @@ function hasRequestedMainColour({ shade }: Piece, request: OutfitRequest): boole
 
 export function isRequested(piece: Piece, request: OutfitRequest): boolean {
     return isOfTypes(piece, request.includeTypes) || hasRequestedMainColour(piece, request);
+}
+
+/** "In black" and "black and white" describe the whole outfit, where "something red" is one piece. */
+function getMonochromeCost(pieces: readonly Piece[], request: OutfitRequest): number {
+    const { includeColours, includeTypes } = request;
+    const isMonochrome =
+        includeTypes.length === 0 &&
+        includeColours.includes('black') &&
+        includeColours.every((family) => family === 'black' || family === 'white');
+    const otherPieces = pieces.filter(
+        (piece) => isMonochrome && !hasRequestedMainColour(piece, request),
+    );
+    return otherPieces.reduce((sum, { prominence }) => sum + OTHER_COLOUR_COST * prominence, 0);
 }
 
 function areAlternatives(first: Position, second: Position): boolean {
@@ -84,6 +98,7 @@ export function getInclusionCost(pieces: readonly Piece[], request: OutfitReques
     return (
         MISSING_TYPE_COST * listMissingTypes(pieces, request).length +
         MISSING_COLOUR_COST * listMissingColours(pieces, request).length +
+        getMonochromeCost(pieces, request) +
         (isSplit ? SPLIT_INCLUSION_COST : 0) +
         (includeTypes.length === 0 ? MINOR_COLOUR_COST * minorColours.length : 0)
     );

@@ -1,7 +1,7 @@
 import { clampValue } from '../../core/numbers';
 import { createLayout, isWearable, setPiece, type Layout } from '../pieces/layout';
 import { POSITIONS, type Piece, type Position } from '../pieces/piece';
-import type { Scorer } from '../scoring/scorer';
+import type { PenaltyModel } from '../scoring/scorer';
 import { createShortlists } from './shortlist';
 
 /** Costs steer the search without changing ratings. They are in the unit of penalties. */
@@ -13,6 +13,10 @@ export interface SearchOptions<Item extends Piece> {
     getOutfitCost?(layout: Layout): number;
     /** Pieces that `getOutfitCost` rewards, and that pruning must therefore keep. */
     isPreferred?(piece: Item): boolean;
+    /** A whole outfit that is refined along with the beam's, so that the result is no worse. */
+    startPieces?: Item[];
+    /** Narrows the beam, for callers that search many times. The result may be slightly worse. */
+    isQuick?: boolean;
 }
 
 export interface SearchResult<Item extends Piece> {
@@ -31,6 +35,8 @@ interface Candidate<Item extends Piece> {
 interface Search<Item extends Piece> {
     shortlists: Map<Position, Item[]>;
     lockedPieces: readonly Item[];
+    /** Scales the width of the beam. */
+    breadth: number;
     /** Returns null where `pieces` cannot be worn. */
     evaluate(pieces: Item[], pendingClo: number | null): Candidate<Item> | null;
 }
@@ -49,6 +55,7 @@ const FINISHING_CLO = 0.2;
 const BEAM_WIDTH_PER_STRUCTURE = 3;
 const BEAM_WIDTH = 12;
 const FINALIST_COUNT = 3;
+const QUICK_BREADTH = 0.5;
 const MAX_BREADTH = 8;
 const FULL_SHORTLIST_PIECE_COUNT = 60;
 const MAX_REFINEMENT_PASS_COUNT = 4;
@@ -89,8 +96,7 @@ function listCores<Item extends Piece>({ shortlists, lockedPieces }: Search<Item
 }
 
 function runBeam<Item extends Piece>(search: Search<Item>): Candidate<Item>[] {
-    const { shortlists, evaluate } = search;
-    const breadth = getBreadth(shortlists);
+    const { shortlists, breadth, evaluate } = search;
     const widthPerStructure = breadth * BEAM_WIDTH_PER_STRUCTURE;
     const width = breadth * BEAM_WIDTH;
     const getPendingClo = (layerIndex: number): number =>
@@ -127,7 +133,7 @@ function runBeam<Item extends Piece>(search: Search<Item>): Candidate<Item>[] {
             );
         },
     );
-    return selectBeam(candidatesWithShoes, 2 * breadth, breadth * FINALIST_COUNT);
+    return selectBeam(candidatesWithShoes, 2 * breadth, Math.ceil(breadth * FINALIST_COUNT));
 }
 
 /** Adds, replaces or removes one piece at a time until nothing improves. Accessories enter here. */
@@ -174,25 +180,36 @@ function getBreadth(shortlists: ReadonlyMap<Position, readonly Piece[]>): number
     return clampValue(breadth, 1, MAX_BREADTH);
 }
 
+/** Returns the pieces of each position that a search with `options` considers. */
+export function prunePieces<Item extends Piece>(
+    scorer: PenaltyModel,
+    pieces: readonly Item[],
+    { lockedPieces = [], getPieceCost, isPreferred }: SearchOptions<Item>,
+): Map<Position, Item[]> {
+    return createShortlists(
+        scorer,
+        pieces,
+        lockedPieces,
+        (piece) =>
+            (getPieceCost?.(piece) ?? 0) - (isPreferred?.(piece) ? PREFERRED_PIECE_BONUS : 0),
+    );
+}
+
 /**
  * Returns the outfit from `pieces` with the lowest penalty plus costs, or null where they cover no
  * body. It has shoes whenever `pieces` do. The caller decides which pieces are available.
  */
 export function searchOutfit<Item extends Piece>(
-    scorer: Scorer,
+    scorer: PenaltyModel,
     pieces: readonly Item[],
     options: SearchOptions<Item> = {},
 ): SearchResult<Item> | null {
-    const { lockedPieces = [], getPieceCost, getOutfitCost, isPreferred } = options;
+    const { lockedPieces = [], getPieceCost, getOutfitCost, startPieces, isQuick } = options;
+    const shortlists = prunePieces(scorer, pieces, options);
     const search: Search<Item> = {
         lockedPieces,
-        shortlists: createShortlists(
-            scorer,
-            pieces,
-            lockedPieces,
-            (piece) =>
-                (getPieceCost?.(piece) ?? 0) - (isPreferred?.(piece) ? PREFERRED_PIECE_BONUS : 0),
-        ),
+        shortlists,
+        breadth: isQuick ? QUICK_BREADTH : getBreadth(shortlists),
         evaluate(outfitPieces, pendingClo) {
             const layout = createLayout(outfitPieces, pendingClo);
             if (!isWearable(layout)) {
@@ -207,7 +224,10 @@ export function searchOutfit<Item extends Piece>(
             return { pieces: outfitPieces, cost, structure: getStructure(layout) };
         },
     };
-    const finalists = runBeam(search).map((finalist) => refineCandidate(search, finalist));
+    const start = startPieces && search.evaluate(startPieces, null);
+    const finalists = [...runBeam(search), ...(start ? [start] : [])].map((finalist) =>
+        refineCandidate(search, finalist),
+    );
     const [best] = selectBeam(finalists, 1, 1);
     return best ? { pieces: best.pieces, rating: scorer.getRating(best.pieces) } : null;
 }

@@ -1,5 +1,5 @@
 import { createBatchFilter, type Piece, type Position } from '../pieces/piece';
-import type { Scorer } from '../scoring/scorer';
+import type { PenaltyModel } from '../scoring/scorer';
 
 const SHORTLIST_LENGTHS: Partial<Record<Position, number>> = {
     top: 10,
@@ -21,7 +21,7 @@ const CANDIDATES_PER_ENTRY = 12;
 const SEED_COST = 0.012;
 
 /** Estimates the whole-outfit penalties that `piece` tends to bring or remove. */
-function estimateOutfitPenalty(piece: Piece, { needs }: Scorer): number {
+function estimateOutfitPenalty(piece: Piece, { needs }: PenaltyModel): number {
     const { climate, formality, formalityTolerance } = needs;
     const formalityExcess = Math.abs(piece.formality - formality) - formalityTolerance / 2;
     let penalty = 0.03 * Math.max(0, formalityExcess) + 0.01 * (piece.shade?.intensity ?? 0);
@@ -60,7 +60,7 @@ function selectVariedPieces<Item extends Piece>(
  * that the search takes the same time for any wardrobe. A locked piece is alone in its position.
  */
 export function createShortlists<Item extends Piece>(
-    scorer: Scorer,
+    scorer: PenaltyModel,
     pieces: readonly Item[],
     lockedPieces: readonly Item[],
     getExtraCost: (piece: Item) => number,

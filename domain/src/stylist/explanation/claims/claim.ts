@@ -1,7 +1,7 @@
 import type { Factor } from '../../../outfits/outfit';
 import type { Flaw } from '../../factors/rules';
-import type { Layout } from '../../pieces/layout';
 import type { Needs } from '../../needs/needs';
+import type { Layout } from '../../pieces/layout';
 import type { Piece } from '../../pieces/piece';
 import type { MessageId } from '../messages/en';
 import type { TemplateParameters } from '../template';
@@ -19,7 +19,7 @@ export interface Claim {
 /** What a claim is checked against. */
 export interface Subject {
     layout: Layout;
-    /** The pieces that an onlooker sees: all but a top under a pullover. */
+    /** The pieces that an onlooker sees: all but a top under a pullover, and shoes at home. */
     visiblePieces: Piece[];
     needs: Needs;
     writer: Writer;

@@ -3,9 +3,9 @@ import { CLEAR_LIGHTNESS_CONTRAST, COMPLEMENTARY_HUE_DISTANCE } from '../../fact
 import { getVisibleTop } from '../../pieces/layout';
 import { listPairs, type Piece } from '../../pieces/piece';
 import { getHueDistance, isClassicColourPair, type Shade } from '../../pieces/shades';
-import type { AddClaim, Subject } from './claim';
 import type { MessageId } from '../messages/en';
 import { getPalette, hasShade, type Palette, type ShadedPiece } from '../palette';
+import type { AddClaim, Subject } from './claim';
 
 function isBlueAgainstWarm(...shades: Shade[]): boolean {
     return (
@@ -94,8 +94,7 @@ function findPaletteClaims(
         otherPieces.length > 0 &&
         otherPieces.every(isNeutral)
     ) {
-        const isUnworn = needs.request.occasion === 'lounge' && accent.position === 'shoes';
-        const salience = isUnworn ? 0 : 0.45 + 0.45 * accent.shade.intensity;
+        const salience = 0.45 + 0.45 * accent.shade.intensity;
         addClaim('singleAccent', salience, { a: writer.nameWithColour(accent) });
     }
     const [onlyPiece] = mainPieces;

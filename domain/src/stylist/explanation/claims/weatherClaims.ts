@@ -1,6 +1,6 @@
+import { getFeltTempC, STRONG_WIND_MS, type WearForecast } from '../../needs/wearForecast';
 import { getVisibleTop } from '../../pieces/layout';
 import { getKnownMaterial } from '../../pieces/piece';
-import { getFeltTempC, STRONG_WIND_MS, type WearForecast } from '../../needs/wearForecast';
 import type { AddClaim, Subject } from './claim';
 
 const WIDE_TEMP_RANGE_C = 6;
@@ -84,7 +84,6 @@ function findHeatClaims(
         const linenPiece = pieces.find(
             (piece) => !piece.isAccessory && getKnownMaterial(piece) === 'linen',
         );
-
         addClaim(linenPiece ? 'linenInHeat' : 'lightInHeat', 0.85, {
             ...hottestHour,
             a: writer.namePiece(linenPiece ?? top),

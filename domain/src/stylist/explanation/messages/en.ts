@@ -16,11 +16,11 @@ export const EN_MESSAGES = {
     // Colour
     classicColours: ['{colour} with {otherColour} is a classic for good reason.', '{colour} and {otherColour} are a pairing that never dates.'],
     tonalColours: '{colour} and {otherColour} are shades of one colour, which adds depth without fuss.',
-    warmColours: ['{colour} and {otherColour} share a warm base, so they sit easily together.', 'The warmth of {colour} carries through to {otherColour}.'],
+    warmColours: ['{colour} and {otherColour} share a warm base, so they sit easily together.', '{colour} and {otherColour} are both warm shades, so they blend well.'],
     coolColours: '{colour} and {otherColour} share a cool base, which keeps the look calm.',
     warmAgainstCool: '{colour} and {otherColour} play warm against cool, and both look richer for it.',
     neutralColours: '{colour} and {otherColour} are easy neutrals, so nothing competes.',
-    colourEcho: ['{a} {a|picks|pick} up the {colour} in {b}.', 'The {colour} in {b} comes back in {a}, which pulls it together.'],
+    colourEcho: ['{a} {a|picks|pick} up the {colour} in {b}.', '{a} {a|echoes|echo} the {colour} of {b}, which ties the look together.'],
     accessoryEcho: '{a} {a|matches|match} {b}, a small detail that pulls it together.',
     matchingSuit: 'In the same colour, {a} and {b} read as a suit.',
     singleAccent: ['{a} {a|brings|bring} the colour, and the neutrals stay out of the way.', 'Everything else is neutral, so {a} {a|gets|get} the attention.'],
@@ -28,7 +28,7 @@ export const EN_MESSAGES = {
     lightAgainstDark: ['{a} against {b} {a|makes|make} a crisp contrast.', '{b} {b|grounds|ground} {a} and {b|keeps|keep} the outline clear.'],
 
     // Proportion, layers and texture
-    volumeBalanced: ['The slim cut of {a} balances the volume of {b}.', '{b} {b|is|are} cut loose and {a} close, so the shape stays defined.'],
+    volumeBalanced: ['The slim cut of {a} balances the volume of {b}.', '{b} {b|is|are} roomy and {a} {a|is|are} slim, which keeps the shape in balance.'],
     collarUnderKnit: 'The collar of {a} sharpens {b}.',
     blazerStructure: '{a} {a|gives|give} {b} some structure.',
     singlePattern: ['{a} {a|is|are} the only pattern, so {a|it has|they have} room to speak.', 'Plain pieces leave the pattern to {a}.'],
@@ -36,12 +36,12 @@ export const EN_MESSAGES = {
 
     // Plan
     everyday: ['{a} and {b} are easy to wear all day.', '{a} and {b} look put together without any effort.'],
-    work: ['{a} and {b} are polished enough for work without feeling stiff.', '{a} and {b} set the right tone for the office.'],
+    work: ['{a} and {b} are polished enough for work without feeling stiff.', '{a} and {b} set a professional tone.'],
     interview: ['{a} and {b} tell an interviewer that you came prepared.', '{a} and {b} look capable and leave the attention on you.'],
-    dinner: ['{a} and {b} are smart enough for a meal out without overdoing it.', '{a} and {b} will look right in any restaurant.'],
+    dinner: ['{a} and {b} are smart enough for the meal without overdoing it.', '{a} and {b} will look right at any table.'],
     date: ['{a} and {b} show you made an effort, without trying too hard.', '{a} and {b} are relaxed enough for a date, and still special.'],
-    party: ['{a} and {b} are dressed up enough for a party.', '{a} and {b} will carry you through the party.'],
-    wedding: ['{a} and {b} are formal enough for a wedding, without stealing the show.', '{a} and {b} do justice to a wedding.'],
+    party: ['{a} and {b} are dressed up enough for going out.', '{a} and {b} strike the right note for a get-together.'],
+    wedding: ['{a} and {b} are formal enough for the ceremony, without stealing the show.', '{a} and {b} do justice to the big day.'],
     funeral: '{a} and {b} are quiet and respectful.',
     sport: '{a} and {b} leave you free to move.',
     outdoors: '{a} and {b} are practical enough for a day outside.',
@@ -97,7 +97,7 @@ export const EN_MESSAGES = {
     inLaundry: '{a} {a|is|are} in the laundry.',
     stillWorn: '{a} {a|is|are} still marked as being worn.',
     pieceLeftOut: '{a} can’t be worn with the other pieces you chose.',
-    requestUnmet: 'Part of your request couldn’t be met: {wishes}.',
+    requestUnmet: 'Part of your request couldn’t be met: {labels}.',
     exhausted: 'You’ve seen every outfit these pieces can make. Change the request or unlock a piece.',
     pinnedUnavailable: 'None of the chosen pieces is clean right now: {names}.',
     pinnedIncomplete: 'The chosen pieces don’t make a whole outfit. It still needs {slots}.',
