@@ -1,3 +1,4 @@
+import type { PackingInput } from './packingInput';
 import { findBasicShortfalls } from './planning/basicNeeds';
 import { buildCapsule } from './planning/capsule';
 import {
@@ -6,10 +7,9 @@ import {
     type Itinerary,
     type PackingPiece,
 } from './planning/itinerary';
-import type { PackingInput } from './packingInput';
-import type { Completion } from './results';
 import { createSchedule, type Schedule } from './planning/schedule';
 import { findShortfalls } from './planning/shortfalls';
+import type { Completion } from './results';
 
 interface Packing {
     suitcase: PackingPiece[];
@@ -27,7 +27,7 @@ function listRemedies(itinerary: Itinerary, { suitcase, schedule }: Packing): Pa
  * Ends only on a suitcase for which the review's own check finds no remedy. That makes a second
  * completion a no-op, and leaves the review no gap that the wardrobe could fill.
  */
-function settleSuitcase(itinerary: Itinerary, listedPieces: PackingPiece[]): Packing {
+function findStablePacking(itinerary: Itinerary, listedPieces: PackingPiece[]): Packing {
     let suitcase = buildCapsule(itinerary, listedPieces);
     for (let roundIndex = 0; ; roundIndex++) {
         const schedule = createSchedule(itinerary, suitcase);
@@ -50,8 +50,8 @@ export function completeSuitcase(input: PackingInput): Completion {
     const itinerary = createItinerary(input);
     const listedPieces = listPiecesById(itinerary, input.listedIds);
     const listed = { suitcase: listedPieces, schedule: createSchedule(itinerary, listedPieces) };
-    const isSettled = listed.schedule.size > 0 && listRemedies(itinerary, listed).length === 0;
-    const { suitcase, schedule } = isSettled ? listed : settleSuitcase(itinerary, listedPieces);
+    const isStable = listed.schedule.size > 0 && listRemedies(itinerary, listed).length === 0;
+    const { suitcase, schedule } = isStable ? listed : findStablePacking(itinerary, listedPieces);
     const pieces = suitcase
         .filter((piece) => !listedPieces.includes(piece))
         .map((piece) => {

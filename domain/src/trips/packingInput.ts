@@ -7,10 +7,10 @@ import { garmentSchema, isInWardrobe, type Garment } from '../garments/garment';
 import { itemIdsSchema, type Outfit } from '../outfits/outfit';
 import { outfitRequestSchema } from '../requests/outfitRequest';
 import { stylistContextSchema, type StylistContext } from '../stylist/context';
-import { stylistGarmentSchema } from '../stylist/stylistGarment';
+import { stylistGarmentSchema, toStylistGarment } from '../stylist/stylistGarment';
 import { climateClassSchema, type ClimateClass } from './climate';
-import { MAX_ACTIVITIES_PER_DAY, parseDayPlan } from './planning/dayPlan';
 import { isRemovedByUser } from './packingList';
+import { MAX_ACTIVITIES_PER_DAY, parseDayPlan } from './planning/dayPlan';
 import { tripSchema, type PackingItem, type Trip } from './trip';
 import { listRemainingDates } from './tripDates';
 
@@ -40,7 +40,11 @@ export const packingInputSchema = z.object({
     garments: z.array(packingGarmentSchema).max(MAX_GARMENT_COUNT),
     /** With the destination's time zone and forecast. */
     context: stylistContextSchema,
-    trip: tripSchema.pick({ lat: true, startDate: true, endDate: true }).strip(),
+    /** Older versions of the app send no `lon`. */
+    trip: tripSchema
+        .pick({ lat: true, lon: true, startDate: true, endDate: true })
+        .partial({ lon: true })
+        .strip(),
     climateClass: climateClassSchema,
     /** In date order, from today on. */
     activities: z.array(activityInputSchema).max(MAX_TRIP_DAY_COUNT * MAX_ACTIVITIES_PER_DAY),
@@ -98,10 +102,14 @@ export function createPackingInput(sources: PackingSources): PackingInput {
     return {
         garments: sources.garments
             .filter(isInWardrobe)
-            .map((garment) => packingGarmentSchema.parse(garment)),
+            .map((garment) => ({
+                ...toStylistGarment(garment),
+                wearsPerWash: garment.wearsPerWash,
+                wearCountSinceWash: garment.wearCountSinceWash,
+            })),
         // What was worn at home lately does not matter at the destination.
         context: { ...context, timeZone: trip.timeZone, recentOutfits: [] },
-        trip: { lat: trip.lat, startDate: trip.startDate, endDate: trip.endDate },
+        trip: { lat: trip.lat, lon: trip.lon, startDate: trip.startDate, endDate: trip.endDate },
         climateClass,
         activities: listActivities(sources),
         listedIds: listGarmentIds(({ deletedAt }) => deletedAt === null),

@@ -1,39 +1,39 @@
+import type { PackingInput } from './packingInput';
 import { findBasicShortfalls } from './planning/basicNeeds';
 import { createItinerary, listPiecesById, type Itinerary } from './planning/itinerary';
-import type { PackingInput } from './packingInput';
-import type { Review, Warning } from './results';
 import { createSchedule } from './planning/schedule';
 import {
     findShortfalls,
+    hasShortfall,
     SHORTFALL_KINDS,
     type Shortfall,
     type ShortfallKind,
 } from './planning/shortfalls';
+import type { Review, Warning } from './results';
 
-const MAX_REMEDY_ROUND_COUNT = 3;
-
-/** New pieces reshuffle the days, so a fix is tried out and extended until its warning is gone. */
+/**
+ * New pieces change the schedule, so a fix is extended until the next review has no remedy left for
+ * `kind`. Each round adds an unlisted piece, so the loop ends.
+ */
 function listRemedyIds(
     itinerary: Itinerary,
     kind: ShortfallKind,
     shortfalls: Shortfall[],
 ): string[] {
     const remedyIds = new Set<string>();
-    let openShortfalls = shortfalls;
-    for (let roundCount = 1; ; roundCount++) {
-        const pieces = openShortfalls.flatMap(({ remedy }) => remedy);
+    let pieces = shortfalls.flatMap(({ remedy }) => remedy);
+    while (pieces.length > 0) {
         pieces.forEach(({ garment }) => remedyIds.add(garment.id));
-        if (pieces.length === 0 || roundCount === MAX_REMEDY_ROUND_COUNT) {
-            return [...remedyIds];
-        }
         const suitcase = listPiecesById(itinerary, [...itinerary.input.listedIds, ...remedyIds]);
-        openShortfalls = findShortfalls(
-            itinerary,
-            suitcase,
-            createSchedule(itinerary, suitcase),
-            kind,
+        const schedule = createSchedule(itinerary, suitcase);
+        const openShortfalls = hasShortfall(itinerary, schedule, kind)
+            ? findShortfalls(itinerary, suitcase, schedule)
+            : [];
+        pieces = openShortfalls.flatMap((shortfall) =>
+            shortfall.kind === kind ? shortfall.remedy : [],
         );
     }
+    return [...remedyIds];
 }
 
 function mergeShortfalls(

@@ -36,10 +36,14 @@ function getAdviceId(maxTempC: number): TripMessageId {
 
 /** Describes the middle of the date range. */
 export function writeSeasonNote(input: SeasonNoteInput, climateClass: ClimateClass): string {
-    const { lat, startDate, endDate, language, temperatureUnit } = input;
+    const { startDate, endDate, language, temperatureUnit } = input;
     const dates = listDates(startDate, endDate);
     const middleDate = dates[Math.floor(dates.length / 2)] ?? startDate;
-    const { minTempC, maxTempC, precipitation } = getTypicalWeather(climateClass, lat, middleDate);
+    const { minTempC, maxTempC, precipitation } = getTypicalWeather(
+        climateClass,
+        input,
+        middleDate,
+    );
     const rainIds = {
         rare: 'rainRare',
         occasional: 'rainOccasional',

@@ -2,6 +2,8 @@ import { createExplainer } from '../stylist/explanation/explainer';
 import { createWriter } from '../stylist/explanation/writer';
 import type { Position } from '../stylist/pieces/piece';
 import type { StyledOutfit } from '../stylist/results';
+import { writeTripMessage, type TripMessageId } from './messages';
+import type { PackingInput } from './packingInput';
 import {
     createItinerary,
     listPiecesById,
@@ -9,10 +11,8 @@ import {
     type Itinerary,
     type PackingPiece,
 } from './planning/itinerary';
-import { writeTripMessage, type TripMessageId } from './messages';
-import type { PackingInput } from './packingInput';
-import type { TripTips } from './results';
 import { createSchedule, listOverwornPieces, type Schedule } from './planning/schedule';
+import type { TripTips } from './results';
 
 interface Tip {
     id: TripMessageId;

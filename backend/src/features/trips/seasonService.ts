@@ -1,11 +1,16 @@
 import type { SeasonNote } from '@lapel/domain/contracts/trips';
-import { climateClassSchema } from '@lapel/domain/trips/climate';
+import type { Coordinates } from '@lapel/domain/core/primitives';
+import { climateClassSchema, type ClimateClass } from '@lapel/domain/trips/climate';
 import { writeSeasonNote, type SeasonNoteInput } from '@lapel/domain/trips/seasonNote';
 
-export async function getSeasonNote(input: SeasonNoteInput): Promise<SeasonNote> {
+export async function findClimateClass({ lat, lon }: Coordinates): Promise<ClimateClass> {
     // The world's climate grid is large, so only the instances that serve this function load it.
     const { KoppenLookup } = await import('koppen-climate-lookup');
-    const point = KoppenLookup.getInstance().findNearest(input.lat, input.lon);
-    const climateClass = climateClassSchema.safeParse(point?.koppenClass).data ?? null;
+    const point = KoppenLookup.getInstance().findNearest(lat, lon);
+    return climateClassSchema.safeParse(point?.koppenClass).data ?? null;
+}
+
+export async function getSeasonNote(input: SeasonNoteInput): Promise<SeasonNote> {
+    const climateClass = await findClimateClass(input);
     return { text: writeSeasonNote(input, climateClass), climateClass };
 }

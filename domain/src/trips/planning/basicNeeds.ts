@@ -2,9 +2,9 @@ import { isInLaundry, MAX_WEARS_PER_WASH } from '../../garments/garment';
 import type { GarmentType } from '../../garments/garmentTypes';
 import { listNeededTypes } from '../../laundry/basics';
 import { getGroupId } from '../../wardrobe/batches';
-import type { Itinerary } from './itinerary';
 import type { PackingGarment } from '../packingInput';
-import { type Schedule } from './schedule';
+import type { Itinerary } from './itinerary';
+import type { Schedule } from './schedule';
 
 export interface BasicShortfall {
     type: GarmentType;

@@ -21,7 +21,7 @@ describe('parseDayPlan', () => {
         expect(parsePlan(plan, language).map(({ request }) => request.occasion)).toEqual(occasions);
     });
 
-    it('keeps a wish with the activity that it follows', () => {
+    it('keeps an exclusion with the activity that it follows', () => {
         expect(parsePlan('Museums, then dinner, no heels')[1]).toMatchObject({
             text: 'dinner, no heels',
             request: { excludeTypes: ['heels'] },

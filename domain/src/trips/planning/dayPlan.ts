@@ -1,6 +1,5 @@
 import type { Occasion } from '../../garments/attributes';
-import type { OutfitRequest } from '../../requests/outfitRequest';
-import { EMPTY_REQUEST, isEveningOccasion } from '../../requests/outfitRequest';
+import { EMPTY_REQUEST, isEveningOccasion, type OutfitRequest } from '../../requests/outfitRequest';
 import { parseOutfitRequest, type RequestContext } from '../../requests/parseOutfitRequest';
 
 export const MAX_ACTIVITIES_PER_DAY = 3;
@@ -12,8 +11,13 @@ export interface PlannedActivity {
     request: OutfitRequest;
 }
 
-const SEPARATOR_PATTERN =
-    /((?:\s*[,;+&/\n]\s*|\s+(?=(?:then|and|puis|et|ensuite|luego|y|dann|danach|und|poi|e)\s))(?:(?:then|and|puis|et|ensuite|luego|y|dann|danach|und|poi|e)\s+)*)/i;
+const CONJUNCTION = '(?:then|and|puis|et|ensuite|luego|y|dann|danach|und|poi|e)\\s';
+const PUNCTUATION = '\\s*[,;+&/\\n]\\s*';
+/** Captures a punctuation mark or the space before a conjunction, with the conjunctions after it. */
+const SEPARATOR_PATTERN = new RegExp(
+    `((?:${PUNCTUATION}|\\s+(?=${CONJUNCTION}))(?:${CONJUNCTION}+)*)`,
+    'i',
+);
 
 function isEvening({ occasion, dayPart }: OutfitRequest): boolean {
     return dayPart === null ? isEveningOccasion(occasion) : dayPart === 'evening';

@@ -1,10 +1,10 @@
 import { countDaysBetween, getLocalDate, getLocalTimestamp } from '../../core/dates';
 import type { IsoDate } from '../../core/primitives';
-import { filterCandidates } from '../../stylist/search/candidates';
+import { isInWardrobe } from '../../garments/garment';
 import type { StylistContext } from '../../stylist/context';
+import { getWearForecast } from '../../stylist/needs/wearForecast';
 import { preparePieces, type Piece } from '../../stylist/pieces/piece';
 import { createScorer, type Scorer } from '../../stylist/scoring/scorer';
-import { getWearForecast } from '../../stylist/needs/wearForecast';
 import { getGroupId } from '../../wardrobe/batches';
 import {
     createTypicalHours,
@@ -25,8 +25,6 @@ export interface Activity extends ActivityInput {
     scorer: Scorer;
     /** Null where the scorer reads a real forecast. */
     typicalWeather: TypicalWeather | null;
-    /** The garments that the plan does not exclude. */
-    allowedIds: ReadonlySet<string>;
 }
 
 /** A packing input, prepared for the search. */
@@ -67,20 +65,7 @@ export function createItinerary(input: PackingInput): Itinerary {
     const today = getLocalDate(context.now, context.timeZone);
     const dayCount = Math.max(1, countTripDays(trip));
     const washCycleDayCount = Math.ceil(dayCount / Math.ceil(dayCount / MAX_WASH_CYCLE_DAY_COUNT));
-    const allowedIdsByRequest = new Map<string, Set<string>>();
     let firstTypicalDayIndex: number | undefined;
-
-    function getAllowedIds({ request }: ActivityInput): Set<string> {
-        const key = JSON.stringify(request);
-        let allowedIds = allowedIdsByRequest.get(key);
-        if (allowedIds === undefined) {
-            const candidates = filterCandidates({ garments, context, request });
-            const pieces = [...candidates.usablePieces, ...candidates.unavailablePieces];
-            allowedIds = new Set(pieces.map(({ garment }) => garment.id));
-            allowedIdsByRequest.set(key, allowedIds);
-        }
-        return allowedIds;
-    }
 
     function prepareActivity(activity: ActivityInput): Activity {
         const { date, request } = activity;
@@ -88,7 +73,7 @@ export function createItinerary(input: PackingInput): Itinerary {
         const dayContext = createDayContext(context, date);
         const hasForecast =
             !isBeyondForecast(date, today) && getWearForecast(dayContext, request) !== null;
-        const typicalWeather = hasForecast ? null : getTypicalWeather(climateClass, trip.lat, date);
+        const typicalWeather = hasForecast ? null : getTypicalWeather(climateClass, trip, date);
         if (typicalWeather !== null) {
             firstTypicalDayIndex ??= dayIndex;
             dayContext.hours = createTypicalHours(typicalWeather, {
@@ -106,7 +91,6 @@ export function createItinerary(input: PackingInput): Itinerary {
             washCycleIndex: Math.floor(dayIndex / washCycleDayCount),
             scorer: createScorer(dayContext, request),
             typicalWeather,
-            allowedIds: getAllowedIds(activity),
         };
     }
 
@@ -114,7 +98,7 @@ export function createItinerary(input: PackingInput): Itinerary {
         input,
         activities: input.activities.map(prepareActivity),
         pieces: preparePieces(
-            [...garments].sort((first, second) => (first.id < second.id ? -1 : 1)),
+            garments.filter(isInWardrobe).sort((first, second) => (first.id < second.id ? -1 : 1)),
         ),
         addableIds: listAddableIds(input),
         washCycleDayCount,

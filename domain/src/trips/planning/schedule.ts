@@ -1,8 +1,9 @@
 import { isInLaundry } from '../../garments/garment';
 import { createLayout, type Layout } from '../../stylist/pieces/layout';
 import type { Position } from '../../stylist/pieces/piece';
-import { searchOutfit } from '../../stylist/search/search';
+import { isExcluded } from '../../stylist/search/candidates';
 import { getInclusionCost, isRequested } from '../../stylist/search/inclusions';
+import { createWeatherFirstSearch } from '../../stylist/search/weatherFirstSearch';
 import { listPiecesById, type Activity, type Itinerary, type PackingPiece } from './itinerary';
 
 /** The outfit of each activity that has one. */
@@ -138,19 +139,20 @@ export function chooseOutfit(
     candidates: readonly PackingPiece[],
     getExtraCost: (piece: PackingPiece) => number = () => 0,
 ): PackingPiece[] | null {
-    const { scorer, request, allowedIds } = activity;
+    const { scorer, request } = activity;
     const getWearCost = createWearCost(itinerary, schedule, activity);
-    const allowedPieces = candidates.filter(({ garment }) => allowedIds.has(garment.id));
+    const allowedPieces = candidates.filter((piece) => !isExcluded(piece, request));
     const costs = new Map(
         allowedPieces.map((piece) => [piece, getWearCost(piece) + getExtraCost(piece)]),
     );
-    const result = searchOutfit(scorer, allowedPieces, {
+    const searchOutfit = createWeatherFirstSearch(scorer, allowedPieces, {
+        isQuick: true,
         getPieceCost: (piece) => costs.get(piece) ?? 0,
         getOutfitCost: (layout) => getLayoutCost(activity, layout),
         isPreferred: (piece) =>
             isRequested(piece, request) || request.includeGarmentIds.includes(piece.garment.id),
     });
-    return result && result.pieces;
+    return searchOutfit()?.pieces ?? null;
 }
 
 /** Starts a schedule with the outfits that the user wore, or chose from pieces still listed. */

@@ -1,7 +1,7 @@
 import { isInLaundry } from '../../garments/garment';
-import { listUnmetNeeds } from '../../stylist/scoring/gaps';
 import { createLayout, isWearable, setPiece } from '../../stylist/pieces/layout';
 import { sortByPosition } from '../../stylist/pieces/piece';
+import { listUnmetNeeds } from '../../stylist/scoring/gaps';
 import type { Activity, Itinerary, PackingPiece } from './itinerary';
 import {
     chooseOutfit,
@@ -75,6 +75,17 @@ function listKinds(itinerary: Itinerary, schedule: Schedule, activity: Activity)
         : kinds;
 }
 
+/** Much cheaper than `findShortfalls`, because it searches for no remedy. */
+export function hasShortfall(
+    itinerary: Itinerary,
+    schedule: Schedule,
+    kind: ShortfallKind,
+): boolean {
+    return itinerary.activities.some((activity) =>
+        listKinds(itinerary, schedule, activity).includes(kind),
+    );
+}
+
 /** Lists those of `kinds` that wearing `pieces` would end without causing another. */
 function listEndedKinds(
     itinerary: Itinerary,
@@ -100,7 +111,7 @@ function listEndedKinds(
  * Lists the outfits that take one new piece of `bestPieces`, then `bestPieces` itself. Outer layers
  * come first, so that the remedy for cold is a coat rather than a shirt or a dress.
  */
-function listSteps(
+function listRemedyOutfits(
     currentPieces: PackingPiece[] | undefined,
     bestPieces: PackingPiece[] | null,
     suitcase: readonly PackingPiece[],
@@ -108,11 +119,11 @@ function listSteps(
     if (bestPieces === null || currentPieces === undefined) {
         return bestPieces ? [bestPieces] : [];
     }
-    const singleSteps = sortByPosition(bestPieces)
+    const singleChangeOutfits = sortByPosition(bestPieces)
         .filter((piece) => !suitcase.includes(piece) && !piece.isAccessory)
         .map((piece) => setPiece(currentPieces, piece))
         .filter((pieces) => isWearable(createLayout(pieces)));
-    return [...singleSteps, bestPieces];
+    return [...singleChangeOutfits, bestPieces];
 }
 
 /**
@@ -123,7 +134,6 @@ export function findShortfalls(
     itinerary: Itinerary,
     suitcase: readonly PackingPiece[],
     initialSchedule: Schedule,
-    onlyKind?: ShortfallKind,
 ): Shortfall[] {
     const schedule = new Map(initialSchedule);
     const chosenSchedule = createChosenSchedule(itinerary, suitcase);
@@ -142,7 +152,7 @@ export function findShortfalls(
                 costFreePieces.has(piece) ? 0 : addedPieceCost + getLaundryCost(itinerary, piece),
             );
             const baseSchedule = new Map(schedule);
-            for (const pieces of listSteps(schedule.get(activity), bestPieces, suitcase)) {
+            for (const pieces of listRemedyOutfits(schedule.get(activity), bestPieces, suitcase)) {
                 const remedy = pieces.filter((piece) => !suitcase.includes(piece));
                 for (const kind of listEndedKinds(
                     itinerary,
@@ -164,10 +174,8 @@ export function findShortfalls(
 
     return itinerary.activities
         .filter((activity) => !chosenSchedule.has(activity))
-        .flatMap((activity) => {
-            const kinds = listKinds(itinerary, initialSchedule, activity);
-            return onlyKind && !kinds.includes(onlyKind) ? [] : findRemedies(activity, kinds);
-        })
-        .filter(({ kind }) => kind === (onlyKind ?? kind))
+        .flatMap((activity) =>
+            findRemedies(activity, listKinds(itinerary, initialSchedule, activity)),
+        )
         .filter(({ kind, remedy }) => kind !== 'poorMatch' || remedy.length > 0);
 }
