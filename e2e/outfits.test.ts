@@ -1,8 +1,9 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import { getRatingBand } from '@lapel/domain/outfits/rating';
 import { LIGHT_COLOURS } from '@lapel/app/src/styles/colours';
-import type { Page } from 'playwright-core';
+import type { Page, Response } from 'playwright-core';
 
+import { createRandomWardrobe } from '../dev/demo/randomWardrobe';
 import { createTestUser } from '../dev/testing/emulator/emulatorUsers';
 import { buildGarment } from '../dev/testing/factories/coreFactories';
 import { buildSmallWardrobe } from '../dev/testing/factories/outfitFactories';
@@ -22,15 +23,19 @@ async function openWithGarments(garments: Garment[]): Promise<Page> {
     );
 }
 
+function waitForCall(page: Page, name: string): Promise<Response> {
+    return page.waitForResponse(
+        (response) => response.url().endsWith(`/${name}`) && response.request().method() === 'POST',
+    );
+}
+
 function toCssColour(hex: string): string {
     return `rgb(${[1, 3, 5].map((index) => parseInt(hex.slice(index, index + 2), 16)).join(', ')})`;
 }
 
 /** Returns the score, having checked that the bar has the colour of its band. */
 async function analyseOutfit(page: Page): Promise<number> {
-    const response = page.waitForResponse(
-        (other) => other.url().endsWith('/rateOutfit') && other.request().method() === 'POST',
-    );
+    const response = waitForCall(page, 'rateOutfit');
     await page.getByRole('button', { name: /^Analyse/ }).click();
     expect((await response).ok()).toBe(true);
     const bar = page.getByRole('progressbar', { name: /out of 10/ });
@@ -62,6 +67,17 @@ it('leaves a dirty jacket out of every outfit, and gives each a reason', async (
         expect(reasons).not.toEqual([]);
     }
     await page.getByText('2 left today').waitFor();
+});
+
+it('answers a request whose large wardrobe was sent deflated', async () => {
+    const page = await openWithGarments(createRandomWardrobe({ seed: 1, garmentCount: 120 }));
+    const responsePromise = waitForCall(page, 'suggestOutfits');
+
+    await requestOutfits(page, 'work');
+
+    const response = await responsePromise;
+    expect(response.request().postDataJSON().data).toHaveProperty('deflatedInput');
+    expect(response.ok()).toBe(true);
 });
 
 it('scores four filled slots in the right colour, and scores again after a swap', async () => {

@@ -18,6 +18,10 @@ interface GarmentRailProps {
     onToggle(garment: Garment): void;
 }
 
+function TileSeparator(): ReactElement {
+    return <View style={styles.separator} />;
+}
+
 export function GarmentRail({ garments, selectedIds, onToggle }: GarmentRailProps): ReactElement {
     const tileSize = useIsLargeText() ? LARGE_TEXT_TILE_SIZE : TILE_SIZE;
     const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -30,6 +34,7 @@ export function GarmentRail({ garments, selectedIds, onToggle }: GarmentRailProp
                 showsHorizontalScrollIndicator={false}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.content}
+                ItemSeparatorComponent={TileSeparator}
                 renderItem={({ item }) => (
                     <PieceTile
                         role="checkbox"
@@ -48,5 +53,6 @@ export function GarmentRail({ garments, selectedIds, onToggle }: GarmentRailProp
 
 const styles = StyleSheet.create({
     rail: { marginHorizontal: -SPACING.lg },
+    separator: { width: SPACING.xs },
     content: { paddingHorizontal: SPACING.md },
 });
