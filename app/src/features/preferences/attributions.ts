@@ -10,12 +10,12 @@ export const ATTRIBUTIONS = {
     data: [
         {
             name: 'Open-Meteo',
-            attribution: 'Weather data by Open-Meteo.com, adapted · CC BY 4.0',
+            attribution: 'Weather data by Open-Meteo.com, adapted · CC\u00a0BY\u00a04.0',
             url: 'https://open-meteo.com/en/licence',
         },
         {
             name: 'GeoNames',
-            attribution: 'geonames.org, adapted · CC BY 4.0',
+            attribution: 'geonames.org, adapted · CC\u00a0BY\u00a04.0',
             url: 'https://www.geonames.org/',
         },
         {

@@ -1,6 +1,7 @@
 import type { Counter } from '@lapel/domain/plans/usage';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/core/Button';
 import { Card } from '../../../components/core/Card';
@@ -39,14 +40,20 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             header={<StackHeader title={t('plans.stylist')} />}
             footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
         >
-            <StateView
-                artwork={isPhotoLimit ? 'image-multiple-outline' : 'clock-outline'}
-                title={title}
-                message={message}
-            />
-            <Card>
-                <UsageMeters />
-            </Card>
+            <View style={styles.content}>
+                <View>
+                    <StateView
+                        artwork={isPhotoLimit ? 'image-multiple-outline' : 'clock-outline'}
+                        title={title}
+                        message={message}
+                    />
+                </View>
+                <Card>
+                    <UsageMeters />
+                </Card>
+            </View>
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });
