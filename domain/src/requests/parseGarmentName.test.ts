@@ -17,6 +17,12 @@ it.each<[Language, string, Partial<NameAttributes>]>([
     ['en', 'Denim jacket', { type: 'jacket', material: 'denim', colours: [] }],
     ['en', 'grey cardigen', { type: 'cardigan' }],
     ['fr', 'Robe chemise à pois', { type: 'dress', pattern: 'dotted' }],
+    ['fr', 'Sweat vert a capuche', { type: 'hoodie', colours: ['green'] }],
+    ['fr', 'Pull gris en laine col roulé', { type: 'turtleneck', material: 'wool' }],
+    ['fr', 'Doudoune noire sans manches', { type: 'gilet' }],
+    ['fr', 'Jean brut slim', { type: 'jeans', colours: ['denim'], fit: 'slim' }],
+    ['es', 'Sudadera gris con capucha', { type: 'hoodie' }],
+    ['it', 'Felpa grigia con cappuccio', { type: 'hoodie' }],
     ['es', 'BOTAS DE ANTE MARRONES', { type: 'boots', material: 'suede', colours: ['brown'] }],
     [
         'de',

@@ -53,6 +53,29 @@ function findHeadType(terms: readonly Term[], language: Language): GarmentType |
     return specificTerm?.type ?? genericType;
 }
 
+function isAttributeTerm(term: Term | undefined): boolean {
+    return (
+        term !== undefined &&
+        !hasType(term) &&
+        (term.colour ?? term.material ?? term.pattern ?? term.fit) !== undefined
+    );
+}
+
+/**
+ * Where adjectives follow the noun, they can split the phrase of a type: "sweat vert à capuche".
+ * Matches the words again without the attributes and an unlisted word before each ("en laine").
+ */
+function joinSplitPhrases(terms: readonly Term[], language: Language): readonly Term[] {
+    if (GARMENT_VOCABULARIES[language].isAdjectiveFirst) {
+        return terms;
+    }
+    const words = terms
+        .filter((term, index) => term.isKnown || !isAttributeTerm(terms[index + 1]))
+        .filter((term) => !isAttributeTerm(term))
+        .flatMap((term) => term.text.split(' '));
+    return matchNameTerms(words, language, false);
+}
+
 /** Reads attributes from a name that a user or a shop wrote, such as "navy wool blazer". */
 export function parseGarmentName(name: string, language: Language): NameAttributes {
     const words = splitWords(name);
@@ -62,7 +85,7 @@ export function parseGarmentName(name: string, language: Language): NameAttribut
     const materials = terms.flatMap((term) => term.material ?? []);
     const patterns = terms.flatMap((term) => term.pattern ?? []);
     return {
-        type: findHeadType(terms, language),
+        type: findHeadType(joinSplitPhrases(terms, language), language),
         colours: [...new Set(terms.flatMap((term) => term.colour ?? []))].slice(
             0,
             MAX_COLOUR_COUNT,

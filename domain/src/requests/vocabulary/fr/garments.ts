@@ -142,6 +142,7 @@ export const FR_GARMENTS: GarmentVocabulary = {
         },
         colours: {
             beige: 'sable',
+            denim: 'brut',
             brown: 'chocolat',
             mustard: 'or',
             lightGrey: 'argent',
