@@ -237,6 +237,7 @@ const EXAMPLES_BY_BEHAVIOUR: Record<string, Example[]> = {
         ['fr', 'dîner le 15 à 20h', { occasion: 'dinner', dayOffset: 4, dayPart: 'evening' }],
         ['fr', 'mariage le 1er février', { occasion: 'wedding', dayOffset: 21 }],
         ['es', 'entrevista el 17 de enero', { occasion: 'interview', dayOffset: 6 }],
+        ['de', 'am 16. grillen', { occasion: 'party', dayOffset: 5 }],
         ['de', 'Geburtstag am 23.1.', { occasion: 'party', dayOffset: 12 }],
         ['it', "matrimonio l'8 marzo", { occasion: 'wedding', dayOffset: 56 }],
     ],

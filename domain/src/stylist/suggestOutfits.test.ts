@@ -138,6 +138,15 @@ describe('priorities', () => {
         expect(itemIds).toEqual(kit.map(({ id }) => id));
     });
 
+    it('does not hide a requested top under a sweater', () => {
+        const { itemIds } = getBestOutfit({
+            context: buildStylistContext({ hours: buildHours([9]) }),
+            request: buildRequest({ includeGarmentIds: [shirt.id] }),
+        });
+
+        expect(itemIds).not.toContain(PIECES.sweater.id);
+    });
+
     it('keeps a requested type in every outfit', () => {
         const outfits = listOutfits({ request: buildRequest({ includeTypes: ['skirt'] }) });
 

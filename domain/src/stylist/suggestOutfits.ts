@@ -13,7 +13,7 @@ import {
     type Candidates,
 } from './search/candidates';
 import { createHistory, listCoreKeys } from './search/history';
-import { getInclusionCost, isRequested } from './search/inclusions';
+import { getHiddenTopCost, getInclusionCost, isRequested } from './search/inclusions';
 import type { SearchResult } from './search/search';
 import { createWeatherFirstSearch } from './search/weatherFirstSearch';
 
@@ -53,7 +53,8 @@ function searchDistinctOutfits(
 
     const searchOutfit = createWeatherFirstSearch(scorer, candidates.usablePieces, {
         lockedPieces,
-        getOutfitCost: (layout) => getInclusionCost(layout.pieces, request),
+        getOutfitCost: (layout) =>
+            getInclusionCost(layout.pieces, request) + getHiddenTopCost(layout, request),
         isPreferred: (piece) => isRequested(piece, request),
     });
 

@@ -9,6 +9,7 @@ import {
     findAdjacentIndex,
     hasMarker,
     isFunctionWord,
+    isOccasionTerm,
     isTimeTerm,
     type Term,
 } from '../matching/term';
@@ -58,6 +59,7 @@ function isBareDayOfMonth(terms: readonly Term[], index: number): boolean {
     const isPhraseEnd =
         nextTerm === undefined ||
         isTimeTerm(nextTerm) ||
+        isOccasionTerm(nextTerm) ||
         isFunctionWord(nextTerm) ||
         hasMarker(nextTerm, 'boundary', 'comma', 'and', 'clockPrefix', 'negation');
     const isOrdinal =

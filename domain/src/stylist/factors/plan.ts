@@ -11,7 +11,8 @@ const PAIR_FORMALITY_TOLERANCE = 1.5;
 const COLD_TEMP_C = 8;
 const SHIRTSLEEVES_TEMP_C = 27;
 const TAILORING_FORMALITY = 3.9;
-const TOLERATED_COLOUR_WEIGHT = 0.3;
+/** A coat comes off on arrival, so its colour matters less to the occasion. */
+const OUTER_COLOUR_WEIGHT = 0.3;
 const STIFF_MATERIALS: readonly (Material | null)[] = ['leather', 'suede', 'denim', 'corduroy'];
 
 export function isWhiteDress({ type, colours, pattern }: StylistGarment): boolean {
@@ -45,21 +46,18 @@ function isUnsuitable(piece: Piece, { dressCode, request }: Needs): boolean {
     return isTooStiffForSport || dressCode.unsuitableTypes.includes(piece.type);
 }
 
-function checkOccasionColour(piece: Piece, needs: Needs, report: Report): void {
-    const { request } = needs;
+function checkOccasionColour(piece: Piece, { request }: Needs, report: Report): void {
     const { shade, prominence, isPatterned } = piece;
     if (shade === null) {
         return;
     }
-    // A coat is taken off on arrival, so its colour is tolerated if it is neutral or needed.
-    const isTolerated =
-        piece.position === 'outer' && (shade.intensity === 0 || isNeededForWeather(piece, needs));
+    const isOuter = piece.position === 'outer';
     if (request.occasion === 'funeral') {
         const isWhiteShirt =
             (piece.type === 'shirt' || piece.type === 'blouse') && shade.family === 'white';
         const brightness = isWhiteShirt ? 0 : Math.max(0, shade.lightness - 30) / 60;
         const penalty = 0.35 * shade.intensity + 0.2 * brightness + (isPatterned ? 0.12 : 0);
-        const weight = isTolerated ? TOLERATED_COLOUR_WEIGHT : Math.max(0.5, prominence);
+        const weight = isOuter ? OUTER_COLOUR_WEIGHT : Math.max(0.5, prominence);
         report('colourUnsuitable', weight * penalty, piece);
         report(null, shade.family === 'black' || isWhiteShirt ? 0 : 0.02);
     } else if (request.occasion === 'wedding') {
@@ -69,7 +67,7 @@ function checkOccasionColour(piece: Piece, needs: Needs, report: Report): void {
         report(null, isSombre || isBridal ? 0.07 : 0);
         report('pieceUnsuitable', hasCasualPattern(piece) ? 0.12 : 0, piece);
     } else if (request.occasion === 'interview') {
-        const weight = isTolerated ? TOLERATED_COLOUR_WEIGHT : prominence;
+        const weight = isOuter ? OUTER_COLOUR_WEIGHT : prominence;
         report('colourUnsuitable', 0.12 * weight * shade.intensity ** 2, piece);
         report(null, isPatterned ? 0.02 * prominence : 0);
         const isTailoring = piece.position === 'blazer' || piece.position === 'bottom';

@@ -1,6 +1,7 @@
 import { getColourFamily, type ColourFamily } from '../../garments/colours';
 import type { GarmentType } from '../../garments/garmentTypes';
 import type { OutfitRequest } from '../../requests/outfitRequest';
+import { getHiddenTop, type Layout } from '../pieces/layout';
 import { getPosition, type Piece, type Position } from '../pieces/piece';
 
 /** High enough to outweigh the occasion and the weather: an explicit request comes first. */
@@ -9,6 +10,7 @@ const MISSING_COLOUR_COST = 1.5;
 const MINOR_COLOUR_COST = 0.3;
 const SPLIT_INCLUSION_COST = 0.2;
 const OTHER_COLOUR_COST = 0.15;
+const HIDDEN_TOP_COST = 0.15;
 
 /** Types that a word for another type also covers: "no dress" rules out an evening dress. */
 const BROADER_TYPES: Partial<Record<GarmentType, GarmentType>> = {
@@ -36,13 +38,11 @@ export function isRequested(piece: Piece, request: OutfitRequest): boolean {
     return isOfTypes(piece, request.includeTypes) || hasRequestedMainColour(piece, request);
 }
 
-/** "In black" and "black and white" describe the whole outfit, where "something red" is one piece. */
+/** "In black" describes the whole outfit, where "something red" is one piece. */
 function getMonochromeCost(pieces: readonly Piece[], request: OutfitRequest): number {
     const { includeColours, includeTypes } = request;
     const isMonochrome =
-        includeTypes.length === 0 &&
-        includeColours.includes('black') &&
-        includeColours.every((family) => family === 'black' || family === 'white');
+        includeTypes.length === 0 && includeColours.length === 1 && includeColours[0] === 'black';
     const otherPieces = pieces.filter(
         (piece) => isMonochrome && !hasRequestedMainColour(piece, request),
     );
@@ -102,4 +102,13 @@ export function getInclusionCost(pieces: readonly Piece[], request: OutfitReques
         (isSplit ? SPLIT_INCLUSION_COST : 0) +
         (includeTypes.length === 0 ? MINOR_COLOUR_COST * minorColours.length : 0)
     );
+}
+
+/** A top that the user asked for should show, unless they also asked for the pullover over it. */
+export function getHiddenTopCost(layout: Layout, request: OutfitRequest): number {
+    const isIncluded = (piece: Piece | null): boolean =>
+        piece !== null &&
+        (request.includeGarmentIds.includes(piece.garment.id) ||
+            isOfTypes(piece, request.includeTypes));
+    return isIncluded(getHiddenTop(layout)) && !isIncluded(layout.knit) ? HIDDEN_TOP_COST : 0;
 }

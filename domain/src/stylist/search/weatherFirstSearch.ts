@@ -58,28 +58,41 @@ export function createWeatherFirstSearch<Item extends Piece>(
     const getOutfitExposure = (outfitPieces: readonly Item[]): number =>
         getExposure(createLayout(outfitPieces), scorer.needs);
     let practicalPieces: Item[] | undefined;
+    // Once the best-rated outfit has broken the limit, later searches apply it from the start.
+    let isLimitApplied = false;
 
-    return (preferences = {}) => {
-        const options = addPreferences(requirements, preferences);
-        const result = searchOutfit(scorer, pieces, options);
-        if (result === null || getOutfitExposure(result.pieces) <= MAX_COMFORTABLE_EXPOSURE) {
-            return result && { ...result, isExposed: false };
-        }
+    function getLimit(): number {
         practicalPieces ??= searchPracticalOutfit(scorer, pieces, requirements);
-        const exposureLimit = getExposureLimit(getOutfitExposure(practicalPieces));
-        if (getOutfitExposure(result.pieces) <= exposureLimit) {
-            return { ...result, isExposed: false };
-        }
-        const getExposureCost = (layout: Layout): number => {
+        return getExposureLimit(getOutfitExposure(practicalPieces));
+    }
+
+    function isExposed(result: SearchResult<Item>): boolean {
+        const exposure = getOutfitExposure(result.pieces);
+        return exposure > MAX_COMFORTABLE_EXPOSURE && exposure > getLimit();
+    }
+
+    function searchWithinLimit(options: SearchOptions<Item>): SearchResult<Item> | null {
+        const exposureLimit = getLimit();
+        const getOutfitCost = (layout: Layout): number => {
             const excess = getExposure(layout, scorer.needs) - exposureLimit;
             return excess > 0 ? EXPOSED_COST + EXCESS_EXPOSURE_COST * excess : 0;
         };
-        const protectedResult =
-            searchOutfit(scorer, pieces, {
-                ...addPreferences(options, { getOutfitCost: getExposureCost }),
-                startPieces: practicalPieces,
-            }) ?? result;
-        const isExposed = getOutfitExposure(protectedResult.pieces) > exposureLimit;
-        return { ...protectedResult, isExposed };
+        return searchOutfit(scorer, pieces, {
+            ...addPreferences(options, { getOutfitCost }),
+            startPieces: practicalPieces,
+        });
+    }
+
+    return (preferences = {}) => {
+        const options = addPreferences(requirements, preferences);
+        if (!isLimitApplied) {
+            const result = searchOutfit(scorer, pieces, options);
+            if (result === null || !isExposed(result)) {
+                return result && { ...result, isExposed: false };
+            }
+            isLimitApplied = true;
+        }
+        const result = searchWithinLimit(options);
+        return result && { ...result, isExposed: isExposed(result) };
     };
 }
