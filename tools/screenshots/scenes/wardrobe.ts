@@ -105,7 +105,7 @@ export const scenes: Scene[] = [
             await addButton.click();
             await getRow(page, t('wardrobe:add.GarmentEditor.title')).click();
             await capture(page, 'editor-blank');
-            await page.getByRole('radio', { name: labels.categories.top }).click();
+            await page.getByLabel(labels.categories.top, { exact: true }).click();
             await capture(page, 'types');
             await page.getByRole('radio', { name: labels.types.cardigan }).click();
             await getButton(page, t('photos:takePhotos')).scrollIntoViewIfNeeded();

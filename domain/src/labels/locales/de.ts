@@ -170,9 +170,9 @@ export const DE_LABELS: LabelLocale = {
         lounge: 'Zu Hause',
     },
     careSymbols: {
-        wash30: 'Bei 30 °C waschen',
-        wash40: 'Bei 40 °C waschen',
-        wash60: 'Bei 60 °C waschen',
+        wash30: 'Bei 30\u00a0°C waschen',
+        wash40: 'Bei 40\u00a0°C waschen',
+        wash60: 'Bei 60\u00a0°C waschen',
         handWash: 'Handwäsche',
         dryCleanOnly: 'Nur chemisch reinigen',
         wipeClean: 'Feucht abwischen',

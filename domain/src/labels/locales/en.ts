@@ -170,9 +170,9 @@ export const EN_LABELS: LabelLocale = {
         lounge: 'At home',
     },
     careSymbols: {
-        wash30: 'Wash at 30 °C',
-        wash40: 'Wash at 40 °C',
-        wash60: 'Wash at 60 °C',
+        wash30: 'Wash at 30\u00a0°C',
+        wash40: 'Wash at 40\u00a0°C',
+        wash60: 'Wash at 60\u00a0°C',
         handWash: 'Hand wash',
         dryCleanOnly: 'Dry clean only',
         wipeClean: 'Wipe clean',

@@ -170,9 +170,9 @@ export const ES_LABELS: LabelLocale = {
         lounge: 'En casa',
     },
     careSymbols: {
-        wash30: 'Lavar a 30 °C',
-        wash40: 'Lavar a 40 °C',
-        wash60: 'Lavar a 60 °C',
+        wash30: 'Lavar a 30\u00a0°C',
+        wash40: 'Lavar a 40\u00a0°C',
+        wash60: 'Lavar a 60\u00a0°C',
         handWash: 'Lavar a mano',
         dryCleanOnly: 'Solo limpieza en seco',
         wipeClean: 'Limpiar con un paño',

@@ -170,9 +170,9 @@ export const FR_LABELS: LabelLocale = {
         lounge: 'À la maison',
     },
     careSymbols: {
-        wash30: 'Lavage à 30 °C',
-        wash40: 'Lavage à 40 °C',
-        wash60: 'Lavage à 60 °C',
+        wash30: 'Lavage à 30\u00a0°C',
+        wash40: 'Lavage à 40\u00a0°C',
+        wash60: 'Lavage à 60\u00a0°C',
         handWash: 'Lavage à la main',
         dryCleanOnly: 'Nettoyage à sec uniquement',
         wipeClean: 'Nettoyer avec un chiffon',

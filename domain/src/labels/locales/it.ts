@@ -170,9 +170,9 @@ export const IT_LABELS: LabelLocale = {
         lounge: 'A casa',
     },
     careSymbols: {
-        wash30: 'Lavare a 30 °C',
-        wash40: 'Lavare a 40 °C',
-        wash60: 'Lavare a 60 °C',
+        wash30: 'Lavare a 30\u00a0°C',
+        wash40: 'Lavare a 40\u00a0°C',
+        wash60: 'Lavare a 60\u00a0°C',
         handWash: 'Lavare a mano',
         dryCleanOnly: 'Solo lavaggio a secco',
         wipeClean: 'Pulire con un panno',

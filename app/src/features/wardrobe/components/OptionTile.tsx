@@ -11,6 +11,7 @@ import { useColours } from '../../../styles/theme';
 const TILE_SIZE = 60;
 const MIN_OPTION_WIDTH = 84;
 const MAX_COLUMN_COUNT = 4;
+const LABEL_PADDING = 3;
 /** The mean width of a caption's letter at the default text size, rounded up. */
 const LETTER_WIDTH = 7;
 
@@ -18,7 +19,10 @@ const LETTER_WIDTH = 7;
 export function useOptionWidth(labels: readonly string[]): number {
     const { fontScale } = useWindowDimensions();
     const wordLengths = labels.flatMap((label) => label.split(/[ -]/)).map((word) => word.length);
-    return Math.max(MIN_OPTION_WIDTH, Math.max(...wordLengths) * LETTER_WIDTH) * fontScale;
+    return (
+        Math.max(MIN_OPTION_WIDTH, Math.max(...wordLengths) * LETTER_WIDTH + 2 * LABEL_PADDING) *
+        fontScale
+    );
 }
 
 /** The width of a cell of an `OptionGrid`, which has as many columns as `labels` allow. */
@@ -110,5 +114,5 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    label: { alignSelf: 'stretch' },
+    label: { alignSelf: 'stretch', paddingHorizontal: LABEL_PADDING },
 });

@@ -6,13 +6,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 // Unlike React Native's own, this one also scrolls inside a bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { Chip, ChipGroup } from '../../../components/core/Chip';
 import { GarmentIllustration } from '../../../components/illustrations/GarmentIllustration';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLabels } from '../../../i18n/useLanguage';
 import { SPACING } from '../../../styles/metrics';
 import { OptionGrid, OptionTile, useOptionCellWidth, useOptionWidth } from './OptionTile';
-
-/** With fewer in view, as at large text, the rings are not widened. */
-const MIN_VISIBLE_RING_COUNT = 3;
 
 const CATEGORY_TYPES: Record<Category, GarmentType> = {
     top: 'tShirt',
@@ -38,16 +37,15 @@ function TypeIllustration({
 
 /** Widens the rings until the window's edge halves one, which shows that their row scrolls. */
 function getRingWidth(windowWidth: number, minWidth: number): number {
-    const visibleCount = Math.round(windowWidth / minWidth) - 0.5;
-    return visibleCount < MIN_VISIBLE_RING_COUNT ? minWidth : windowWidth / visibleCount;
+    return windowWidth / (Math.max(1, Math.round(windowWidth / minWidth)) - 0.5);
 }
 
-interface CategoryRingsProps {
+interface CategoryPickerProps {
     category: Category | null;
     onSelect(category: Category): void;
 }
 
-export function CategoryRings({ category, onSelect }: CategoryRingsProps): ReactElement {
+function CategoryRings({ category, onSelect }: CategoryPickerProps): ReactElement {
     const labels = useLabels();
     const windowWidth = useWindowDimensions().width;
     const optionWidth = getRingWidth(windowWidth, useOptionWidth(Object.values(labels.categories)));
@@ -82,6 +80,26 @@ export function CategoryRings({ category, onSelect }: CategoryRingsProps): React
                 </OptionTile>
             ))}
         </ScrollView>
+    );
+}
+
+/** Wrapping chips at large text, where too few rings would be in view. */
+export function CategoryPicker({ category, onSelect }: CategoryPickerProps): ReactElement {
+    const labels = useLabels();
+    const isLargeText = useIsLargeText();
+    return isLargeText ? (
+        <ChipGroup>
+            {CATEGORIES.map((option) => (
+                <Chip
+                    key={option}
+                    label={labels.categories[option]}
+                    isSelected={option === category}
+                    onPress={() => onSelect(option)}
+                />
+            ))}
+        </ChipGroup>
+    ) : (
+        <CategoryRings category={category} onSelect={onSelect} />
     );
 }
 

@@ -23,7 +23,7 @@ import { toggleItem } from '../../../components/core/toggleItem';
 import { useLabels } from '../../../i18n/useLanguage';
 import { CareSymbolIcon } from '../components/CareSymbolIcon';
 import { OptionGrid, OptionTile, useOptionCellWidth } from '../components/OptionTile';
-import { CategoryRings, TypeGrid } from '../components/TypePicker';
+import { CategoryPicker, TypeGrid } from '../components/TypePicker';
 
 export interface AttributeTarget {
     field: AnalysedField;
@@ -91,7 +91,7 @@ export function AttributeSheet({
     const renderers: Record<AnalysedField, () => ReactElement> = {
         type: () => (
             <>
-                <CategoryRings category={category} onSelect={setCategory} />
+                <CategoryPicker category={category} onSelect={setCategory} />
                 <TypeGrid
                     types={listTypesInCategory(category)}
                     selectedType={fields.type}

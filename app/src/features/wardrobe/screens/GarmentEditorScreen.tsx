@@ -18,7 +18,7 @@ import { useDocument } from '../../sync/syncHooks';
 import { GarmentThumbnail } from '../components/GarmentThumbnail';
 import { MissingGarmentScreen } from '../components/MissingGarmentScreen';
 import { SOURCE_BUTTONS_HEIGHT, SourceButtons } from '../components/SourceButtons';
-import { CategoryRings } from '../components/TypePicker';
+import { CategoryPicker } from '../components/TypePicker';
 import { AnalysisPanel } from '../editor/AnalysisPanel';
 import { AttributeFields, NameField, TypeCandidates } from '../editor/AttributeFields';
 import { DetailFields } from '../editor/DetailFields';
@@ -122,7 +122,7 @@ export function GarmentEditorScreen({
                 <Text variant="label" weight="medium">
                     {t('fields.category')}
                 </Text>
-                <CategoryRings
+                <CategoryPicker
                     category={fields.type === null ? null : fields.category}
                     onSelect={(category) => form.setOpenAttribute({ field: 'type', category })}
                 />
