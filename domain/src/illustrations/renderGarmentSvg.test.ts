@@ -65,6 +65,12 @@ describe('renderGarmentSvg', () => {
         ).toBeGreaterThan(0.8);
     });
 
+    it('draws jeans without colours in denim blue', async () => {
+        const appearance = buildAppearance({ type: 'jeans', colours: [] });
+
+        expect(await measureColourShare(appearance, 'denim')).toBeGreaterThan(0.8);
+    });
+
     it('keeps every drawing inside its viewBox', () => {
         const overflowingCases = DRAWING_CASES.filter(({ type, material }) => {
             const { x, y, width, height } = getFrame(type);

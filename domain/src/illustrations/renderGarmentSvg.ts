@@ -57,8 +57,12 @@ export function renderGarmentSvg(
     const { x, y, width, height, lineWidth } = getFrame(type);
     const shapes = getShapes(type, material);
     const gradientId = `${idPrefix}-fabric`;
+    const isDenimWithoutColour = colours.length === 0 && (type === 'jeans' || material === 'denim');
     const finish: Finish = {
-        tones: createTones(colours, pattern !== null && pattern !== 'solid'),
+        tones: createTones(
+            isDenimWithoutColour ? ['denim'] : colours,
+            pattern !== null && pattern !== 'solid',
+        ),
         fabricPaint: `url(#${gradientId})`,
         pattern: pattern ?? 'solid',
         hasPrint: pattern === 'graphic' && shapes.some(({ style }) => style === 'body'),

@@ -266,7 +266,7 @@ export const wardrobeCatalogue = defineCatalogue({
             occasions: 'Occasions',
             warmth: 'Chaleur',
             formality: 'Élégance',
-            wearsPerWash: 'Ports avant lavage',
+            wearsPerWash: 'Utilisations avant lavage',
             isWaterResistant: 'Résiste à la pluie',
             price: 'Prix',
         },
