@@ -1,6 +1,7 @@
 import { applyChange } from '@lapel/domain/sync/change';
 import { COLLECTION_NAMES, type CollectionName } from '@lapel/domain/sync/collections';
 import { OPERATION_RETENTION_MS, type Operation } from '@lapel/domain/sync/operation';
+import { FirebaseError } from 'firebase/app';
 import {
     collection,
     doc,
@@ -20,7 +21,7 @@ import {
 } from 'firebase/firestore/lite';
 
 import type { DocumentEntry, PushResult, StoredDocument, SyncServer } from '../SyncServer';
-import { runRequest } from './runRequest';
+import { runRequest, toAppError } from './runRequest';
 
 /** Keeps each request of a first sync inside the timeout on a slow network. */
 const PAGE_SIZE = 500;
@@ -72,6 +73,15 @@ async function applyOperation(
     return { revision, entries: [...entriesByPath.values()] };
 }
 
+/**
+ * `runTransaction` fails an internal assertion on an `auth/` code and then never settles, so a
+ * failed token refresh must reach it as an `AppError`. Its own codes pass, so that it can retry.
+ */
+function rethrowReadError(error: unknown): never {
+    const isAuthError = error instanceof FirebaseError && error.code.startsWith('auth/');
+    throw isAuthError ? toAppError(error) : error;
+}
+
 async function readChangedDocuments(
     userReference: DocumentReference,
     name: CollectionName,
@@ -106,7 +116,9 @@ export function createFirestoreSyncServer(firestore: Firestore): SyncServer {
             runRequest(
                 () =>
                     runTransaction(firestore, (transaction) =>
-                        applyOperation(transaction, doc(firestore, 'users', uid), operation),
+                        applyOperation(transaction, doc(firestore, 'users', uid), operation).catch(
+                            rethrowReadError,
+                        ),
                     ),
                 PUSH_TIMEOUT_MS,
             ),

@@ -27,7 +27,7 @@ const REASONS_BY_CODE: Record<string, ErrorReason> = {
     'auth/requires-recent-login': 'sessionRevoked',
 };
 
-function toAppError(error: unknown): unknown {
+export function toAppError(error: unknown): unknown {
     if (!(error instanceof FirebaseError)) {
         return error;
     }
