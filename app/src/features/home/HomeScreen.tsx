@@ -112,7 +112,8 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    headerButtons: { flexDirection: 'row', marginRight: -SPACING.md },
+    // The buttons' own padding overlaps the margins, which leaves the greeting more width.
+    headerButtons: { flexDirection: 'row', marginLeft: -SPACING.lg, marginRight: -SPACING.md },
     links: { paddingVertical: SPACING.sm, gap: SPACING.xs },
     request: { gap: SPACING.sm, marginBottom: -SPACING.xs },
 });

@@ -9,6 +9,7 @@ export const homeCatalogue = defineCatalogue({
         },
         prompt: {
             label: 'What are you dressing for?',
+            shortLabel: 'What’s the occasion?',
             submit: 'Suggest outfits',
             dictate: 'Dictate a request',
             dictationHint:
@@ -41,6 +42,7 @@ export const homeCatalogue = defineCatalogue({
         },
         prompt: {
             label: 'Pour quelle occasion ?',
+            shortLabel: 'Quelle occasion ?',
             submit: 'Proposer des tenues',
             dictate: 'Dicter une demande',
             dictationHint:
@@ -73,6 +75,7 @@ export const homeCatalogue = defineCatalogue({
         },
         prompt: {
             label: '¿Para qué te vistes?',
+            shortLabel: '¿Qué plan tienes?',
             submit: 'Sugerir looks',
             dictate: 'Dictar una petición',
             dictationHint: 'Toca el micrófono del teclado y habla. ¿No lo ves? Escribe sin más.',
@@ -104,6 +107,7 @@ export const homeCatalogue = defineCatalogue({
         },
         prompt: {
             label: 'Was hast du vor?',
+            shortLabel: 'Was steht an?',
             submit: 'Outfits vorschlagen',
             dictate: 'Anfrage diktieren',
             dictationHint:
@@ -136,6 +140,7 @@ export const homeCatalogue = defineCatalogue({
         },
         prompt: {
             label: 'Per quale occasione?',
+            shortLabel: 'Quale occasione?',
             submit: 'Suggerisci outfit',
             dictate: 'Detta una richiesta',
             dictationHint: 'Tocca il microfono della tastiera e parla. Non c’è? Scrivi pure.',

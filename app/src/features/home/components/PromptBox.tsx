@@ -1,18 +1,24 @@
 import { MAX_REQUEST_LENGTH } from '@lapel/domain/core/limits';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, type TextInput } from 'react-native';
+import { AccessibilityInfo, Keyboard, useWindowDimensions, type TextInput } from 'react-native';
 
 import { IconButton } from '../../../components/core/IconButton';
 import { TextField } from '../../../components/core/TextField';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useOpenRequest } from '../../outfits/request/useOpenRequest';
 
+/** The screen width, at the default text size, that the whole question needs. */
+const MIN_FULL_PLACEHOLDER_WIDTH = 350;
+
 export function PromptBox(): ReactElement {
     const { t } = useTranslation('home');
     const openRequest = useOpenRequest();
     // A placeholder cannot wrap, so large text shows the question as the field's label.
     const isLargeText = useIsLargeText();
+    const { width, fontScale } = useWindowDimensions();
+    const isNarrow = width / fontScale < MIN_FULL_PLACEHOLDER_WIDTH;
+    const placeholder = t(isNarrow ? 'prompt.shortLabel' : 'prompt.label');
     const input = useRef<TextInput>(null);
     const [text, setText] = useState('');
     const [isHintShown, setIsHintShown] = useState(false);
@@ -43,7 +49,7 @@ export function PromptBox(): ReactElement {
             ref={input}
             isLabelHidden={!isLargeText}
             label={t('prompt.label')}
-            placeholder={isLargeText ? undefined : t('prompt.label')}
+            placeholder={isLargeText ? undefined : placeholder}
             value={text}
             returnKeyType="go"
             error={isTooLong ? t('prompt.tooLong', { max: MAX_REQUEST_LENGTH }) : undefined}
