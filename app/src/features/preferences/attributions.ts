@@ -29,6 +29,11 @@ export const ATTRIBUTIONS = {
             url: 'https://koeppen-geiger.vu-wien.ac.at/present.htm',
         },
         {
+            name: 'Deutscher Wetterdienst',
+            attribution: 'Data basis: CLIMAT reports, values processed',
+            url: 'https://opendata.dwd.de/climate_environment/CDC/',
+        },
+        {
             name: 'Timezone Boundary Builder',
             attribution: 'Evan Siroky, © OpenStreetMap contributors · ODbL',
             url: 'https://github.com/evansiroky/timezone-boundary-builder',
