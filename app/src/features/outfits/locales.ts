@@ -184,7 +184,7 @@ export const outfitsCatalogue = defineCatalogue({
                 'Lapel n’a rien reconnu dans cette demande : voici de quoi s’habiller un jour ordinaire.',
             stylingNote: 'Conseil de style',
             wornToday: 'Vous la portez aujourd’hui',
-            lastWorn: 'Dernier port : {{date}}',
+            lastWorn: 'Portée le {{date}}',
             unavailable: 'Indisponible pour l’instant : {{names}}.',
             pieces: 'Pièces',
         },

@@ -81,7 +81,7 @@ export const weatherCatalogue = defineCatalogue({
             thunder: 'Orage',
         },
         outlook: {
-            dry: 'Temps sec pour 12 h',
+            dry: 'Sec pendant 12 h',
             rain: {
                 starts: 'Pluie dès {{time}}',
                 ends: 'Pluie jusqu’à {{time}}',
@@ -116,7 +116,7 @@ export const weatherCatalogue = defineCatalogue({
             title: 'Lieu de la météo',
             label: 'Votre ville',
             explanation:
-                'Votre position est arrondie à environ 10 km avant de quitter votre téléphone. En mode Voyage, la météo est celle de votre destination.',
+                'Votre position est arrondie à environ 10 km avant de quitter votre téléphone. En mode voyage, la météo est celle de votre destination.',
         },
         search: {
             label: 'Rechercher une ville',

@@ -31,9 +31,8 @@ import { useOutfitWear } from '../../outfits/useOutfitWear';
 import { TodaysTripOutfit } from '../../trips/components/TodaysTripOutfit';
 import { selectTravelModeTrip } from '../../weather/weatherSelectors';
 import { isDailyOutfit, selectFeaturedOutfit, type FeaturedOutfit } from '../homeSelectors';
+import { useCollageAspectRatio } from '../useCollageAspectRatio';
 import { useDailyOutfitRefresh } from '../useDailyOutfitRefresh';
-
-const COLLAGE_ASPECT_RATIO = 1.3;
 
 interface OutfitSectionProps {
     title: string;
@@ -44,6 +43,7 @@ interface OutfitSectionProps {
 
 function OutfitSection({ title, outfit, openAction, children }: OutfitSectionProps): ReactElement {
     const { t } = useTranslation('home');
+    const aspectRatio = useCollageAspectRatio();
     const garments = useOutfitGarments(outfit.itemIds);
     return (
         <View style={styles.section}>
@@ -52,7 +52,7 @@ function OutfitSection({ title, outfit, openAction, children }: OutfitSectionPro
                 aria-label={t('openOutfit', { headline: outfit.headline })}
                 onPress={openAction.onPress}
             >
-                <OutfitCollage isLarge garments={garments} aspectRatio={COLLAGE_ASPECT_RATIO} />
+                <OutfitCollage isLarge garments={garments} aspectRatio={aspectRatio} />
             </Touchable>
             {children}
         </View>
@@ -105,6 +105,7 @@ function SuggestionSection({ suggestion, suggestedOutfit }: SuggestionSectionPro
 function FeaturedOutfitView({ featured }: { featured: FeaturedOutfit }): ReactElement {
     const { t } = useTranslation(['home', 'outfits']);
     const navigation = useNavigation();
+    const aspectRatio = useCollageAspectRatio();
     switch (featured.kind) {
         case 'suggestion':
             return (
@@ -131,7 +132,7 @@ function FeaturedOutfitView({ featured }: { featured: FeaturedOutfit }): ReactEl
             return (
                 <View style={styles.section}>
                     <SectionHeader title={t('outfits:titles.daily')} />
-                    <OutfitSkeleton aspectRatio={COLLAGE_ASPECT_RATIO} />
+                    <OutfitSkeleton aspectRatio={aspectRatio} />
                 </View>
             );
         case 'noOutfit':
