@@ -107,7 +107,7 @@ export const authCatalogue = defineCatalogue({
             submit: 'Créer mon compte',
         },
         signIn: {
-            title: 'Bon retour',
+            title: 'Ravi de vous revoir',
             message: 'Connectez-vous pour ouvrir votre penderie.',
             submit: 'Se connecter',
             forgotPassword: 'Mot de passe oublié\u00a0?',
@@ -322,7 +322,7 @@ export const authCatalogue = defineCatalogue({
             confirmLoss: 'Trotzdem abmelden',
         },
         deletion: {
-            pending: 'Dein Konto wird gelöscht…',
+            pending: 'Dein Konto wird gelöscht …',
             unfinished: 'Das Löschen ist nicht abgeschlossen',
             unfinishedMessage:
                 'Dein Konto ist geschlossen, aber es können noch Daten übrig sein. Versuch es erneut, um den Rest zu löschen.',

@@ -40,7 +40,7 @@ export const feedbackCatalogue = defineCatalogue({
         kinds: {
             loved: 'J’adore',
             fine: 'Ça va',
-            notMe: 'Pas moi',
+            notMe: 'Pas fan',
         },
         tags: {
             tooCold: 'Pas assez chaud',
@@ -64,7 +64,7 @@ export const feedbackCatalogue = defineCatalogue({
             progress: '{{position}} sur {{total}}',
             doneTitle: 'Lapel vous connaît un peu mieux',
             doneMessage: 'Vos prochaines suggestions tiendront compte de ces réponses.',
-            more: 'Continuer à trier',
+            more: 'Continuer le quiz',
         },
     },
     es: {
@@ -73,14 +73,14 @@ export const feedbackCatalogue = defineCatalogue({
         kinds: {
             loved: 'Me encanta',
             fine: 'Bien',
-            notMe: 'No soy yo',
+            notMe: 'No me va',
         },
         tags: {
             tooCold: 'Abriga poco',
             tooWarm: 'Abriga demasiado',
             tooFormal: 'Demasiado formal',
             tooCasual: 'Demasiado informal',
-            wrongColours: 'No esos colores',
+            wrongColours: 'Otros colores',
             uncomfortable: 'Incómodo',
             comfortable: 'Cómodo',
             compliments: 'Recibí cumplidos',
@@ -116,7 +116,7 @@ export const feedbackCatalogue = defineCatalogue({
             wrongColours: 'Falsche Farben',
             uncomfortable: 'Unbequem',
             comfortable: 'Bequem',
-            compliments: 'Gab Komplimente',
+            compliments: 'Komplimente',
         },
         dismiss: {
             title: 'Was stört dich?',
@@ -139,7 +139,7 @@ export const feedbackCatalogue = defineCatalogue({
         kinds: {
             loved: 'Lo adoro',
             fine: 'Va bene',
-            notMe: 'Non sono io',
+            notMe: 'Non per me',
         },
         tags: {
             tooCold: 'Troppo leggero',

@@ -104,7 +104,7 @@ export const historyCatalogue = defineCatalogue({
         },
         swipe: {
             title: 'Quiz de style',
-            subtitle: 'Affinez vos goûts',
+            subtitle: 'Montrez vos goûts',
         },
         ownOutfit: 'Ma tenue',
         saved: {
@@ -119,8 +119,8 @@ export const historyCatalogue = defineCatalogue({
         },
         availability: {
             ready: 'Prête à porter',
-            inLaundry_one: '{{count}} au linge',
-            inLaundry_other: '{{count}} au linge',
+            inLaundry_one: '{{count}} à laver',
+            inLaundry_other: '{{count}} à laver',
             removed_one: 'Pièce supprimée',
             removed_other: '{{count}} pièces supprimées',
         },
@@ -130,8 +130,8 @@ export const historyCatalogue = defineCatalogue({
             backToToday: 'Revenir à aujourd’hui',
             day_one: '{{date}}, {{count}} tenue',
             day_other: '{{date}}, {{count}} tenues',
-            emptyDay: 'Rien de noté ce jour-là.',
-            log: 'Noter une tenue',
+            emptyDay: 'Aucune tenue ce jour-là.',
+            log: 'Saisir une tenue',
             wearAgain: 'Porter à nouveau',
             wearingToday: 'Portée aujourd’hui',
             remove: 'Retirer de ce jour : {{name}}',
@@ -140,18 +140,18 @@ export const historyCatalogue = defineCatalogue({
         wear: {
             unavailable: 'Indisponible : {{names}}.',
             swap: 'Changer',
-            alreadyLogged: 'Cette tenue est déjà notée pour ce jour.',
+            alreadyLogged: 'Cette tenue figure déjà à cette date.',
         },
         log: {
             outfits: 'Tenues',
             pieces: 'Pièces',
             choosePieces: 'Choisissez les pièces',
-            confirm_one: 'Noter {{count}} pièce',
-            confirm_other: 'Noter {{count}} pièces',
+            confirm_one: 'Saisir {{count}} pièce',
+            confirm_other: 'Saisir {{count}} pièces',
             tooMany: 'Une tenue compte au plus {{count}} pièces.',
             question: 'Qu’avez-vous porté ?',
-            emptyTitle: 'Rien à noter pour l’instant',
-            emptyMessage: 'Ajoutez à votre penderie ce que vous avez porté, puis notez-le ici.',
+            emptyTitle: 'Rien à saisir pour l’instant',
+            emptyMessage: 'Ajoutez à votre penderie ce que vous avez porté, puis saisissez-le ici.',
             addPiece: 'Ajouter une pièce',
         },
         insights: {
@@ -160,8 +160,8 @@ export const historyCatalogue = defineCatalogue({
             percent: '{{value}} %',
             usageTitle: 'Penderie utilisée',
             usage: 'Pièces portées : {{wornCount}} sur {{totalCount}}',
-            loggedDays_one: '{{count}} jour noté',
-            loggedDays_other: '{{count}} jours notés',
+            loggedDays_one: '{{count}} jour saisi',
+            loggedDays_other: '{{count}} jours saisis',
             mostWorn: 'Les plus portées',
             leastWorn: 'Les moins portées',
             wearCount_one: '{{count}} fois',
@@ -177,7 +177,7 @@ export const historyCatalogue = defineCatalogue({
             worn: 'Porté',
             emptyTitle: 'Vos habitudes s’afficheront ici',
             emptyMessage:
-                'Portez ou notez une tenue pour voir vos favoris, vos oubliées et le coût de chaque utilisation.',
+                'Portez ou saisissez une tenue pour voir vos pièces favorites, les oubliées et le coût de chaque utilisation.',
             ownedColumn: 'Possédé',
             wornColumn: 'Porté',
             colourShares:
@@ -249,7 +249,7 @@ export const historyCatalogue = defineCatalogue({
         insights: {
             days: '{{count}} días',
             allTime: 'Siempre',
-            percent: '{{value}} %',
+            percent: '{{value}} %',
             usageTitle: 'Armario en uso',
             usage: 'Prendas usadas: {{wornCount}} de {{totalCount}}',
             loggedDays_one: '{{count}} día anotado',
@@ -258,7 +258,7 @@ export const historyCatalogue = defineCatalogue({
             leastWorn: 'Lo que menos llevas',
             wearCount_one: '{{count}} uso',
             wearCount_other: '{{count}} usos',
-            neverWorn: 'Sin estrenar',
+            neverWorn: 'Sin usar',
             lastWorn: 'Último uso: {{date}}',
             costPerWear: 'Coste por uso',
             lowestCost: 'Lo más amortizado',
@@ -283,7 +283,7 @@ export const historyCatalogue = defineCatalogue({
         },
         build: {
             title: 'Outfit erstellen',
-            subtitle: 'Mit Note bis 10',
+            subtitle: 'Bis 10 Punkte',
         },
         swipe: {
             title: 'Stil-Swipe',
@@ -295,7 +295,7 @@ export const historyCatalogue = defineCatalogue({
             ready: 'Bereit {{count}}',
             emptyTitle: 'Noch keine Outfits gemerkt',
             emptyMessage:
-                'Merk dir einen Vorschlag oder bau ein eigenes Outfit. Hier siehst du, wann es sauber und bereit ist.',
+                'Merk dir einen Vorschlag oder erstelle ein eigenes Outfit. Hier siehst du, wann es sauber und bereit ist.',
             noneReadyTitle: 'Kein Outfit ist bereit',
             noneReadyMessage: 'Jedem fehlt ein Teil. Eine Wäsche kann helfen.',
             openLaundry: 'Zur Wäsche',
@@ -341,7 +341,7 @@ export const historyCatalogue = defineCatalogue({
         insights: {
             days: '{{count}} Tage',
             allTime: 'Gesamt',
-            percent: '{{value}} %',
+            percent: '{{value}} %',
             usageTitle: 'Schrank in Gebrauch',
             usage: '{{wornCount}} von {{totalCount}} getragen',
             loggedDays_one: '{{count}} Tag eingetragen',

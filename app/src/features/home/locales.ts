@@ -37,12 +37,12 @@ export const homeCatalogue = defineCatalogue({
     fr: {
         greetings: {
             morning: 'Bonjour',
-            afternoon: 'Bon après-midi',
+            afternoon: 'Bonjour',
             evening: 'Bonsoir',
         },
         prompt: {
             label: 'Pour quelle occasion ?',
-            shortLabel: 'Quelle occasion ?',
+            shortLabel: 'Quelle occasion ?',
             submit: 'Proposer des tenues',
             dictate: 'Dicter une demande',
             dictationHint:
@@ -74,7 +74,7 @@ export const homeCatalogue = defineCatalogue({
             evening: 'Buenas noches',
         },
         prompt: {
-            label: '¿Para qué te vistes?',
+            label: '¿Para qué ocasión?',
             shortLabel: '¿Qué plan tienes?',
             submit: 'Sugerir looks',
             dictate: 'Dictar una petición',
@@ -111,7 +111,7 @@ export const homeCatalogue = defineCatalogue({
             submit: 'Outfits vorschlagen',
             dictate: 'Anfrage diktieren',
             dictationHint:
-                'Tippe auf das Mikrofon deiner Tastatur und sprich. Kein Mikrofon? Dann tippe einfach.',
+                'Tippe auf das Mikrofon deiner Tastatur und sprich. Kein Mikrofon? Dann schreib einfach.',
             tooLong: 'Deine Anfrage darf höchstens {{max}} Zeichen haben.',
         },
         latest: 'Letzter Vorschlag',

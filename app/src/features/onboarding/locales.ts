@@ -54,7 +54,7 @@ export const onboardingCatalogue = defineCatalogue({
             message: 'Elige las palabras que van contigo.',
         },
         colours: {
-            title: '¿Algún color que evitar?',
+            title: '¿Colores que evitar?',
             message: 'Los dejaremos fuera de tus looks.',
         },
         dressiness: {
@@ -90,14 +90,14 @@ export const onboardingCatalogue = defineCatalogue({
         },
         swipe: {
             title: 'Würdest du das tragen?',
-            message: 'Mit ein paar Swipes lernt Lapel deinen Geschmack.',
+            message: 'Mit ein paar Swipes lernt Lapel deinen Geschmack kennen.',
         },
     },
     it: {
         progress: 'Passaggio {{step}} di {{stepCount}}',
         style: {
             title: 'Qual è il tuo stile?',
-            message: 'Scegli le parole che ti somigliano.',
+            message: 'Scegli le parole che ti rappresentano.',
         },
         colours: {
             title: 'Colori da evitare?',

@@ -198,7 +198,7 @@ export const outfitsCatalogue = defineCatalogue({
             consentMessage:
                 'Les idées de tenue nécessitent l’analyse par IA. Rien n’est analysé sans votre accord.',
             consentAction: 'Voir et autoriser',
-            missingSlots: 'Pas assez pour une tenue',
+            missingSlots: 'Il manque des pièces',
             pinnedUnavailable: 'Ces pièces ne sont pas propres',
             exhausted: 'Vous avez tout vu',
             notCounted: 'Cette demande n’a pas été décomptée.',
@@ -240,7 +240,7 @@ export const outfitsCatalogue = defineCatalogue({
             slots: {
                 top: 'Haut',
                 bottom: 'Bas',
-                mid: 'Couche',
+                mid: 'Pull',
                 outer: 'Veste',
                 shoes: 'Chaussures',
                 accessory: 'Accessoire',
@@ -328,7 +328,7 @@ export const outfitsCatalogue = defineCatalogue({
             failed: 'Aún no hay look',
             limitTitle: 'Eso es todo por hoy',
             limitMessage:
-                'Has usado las peticiones de hoy. El look de hoy, los cambios y crear tu look siguen disponibles.',
+                'Has usado las peticiones de hoy. Aún puedes ver el look de hoy, cambiar prendas y crear tus looks.',
             seePlans: 'Ver planes',
             consentTitle: 'Tu estilista está desactivado',
             consentMessage:
@@ -351,7 +351,7 @@ export const outfitsCatalogue = defineCatalogue({
             removeChip: 'Quitar: {{label}}',
             occasion: 'Ocasión',
             when: 'Cuándo',
-            feel: 'Mejor',
+            feel: 'Algo',
             conditions: 'Prendas y colores',
             today: 'Hoy',
             tonight: 'Esta noche',
@@ -376,7 +376,7 @@ export const outfitsCatalogue = defineCatalogue({
             slots: {
                 top: 'Arriba',
                 bottom: 'Abajo',
-                mid: 'Capa',
+                mid: 'Jersey',
                 outer: 'Abrigo',
                 shoes: 'Calzado',
                 accessory: 'Accesorio',
@@ -464,9 +464,9 @@ export const outfitsCatalogue = defineCatalogue({
             failed: 'Noch kein Outfit',
             limitTitle: 'Das war’s für heute',
             limitMessage:
-                'Du hast die heutigen Anfragen verbraucht. Outfit des Tages, Tauschen und Zusammenstellen gehen weiter.',
+                'Du hast die heutigen Anfragen verbraucht. Outfit des Tages, Tauschen und Erstellen funktionieren weiterhin.',
             seePlans: 'Tarife ansehen',
-            consentTitle: 'Dein Stylist ist ausgeschaltet',
+            consentTitle: 'Dein Stylist ist deaktiviert',
             consentMessage:
                 'Outfit-Ideen brauchen die KI-Analyse. Ohne deine Erlaubnis wird nichts analysiert.',
             consentAction: 'Ansehen und erlauben',
@@ -512,7 +512,7 @@ export const outfitsCatalogue = defineCatalogue({
             slots: {
                 top: 'Oberteil',
                 bottom: 'Unterteil',
-                mid: 'Schicht',
+                mid: 'Pulli',
                 outer: 'Jacke',
                 shoes: 'Schuhe',
                 accessory: 'Accessoire',
@@ -602,9 +602,9 @@ export const outfitsCatalogue = defineCatalogue({
             limitMessage:
                 'Hai usato le richieste di oggi. L’outfit di oggi, i cambi e la composizione restano disponibili.',
             seePlans: 'Vedi i piani',
-            consentTitle: 'Il tuo stylist è spento',
+            consentTitle: 'Il tuo stylist è disattivato',
             consentMessage:
-                'Le idee di outfit richiedono l’analisi IA. Nulla viene analizzato senza il tuo consenso.',
+                'Le idee di outfit richiedono l’analisi con IA. Nulla viene analizzato senza il tuo consenso.',
             consentAction: 'Leggi e consenti',
             missingSlots: 'Manca qualcosa per un outfit',
             pinnedUnavailable: 'Quei capi non sono puliti',
@@ -623,7 +623,7 @@ export const outfitsCatalogue = defineCatalogue({
             removeChip: 'Rimuovi: {{label}}',
             occasion: 'Occasione',
             when: 'Quando',
-            feel: 'Meglio',
+            feel: 'Un po’',
             conditions: 'Capi e colori',
             today: 'Oggi',
             tonight: 'Stasera',
@@ -648,7 +648,7 @@ export const outfitsCatalogue = defineCatalogue({
             slots: {
                 top: 'Sopra',
                 bottom: 'Sotto',
-                mid: 'Strato',
+                mid: 'Maglia',
                 outer: 'Giacca',
                 shoes: 'Scarpe',
                 accessory: 'Accessorio',
@@ -657,7 +657,7 @@ export const outfitsCatalogue = defineCatalogue({
             emptySlot: 'Niente di pulito per questo spazio.',
             emptyTitle: 'Ancora nessun capo pulito',
             emptyMessage: 'Gli outfit si compongono con i capi puliti del tuo armadio.',
-            incomplete: 'Scegli un sopra e un sotto, oppure un abito.',
+            incomplete: 'Scegli un sopra e un sotto, oppure un vestito.',
             analyse: 'Analizza',
             analyseAgain: 'Analizza di nuovo',
             defaultHeadline: 'La tua creazione',

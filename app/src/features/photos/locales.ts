@@ -95,7 +95,7 @@ export const photosCatalogue = defineCatalogue({
     fr: {
         takePhotos: 'Prendre des photos',
         chooseFromLibrary: 'Choisir des photos',
-        addAngle: 'Ajouter un angle ou l’étiquette',
+        addAngle: 'Ajouter une vue ou l’étiquette',
         photoCount_one: '{{count}} photo',
         photoCount_other: '{{count}} photos',
         photoNumber: 'Photo {{number}}',
@@ -169,9 +169,9 @@ export const photosCatalogue = defineCatalogue({
             withAnalysis:
                 'Lapel détoure et nomme chaque pièce. Vous les vérifiez avant leur ajout.',
             withoutAnalysis: 'Chaque photo devient un brouillon à remplir.',
-            overLimit_one: '{{count}} photo dépasse votre formule. Elle sera à remplir à la main.',
+            overLimit_one: '{{count}} photo dépasse votre limite. Elle sera à remplir à la main.',
             overLimit_other:
-                '{{count}} photos dépassent votre formule. Elles seront à remplir à la main.',
+                '{{count}} photos dépassent votre limite. Elles seront à remplir à la main.',
             tooMany: 'Un import accepte {{maxCount}} photos ; les autres ont été ignorées.',
             offline: 'Vous êtes hors ligne. L’analyse démarrera à la reconnexion.',
             start_one: 'Importer {{count}} photo',
@@ -197,8 +197,8 @@ export const photosCatalogue = defineCatalogue({
         removingBackground: 'Recortando…',
         restoreBackground: 'Restaurar fondo',
         doubtfulCutout:
-            'El contorno no estaba claro y se mantuvo el original. Toca «Quitar fondo» para ver el recorte.',
-        tooManyAngles: 'Una prenda admite hasta {{maxCount}} fotos; las demás se omitieron.',
+            'El contorno no estaba claro y se ha mantenido el original. Toca «Quitar fondo» para ver el recorte.',
+        tooManyAngles: 'Una prenda admite hasta {{maxCount}} fotos; las demás se han omitido.',
         uploadPending: 'Pendiente de subir',
         seePlans: 'Ver planes',
         analysis: {
@@ -228,7 +228,7 @@ export const photosCatalogue = defineCatalogue({
                     'Lapel solo usa la cámara para fotografiar tu ropa. Permítelo en Ajustes o elige fotos que ya tengas.',
             },
             unavailable: {
-                title: 'La cámara no se inició',
+                title: 'La cámara no se ha iniciado',
                 message: 'Puede que otra app la esté usando. Puedes elegir fotos que ya tengas.',
             },
         },
@@ -254,19 +254,20 @@ export const photosCatalogue = defineCatalogue({
                 'Elige o haz hasta {{maxCount}} fotos, una por prenda. Verás el coste antes de analizar nada.',
             cost_one: 'Usa tu último análisis de foto.',
             cost_other: 'Usa {{analysisCount}} de los {{count}} análisis de foto que te quedan.',
-            withAnalysis: 'Lapel recorta y nombra cada prenda. Tú las revisas antes de añadirlas.',
+            withAnalysis:
+                'Lapel recorta cada prenda y le pone nombre. Tú las revisas antes de añadirlas.',
             withoutAnalysis: 'Cada foto será un borrador para rellenar.',
-            overLimit_one: '{{count}} foto supera tu plan. Quedará para rellenar a mano.',
-            overLimit_other: '{{count}} fotos superan tu plan. Quedarán para rellenar a mano.',
-            tooMany: 'Una importación admite {{maxCount}} fotos; las demás se omitieron.',
+            overLimit_one: '{{count}} foto supera tu límite. Quedará para rellenar a mano.',
+            overLimit_other: '{{count}} fotos superan tu límite. Quedarán para rellenar a mano.',
+            tooMany: 'Una importación admite {{maxCount}} fotos; las demás se han omitido.',
             offline: 'No tienes conexión. El análisis empezará al recuperarla.',
             start_one: 'Importar {{count}} foto',
             start_other: 'Importar {{count}} fotos',
             startWithoutAnalysis: 'Importar sin análisis',
             progress: 'Importando · {{finishedCount}} de {{totalCount}}',
             paused: 'Esperando conexión · {{finishedCount}} de {{totalCount}}',
-            failed_one: 'Se omitió {{count}} foto. {{cause}}',
-            failed_other: 'Se omitieron {{count}} fotos. {{cause}}',
+            failed_one: 'Se ha omitido {{count}} foto. {{cause}}',
+            failed_other: 'Se han omitido {{count}} fotos. {{cause}}',
         },
     },
     de: {
@@ -281,7 +282,7 @@ export const photosCatalogue = defineCatalogue({
         removePhoto: 'Foto entfernen',
         removeBackground: 'Freistellen',
         removingBackground: 'Wird freigestellt …',
-        restoreBackground: 'Original zeigen',
+        restoreBackground: 'Original nutzen',
         doubtfulCutout:
             'Der Umriss war unklar, daher bleibt das Original. Tippe auf „Freistellen“, um das Ergebnis zu sehen.',
         tooManyAngles: 'Ein Teil hat bis zu {{maxCount}} Fotos. Die übrigen wurden ausgelassen.',
@@ -312,11 +313,12 @@ export const photosCatalogue = defineCatalogue({
             denied: {
                 title: 'Kein Zugriff auf die Kamera',
                 message:
-                    'Lapel nutzt die Kamera nur für deine Kleidung. Erlaube sie in den Einstellungen oder wähle vorhandene Fotos.',
+                    'Lapel nutzt die Kamera nur für deine Kleidung. Erlaube den Zugriff in den Einstellungen oder wähle vorhandene Fotos.',
             },
             unavailable: {
                 title: 'Die Kamera startet nicht',
-                message: 'Vielleicht nutzt sie eine andere App. Du kannst vorhandene Fotos wählen.',
+                message:
+                    'Vielleicht wird sie von einer anderen App genutzt. Du kannst vorhandene Fotos wählen.',
             },
         },
         adjust: {
@@ -369,10 +371,10 @@ export const photosCatalogue = defineCatalogue({
         setCover: 'Usa come copertina',
         removePhoto: 'Rimuovi foto',
         removeBackground: 'Rimuovi sfondo',
-        removingBackground: 'Ritaglio in corso…',
+        removingBackground: 'Scontorno in corso…',
         restoreBackground: 'Ripristina sfondo',
         doubtfulCutout:
-            'Il contorno era incerto, quindi resta l’originale. Tocca «Rimuovi sfondo» per vedere il ritaglio.',
+            'Il contorno era incerto, quindi resta l’originale. Tocca «Rimuovi sfondo» per vedere lo scontorno.',
         tooManyAngles: 'Un capo ha al massimo {{maxCount}} foto; le altre sono state escluse.',
         uploadPending: 'In attesa di caricamento',
         seePlans: 'Vedi i piani',
@@ -401,7 +403,7 @@ export const photosCatalogue = defineCatalogue({
             denied: {
                 title: 'L’accesso alla fotocamera è disattivato',
                 message:
-                    'Lapel usa la fotocamera solo per i tuoi vestiti. Consentila nelle Impostazioni o scegli foto che hai già.',
+                    'Lapel usa la fotocamera solo per i tuoi vestiti. Consenti l’accesso nelle Impostazioni o scegli foto che hai già.',
             },
             unavailable: {
                 title: 'La fotocamera non si è avviata',
@@ -430,10 +432,11 @@ export const photosCatalogue = defineCatalogue({
                 'Scegli o scatta fino a {{maxCount}} foto, una per capo. Vedrai il costo prima di ogni analisi.',
             cost_one: 'Usa la tua ultima analisi di foto.',
             cost_other: 'Usa {{analysisCount}} delle {{count}} analisi di foto rimaste.',
-            withAnalysis: 'Lapel ritaglia e nomina ogni capo. Li controlli prima di aggiungerli.',
+            withAnalysis:
+                'Lapel scontorna ogni capo e gli dà un nome. Li controlli prima di aggiungerli.',
             withoutAnalysis: 'Ogni foto diventa una bozza da compilare.',
-            overLimit_one: '{{count}} foto supera il tuo piano. Andrà compilata a mano.',
-            overLimit_other: '{{count}} foto superano il tuo piano. Andranno compilate a mano.',
+            overLimit_one: '{{count}} foto supera il tuo limite. Andrà compilata a mano.',
+            overLimit_other: '{{count}} foto superano il tuo limite. Andranno compilate a mano.',
             tooMany: 'Un’importazione accetta {{maxCount}} foto; le altre sono state escluse.',
             offline: 'Sei offline. L’analisi parte quando torni online.',
             start_one: 'Importa {{count}} foto',

@@ -119,7 +119,7 @@ export const preferencesCatalogue = defineCatalogue({
         },
         style: {
             title: 'Votre style',
-            words: 'Mots de style',
+            words: 'Styles',
             avoidColours: 'Couleurs à éviter',
             dressiness: 'Niveau d’élégance',
         },
@@ -152,7 +152,7 @@ export const preferencesCatalogue = defineCatalogue({
             destinationLabel: 'Destination',
             message: 'Rien n’est envoyé à l’IA ni aux services photo sans votre accord.',
             withdrawal:
-                'Désactiver un service arrête les envois ; ce qui est déjà stocké le reste jusqu’à ce que vous le supprimiez.',
+                'Désactiver un service arrête les envois\u00a0; ce qui est déjà stocké le reste jusqu’à ce que vous le supprimiez.',
             sync: 'Dans tous les cas, vos pièces, tenues et voyages sont enregistrés sur votre compte, sans les photos.',
             allow: 'Autoriser',
             allowBoth: 'Autoriser les deux',
@@ -220,7 +220,7 @@ export const preferencesCatalogue = defineCatalogue({
         },
         style: {
             title: 'Tu estilo',
-            words: 'Palabras de estilo',
+            words: 'Estilos',
             avoidColours: 'Colores que evitar',
             dressiness: 'Nivel de elegancia',
         },
@@ -242,7 +242,7 @@ export const preferencesCatalogue = defineCatalogue({
             photoConsent: {
                 title: 'Servicios de fotos',
                 summary: 'Recortes y copia de tus fotos',
-                sent: 'Las fotos de tu ropa, sin datos de ubicación. Con el análisis con IA, también analizamos las que añades.',
+                sent: 'Las fotos de tu ropa, sin datos de ubicación. Si el análisis con IA está activado, también analizamos las que añades.',
                 destination:
                     'A tu cuenta, en nuestros servidores de Google Firebase. Si está desactivado, las fotos se quedan en este móvil.',
             },
@@ -267,7 +267,7 @@ export const preferencesCatalogue = defineCatalogue({
         export: {
             title: 'Exportar mis datos',
             subtitle: 'Tus datos y fotos, en un archivo ZIP',
-            writing: 'Reuniendo tus datos y fotos. Mantén Lapel abierto.',
+            writing: 'Reuniendo tus datos y fotos. Mantén Lapel abierta.',
             complete: 'Tu exportación está lista, con todas tus fotos.',
             missingPhotos_one:
                 'Falta {{count}} foto. Solo está en otro móvil o no se ha podido descargar.',
@@ -321,7 +321,7 @@ export const preferencesCatalogue = defineCatalogue({
         },
         style: {
             title: 'Dein Stil',
-            words: 'Stilwörter',
+            words: 'Stile',
             avoidColours: 'Farben, die du meidest',
             dressiness: 'Wie schick',
         },
@@ -421,7 +421,7 @@ export const preferencesCatalogue = defineCatalogue({
         },
         style: {
             title: 'Il tuo stile',
-            words: 'Parole di stile',
+            words: 'Stili',
             avoidColours: 'Colori da evitare',
             dressiness: 'Livello di eleganza',
         },
@@ -438,12 +438,12 @@ export const preferencesCatalogue = defineCatalogue({
                 summary: 'Outfit, voti e consigli di viaggio',
                 sent: 'Le tue richieste, i dettagli di capi e viaggi, il tuo stile, i giudizi recenti e le previsioni.',
                 destination:
-                    'Allo stilista di Lapel, sui nostri server presso Google Firebase. Nessun servizio di IA esterno li vede.',
+                    'Allo stylist di Lapel, sui nostri server presso Google Firebase. Nessun servizio di IA esterno li vede.',
             },
             photoConsent: {
                 title: 'Servizi foto',
                 summary: 'Scontorno e backup',
-                sent: 'Le foto dei tuoi capi, senza dati di posizione. Con l’analisi con IA analizziamo anche quelle che aggiungi.',
+                sent: 'Le foto dei tuoi capi, senza dati di posizione. Se l’analisi con IA è attiva, analizziamo anche quelle che aggiungi.',
                 destination:
                     'Al tuo account, sui nostri server presso Google Firebase. Se è disattivato, le foto restano su questo telefono.',
             },

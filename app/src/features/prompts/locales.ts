@@ -49,7 +49,7 @@ export const promptsCatalogue = defineCatalogue({
         pinnedCount_one: '{{count}} pièce épinglée',
         pinnedCount_other: '{{count}} pièces épinglées',
         textLabel: 'Demande',
-        textHint: 'Par exemple : rendez-vous client, sans talons',
+        textHint: 'Par exemple : rendez-vous client, sans talons',
         textInvalid: 'Saisissez de 1 à {{max}} caractères.',
         pinned: 'Pièces épinglées',
         pinnedHint: 'Facultatif. Lapel ne choisit alors que parmi les pièces épinglées propres.',
@@ -99,7 +99,7 @@ export const promptsCatalogue = defineCatalogue({
             outdoors: 'Spaziergang am Wochenende',
         },
         empty: {
-            title: 'Mit einem Tipp fragen',
+            title: 'Per Fingertipp fragen',
             message:
                 'Speichere häufige Anfragen. Hefte Teile an, etwa deine Bürokleidung, und Lapel wählt nur daraus.',
         },

@@ -75,7 +75,7 @@ export const scansCatalogue = defineCatalogue({
         title: 'Scanner le linge',
         cameraHint: 'Cadrez tout le tas, vu de dessus.',
         scanning: 'Recherche de vos pièces…',
-        leaveTitle: 'Quitter ce scan ?',
+        leaveTitle: 'Quitter ce scan ?',
         leaveMessage: 'Vous ne verrez pas le résultat, et le scan peut quand même être décompté.',
         leave: 'Quitter',
         keepWaiting: 'Patienter',
@@ -115,7 +115,7 @@ export const scansCatalogue = defineCatalogue({
         result: {
             title: 'Vérifiez la liste',
             message: 'Les pièces cochées passent au linge sale.',
-            nothingToChange: 'Tout ce qui a été trouvé est déjà dans votre linge.',
+            nothingToChange: 'Tout ce qui a été trouvé est déjà au linge sale ou au lavage.',
             tickPieces: 'Cochez les pièces du tas',
             confirm_one: 'Marquer {{count}} pièce comme sale',
             confirm_other: 'Marquer {{count}} pièces comme sales',
@@ -137,7 +137,7 @@ export const scansCatalogue = defineCatalogue({
             dirtyCount_one: '{{count}} déjà sale',
             dirtyCount_other: '{{count}} déjà sales',
             alreadyDirty: 'Déjà au linge sale',
-            inWash: 'Reste en lavage',
+            inWash: 'Reste au lavage',
             howMany: 'Combien passent au linge sale ?',
         },
     },
@@ -293,9 +293,10 @@ export const scansCatalogue = defineCatalogue({
         pickerTitle: 'Aggiungi capi',
         introduction: {
             title: 'Fotografa il mucchio',
-            message: 'Lapel vi cerca i tuoi capi. Controlli tu l’elenco prima di ogni modifica.',
+            message:
+                'Lapel cerca i tuoi capi nella foto. Controlli tu l’elenco prima di ogni modifica.',
             tips: {
-                spread: 'Allargalo in modo che si veda parte di ogni capo.',
+                spread: 'Sparpaglia i capi in modo che si vedano tutti.',
                 light: 'La luce del giorno rispetta i colori.',
                 privacy: 'La foto viene eliminata subito dopo la scansione.',
             },
@@ -316,7 +317,7 @@ export const scansCatalogue = defineCatalogue({
         noMatch: {
             title: 'Nessun capo riconosciuto',
             message:
-                'Questa scansione non è stata conteggiata. Allarga il mucchio e riprova con più luce.',
+                'Questa scansione non è stata conteggiata. Sparpaglia i capi e riprova con più luce.',
             chooseByHand: 'Scegli i capi a mano',
         },
         result: {

@@ -61,7 +61,7 @@ export const subscriptionCatalogue = defineCatalogue({
     },
     fr: {
         title: 'Formules',
-        headline: 'Tirez plus de votre penderie',
+        headline: 'Profitez de votre penderie',
         plans: {
             free: 'Gratuit',
             premium: 'Premium',
@@ -69,7 +69,7 @@ export const subscriptionCatalogue = defineCatalogue({
         },
         currentPlan: 'Votre formule',
         activeUntil: 'Valable jusqu’au {{date}}',
-        upgrade: 'Améliorer',
+        upgrade: 'Formules',
         seePlans: 'Formules',
         periods: {
             monthly: 'Mensuel',
@@ -79,7 +79,7 @@ export const subscriptionCatalogue = defineCatalogue({
             monthly: 'par mois',
             yearly: 'par an',
         },
-        saving: '{{percent}} % d’économie',
+        saving: '{{percent}}\u00a0% d’économie',
         benefits: {
             outfitRequests_one: '{{limit}} demande de tenue par jour',
             outfitRequests_other: '{{limit}} demandes de tenue par jour',
@@ -115,7 +115,7 @@ export const subscriptionCatalogue = defineCatalogue({
             'Impossible de confirmer l’achat. En cas de débit, touchez Restaurer les achats une fois en ligne.',
         expired: {
             title: 'Votre formule {{plan}} a pris fin',
-            body: 'Vous êtes sur la formule gratuite. Vos pièces et vos tenues sont toujours là.',
+            body: 'Vous passez à la formule gratuite. Vos pièces et vos tenues sont toujours là.',
         },
     },
     es: {
@@ -138,7 +138,7 @@ export const subscriptionCatalogue = defineCatalogue({
             monthly: 'al mes',
             yearly: 'al año',
         },
-        saving: 'Ahorra un {{percent}} %',
+        saving: 'Ahorra un {{percent}}\u00a0%',
         benefits: {
             outfitRequests_one: '{{limit}} petición de look al día',
             outfitRequests_other: '{{limit}} peticiones de look al día',
@@ -163,7 +163,7 @@ export const subscriptionCatalogue = defineCatalogue({
         },
         photosLeft_one: 'Queda {{count}}. Puedes seguir añadiendo prendas a mano.',
         photosLeft_other: 'Quedan {{count}}. Puedes seguir añadiendo prendas a mano.',
-        keepEverything: 'Tus prendas se quedan, en cualquier plan.',
+        keepEverything: 'Conservas tus prendas con cualquier plan.',
         terms: 'Los planes se renuevan hasta que los canceles en las suscripciones de tu tienda de aplicaciones.',
         choose: 'Elegir {{plan}}',
         restore: 'Restaurar compras',
@@ -196,7 +196,7 @@ export const subscriptionCatalogue = defineCatalogue({
             monthly: 'pro Monat',
             yearly: 'pro Jahr',
         },
-        saving: '{{percent}} % sparen',
+        saving: '{{percent}}\u00a0% sparen',
         benefits: {
             outfitRequests_one: '{{limit}} Outfit-Anfrage pro Tag',
             outfitRequests_other: '{{limit}} Outfit-Anfragen pro Tag',
@@ -228,7 +228,7 @@ export const subscriptionCatalogue = defineCatalogue({
         granted: 'Du hast jetzt {{plan}}.',
         nothingToRestore: 'Es wurde kein aktives Abo gefunden.',
         unconfirmed:
-            'Wir konnten keinen Kauf bestätigen. Falls abgebucht wurde, tippe online auf „Käufe wiederherstellen“.',
+            'Wir konnten keinen Kauf bestätigen. Falls abgebucht wurde, tippe auf „Käufe wiederherstellen“, sobald du online bist.',
         expired: {
             title: 'Dein {{plan}}-Tarif ist abgelaufen',
             body: 'Du nutzt jetzt Free. Alle deine Teile und Outfits sind noch da.',
@@ -244,7 +244,7 @@ export const subscriptionCatalogue = defineCatalogue({
         },
         currentPlan: 'Il tuo piano',
         activeUntil: 'Attivo fino al {{date}}',
-        upgrade: 'Migliora',
+        upgrade: 'Upgrade',
         seePlans: 'Vedi i piani',
         periods: {
             monthly: 'Mensile',
@@ -254,7 +254,7 @@ export const subscriptionCatalogue = defineCatalogue({
             monthly: 'al mese',
             yearly: 'all’anno',
         },
-        saving: 'Risparmi il {{percent}}%',
+        saving: 'Risparmio: {{percent}}%',
         benefits: {
             outfitRequests_one: '{{limit}} richiesta di outfit al giorno',
             outfitRequests_other: '{{limit}} richieste di outfit al giorno',
@@ -271,7 +271,7 @@ export const subscriptionCatalogue = defineCatalogue({
         },
         remaining: 'Ancora {{remaining}} su {{limit}}',
         resetsAt: 'Richieste e scansioni si rinnovano alle {{time}}.',
-        resetsOnline: 'Vai online per azzerare i limiti di oggi.',
+        resetsOnline: 'Vai online per rinnovare i limiti di oggi.',
         limit: {
             outfitRequests: 'Hai usato le richieste di oggi',
             laundryScans: 'Hai usato le scansioni di oggi',

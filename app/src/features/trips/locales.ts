@@ -204,10 +204,10 @@ export const tripsCatalogue = defineCatalogue({
             current: 'En cours',
             upcoming: 'À venir',
             past: 'Passés',
-            startPacking: 'Commencer la valise',
+            startPacking: 'Faire la valise',
             emptyTitle: 'Un départ en vue ?',
             emptyMessage:
-                'Dites où et quand, et Lapel prépare une petite valise qui vous habille chaque jour.',
+                'Indiquez où et quand : Lapel prépare une petite valise, avec une tenue pour chaque jour.',
             planTrip: 'Préparer un voyage',
         },
         missing: {
@@ -235,7 +235,7 @@ export const tripsCatalogue = defineCatalogue({
             endBeforeStart: 'Le dernier jour ne peut pas précéder le premier.',
             plans: 'Quel est le programme ?',
             plansHint:
-                'Avec vos mots, comme « Musées, puis dîner ». Laissez un jour vide pour une tenue de tous les jours.',
+                'Avec vos mots, comme « Musées, puis dîner ». Laissez un jour vide pour une tenue de tous les jours.',
             planExamples: {
                 arrival: 'ex. Avion',
                 sights: 'ex. Musée',
@@ -270,7 +270,7 @@ export const tripsCatalogue = defineCatalogue({
             allPacked: 'Valise bouclée',
             emptyTitle: 'Votre valise est vide',
             emptyMessage:
-                'Ajoutez vos indispensables, ou laissez Lapel choisir les quelques pièces qui vous habillent chaque jour.',
+                'Ajoutez vos indispensables, ou laissez Lapel choisir quelques pièces pour tout le séjour.',
             emptyWardrobe: 'Votre penderie est vide',
             fromWardrobe: 'Choisir des pièces',
             pickerDone_one: 'Terminé · {{count}} pièce',
@@ -324,14 +324,14 @@ export const tripsCatalogue = defineCatalogue({
             noOutfit: '{{days}} : aucune tenue complète.',
             noShoes: '{{days}} : pas de chaussures.',
             noRainLayer: '{{days}} : de la pluie, et rien d’imperméable.',
-            typicalRain: 'La pluie est fréquente à cette saison, et rien n’est imperméable.',
+            typicalRain: 'La pluie est fréquente à cette saison, et il manque un imperméable.',
             tooCold: '{{days}} : rien d’assez chaud.',
             tooCasual: '{{days}} : rien d’assez habillé.',
             tooFormal: '{{days}} : rien d’assez décontracté.',
             tooFewClothes: '{{days}} : plus assez de vêtements propres.',
             poorMatch: '{{days}} : votre penderie offre une bien meilleure tenue.',
             tooFewBasics: '{{type}} : {{listedCount}} sur la liste, il en faut {{requiredCount}}.',
-            unusedPiece: '« {{name}} » ne sert aucun jour.',
+            unusedPiece: 'Aucune tenue n’utilise « {{name}} ».',
         },
         reminders: {
             noOutfit: 'D’autres vêtements',
@@ -351,7 +351,7 @@ export const tripsCatalogue = defineCatalogue({
             emptyMessage:
                 'Dès que votre liste forme une tenue complète, chaque jour a la sienne, avec un conseil.',
             consentMessage:
-                'Autorisez l’analyse par IA : chaque jour aura une tenue tirée de votre liste, avec un conseil.',
+                'Autorisez l’analyse par IA : chaque jour aura une tenue tirée de votre liste, avec un conseil.',
             noOutfit: 'Rien sur votre liste ne convient à ce programme.',
             typicalFar: 'Prévisions pas encore disponibles : tenue prévue pour le temps habituel.',
             typicalUnavailable:
@@ -391,10 +391,10 @@ export const tripsCatalogue = defineCatalogue({
             current: 'Ahora',
             upcoming: 'Próximos',
             past: 'Pasados',
-            startPacking: 'Empezar la maleta',
+            startPacking: 'Hacer la maleta',
             emptyTitle: '¿Te vas de viaje?',
             emptyMessage:
-                'Di dónde y cuándo, y Lapel prepara una maleta pequeña que te viste cada día.',
+                'Indica adónde y cuándo, y Lapel prepara una maleta pequeña con un look para cada día.',
             planTrip: 'Planear un viaje',
         },
         missing: {
@@ -456,7 +456,7 @@ export const tripsCatalogue = defineCatalogue({
             allPacked: 'Maleta lista',
             emptyTitle: 'Tu maleta está vacía',
             emptyMessage:
-                'Añade tus imprescindibles o deja que Lapel elija las pocas prendas que te visten cada día.',
+                'Añade tus imprescindibles o deja que Lapel elija unas pocas prendas para todo el viaje.',
             emptyWardrobe: 'Tu armario está vacío',
             fromWardrobe: 'Añadir del armario',
             pickerDone_one: 'Listo · {{count}} prenda',
@@ -490,7 +490,7 @@ export const tripsCatalogue = defineCatalogue({
             action: 'Completar mi maleta',
             added_one: '{{count}} prenda añadida',
             added_other: '{{count}} prendas añadidas',
-            nothingToAdd: 'Nada más de tu armario haría falta.',
+            nothingToAdd: 'No hace falta nada más de tu armario.',
             wardrobeTooSmall:
                 'Tu armario necesita una parte de arriba y otra de abajo, o un vestido.',
             addGarment: 'Añadir una prenda',
@@ -518,7 +518,7 @@ export const tripsCatalogue = defineCatalogue({
             tooFewClothes: '{{days}}: no queda ropa limpia suficiente.',
             poorMatch: '{{days}}: tu armario tiene un look mucho mejor.',
             tooFewBasics: '{{type}}: {{listedCount}} en la lista, necesitas {{requiredCount}}.',
-            unusedPiece: 'Ningún día usa «{{name}}».',
+            unusedPiece: 'No te pones «{{name}}» ningún día.',
         },
         reminders: {
             noOutfit: 'Más ropa',
@@ -546,7 +546,7 @@ export const tripsCatalogue = defineCatalogue({
         unpack: {
             title: 'Deshacer la maleta',
             offerTitle: '¿De vuelta de {{name}}?',
-            offerMessage: 'Pasa la maleta directamente a la colada.',
+            offerMessage: 'Pasa la ropa de la maleta a la colada.',
             dismiss: 'No, gracias',
             dismissed: 'Tus prendas se quedan como están.',
             message: 'Marca lo que hay que lavar. El resto vuelve al armario.',
@@ -601,7 +601,7 @@ export const tripsCatalogue = defineCatalogue({
             destinationMissing: 'Such eine Stadt und wähle sie aus der Liste.',
             keepDestination: '{{name}} beibehalten',
             dates: 'Reisedaten',
-            chooseDates: 'Daten wählen',
+            chooseDates: 'Tage wählen',
             datesHint: 'Tippe auf den ersten Tag, dann auf den letzten',
             datesMissing: 'Wähle den ersten und den letzten Tag.',
             tooLong: 'Eine Reise kann höchstens {{maxDayCount}} Tage dauern.',
@@ -615,8 +615,8 @@ export const tripsCatalogue = defineCatalogue({
                 work: 'z. B. Meeting',
                 outdoors: 'z. B. Wandern',
             },
-            dropPlans_one: 'Den Plan außerhalb der neuen Daten verwerfen?',
-            dropPlans_other: 'Die {{count}} Pläne außerhalb der neuen Daten verwerfen?',
+            dropPlans_one: 'Den Plan außerhalb des neuen Zeitraums verwerfen?',
+            dropPlans_other: 'Die {{count}} Pläne außerhalb des neuen Zeitraums verwerfen?',
             dropAndSave: 'Verwerfen und speichern',
             delete: 'Reise löschen',
             deleteQuestion: 'Die Reise nach {{name}} löschen?',
@@ -677,7 +677,7 @@ export const tripsCatalogue = defineCatalogue({
             action: 'Koffer ergänzen',
             added_one: '{{count}} Teil hinzugefügt',
             added_other: '{{count}} Teile hinzugefügt',
-            nothingToAdd: 'Aus deinem Schrank würde nichts weiter helfen.',
+            nothingToAdd: 'Aus deinem Schrank brauchst du nichts weiter.',
             wardrobeTooSmall: 'Dein Schrank braucht ein Ober- und ein Unterteil oder ein Kleid.',
             addGarment: 'Teil hinzufügen',
         },
@@ -697,10 +697,10 @@ export const tripsCatalogue = defineCatalogue({
             noOutfit: '{{days}}: kein vollständiges Outfit.',
             noShoes: '{{days}}: keine Schuhe.',
             noRainLayer: '{{days}}: Regen, aber kein Regenschutz.',
-            typicalRain: 'Um diese Zeit regnet es häufig, und es fehlt ein Regenschutz.',
+            typicalRain: 'Zu dieser Jahreszeit regnet es häufig, und es fehlt ein Regenschutz.',
             tooCold: '{{days}}: nichts ist warm genug.',
-            tooCasual: '{{days}}: nichts ist formell genug.',
-            tooFormal: '{{days}}: nichts ist leger genug.',
+            tooCasual: '{{days}}: nichts ist schick genug.',
+            tooFormal: '{{days}}: nichts ist lässig genug.',
             tooFewClothes: '{{days}}: zu wenig saubere Kleidung.',
             poorMatch: '{{days}}: Dein Schrank hat ein viel besseres Outfit.',
             tooFewBasics: '{{type}}: {{listedCount}} auf der Liste, {{requiredCount}} nötig.',
@@ -711,7 +711,7 @@ export const tripsCatalogue = defineCatalogue({
             noShoes: 'Schuhe',
             noRainLayer: 'Regenschirm',
             tooCold: 'Etwas Wärmeres',
-            tooCasual: 'Etwas Formelleres',
+            tooCasual: 'Etwas Schickeres',
             tooFormal: 'Etwas Legeres',
             tooFewClothes: 'Reisewaschmittel',
             tooFewBasics: '{{type}} × {{amount}}',
@@ -727,13 +727,12 @@ export const tripsCatalogue = defineCatalogue({
                 'Erlaube die KI-Analyse, und jeder Tag bekommt ein Outfit aus deiner Liste und einen Tipp.',
             noOutfit: 'Nichts auf deiner Liste passt zu diesem Plan.',
             typicalFar: 'Vorhersage noch nicht verfügbar, daher für das typische Wetter geplant.',
-            typicalUnavailable:
-                'Gerade gibt es keine Vorhersage, daher für das typische Wetter geplant.',
+            typicalUnavailable: 'Gerade gibt es keine Vorhersage, daher gilt das typische Wetter.',
         },
         unpack: {
             title: 'Auspacken',
             offerTitle: 'Zurück aus {{name}}?',
-            offerMessage: 'Pack direkt in die Wäsche aus.',
+            offerMessage: 'Getragenes kann direkt in die Wäsche.',
             dismiss: 'Nein danke',
             dismissed: 'Deine Teile bleiben, wie sie sind.',
             message: 'Hak ab, was in die Wäsche muss. Der Rest kommt zurück in den Schrank.',
@@ -764,10 +763,10 @@ export const tripsCatalogue = defineCatalogue({
             current: 'In corso',
             upcoming: 'In programma',
             past: 'Passati',
-            startPacking: 'Inizia la valigia',
+            startPacking: 'Fai la valigia',
             emptyTitle: 'Sei in partenza?',
             emptyMessage:
-                'Di’ dove e quando, e Lapel prepara una valigia piccola che ti veste ogni giorno.',
+                'Indica dove e quando: Lapel prepara una valigia leggera, con un outfit per ogni giorno.',
             planTrip: 'Pianifica un viaggio',
         },
         missing: {
@@ -816,7 +815,7 @@ export const tripsCatalogue = defineCatalogue({
             notYetFrom: 'Previsioni non ancora disponibili dal {{date}}',
             unavailable: 'Meteo non disponibile',
             noteFailed: 'Impossibile caricare la nota sul tempo tipico.',
-            noteConsent: 'Consenti l’analisi IA per vedere il tempo tipico del periodo.',
+            noteConsent: 'Consenti l’analisi con IA per vedere il tempo tipico del periodo.',
         },
         travelMode: {
             title: 'Modalità viaggio',
@@ -830,7 +829,7 @@ export const tripsCatalogue = defineCatalogue({
             allPacked: 'Valigia pronta',
             emptyTitle: 'La valigia è vuota',
             emptyMessage:
-                'Aggiungi i tuoi irrinunciabili o lascia che Lapel scelga i pochi capi che ti vestono ogni giorno.',
+                'Aggiungi i tuoi irrinunciabili o lascia che Lapel scelga pochi capi per tutto il viaggio.',
             emptyWardrobe: 'Il tuo armadio è vuoto',
             fromWardrobe: 'Scegli dall’armadio',
             pickerDone_one: 'Fatto · {{count}} capo',
@@ -870,15 +869,15 @@ export const tripsCatalogue = defineCatalogue({
         },
         review: {
             title: 'Controlla la valigia',
-            checking: 'Controllo di ogni giorno…',
-            count_one: '{{count}} cosa da vedere',
-            count_other: '{{count}} cose da vedere',
+            checking: 'Controllo dei giorni…',
+            count_one: '{{count}} avviso',
+            count_other: '{{count}} avvisi',
             reminder:
                 'Nel tuo armadio non c’è altro di adatto. Segna «{{name}}» nella lista come promemoria.',
             clearTitle: 'Non manca niente',
             clearMessage: 'La tua lista copre programma e meteo di ogni giorno.',
             consentMessage:
-                'Consenti l’analisi IA per confrontare la lista con programma e meteo di ogni giorno.',
+                'Consenti l’analisi con IA per confrontare la lista con programma e meteo di ogni giorno.',
         },
         warnings: {
             noOutfit: '{{days}}: nessun outfit completo.',
@@ -911,7 +910,7 @@ export const tripsCatalogue = defineCatalogue({
             emptyMessage:
                 'Quando la lista basta per un outfit completo, ogni giorno avrà il suo, con un consiglio.',
             consentMessage:
-                'Consenti l’analisi IA e ogni giorno avrà un outfit dalla tua lista, con un consiglio.',
+                'Consenti l’analisi con IA e ogni giorno avrà un outfit dalla tua lista, con un consiglio.',
             noOutfit: 'Niente nella lista è adatto a questo programma.',
             typicalFar: 'Previsioni non ancora disponibili: pensato per il tempo tipico.',
             typicalUnavailable: 'Al momento non ci sono previsioni: pensato per il tempo tipico.',

@@ -294,7 +294,7 @@ export const wardrobeCatalogue = defineCatalogue({
             coloursHint: 'Jusqu’à {{maxCount}}, la principale en premier.',
             moreDetails: 'Chaleur, prix et plus',
             notLaundered: 'Ne se lave pas',
-            priceHint: 'Facultatif. Il donne le coût par port.',
+            priceHint: 'Facultatif. Il donne le coût par utilisation.',
             priceInvalid: 'Saisissez un prix comme 49,90.',
             batchNotice: 'Ces détails s’appliquent à toutes les pièces du lot.',
             added: 'Pièce ajoutée : {{name}}',
@@ -391,7 +391,7 @@ export const wardrobeCatalogue = defineCatalogue({
             action: 'Mostrar todo',
         },
         missing: {
-            title: 'Esta prenda se eliminó',
+            title: 'Prenda eliminada',
             message: 'Ya no está en tu armario.',
         },
         selection: {
@@ -484,8 +484,8 @@ export const wardrobeCatalogue = defineCatalogue({
             careEstimated: 'Estimación. Mira la etiqueta antes de lavar.',
         },
         batch: {
-            cleanCount_one: '{{count}} de {{totalCount}} limpia',
-            cleanCount_other: '{{count}} de {{totalCount}} limpias',
+            cleanCount_one: '{{count}} limpia de {{totalCount}}',
+            cleanCount_other: '{{count}} limpias de {{totalCount}}',
             piece: 'N.º {{number}}',
             changeState: '{{title}}: {{state}}. Cambiar',
             markAll: 'Marcar todas como…',
@@ -504,7 +504,7 @@ export const wardrobeCatalogue = defineCatalogue({
             toReview_other: '{{count}} prendas por revisar',
             remaining_one: '{{count}} por revisar',
             remaining_other: '{{count}} por revisar',
-            hint: 'Toca una prenda para cambiarla. Revisa las que llevan etiqueta.',
+            hint: 'Toca una prenda para editarla. Revisa las que llevan un aviso.',
             pendingHint:
                 'Puedes salir de esta pantalla. La importación sigue mientras Lapel esté abierta.',
             awaitingAnalysis: 'Lapel la rellenará cuando haya analizado la foto.',
@@ -546,8 +546,8 @@ export const wardrobeCatalogue = defineCatalogue({
             worn_other: '{{count}} Teile als getragen markiert',
             dirty_one: 'Als schmutzig markiert',
             dirty_other: '{{count}} Teile als schmutzig markiert',
-            washing_one: 'In die Wäsche gelegt',
-            washing_other: '{{count}} Teile in die Wäsche gelegt',
+            washing_one: 'In die Maschine gelegt',
+            washing_other: '{{count}} Teile in die Maschine gelegt',
         },
         badges: {
             clean: 'Sauber',
@@ -598,7 +598,7 @@ export const wardrobeCatalogue = defineCatalogue({
             },
             BasicsBatch: {
                 title: 'Basics im Set',
-                subtitle: 'Socken, Wäsche und mehr',
+                subtitle: 'Socken, Unterwäsche …',
             },
             GarmentEditor: {
                 title: 'Ohne Foto',
@@ -638,7 +638,7 @@ export const wardrobeCatalogue = defineCatalogue({
         editor: {
             newTitle: 'Neues Teil',
             editTitle: 'Teil bearbeiten',
-            nameHint: 'Tippe „blauer Blazer aus Wolle“, um den Rest auszufüllen.',
+            nameHint: 'Gib „blauer Blazer aus Wolle“ ein, um den Rest auszufüllen.',
             notSet: 'Hinzufügen',
             typeRequired: 'Wähle, was für ein Teil das ist.',
             typeUnsure: 'Nicht sicher. Was ist es?',
@@ -680,7 +680,7 @@ export const wardrobeCatalogue = defineCatalogue({
             toReview_other: '{{count}} Teile zu prüfen',
             remaining_one: 'Noch {{count}}',
             remaining_other: 'Noch {{count}}',
-            hint: 'Tippe auf ein Teil, um es zu ändern. Markierte brauchen einen Blick.',
+            hint: 'Tippe auf ein Teil, um es zu ändern. Prüfe die markierten.',
             pendingHint:
                 'Du kannst diese Ansicht verlassen. Der Import läuft weiter, solange Lapel offen ist.',
             awaitingAnalysis: 'Lapel füllt das aus, sobald das Foto analysiert ist.',
@@ -772,7 +772,7 @@ export const wardrobeCatalogue = defineCatalogue({
                 subtitle: 'Una foto per capo, fino a {{maxCount}}',
             },
             BasicsBatch: {
-                title: 'Aggiungi un set di basici',
+                title: 'Aggiungi set di capi base',
                 subtitle: 'Calzini, intimo e simili',
             },
             GarmentEditor: {
@@ -843,7 +843,7 @@ export const wardrobeCatalogue = defineCatalogue({
             deleteAll: 'Elimina tutto il set',
         },
         basics: {
-            title: 'Set di basici',
+            title: 'Set capi base',
             count: 'Numero di capi',
             colour: 'Colore',
             add_one: 'Aggiungi {{count}} capo',

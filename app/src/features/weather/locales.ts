@@ -67,7 +67,7 @@ export const weatherCatalogue = defineCatalogue({
         now: 'Maint.',
         loading: 'Chargement de la météo',
         changeLocation: 'Modifie le lieu de la météo',
-        attribution: 'Données météo par Open-Meteo.com',
+        attribution: 'Données météo d’Open-Meteo.com',
         lastUpdated: 'Mis à jour à {{time}}',
         lastUpdatedYesterday: 'Mis à jour hier à {{time}}',
         symbols: {
@@ -102,7 +102,8 @@ export const weatherCatalogue = defineCatalogue({
         prompt: {
             title: 'Des tenues selon la météo',
             message: 'Indiquez où vous êtes pour des tenues adaptées aux prévisions.',
-            messageWithoutPosition: 'Votre position est désactivée. Dans quelle ville êtes-vous ?',
+            messageWithoutPosition:
+                'Votre position est désactivée. Dans quelle ville êtes-vous\u00a0?',
             chooseCity: 'Choisir une ville',
         },
         position: {
@@ -122,7 +123,7 @@ export const weatherCatalogue = defineCatalogue({
             label: 'Rechercher une ville',
             clear: 'Effacer la recherche',
             noResults:
-                'Aucune ville ne correspond à « {{query}} ». Vérifiez l’orthographe ou essayez une ville voisine plus grande.',
+                'Aucune ville ne correspond à «\u00a0{{query}}\u00a0». Vérifiez l’orthographe ou essayez une ville voisine plus grande.',
             credit: 'Villes issues de GeoNames',
         },
     },
@@ -144,7 +145,7 @@ export const weatherCatalogue = defineCatalogue({
             thunder: 'Tormenta',
         },
         outlook: {
-            dry: 'Sin lluvia en 12 horas',
+            dry: '12 horas sin lluvia',
             rain: {
                 starts: 'Lluvia desde las {{time}}',
                 ends: 'Lluvia hasta las {{time}}',
@@ -173,13 +174,13 @@ export const weatherCatalogue = defineCatalogue({
             current: 'Tu ubicación',
             finding: 'Buscando tu ubicación…',
             blocked: 'Lapel no tiene permiso para usar tu ubicación.',
-            notFound: 'Tu teléfono no ha encontrado su ubicación. Elige una ciudad.',
+            notFound: 'Tu móvil no ha encontrado su ubicación. Elige una ciudad.',
         },
         homeCity: {
             title: 'Ubicación del tiempo',
             label: 'Tu ciudad',
             explanation:
-                'Tu ubicación se redondea a unos 10 km antes de salir del teléfono. En el modo Viaje se usa el tiempo de tu destino.',
+                'Tu ubicación se redondea a unos 10 km antes de salir del móvil. En el modo viaje se usa el tiempo de tu destino.',
         },
         search: {
             label: 'Buscar una ciudad',
@@ -221,8 +222,9 @@ export const weatherCatalogue = defineCatalogue({
         },
         unavailable: {
             title: 'Wetter nicht verfügbar',
-            message: 'Outfits werden vorerst ohne Wetter vorgeschlagen.',
-            offlineMessage: 'Bis du wieder online bist, werden Outfits ohne Wetter vorgeschlagen.',
+            message: 'Outfits werden vorerst ohne Wetterdaten vorgeschlagen.',
+            offlineMessage:
+                'Bis du wieder online bist, werden Outfits ohne Wetterdaten vorgeschlagen.',
         },
         prompt: {
             title: 'Passend zum Wetter',
@@ -233,7 +235,7 @@ export const weatherCatalogue = defineCatalogue({
         position: {
             use: 'Standort verwenden',
             current: 'Dein Standort',
-            finding: 'Standort wird gesucht…',
+            finding: 'Standort wird gesucht …',
             blocked: 'Lapel darf deinen Standort nicht verwenden.',
             notFound:
                 'Dein Handy konnte seinen Standort nicht finden. Wähle stattdessen eine Stadt.',
@@ -248,7 +250,7 @@ export const weatherCatalogue = defineCatalogue({
             label: 'Stadt suchen',
             clear: 'Suche löschen',
             noResults:
-                'Keine Stadt passt zu „{{query}}“. Prüfe die Schreibweise oder versuche einen größeren Ort in der Nähe.',
+                'Keine Stadt passt zu „{{query}}“. Prüfe die Schreibweise oder versuche es mit einem größeren Ort in der Nähe.',
             credit: 'Städte von GeoNames',
         },
     },
@@ -305,7 +307,7 @@ export const weatherCatalogue = defineCatalogue({
             title: 'Località del meteo',
             label: 'La tua città',
             explanation:
-                'La tua posizione viene arrotondata a circa 10 km prima di lasciare il telefono. In modalità Viaggio il meteo è quello della destinazione.',
+                'La tua posizione viene arrotondata a circa 10 km prima di lasciare il telefono. In modalità viaggio il meteo è quello della destinazione.',
         },
         search: {
             label: 'Cerca una città',

@@ -72,8 +72,8 @@ export const commonCatalogue = defineCatalogue({
         skip: 'Passer',
         tryAgain: 'Réessayer',
         undo: 'Annuler',
-        increase: 'Augmenter : {{label}}',
-        decrease: 'Diminuer : {{label}}',
+        increase: 'Augmenter\u00a0: {{label}}',
+        decrease: 'Diminuer\u00a0: {{label}}',
         pieceCount_one: '{{count}} pièce',
         pieceCount_other: '{{count}} pièces',
         laundryStates: {
@@ -90,7 +90,7 @@ export const commonCatalogue = defineCatalogue({
             Trips: 'Voyages',
         },
         unsavedChanges: {
-            title: 'Abandonner les modifications ?',
+            title: 'Abandonner les modifications\u00a0?',
             message: 'Vos modifications n’ont pas été enregistrées.',
             discard: 'Abandonner',
             keepEditing: 'Continuer à modifier',
@@ -154,7 +154,7 @@ export const commonCatalogue = defineCatalogue({
         loadFailure: {
             title: 'No se ha podido abrir tu armario',
             message:
-                'Lapel no ha podido leer sus datos en este teléfono. No se ha cambiado nada. Reinténtalo o actualiza la app.',
+                'Lapel no ha podido leer sus datos en este móvil. No se ha cambiado nada. Reinténtalo o actualiza la app.',
         },
     },
     de: {
