@@ -1,9 +1,11 @@
 import { DAY_MS } from '@lapel/domain/core/dates';
-import { updateDocument } from '@lapel/domain/sync/change';
+import type { Garment } from '@lapel/domain/garments/garment';
+import { deleteDocument, updateDocument } from '@lapel/domain/sync/change';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import { buildSmallWardrobe } from '../../../../dev/testing/factories/outfitFactories';
+import { buildPackingItem, buildTrip } from '../../../../dev/testing/factories/tripFactories';
 import { buildForecast } from '../../../../dev/testing/factories/weatherFactories';
 import {
     listItemIds,
@@ -129,6 +131,17 @@ describe('Home', () => {
         expect(screen.getByText('Wearing today')).toBeOnTheScreen();
     });
 
+    it('shows Today’s outfit once a piece of the latest suggestion is deleted', async () => {
+        const app = await renderStylistApp();
+        await requestOutfits('work');
+        await pressLastButton('Back');
+
+        const change = deleteDocument('garments', listItemIds(app)[0]![0]!, TEST_NOW);
+        await act(async () => app.store.dispatch(commitChanges([change])));
+
+        expect(await screen.findByText('Today’s outfit')).toBeOnTheScreen();
+    });
+
     it('points to the keyboard’s dictation key', async () => {
         await renderStylistApp();
 
@@ -153,6 +166,43 @@ describe('Home', () => {
         await pressLastButton('Back');
 
         expect(screen.getByText('Client meeting')).toBeOnTheScreen();
+    });
+});
+
+describe('Home, before a trip', () => {
+    const trip = buildTrip();
+    const jeans = buildGarment({ type: 'jeans', colours: ['denim'], wearsPerWash: 5 });
+    const shoes = buildGarment({ type: 'sneakers', colours: ['white'], wearsPerWash: null });
+    const buildShirt = () => buildGarment({ type: 'shirt', colours: ['white'], wearsPerWash: 1 });
+
+    async function renderPackedTrip(packedGarments: Garment[], otherGarments: Garment[]) {
+        const app = await renderStylistApp({
+            garments: [...packedGarments, ...otherGarments],
+            trips: [trip],
+            packingItems: packedGarments.map(({ id }) =>
+                buildPackingItem(trip.id, id, { packed: true }),
+            ),
+        });
+        await screen.findByText('Why this?');
+        return app;
+    }
+
+    it('leaves out of Today’s outfit the packed pieces that one wear makes dirty', async () => {
+        const unpackedTop = buildGarment({ type: 'sportsTop', colours: ['orange'] });
+
+        const app = await renderPackedTrip([buildShirt(), jeans, shoes], [unpackedTop]);
+
+        expect(new Set(getDailyOutfit(app).itemIds)).toEqual(
+            new Set([unpackedTop.id, jeans.id, shoes.id]),
+        );
+    });
+
+    it('uses a packed shirt when no other top is clean', async () => {
+        const shirt = buildShirt();
+
+        const app = await renderPackedTrip([shirt], [jeans, shoes]);
+
+        expect(getDailyOutfit(app).itemIds).toContain(shirt.id);
     });
 });
 

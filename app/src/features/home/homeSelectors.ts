@@ -31,17 +31,14 @@ function selectFeaturedSuggestion(
     return outfit && { kind: 'suggestion', suggestion, outfit };
 }
 
-/** Whether `suggestion` was asked for today, or earlier for today and its pieces are still clean. */
+/** Whether `suggestion` was asked today or is meant for today, and its pieces are still clean. */
 function selectIsSuggestionCurrent(
     state: RootState,
     suggestion: Suggestion,
     today: IsoDate,
 ): boolean {
-    if (suggestion.date === today) {
-        return true;
-    }
-    const [outfit] =
-        getWearDate(suggestion) === today ? selectVisibleOutfits(state, suggestion) : [];
+    const isForToday = suggestion.date === today || getWearDate(suggestion) === today;
+    const [outfit] = isForToday ? selectVisibleOutfits(state, suggestion) : [];
     return outfit !== undefined && selectOutfitGarments(state, outfit.itemIds).every(isAvailable);
 }
 

@@ -27,6 +27,7 @@ import {
     selectDocumentsById,
     selectProfile,
 } from '../sync/syncSelectors';
+import { selectReservedGarmentIds } from '../trips/tripsSelectors';
 import { selectLocalForecast } from '../weather/weatherSelectors';
 import { loadLocalForecast } from '../weather/weatherThunks';
 import { selectOutfitGarments, selectPackedGarmentIds } from './outfitsSelectors';
@@ -172,6 +173,13 @@ function selectIsDailyOutfitCurrent(state: RootState, date: string, inputKey: st
     );
 }
 
+/** Leaves out the garments in `reservedIds`, unless the others cannot form an outfit. */
+function omitReservedGarments(input: SuggestionInput, reservedIds: string[]): SuggestionInput {
+    const garments = input.garments.filter(({ id }) => !reservedIds.includes(id));
+    const cleanGarments = garments.filter(({ laundryState }) => laundryState === 'clean');
+    return canFormOutfit(cleanGarments) ? { ...input, garments } : input;
+}
+
 /** Chooses Today's outfit on the phone, uncounted, unless the stored one still stands. */
 export function refreshDailyOutfit(): AppThunk<Promise<void>> {
     return async (dispatch, getState, { services }) => {
@@ -182,12 +190,14 @@ export function refreshDailyOutfit(): AppThunk<Promise<void>> {
         const { aiConsent, language, temperatureUnit } = selectProfile(state);
         const query = { ...dispatch(createQuery({})), request: { ...EMPTY_REQUEST, dayOffset: 0 } };
         const forecast = selectLocalForecast(state, now);
+        const reservedIds = query.isPackedSet ? [] : selectReservedGarmentIds(state, now);
         const inputKey = [
             language,
             temperatureUnit,
             forecast?.lat,
             forecast?.lon,
             query.pinnedIds.length,
+            reservedIds.length,
             // Putting yesterday's coat back makes it a candidate, so clean pieces are counted.
             selectDocuments(state, 'garments').filter(isStylable).filter(isAvailable).length,
         ].join();
@@ -196,7 +206,7 @@ export function refreshDailyOutfit(): AppThunk<Promise<void>> {
         }
         const id = createId();
         const input = { ...selectInput(state, query, now, hashText(date)), maxOutfitCount: 1 };
-        const output = suggestOnPhone(input, id);
+        const output = suggestOnPhone(omitReservedGarments(input, reservedIds), id);
         const result: Suggestion | NoOutfit =
             output.kind === 'noOutfit'
                 ? output

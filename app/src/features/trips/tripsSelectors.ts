@@ -1,5 +1,6 @@
 import { getLocalDate } from '@lapel/domain/core/dates';
 import { hashText } from '@lapel/domain/core/random';
+import { isDueForWash } from '@lapel/domain/laundry/stateMachine';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { listActivityIds } from '@lapel/domain/trips/packingInput';
 import {
@@ -9,6 +10,7 @@ import {
 } from '@lapel/domain/trips/packingList';
 import { canFormOutfit } from '@lapel/domain/stylist/slots';
 import type { Trip } from '@lapel/domain/trips/trip';
+import { getTripPhase } from '@lapel/domain/trips/tripDates';
 import { isUnpackingOffered, listPiecesToUnpack } from '@lapel/domain/trips/unpacking';
 import { createSelector } from '@reduxjs/toolkit';
 
@@ -50,6 +52,17 @@ export function selectSuitcaseIds(state: RootState, trip: Trip, now: number): st
     const isUnderWay =
         getLocalDate(now, trip.timeZone) > trip.startDate && canFormOutfit(tickedGarments);
     return (isUnderWay ? tickedGarments : listSectionGarments(sections)).map(({ id }) => id);
+}
+
+/** The pieces packed for an upcoming trip that would need a wash after one more wear. */
+export function selectReservedGarmentIds(state: RootState, now: number): string[] {
+    return selectDocuments(state, 'trips')
+        .filter((trip) => getTripPhase(trip, now) === 'upcoming')
+        .flatMap((trip) => listTickedGarments(selectPackingSections(state, trip.id)))
+        .filter((garment) =>
+            isDueForWash({ ...garment, wearCountSinceWash: garment.wearCountSinceWash + 1 }),
+        )
+        .map(({ id }) => id);
 }
 
 /** The note is kept while dates or language change, but never shown for another destination. */
