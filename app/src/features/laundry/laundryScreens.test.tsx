@@ -1,5 +1,5 @@
 import { DAY_MS } from '@lapel/domain/core/dates';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import { buildGarments, buildSocks } from '../../../../dev/testing/factories/laundryFactories';
@@ -100,6 +100,20 @@ describe('Dirty', () => {
         expect(selectDocuments(store.getState(), 'notifications')).toMatchObject([
             { body: message },
         ]);
+    });
+
+    it('marks the low-stock notification as read once the socks are clean', async () => {
+        const dirtySocks = [0, 1, 2].flatMap((dayCount) =>
+            buildSocks(1, { ...DIRTY, lastWornAt: TEST_NOW - dayCount * DAY_MS }),
+        );
+        const { store } = await renderLaundry({ garments: [...dirtySocks, ...buildSocks(2)] });
+        const listNotifications = () => selectDocuments(store.getState(), 'notifications');
+        await waitFor(() => expect(listNotifications()).toMatchObject([{ read: false }]));
+
+        await pressControl('button', /^Select all/);
+        await pressControl('button', 'Mark clean');
+
+        expect(listNotifications()).toMatchObject([{ read: true }]);
     });
 });
 

@@ -6,6 +6,7 @@ import { i18n } from '../../i18n/i18n';
 import { selectLanguage } from '../../i18n/useLanguage';
 import type { RootState } from '../../store/rootReducer';
 import type { AppThunk } from '../../store/types';
+import { selectUnreadIds } from '../notifications/notificationsSelectors';
 import {
     addNotification,
     markNotificationsRead,
@@ -18,6 +19,7 @@ import { selectLowStock, selectWashes } from './laundrySelectors';
 import { selectLaundryTexts } from './laundryTexts';
 
 const TARGET = { screen: 'laundry', id: null } as const;
+const LOW_STOCK_ID_PREFIX = 'low-stock-';
 
 /** A load that started longer ago than this has no notification left to cancel. */
 const CANCELLATION_WINDOW_MS = 2 * DAY_MS;
@@ -91,12 +93,22 @@ export function selectNewAnnouncements(state: RootState, now: number): Notificat
             .filter(({ endsAt }) => endsAt <= now)
             .map((wash) => createWashAnnouncement(state, wash)),
         ...selectLowStock(state, today).map((stock) => ({
-            id: `low-stock-${stock.shortageId}`,
+            id: LOW_STOCK_ID_PREFIX + stock.shortageId,
             title: i18n.t('laundry:stock.notificationTitle', { lng: selectLanguage(state) }),
             body: selectLaundryTexts(state).formatLowStock(stock, today),
             target: TARGET,
         })),
     ].filter(({ id }) => knownById[id] === undefined);
+}
+
+/** Lists the unread low-stock notifications whose shortage is over. */
+export function selectResolvedAnnouncementIds(state: RootState, now: number): string[] {
+    const currentIds = selectLowStock(state, getLocalDate(now, state.device.timeZone)).map(
+        ({ shortageId }) => LOW_STOCK_ID_PREFIX + shortageId,
+    );
+    return selectUnreadIds(state).filter(
+        (id) => id.startsWith(LOW_STOCK_ID_PREFIX) && !currentIds.includes(id),
+    );
 }
 
 export function addAnnouncements(): AppThunk<Promise<void>> {

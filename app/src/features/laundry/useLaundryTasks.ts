@@ -1,17 +1,20 @@
 import { getLocalDate } from '@lapel/domain/core/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useNow, useTimeZone } from '../../hooks/useNow';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { markNotificationsRead } from '../notifications/notificationsThunks';
 import { selectGarmentsByTab, selectWashes, TIMER_REFRESH_MS } from './laundrySelectors';
 import { useLaundryTexts } from './laundryTexts';
 import {
     addAnnouncements,
     moveOverdueBasics,
     selectNewAnnouncements,
+    selectResolvedAnnouncementIds,
     syncTimers,
 } from './laundryThunks';
 
@@ -54,6 +57,15 @@ function useAnnouncements(now: number): void {
     }, [dispatch, isSessionKnown, newIds]);
 }
 
+function useResolvedAnnouncements(now: number): void {
+    const dispatch = useAppDispatch();
+    const resolvedIds = useAppSelector(
+        (state) => selectResolvedAnnouncementIds(state, now),
+        shallowEqual,
+    );
+    useEffect(() => dispatch(markNotificationsRead(resolvedIds)), [dispatch, resolvedIds]);
+}
+
 function useMidnightTransition(now: number): void {
     const dispatch = useAppDispatch();
     const today = getLocalDate(now, useTimeZone());
@@ -66,5 +78,6 @@ export function useLaundryTasks(): void {
     useTimerSync(now);
     useCountdownPresses();
     useAnnouncements(now);
+    useResolvedAnnouncements(now);
     useMidnightTransition(now);
 }

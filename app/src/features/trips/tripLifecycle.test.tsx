@@ -135,6 +135,15 @@ describe('coming home', () => {
         expect(screen.getByText('Back from Lisbon?')).toBeOnTheScreen();
     });
 
+    it('marks the offer’s notification as read once it is answered', async () => {
+        const trip = buildPlannedTrip([''], { startDate: '2027-01-10' });
+        const { store } = await renderTripApp({ trip, listedGarments: OUTFIT_PIECES });
+
+        await pressControl('button', 'No thanks');
+
+        expect(selectDocuments(store.getState(), 'notifications')).toMatchObject([{ read: true }]);
+    });
+
     it('puts back the shoes that were worn on the trip', async () => {
         const trip = buildPlannedTrip(['', ''], { startDate: '2027-01-10' });
         const listedGarments = [T_SHIRT, { ...SNEAKERS, laundryState: 'worn' as const }];

@@ -13,6 +13,7 @@ import { createUnpackingChanges } from '@lapel/domain/trips/unpacking';
 import { createId } from '../../store/createId';
 import type { RootState } from '../../store/rootReducer';
 import type { AppThunk } from '../../store/types';
+import { markNotificationsRead } from '../notifications/notificationsThunks';
 import { selectProfile } from '../sync/syncSelectors';
 import { commitChanges } from '../sync/syncThunks';
 import { selectChosenOutfits, selectTripItems } from './tripsSelectors';
@@ -92,6 +93,10 @@ export function deleteTrip(trip: Trip): AppThunk {
     };
 }
 
+export function getUnpackNotificationId(tripId: string): string {
+    return `unpack-${tripId}`;
+}
+
 /** With no `garments`, it only dismisses the offer. Returns the changes that undo it. */
 export function unpackTrip(
     tripId: string,
@@ -100,6 +105,7 @@ export function unpackTrip(
 ): AppThunk<Change[]> {
     return (dispatch, _getState, { services }) => {
         dispatch(tripClosed({ tripId }));
+        dispatch(markNotificationsRead([getUnpackNotificationId(tripId)]));
         const now = services.clock.now();
         return dispatch(commitChanges(createUnpackingChanges(tripId, garments, washIds, now)));
     };

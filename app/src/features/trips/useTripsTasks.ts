@@ -9,7 +9,7 @@ import { commitChanges } from '../sync/syncThunks';
 import { selectTravelModeTrip } from '../weather/weatherSelectors';
 import { selectPackingReminders, syncPackingReminders } from './reminderThunks';
 import { selectTripToUnpack } from './tripsSelectors';
-import { createTravelModeOffChange } from './tripThunks';
+import { createTravelModeOffChange, getUnpackNotificationId } from './tripThunks';
 
 function usePackingReminders(now: number): void {
     const dispatch = useAppDispatch();
@@ -46,7 +46,7 @@ export function useTripsTasks(): void {
         if (tripToUnpack !== undefined) {
             dispatch(
                 addNotification({
-                    id: `unpack-${tripToUnpack.id}`,
+                    id: getUnpackNotificationId(tripToUnpack.id),
                     title: t('unpack.offerTitle', { name: tripToUnpack.destinationName }),
                     body: t('unpack.offerMessage'),
                     target: { screen: 'trip', id: tripToUnpack.id },
