@@ -102,6 +102,20 @@ describe('the packing list', () => {
         expect(screen.getByText('Wash before you go')).toBeOnTheScreen();
     });
 
+    it('does not ask to wash a piece that is already in the wash', async () => {
+        await renderTripScreen({ listedGarments: [{ ...T_SHIRT, laundryState: 'washing' }] });
+        expect(screen.getByRole('checkbox', { name: /In wash/ })).toBeOnTheScreen();
+    });
+
+    it('ends the steps with a reminder when a packed piece is dirty', async () => {
+        const { trip, openScreen } = await renderTripApp({
+            listedGarments: [{ ...T_SHIRT, laundryState: 'dirty' }],
+        });
+        await openScreen('PackingSteps', { tripId: trip.id });
+        await pressControl('button', 'It’s packed');
+        expect(screen.getByText('Wash 1 before you go')).toBeOnTheScreen();
+    });
+
     it('takes free text as it is', async () => {
         await renderTripScreen();
         await userEvent.paste(screen.getByLabelText('Add something else'), ' Pass {{name}} ');

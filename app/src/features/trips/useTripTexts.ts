@@ -33,7 +33,7 @@ interface TripTexts {
 }
 
 export function useTripTexts(): TripTexts {
-    const { t } = useTranslation(['trips', 'laundry']);
+    const { t } = useTranslation(['trips', 'laundry', 'common']);
     const { formatDate } = useFormatters();
     const now = useNow();
     const today = getLocalDate(now, useTimeZone());
@@ -86,9 +86,15 @@ export function useTripTexts(): TripTexts {
     }
 
     function describeLaundry(trip: Trip, { garments, isPacked }: PackingRow): string {
-        const count = garments.filter(isInLaundry).length;
+        const laundryPieces = garments.filter(isInLaundry);
+        const count = laundryPieces.length;
         if (count === 0) {
             return '';
+        }
+        if (laundryPieces.every(({ laundryState }) => laundryState === 'washing')) {
+            return garments.length > 1
+                ? t('laundry:summary.washing', { count })
+                : t('common:laundryStates.washing');
         }
         if (getTripPhase(trip, now) !== 'upcoming' && (isPacked || today !== trip.startDate)) {
             return garments.length > 1

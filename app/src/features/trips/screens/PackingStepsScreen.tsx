@@ -1,4 +1,5 @@
-import type { PackingRow } from '@lapel/domain/trips/packingList';
+import { isInLaundry } from '@lapel/domain/garments/garment';
+import { listSectionGarments, type PackingRow } from '@lapel/domain/trips/packingList';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -53,13 +54,18 @@ export function PackingStepsScreen({ trip }: { trip: Trip }): ReactElement {
 
     if (row === undefined) {
         const doneAction = { label: t('common:done'), onPress: navigation.goBack };
+        const laundryCount = listSectionGarments(sections).filter(isInLaundry).length;
         return (
             <Screen header={header}>
                 {openRows.length === 0 ? (
                     <StateView
                         artwork="bag-checked"
                         title={t('packing.allPacked')}
-                        message={t('steps.doneMessage', { name: trip.destinationName })}
+                        message={
+                            laundryCount > 0
+                                ? t('packing.washCount', { count: laundryCount })
+                                : t('steps.doneMessage', { name: trip.destinationName })
+                        }
                         action={doneAction}
                     />
                 ) : (
