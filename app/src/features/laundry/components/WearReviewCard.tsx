@@ -151,7 +151,7 @@ const styles = StyleSheet.create({
         marginRight: -SPACING.md,
     },
     title: { flex: 1 },
-    pieces: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+    pieces: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
     piece: { alignItems: 'center', gap: 6 },
     badge: {
         position: 'absolute',
