@@ -93,6 +93,23 @@ describe('next-day review', () => {
         expect(findWearReview([wear], garmentsById, TODAY)).toBeNull();
     });
 
+    it('skips an earlier day whose pieces were all worn again', () => {
+        const wears = [
+            buildWear([jeans], '2027-01-10'),
+            buildWear([jeans], '2027-01-11', { reviewedAt: NOW }),
+        ];
+        expect(findWearReview(wears, garmentsById, TODAY)).toBeNull();
+    });
+
+    it('asks about an earlier day that has a piece to sort', () => {
+        const wear = buildWear([shirt], '2027-01-10');
+        const reviewedWear = buildWear([jeans], '2027-01-11', { reviewedAt: NOW });
+        expect(findWearReview([wear, reviewedWear], garmentsById, TODAY)).toEqual({
+            wear,
+            pieces: [shirt],
+        });
+    });
+
     it('leaves out a piece that is being worn again today', () => {
         const wear = buildWear([shirt, jeans], '2027-01-11');
         expect(findWearReview([wear, buildWear([jeans], TODAY)], garmentsById, TODAY)).toEqual({

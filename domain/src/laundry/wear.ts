@@ -1,4 +1,4 @@
-import { countDaysBetween, getLocalDate, getLocalTimestamp } from '../core/dates';
+import { addDaysToDate, countDaysBetween, getLocalDate, getLocalTimestamp } from '../core/dates';
 import { MAX_OUTFIT_ITEM_COUNT } from '../core/limits';
 import type { IsoDate } from '../core/primitives';
 import { isAvailable, type Garment } from '../garments/garment';
@@ -80,23 +80,36 @@ export interface WearReview {
     pieces: Garment[];
 }
 
-/** Finds the latest wear of the past week that the user has not been asked about. */
+function listPiecesToSort(
+    wear: Wear,
+    wears: readonly Wear[],
+    garmentsById: GarmentsById,
+): Garment[] {
+    const laterIds = new Set(
+        wears.filter(({ date }) => date > wear.date).flatMap(({ itemIds }) => itemIds),
+    );
+    return listLiveGarments(wear.itemIds, garmentsById).filter(
+        ({ id, laundryState }) => laundryState === 'worn' && !laterIds.has(id),
+    );
+}
+
+/**
+ * Finds the latest wear of the past week that the user has not been asked about. A wear from
+ * before the last day with an outfit qualifies only while it has pieces to sort.
+ */
 export function findWearReview(
     wears: readonly Wear[],
     garmentsById: GarmentsById,
     today: IsoDate,
 ): WearReview | null {
-    const [wear] = wears
-        .filter(({ date, reviewedAt }) => reviewedAt === null && date < today)
+    const earliestDate = addDaysToDate(today, -MAX_REVIEW_AGE_DAYS);
+    const recentWears = wears.filter(({ date }) => date >= earliestDate);
+    const pastWears = recentWears
+        .filter(({ date }) => date < today)
         .sort((a, b) => b.date.localeCompare(a.date) || b.createdAt - a.createdAt);
-    if (wear === undefined || countDaysBetween(wear.date, today) > MAX_REVIEW_AGE_DAYS) {
-        return null;
-    }
-    const laterIds = new Set(
-        wears.filter(({ date }) => date > wear.date).flatMap(({ itemIds }) => itemIds),
-    );
-    const pieces = listLiveGarments(wear.itemIds, garmentsById).filter(
-        ({ id, laundryState }) => laundryState === 'worn' && !laterIds.has(id),
-    );
-    return { wear, pieces };
+    const review = pastWears
+        .filter(({ reviewedAt }) => reviewedAt === null)
+        .map((wear) => ({ wear, pieces: listPiecesToSort(wear, recentWears, garmentsById) }))
+        .find(({ wear, pieces }) => pieces.length > 0 || wear.date === pastWears[0]?.date);
+    return review ?? null;
 }
