@@ -8,9 +8,17 @@ jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The library's mock does not render a footer.
 jest.mock('@gorhom/bottom-sheet', () => ({
     __esModule: true,
     ...require('@gorhom/bottom-sheet/mock'),
+    default: ({ children, footerComponent: Footer }) => (
+        <>
+            {children}
+            {Footer && <Footer />}
+        </>
+    ),
+    BottomSheetFooter: ({ children }) => children,
 }));
 jest.mock('expo-localization', () => ({
     getLocales: () => [

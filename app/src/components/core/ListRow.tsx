@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.md,
-        paddingVertical: 6,
+        paddingVertical: SPACING.sm,
     },
     texts: { flex: 1 },
     inlineValue: { maxWidth: '40%', textAlign: 'right' },

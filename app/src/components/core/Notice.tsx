@@ -23,7 +23,7 @@ const TONES = {
 } satisfies Record<string, { background: ColourToken; foreground: ColourToken; icon: IconName }>;
 
 /** An action that would leave the message less than this moves below it. */
-const MIN_MESSAGE_WIDTH = 200;
+const MIN_MESSAGE_WIDTH = 180;
 
 interface NoticeProps {
     message: string;

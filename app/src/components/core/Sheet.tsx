@@ -1,11 +1,13 @@
 import BottomSheet, {
     BottomSheetBackdrop,
+    BottomSheetFooter,
     BottomSheetScrollView,
     type BottomSheetBackdropProps,
     type BottomSheetBackgroundProps,
+    type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,6 +22,8 @@ interface SheetProps {
     title: string;
     onClose(): void;
     children: ReactNode;
+    /** The main action. It stays visible while `children` scroll. */
+    footer?: ReactNode;
 }
 
 /** The library's own parts are screen reader stops with English labels. Close replaces them. */
@@ -50,14 +54,31 @@ function Handle(): ReactElement {
     return <View style={[styles.handle, { backgroundColor: useColours().outline }]} />;
 }
 
+/** The library takes the footer as a component, and remounts it if that is not always the same. */
+const FooterContext = createContext<ReactNode>(null);
+
+function Footer(props: BottomSheetFooterProps): ReactElement {
+    const backgroundColor = useColours().surfaceRaised;
+    const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
+    return (
+        <BottomSheetFooter {...props}>
+            <View style={[styles.footer, { backgroundColor, paddingBottom }]}>
+                {useContext(FooterContext)}
+            </View>
+        </BottomSheetFooter>
+    );
+}
+
 /**
  * A bottom sheet for choices, open while it is mounted. `Modal` keeps the screen's contexts, traps
  * screen reader focus and handles Android's back button. Text entry belongs on a screen.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
+    const hasFooter = Boolean(footer);
+    const paddingBottom = hasFooter ? SPACING.xs : insets.bottom + SPACING.lg;
     useEffect(() => Keyboard.dismiss(), []);
     // A tap on a notification opens another screen, which the modal would cover.
     useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
@@ -69,30 +90,31 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
                 style={styles.fill}
                 onAccessibilityEscape={onClose}
             >
-                <BottomSheet
-                    {...NOT_ACCESSIBLE}
-                    enablePanDownToClose
-                    topInset={insets.top + SPACING.xl}
-                    onClose={onClose}
-                    backdropComponent={Backdrop}
-                    backgroundComponent={Background}
-                    handleComponent={Handle}
-                >
-                    <BottomSheetScrollView
-                        contentContainerStyle={[
-                            styles.content,
-                            { paddingBottom: insets.bottom + SPACING.lg },
-                        ]}
+                <FooterContext value={footer}>
+                    <BottomSheet
+                        {...NOT_ACCESSIBLE}
+                        enablePanDownToClose
+                        topInset={insets.top + SPACING.xl}
+                        onClose={onClose}
+                        backdropComponent={Backdrop}
+                        backgroundComponent={Background}
+                        handleComponent={Handle}
+                        footerComponent={hasFooter ? Footer : undefined}
                     >
-                        <View style={styles.header}>
-                            <Text role="heading" variant="heading" style={styles.fill}>
-                                {title}
-                            </Text>
-                            <IconButton icon="close" label={t('close')} onPress={onClose} />
-                        </View>
-                        {children}
-                    </BottomSheetScrollView>
-                </BottomSheet>
+                        <BottomSheetScrollView
+                            enableFooterMarginAdjustment={hasFooter}
+                            contentContainerStyle={{ ...styles.content, paddingBottom }}
+                        >
+                            <View style={styles.header}>
+                                <Text role="heading" variant="heading" style={styles.fill}>
+                                    {title}
+                                </Text>
+                                <IconButton icon="close" label={t('close')} onPress={onClose} />
+                            </View>
+                            {children}
+                        </BottomSheetScrollView>
+                    </BottomSheet>
+                </FooterContext>
             </GestureHandlerRootView>
         </Modal>
     );
@@ -103,5 +125,6 @@ const styles = StyleSheet.create({
     background: { borderRadius: RADIUS.sheet, pointerEvents: 'none' },
     handle: { width: 32, height: 4, alignSelf: 'center', margin: 10, borderRadius: RADIUS.full },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+    footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
     header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
 });

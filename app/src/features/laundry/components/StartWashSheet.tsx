@@ -42,7 +42,17 @@ export function StartWashSheet({
     const [durationMin, setDurationMin] = useState(useAppSelector(selectLastDurationMin));
     const time = formatTime(useNow(TIMER_REFRESH_MS) + durationMin * MINUTE_MS, useTimeZone());
     return (
-        <Sheet title={formatLoadTitle(garments)} onClose={onClose}>
+        <Sheet
+            title={formatLoadTitle(garments)}
+            onClose={onClose}
+            footer={
+                <Button
+                    icon="timer-outline"
+                    label={t('start.confirm')}
+                    onPress={() => onStart(durationMin)}
+                />
+            }
+        >
             {listLoadWarnings(garments).map((warning) => (
                 <LoadWarningNotice key={warning.kind} warning={warning} onLeaveOut={onLeaveOut} />
             ))}
@@ -73,11 +83,6 @@ export function StartWashSheet({
                     />
                 ))}
             </ChipGroup>
-            <Button
-                icon="timer-outline"
-                label={t('start.confirm')}
-                onPress={() => onStart(durationMin)}
-            />
         </Sheet>
     );
 }

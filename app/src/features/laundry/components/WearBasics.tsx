@@ -68,12 +68,15 @@ function BasicsSheet({
     }
 
     return (
-        <Sheet title={t('basics.title')} onClose={onClose}>
+        <Sheet
+            title={t('basics.title')}
+            onClose={onClose}
+            footer={<Button label={t('common:done')} onPress={onClose} />}
+        >
             <Text variant="label" colour="textSecondary">
                 {t(cleanBasics.length > 0 ? 'basics.explanation' : 'basics.noneClean')}
             </Text>
             <View>{groupBatches(cleanBasics).map(renderGroup)}</View>
-            <Button label={t('common:done')} onPress={onClose} />
         </Sheet>
     );
 }

@@ -55,7 +55,22 @@ export function RequestSheet({
     }
 
     return (
-        <Sheet title={t('request.title')} onClose={onClose}>
+        <Sheet
+            title={t('request.title')}
+            onClose={onClose}
+            footer={
+                <>
+                    <Button
+                        label={t('request.submit')}
+                        isDisabled={JSON.stringify(draft) === JSON.stringify(request)}
+                        onPress={() => onSubmit(draft)}
+                    />
+                    <Text variant="caption" colour="textSecondary" isCentred>
+                        {t('request.cost')}
+                    </Text>
+                </>
+            }
+        >
             {conditions.length > 0 && (
                 <View>
                     <SectionHeader isSubtle title={t('request.conditions')} />
@@ -103,14 +118,6 @@ export function RequestSheet({
                     {renderChoice('warmth', 'cooler', t('request.cooler'))}
                 </ChipGroup>
             </View>
-            <Button
-                label={t('request.submit')}
-                isDisabled={JSON.stringify(draft) === JSON.stringify(request)}
-                onPress={() => onSubmit(draft)}
-            />
-            <Text variant="caption" colour="textSecondary" isCentred>
-                {t('request.cost')}
-            </Text>
         </Sheet>
     );
 }

@@ -37,7 +37,11 @@ export function FilterSheet({
     const { t } = useTranslation(['wardrobe', 'common']);
     const { laundryStates, colourFamilies } = filter;
     return (
-        <Sheet title={t('filter.title')} onClose={onClose}>
+        <Sheet
+            title={t('filter.title')}
+            onClose={onClose}
+            footer={<Button label={t('filter.show', { count: matchCount })} onPress={onClose} />}
+        >
             <View>
                 <SectionHeader title={t('filter.sortBy')} isSubtle />
                 <ChipGroup>
@@ -77,7 +81,6 @@ export function FilterSheet({
                     onChange({ ...filter, colourFamilies: toggleItem(colourFamilies, family) })
                 }
             />
-            <Button label={t('filter.show', { count: matchCount })} onPress={onClose} />
         </Sheet>
     );
 }

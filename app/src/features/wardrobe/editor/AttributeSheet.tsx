@@ -76,7 +76,7 @@ export function AttributeSheet({
     const labels = useLabels();
     const [category, setCategory] = useState(initialCategory ?? fields.category);
     const careCellWidth = useOptionCellWidth(Object.values(labels.careSymbols));
-    const doneButton = <Button label={t('common:done')} onPress={onClose} />;
+    const isMultipleChoice = field === 'colours' || field === 'care' || field === 'occasions';
 
     function chooseOne<Field extends 'type' | 'material' | 'pattern' | 'fit'>(
         name: Field,
@@ -116,7 +116,6 @@ export function AttributeSheet({
                         onChoose({ colours: toggleItem(keptColours, colour) });
                     }}
                 />
-                {doneButton}
             </>
         ),
         material: () => (
@@ -144,42 +143,38 @@ export function AttributeSheet({
             />
         ),
         care: () => (
-            <>
-                <OptionGrid>
-                    {CARE_SYMBOLS.map((symbol) => (
-                        <OptionTile
-                            key={symbol}
-                            role="checkbox"
-                            label={labels.careSymbols[symbol]}
-                            width={careCellWidth}
-                            isSelected={fields.care.includes(symbol)}
-                            onPress={() =>
-                                onChoose({ care: toggleCareSymbol(fields.care, symbol) })
-                            }
-                        >
-                            <CareSymbolIcon symbol={symbol} colour="onOverlaySurface" />
-                        </OptionTile>
-                    ))}
-                </OptionGrid>
-                {doneButton}
-            </>
+            <OptionGrid>
+                {CARE_SYMBOLS.map((symbol) => (
+                    <OptionTile
+                        key={symbol}
+                        role="checkbox"
+                        label={labels.careSymbols[symbol]}
+                        width={careCellWidth}
+                        isSelected={fields.care.includes(symbol)}
+                        onPress={() => onChoose({ care: toggleCareSymbol(fields.care, symbol) })}
+                    >
+                        <CareSymbolIcon symbol={symbol} colour="onOverlaySurface" />
+                    </OptionTile>
+                ))}
+            </OptionGrid>
         ),
         occasions: () => (
-            <>
-                <OptionChips
-                    options={OCCASIONS}
-                    labels={labels.occasions}
-                    selected={fields.occasions}
-                    onPress={(occasion) =>
-                        onChoose({ occasions: toggleItem(fields.occasions, occasion) })
-                    }
-                />
-                {doneButton}
-            </>
+            <OptionChips
+                options={OCCASIONS}
+                labels={labels.occasions}
+                selected={fields.occasions}
+                onPress={(occasion) =>
+                    onChoose({ occasions: toggleItem(fields.occasions, occasion) })
+                }
+            />
         ),
     };
     return (
-        <Sheet title={t(`fields.${field}`)} onClose={onClose}>
+        <Sheet
+            title={t(`fields.${field}`)}
+            onClose={onClose}
+            footer={isMultipleChoice && <Button label={t('common:done')} onPress={onClose} />}
+        >
             {renderers[field]()}
         </Sheet>
     );
