@@ -7,11 +7,7 @@ import { buildGarment, buildOutfit } from '../dev/testing/factories/coreFactorie
 import { buildGarments, buildSocks } from '../dev/testing/factories/laundryFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
-import { pressButton } from './support/controls';
-
-function openTab(page: Page, name: string): Promise<void> {
-    return page.getByRole('tab', { name, exact: true }).click();
-}
+import { openTab, pressButton } from './support/controls';
 
 function readCountdownDurations(page: Page): Promise<number[]> {
     return page.evaluate(() => {

@@ -3,9 +3,9 @@ import type { Page } from 'playwright-core';
 import { readDocuments } from '../dev/testing/emulator/emulatorUsers';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openPage } from './support/browser';
-import { pressButton, waitForHeading } from './support/controls';
 import { readResults, requestOutfits } from './support/outfits';
 import { signIn, signUp } from './support/signUp';
+import { openTab, pressButton, waitForHeading } from './support/controls';
 
 const JACKET_NAME = 'Black leather jacket';
 const GARMENT_NAMES = [
@@ -16,10 +16,6 @@ const GARMENT_NAMES = [
     'Brown leather boots',
     JACKET_NAME,
 ];
-
-function openTab(page: Page, name: string): Promise<void> {
-    return page.getByLabel(name, { exact: true }).click();
-}
 
 async function addGarment(page: Page, name: string): Promise<void> {
     await pressButton(page, 'Add to wardrobe');

@@ -9,9 +9,9 @@ import { TEST_TIME_ZONE } from '../dev/testing/testTimeZone';
 import { buildPlannedTrip } from '../dev/testing/factories/tripFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
-import { pressButton, waitForHeading } from './support/controls';
 import { choosePhotos } from './support/photos';
 import { waitForHome } from './support/signUp';
+import { openTab, pressButton, returnToForeground, waitForHeading } from './support/controls';
 
 const HOME_LOCATION = { lat: 51.5, lon: -0.1, name: 'London' };
 const JPEG_BASE64_PREFIX = '/9j/';
@@ -30,15 +30,6 @@ async function waitUntilIdle(page: Page, requests: Request[]): Promise<void> {
         count = requests.length;
         await Promise.all(requests.map((request) => request.response()));
     }
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-    return page.getByLabel(name, { exact: true }).click();
-}
-
-/** React Native for Web reports this event of a visible page as `active`. */
-async function returnToForeground(page: Page): Promise<void> {
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
 
 it('sends no AI call and no photo from any feature while both consents are off', async () => {

@@ -8,8 +8,8 @@ import { createTestUser } from '../dev/testing/emulator/emulatorUsers';
 import { buildGarment } from '../dev/testing/factories/coreFactories';
 import { buildSmallWardrobe } from '../dev/testing/factories/outfitFactories';
 import { openSignedInPage } from './support/browser';
-import { pressButton } from './support/controls';
 import { readResults, requestOutfits } from './support/outfits';
+import { pressButton } from './support/controls';
 
 const BAND_COLOURS = {
     red: LIGHT_COLOURS.ratingRed,

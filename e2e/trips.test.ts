@@ -6,13 +6,13 @@ import { createTestUser, readDocuments } from '../dev/testing/emulator/emulatorU
 import { TEST_TIME_ZONE } from '../dev/testing/testTimeZone';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
-import { pressButton, waitForHeading } from './support/controls';
 import { chooseTripDate } from './support/trips';
+import { openTab, pressButton, waitForHeading } from './support/controls';
 
 /** Lisbon shares the tests' time zone, so "today" is the same on the phone and at the destination. */
 async function planLisbonTrip(page: Page, startOffset: number, endOffset: number): Promise<void> {
     const today = getLocalDate(Date.now(), TEST_TIME_ZONE);
-    await page.getByLabel('Trips').click();
+    await openTab(page, 'Trips');
     await pressButton(page, 'Plan a trip');
     await page.getByRole('textbox').last().fill('lisboa');
     await page

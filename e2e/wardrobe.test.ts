@@ -13,7 +13,8 @@ import {
 import { renderGarmentPhoto } from '../dev/testing/factories/photoFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
-import { choosePhotos, getButton, renderThreeAngles, waitForAnalysis } from './support/photos';
+import { choosePhotos, renderThreeAngles, waitForAnalysis } from './support/photos';
+import { getButton, openTab } from './support/controls';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
 
@@ -22,7 +23,7 @@ jest.setTimeout(180_000);
 
 async function openWardrobe(user: TestUser): Promise<Page> {
     const page = await openSignedInPage(user);
-    await page.getByLabel('Wardrobe', { exact: true }).click();
+    await openTab(page, 'Wardrobe');
     return page;
 }
 
@@ -63,7 +64,7 @@ it('saves a photographed shirt by hand without consent, and keeps its photo on t
         ]),
     );
     await page.reload();
-    await page.getByLabel('Wardrobe', { exact: true }).click();
+    await openTab(page, 'Wardrobe');
     await getButton(page, 'Red linen shirt')
         .getByTestId(/_thumbnail\.jpeg$/)
         .waitFor();

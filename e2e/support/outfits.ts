@@ -1,5 +1,4 @@
 import type { Page } from 'playwright-core';
-
 import { pressButton } from './controls';
 
 export interface ShownOutfit {

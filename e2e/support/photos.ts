@@ -4,11 +4,6 @@ import { renderGarmentPhoto, renderLabelPhoto } from '../../dev/testing/factorie
 
 const ANALYSIS_TIMEOUT_MS = 60_000;
 
-/** Matches `name` exactly. Of several matches it is the last, which is that of the top screen. */
-export function getButton(page: Page, name: string | RegExp): Locator {
-    return page.getByRole('button', { name, exact: true }).last();
-}
-
 /** Clicks `control`, and answers the file chooser that it opens with JPEG `photos`. */
 export async function choosePhotos(page: Page, control: Locator, photos: Buffer[]): Promise<void> {
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -8,7 +9,7 @@ import type { CaptureJob } from './captureFeature';
 import { VARIANTS } from './variants';
 
 /** A capture also keeps the emulators busy, so it takes about two cores. */
-const PROCESS_COUNT = 1;
+const PROCESS_COUNT = Math.ceil(availableParallelism() / 2);
 
 function assertKnownNames(kind: string, names: string[], knownNames: string[]): void {
     const unknownName = names.find((name) => !knownNames.includes(name));

@@ -1,14 +1,13 @@
 import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import type { Scene } from '../scene';
+import { pressExactButton, toggleCheckbox } from '../../../e2e/support/controls';
 import {
     buildStylistUser,
     interceptCall,
-    pressExactButton,
     scrollToText,
-    toggleCheckbox,
     waitForRating,
     waitForText,
-} from './support/outfitSteps';
+} from './support/steps';
 
 export const scenes: Scene[] = [
     {

@@ -1,5 +1,6 @@
 import type { Scene } from '../scene';
-import { buildStylistUser, pressExactButton } from './support/outfitSteps';
+import { pressExactButton } from '../../../e2e/support/controls';
+import { buildStylistUser } from './support/steps';
 
 export const scenes: Scene[] = [
     {

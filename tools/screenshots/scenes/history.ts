@@ -1,19 +1,11 @@
-import type { Page } from 'playwright-core';
-
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
 import { buildGarment, buildOutfit } from '../../../dev/testing/factories/coreFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
-import { pressButton } from '../../../e2e/support/controls';
 import type { Scene } from '../scene';
+import { openTab, pressButton } from '../../../e2e/support/controls';
+import { scrollToText } from './support/steps';
 
 const REMOVED_ID = 'demo-red-ballet-flats';
-
-function scrollToText(page: Page, text: string, block: 'start' | 'end'): Promise<void> {
-    return page
-        .getByText(text, { exact: true })
-        .first()
-        .evaluate((element, options) => element.scrollIntoView(options), { block });
-}
 
 export const scenes: Scene[] = [
     {
@@ -25,10 +17,13 @@ export const scenes: Scene[] = [
                 garment.id === REMOVED_ID ? { ...garment, deletedAt: now } : garment,
             );
             const page = await openApp({ documents: { ...history, garments } });
-            await page.getByRole('tab', { name: t('tabs.Outfits'), exact: true }).click();
+            await openTab(page, t('tabs.Outfits'));
             await page.getByText(t('history:availability.ready')).first().waitFor();
             await capture(page, 'saved');
-            await scrollToText(page, t('history:availability.ready'), 'start');
+            await page
+                .getByText(t('history:availability.ready'), { exact: true })
+                .first()
+                .evaluate((element) => element.scrollIntoView());
             await capture(page, 'saved-tiles');
 
             await page.getByRole('tab', { name: t('history:tabs.insights') }).click();
@@ -64,7 +59,7 @@ export const scenes: Scene[] = [
             const page = await openApp({
                 documents: { garments, outfits: [buildOutfit(garments, { status: 'saved' })] },
             });
-            await page.getByRole('tab', { name: t('tabs.Outfits'), exact: true }).click();
+            await openTab(page, t('tabs.Outfits'));
             await page
                 .getByRole('checkbox', { name: t('history:saved.ready', { count: 0 }) })
                 .click();
@@ -76,7 +71,7 @@ export const scenes: Scene[] = [
         name: 'history-empty',
         async run({ openApp, capture, t }) {
             const page = await openApp({});
-            await page.getByRole('tab', { name: t('tabs.Outfits'), exact: true }).click();
+            await openTab(page, t('tabs.Outfits'));
             await capture(page, 'saved-empty');
             await page.getByRole('tab', { name: t('history:tabs.insights') }).click();
             await capture(page, 'insights-empty');

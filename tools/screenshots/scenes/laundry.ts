@@ -9,6 +9,7 @@ import { buildPackingItem, buildTrip } from '../../../dev/testing/factories/trip
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import type { Scene } from '../scene';
+import { openTab } from '../../../e2e/support/controls';
 
 const WASHING_NAMES = ['Black T-shirt', 'Black leggings', 'Forest green polo'];
 const DIRTY_NAMES = ['Sage linen shirt', 'Burgundy cable knit', 'Navy wool blazer'];
@@ -68,7 +69,7 @@ export const scenes: Scene[] = [
                 .scrollIntoViewIfNeeded();
             await capture(page, 'home-summary');
 
-            await page.getByRole('tab', { name: t('tabs.Laundry'), exact: true }).click();
+            await openTab(page, t('tabs.Laundry'));
             await page.getByText(t('laundry:tabs.dirty', { count: 10 })).waitFor();
             await capture(page, 'dirty');
 
@@ -95,7 +96,7 @@ export const scenes: Scene[] = [
             await pressRow(page, 'White leather trainers');
             await capture(page, 'being-worn-selected');
 
-            await page.getByRole('tab', { name: t('tabs.Outfits'), exact: true }).click();
+            await openTab(page, t('tabs.Outfits'));
             await page.getByRole('button', { name: 'Little black dress' }).click();
             await page.getByText(t('laundry:basics.title')).scrollIntoViewIfNeeded();
             await capture(page, 'outfit-basics');
@@ -112,7 +113,7 @@ export const scenes: Scene[] = [
                 ({ laundryState }) => laundryState === 'washing',
             );
             const page = await openApp({ documents: { garments: washingGarments, laundryLoads } });
-            await page.getByRole('tab', { name: t('tabs.Laundry'), exact: true }).click();
+            await openTab(page, t('tabs.Laundry'));
             await capture(page, 'ended-and-empty');
             await page.getByRole('button', { name: new RegExp(`^${t('done')}`) }).click();
             await page.getByText(t('undo')).waitFor();

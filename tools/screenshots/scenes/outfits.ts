@@ -5,16 +5,16 @@ import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
 import { buildOutfit } from '../../../dev/testing/factories/coreFactories';
 import { buildSmallWardrobe } from '../../../dev/testing/factories/outfitFactories';
 import type { Scene } from '../scene';
+import { openTab, pressExactButton } from '../../../e2e/support/controls';
 import {
     buildStylistUser,
     interceptCall,
-    pressExactButton,
     scrollToText,
     submitRequest,
     waitForRating,
     waitForText,
     waitUntilToastHidden,
-} from './support/outfitSteps';
+} from './support/steps';
 
 const STORED_PIECE_NAMES = [
     'Camel wool coat',
@@ -128,7 +128,7 @@ export const scenes: Scene[] = [
             await capture(page, 'offline-not-understood');
             await pressExactButton(page, t('back'));
 
-            await page.getByLabel(t('tabs.Outfits'), { exact: true }).click();
+            await openTab(page, t('tabs.Outfits'));
             await page.getByText(outfit.headline).first().click();
             await capture(page, 'stored-item-removed');
             await page.getByRole('button', { name: /^Camel wool coat/ }).click();
@@ -165,6 +165,36 @@ export const scenes: Scene[] = [
             await pressExactButton(page, t('preferences:consent.allow'));
             await scrollToText(page, t('outfits:states.missingSlots'));
             await capture(page, 'home-no-outfit');
+        },
+    },
+    {
+        name: 'savedOutfit',
+        async run({ t, openApp, capture }) {
+            const { whiteShirt, trousers } = buildSmallWardrobe({
+                trousers: { laundryState: 'dirty' },
+            });
+            const garments = [whiteShirt, trousers];
+            const outfit = buildOutfit(garments, { status: 'saved' });
+            const page = await openApp(
+                buildStylistUser({
+                    profile: { aiConsent: false },
+                    documents: { garments, outfits: [outfit] },
+                }),
+            );
+            await submitRequest(page, t, 'work');
+            await waitForText(page, t('preferences:consent.allow'));
+            await capture(page, 'request-consent-off');
+            await pressExactButton(page, t('back'));
+
+            await openTab(page, t('tabs.Outfits'));
+            await page.getByText(outfit.headline).first().click();
+            await pressExactButton(page, t('outfits:swap.title'));
+            await capture(page, 'swap-consent-off');
+            await pressExactButton(page, t('outfits:states.consentAction'));
+            await pressExactButton(page, t('preferences:consent.allow'));
+            await pressExactButton(page, t('outfits:swap.title'));
+            await waitForText(page, t('outfits:swap.none'));
+            await capture(page, 'swap-no-alternatives');
         },
     },
 ];

@@ -1,11 +1,15 @@
+import {
+    buildQuickPrompt,
+    buildSmallWardrobe,
+} from '../../../dev/testing/factories/outfitFactories';
 import type { Scene } from '../scene';
 import {
-    buildStylistUser,
+    pressButton,
     pressExactButton,
-    scrollToText,
     toggleCheckbox,
-    waitUntilToastHidden,
-} from './support/outfitSteps';
+    waitForHeading,
+} from '../../../e2e/support/controls';
+import { buildStylistUser, scrollToText, waitUntilToastHidden } from './support/steps';
 
 export const scenes: Scene[] = [
     {
@@ -23,6 +27,9 @@ export const scenes: Scene[] = [
                 .fill(t('prompts:starters.work'));
 
             await pressExactButton(page, t('prompts:choosePieces'));
+            await page.getByRole('textbox').last().fill('kimono');
+            await waitForHeading(page, t('wardrobe:noMatches.title'));
+            await capture(page, 'picker-no-matches');
             await page.getByRole('textbox').last().fill('shirt');
             await toggleCheckbox(page, 'White Oxford shirt');
             await toggleCheckbox(page, 'Sage linen shirt');
@@ -39,6 +46,24 @@ export const scenes: Scene[] = [
             await pressExactButton(page, t('outfits:states.fill'));
             await page.getByRole('button', { name: t('outfits:actions.dismiss') }).waitFor();
             await capture(page, 'pinned-completed');
+        },
+    },
+    {
+        name: 'pinnedDirty',
+        async run({ t, openApp, capture }) {
+            const pieces = buildSmallWardrobe({ whiteShirt: { laundryState: 'dirty' } });
+            const prompt = buildQuickPrompt({
+                text: t('prompts:starters.work'),
+                pinnedItemIds: [pieces.whiteShirt.id],
+            });
+            const page = await openApp(
+                buildStylistUser({
+                    documents: { garments: Object.values(pieces), quickPrompts: [prompt] },
+                }),
+            );
+            await pressButton(page, prompt.text);
+            await waitForHeading(page, t('outfits:states.pinnedUnavailable'));
+            await capture(page, 'pinned-dirty');
         },
     },
 ];

@@ -5,9 +5,10 @@ import type { Page, Route } from 'playwright-core';
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
 import { renderPilePhoto } from '../../../dev/testing/factories/pileFactories';
 import { buildMatch } from '../../../dev/testing/factories/scanFactories';
-import { pressButton, waitForHeading } from '../../../e2e/support/controls';
 import { choosePhotos } from '../../../e2e/support/photos';
 import type { Scene, SceneContext } from '../scene';
+import { openTab, pressButton, waitForHeading } from '../../../e2e/support/controls';
+import { installCamera } from './support/steps';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
 const SCAN_URL = '**/scanLaundry';
@@ -22,7 +23,7 @@ const ROWS: [name: string, state: Garment['laundryState'], match: Partial<ScanMa
 ];
 
 async function openScan(page: Page, t: SceneContext['t']): Promise<void> {
-    await page.getByRole('tab', { name: t('tabs.Laundry'), exact: true }).click();
+    await openTab(page, t('tabs.Laundry'));
     await pressButton(page, t('scans:open'));
     await page.getByText(t('scans:title')).waitFor();
 }
@@ -42,7 +43,10 @@ export const scenes: Scene[] = [
                     .map((garment) => ({ garment, match })),
             );
             const pile = await renderPilePhoto(rows.map(({ garment }) => garment));
-            const page = await openApp({ profile: CONSENTS, documents: { garments } });
+            const page = await openApp(
+                { profile: CONSENTS, documents: { garments } },
+                { prepare: (newPage) => installCamera(newPage, pile) },
+            );
             const pickPile = (): Promise<void> =>
                 choosePhotos(page, page.getByText(t('photos:chooseFromLibrary')), [pile]);
             const answerScan = (matches: ScanMatch[]): Promise<unknown> =>
@@ -54,6 +58,10 @@ export const scenes: Scene[] = [
             await capture(page, 'introduction');
             await page.getByText(t('scans:introduction.tips.privacy')).scrollIntoViewIfNeeded();
             await capture(page, 'introduction-bottom');
+            await pressButton(page, t('scans:introduction.takePhoto'));
+            await page.waitForFunction("document.querySelector('video')?.currentTime > 1");
+            await capture(page, 'camera');
+            await pressButton(page, t('close'));
 
             const routePromise = new Promise<Route>(
                 (resolve) => void page.route(SCAN_URL, resolve),

@@ -1,5 +1,5 @@
-import { pressButton } from '../../../e2e/support/controls';
 import type { Scene } from '../scene';
+import { openTab, pressButton } from '../../../e2e/support/controls';
 
 const FIRESTORE_URL_PATTERN = /\/v1\/projects\/.*\/documents/;
 
@@ -20,7 +20,7 @@ export const scenes: Scene[] = [
             await capture(page, 'first-sync-failed');
 
             await page.unrouteAll({ behavior: 'ignoreErrors' });
-            await page.getByLabel(t('tabs.Trips')).click();
+            await openTab(page, t('tabs.Trips'));
             await page.context().setOffline(true);
             await page.getByText(t('sync:offline')).waitFor();
             await capture(page, 'offline');

@@ -5,16 +5,13 @@ import type { Page } from 'playwright-core';
 import { createDemoTrip } from '../../../dev/demo/demoTrip';
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
 import { createDeferred } from '../../../dev/testing/createDeferred';
-import { adminAuth } from '../../../dev/testing/emulator/emulatorAdmin';
-import {
-    createTestEmail,
-    seedDocuments,
-    type SyncedDocuments,
-} from '../../../dev/testing/emulator/emulatorUsers';
+import { createTestEmail, type SyncedDocuments } from '../../../dev/testing/emulator/emulatorUsers';
 import { buildPackingItem, buildPlannedTrip } from '../../../dev/testing/factories/tripFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import { chooseTripDate } from '../../../e2e/support/trips';
 import type { Scene } from '../scene';
+import { openTab, pressExactButton } from '../../../e2e/support/controls';
+import { syncFromOtherPhone } from './support/steps';
 
 const SUITCASE_IDS = [
     'demo-breton-top',
@@ -34,14 +31,6 @@ function getDate(dayOffset: number): string {
 
 function buildPackedItems(trip: Trip): PackingItem[] {
     return SUITCASE_IDS.map((id) => buildPackingItem(trip.id, id, { packed: true }));
-}
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-    return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-    return page.getByRole('tab', { name, exact: true }).click();
 }
 
 /** Holds each request to `url`. The returned function times them out, and any later one too. */
@@ -69,12 +58,12 @@ export const scenes: Scene[] = [
             await page.getByText(t('trips:list.emptyTitle')).waitFor();
             await capture(page, 'list-empty');
 
-            await pressButton(page, t('trips:list.planTrip'));
-            await pressButton(page, t('save'));
+            await pressExactButton(page, t('trips:list.planTrip'));
+            await pressExactButton(page, t('save'));
             await page.getByText(t('trips:editor.datesMissing')).waitFor();
             await capture(page, 'editor-errors');
             await page.getByLabel(t('weather:search.label')).fill('Auckl');
-            await pressButton(page, /^Auckland/);
+            await pressExactButton(page, /^Auckland/);
             await page.getByText(t('trips:editor.chooseDates')).click();
             await chooseDay(1);
             await chooseDay(31);
@@ -82,7 +71,7 @@ export const scenes: Scene[] = [
             await chooseDay(8);
             await chooseDay(12);
             await capture(page, 'editor-dates');
-            await pressButton(page, t('done'));
+            await pressExactButton(page, t('done'));
             await page
                 .getByRole('textbox')
                 .first()
@@ -90,31 +79,31 @@ export const scenes: Scene[] = [
             await page.getByRole('textbox').nth(2).scrollIntoViewIfNeeded();
             await capture(page, 'editor-plans');
 
-            await pressButton(page, t('save'));
+            await pressExactButton(page, t('save'));
             await page.getByText('Open-Meteo.com').waitFor();
             await capture(page, 'trip-consent-off');
             await page.getByLabel(t('trips:packing.textLabel')).scrollIntoViewIfNeeded();
             await capture(page, 'packing-empty');
-            await pressButton(page, t('trips:packing.fromWardrobe'));
+            await pressExactButton(page, t('trips:packing.fromWardrobe'));
             await page.getByText(t('trips:packing.emptyWardrobe')).waitFor();
             await capture(page, 'picker-empty');
-            await pressButton(page, t('back'));
+            await pressExactButton(page, t('back'));
             await openTab(page, t('trips:tips.tab'));
             await page.getByText(t('trips:tips.consentMessage')).scrollIntoViewIfNeeded();
             await capture(page, 'tips-consent-off');
 
-            await pressButton(page, t('trips:editor.editTitle'));
-            await pressButton(page, /: Auckland$/);
+            await pressExactButton(page, t('trips:editor.editTitle'));
+            await pressExactButton(page, /: Auckland$/);
             await capture(page, 'editor-destination');
-            await pressButton(page, t('trips:editor.keepDestination', { name: 'Auckland' }));
-            await pressButton(page, new RegExp(`^${t('trips:editor.dates')}:`));
+            await pressExactButton(page, t('trips:editor.keepDestination', { name: 'Auckland' }));
+            await pressExactButton(page, new RegExp(`^${t('trips:editor.dates')}:`));
             await chooseDay(10);
-            await pressButton(page, t('done'));
-            await pressButton(page, t('save'));
+            await pressExactButton(page, t('done'));
+            await pressExactButton(page, t('save'));
             await page.getByRole('alertdialog').waitFor();
             await capture(page, 'editor-drop-plans');
-            await pressButton(page, t('unsavedChanges.keepEditing'));
-            await pressButton(page, t('trips:editor.delete'));
+            await pressExactButton(page, t('unsavedChanges.keepEditing'));
+            await pressExactButton(page, t('trips:editor.delete'));
             await page.getByRole('alertdialog').waitFor();
             await capture(page, 'editor-delete');
         },
@@ -128,29 +117,29 @@ export const scenes: Scene[] = [
             });
             const timeOutRequests = await holdRequests(page, /\/(getWeather|tripTips)$/);
             await openTab(page, t('tabs.Trips'));
-            await pressButton(page, /^Lisbon/);
+            await pressExactButton(page, /^Lisbon/);
             await openTab(page, t('trips:tips.tab'));
             await capture(page, 'tips-loading');
             await openTab(page, t('trips:packing.tab'));
-            await pressButton(page, t('trips:review.title'));
+            await pressExactButton(page, t('trips:review.title'));
             await capture(page, 'review-loading');
             timeOutRequests();
             await page.getByRole('heading', { name: t('trips:adviceFailed') }).waitFor();
             await capture(page, 'review-failed');
-            await pressButton(page, t('done'));
+            await pressExactButton(page, t('done'));
             await page.getByText(t('trips:forecast.unavailable')).scrollIntoViewIfNeeded();
             await capture(page, 'forecast-failed');
 
             await page.unrouteAll({ behavior: 'wait' });
-            await pressButton(page, t('back'));
-            await pressButton(page, /^Lisbon/);
+            await pressExactButton(page, t('back'));
+            await pressExactButton(page, /^Lisbon/);
             await page.getByText(/^4\s.* · 5 /).waitFor();
             await capture(page, 'trip-packing');
 
-            await pressButton(page, t('trips:review.title'));
+            await pressExactButton(page, t('trips:review.title'));
             await capture(page, 'review');
-            await pressButton(page, t('done'));
-            await pressButton(page, t('trips:complete.action'));
+            await pressExactButton(page, t('done'));
+            await pressExactButton(page, t('trips:complete.action'));
             await page.getByText(t('undo')).waitFor();
             await page.getByText('Straight jeans').last().scrollIntoViewIfNeeded();
             await capture(page, 'trip-completed');
@@ -161,30 +150,30 @@ export const scenes: Scene[] = [
             await capture(page, 'packing-removal');
             await removalChip.click();
 
-            await pressButton(page, t('trips:review.title'));
+            await pressExactButton(page, t('trips:review.title'));
             await page.getByText(t('trips:review.checking')).waitFor({ state: 'hidden' });
             await capture(page, 'review-after-completion');
-            await pressButton(page, t('done'));
-            await pressButton(page, t('trips:steps.title'));
+            await pressExactButton(page, t('done'));
+            await pressExactButton(page, t('trips:steps.title'));
             await capture(page, 'step-by-step');
-            await pressButton(page, t('skip'));
+            await pressExactButton(page, t('skip'));
             while (await page.getByText(t('trips:steps.packed'), { exact: true }).isVisible()) {
-                await pressButton(page, t('trips:steps.packed'));
+                await pressExactButton(page, t('trips:steps.packed'));
             }
             await capture(page, 'steps-skipped');
-            await pressButton(page, t('trips:steps.again'));
-            await pressButton(page, t('trips:steps.packed'));
+            await pressExactButton(page, t('trips:steps.again'));
+            await pressExactButton(page, t('trips:steps.packed'));
             await capture(page, 'steps-done');
-            await pressButton(page, t('done'));
-            await pressButton(page, t('trips:packing.fromWardrobe'));
+            await pressExactButton(page, t('done'));
+            await pressExactButton(page, t('trips:packing.fromWardrobe'));
             await capture(page, 'picker');
-            await pressButton(page, t('back'));
+            await pressExactButton(page, t('back'));
 
             await page.context().setOffline(true);
             await openTab(page, t('trips:tips.tab'));
             await capture(page, 'tips-offline');
             await page.context().setOffline(false);
-            await pressButton(page, t('outfits:actions.swap'));
+            await pressExactButton(page, t('outfits:actions.swap'));
             await capture(page, 'tips-swap');
         },
     },
@@ -228,36 +217,34 @@ export const scenes: Scene[] = [
             await capture(page, 'list-bottom');
 
             await page.route('**/seasonNote', (route) => route.abort());
-            await pressButton(page, /^Santa Cruz/);
+            await pressExactButton(page, /^Santa Cruz/);
             await page.getByText(t('trips:forecast.noteFailed')).waitFor();
             await capture(page, 'season-note-failed');
             await page.unrouteAll();
-            await pressButton(page, t('tryAgain'));
+            await pressExactButton(page, t('tryAgain'));
             await page.getByText(/^Typi.*°/).waitFor();
             await capture(page, 'trip-season-note');
-            await pressButton(page, t('trips:editor.editTitle'));
-            await pressButton(page, new RegExp(`^${t('trips:editor.dates')}:`));
+            await pressExactButton(page, t('trips:editor.editTitle'));
+            await pressExactButton(page, new RegExp(`^${t('trips:editor.dates')}:`));
             await capture(page, 'editor-dates-later-month');
-            await pressButton(page, t('done'));
-            await pressButton(page, t('back'));
-            await pressButton(page, t('back'));
-            await pressButton(page, /^Paris/);
+            await pressExactButton(page, t('done'));
+            await pressExactButton(page, t('back'));
+            await pressExactButton(page, t('back'));
+            await pressExactButton(page, /^Paris/);
             await page
                 .getByRole('button', { name: t('outfits:actions.swap'), exact: true })
                 .last()
                 .scrollIntoViewIfNeeded();
             await capture(page, 'tips-today');
-            await pressButton(page, t('back'));
-            await pressButton(page, /^Lisbon/);
+            await pressExactButton(page, t('back'));
+            await pressExactButton(page, /^Lisbon/);
             await capture(page, 'trip-past');
-            await pressButton(page, t('trips:unpack.title'));
+            await pressExactButton(page, t('trips:unpack.title'));
             await capture(page, 'unpack');
 
-            const { uid } = await adminAuth.getUserByEmail(email);
-            await seedDocuments(uid, { trips: [{ ...trips[2], deletedAt: Date.now() }] });
-            // Reconnecting makes the app pull the deletion.
-            await page.context().setOffline(true);
-            await page.context().setOffline(false);
+            await syncFromOtherPhone(page, email, {
+                trips: [{ ...trips[2], deletedAt: Date.now() }],
+            });
             await page.getByRole('heading', { name: t('trips:missing.title') }).waitFor();
             await capture(page, 'trip-deleted');
         },

@@ -2,10 +2,13 @@ import { getLabels } from '@lapel/domain/labels/labels';
 import type { Locator, Page } from 'playwright-core';
 
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
+import { createTestEmail } from '../../../dev/testing/emulator/emulatorUsers';
 import { renderGarmentPhoto } from '../../../dev/testing/factories/photoFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
-import { choosePhotos, getButton, waitForAnalysis } from '../../../e2e/support/photos';
+import { choosePhotos, waitForAnalysis } from '../../../e2e/support/photos';
 import type { Scene } from '../scene';
+import { getButton, openTab, waitForHeading } from '../../../e2e/support/controls';
+import { installCamera, syncFromOtherPhone, waitUntilToastHidden } from './support/steps';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
 const IMPORT_TIMEOUT_MS = 120_000;
@@ -20,29 +23,15 @@ async function scrollDown(page: Page): Promise<void> {
     await page.mouse.wheel(0, 6000);
 }
 
-/** Gives the page a camera that shows `photo`. */
-function installCamera(page: Page, photo: Buffer): Promise<unknown> {
-    return page.addInitScript(`navigator.mediaDevices.getUserMedia = async () => {
-        const image = new Image();
-        image.src = 'data:image/jpeg;base64,${photo.toString('base64')}';
-        await image.decode();
-        const canvas = Object.assign(document.createElement('canvas'), {
-            width: image.width,
-            height: image.height,
-        });
-        setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 200);
-        return canvas.captureStream();
-    }`);
-}
-
 export const scenes: Scene[] = [
     {
         name: 'browse',
         async run({ t, openApp, capture }) {
             const documents = createDemoHistory(Date.now(), TEST_TIME_ZONE);
-            const page = await openApp({ documents });
+            const email = createTestEmail();
+            const page = await openApp({ email, documents });
             const search = page.getByRole('textbox', { name: t('search') });
-            await page.getByLabel(t('tabs.Wardrobe'), { exact: true }).click();
+            await openTab(page, t('tabs.Wardrobe'));
             await search.waitFor();
             await capture(page, 'grid');
 
@@ -76,6 +65,14 @@ export const scenes: Scene[] = [
             await capture(page, 'garment-facts');
             await page.getByRole('tab', { name: t('wardrobe:badges.dirty') }).click();
             await capture(page, 'garment-dirty');
+
+            await waitUntilToastHidden(page, t);
+            const garments = documents.garments
+                .filter(({ name }) => name === 'Navy wool blazer')
+                .map((garment) => ({ ...garment, deletedAt: Date.now() }));
+            await syncFromOtherPhone(page, email, { garments });
+            await waitForHeading(page, t('wardrobe:missing.title'));
+            await capture(page, 'garment-deleted');
         },
     },
     {
@@ -84,7 +81,7 @@ export const scenes: Scene[] = [
             const labels = getLabels(language);
             const page = await openApp({});
             const addButton = getButton(page, t('wardrobe:add.title'));
-            await page.getByLabel(t('tabs.Wardrobe'), { exact: true }).click();
+            await openTab(page, t('tabs.Wardrobe'));
             await addButton.waitFor();
             await capture(page, 'empty');
             await addButton.click();
@@ -100,6 +97,14 @@ export const scenes: Scene[] = [
             await getButton(page, t('photos:takePhotos')).click();
             await getButton(page, t('photos:chooseFromLibrary')).waitFor();
             await capture(page, 'camera-denied');
+            await getButton(page, t('back')).click();
+            await page.evaluate(
+                "void (previewServices.camera.requestPermission = () => Promise.reject(new Error('busy')))",
+            );
+            await addButton.click();
+            await getButton(page, t('photos:takePhotos')).click();
+            await waitForHeading(page, t('photos:camera.unavailable.title'));
+            await capture(page, 'camera-unavailable');
             await getButton(page, t('back')).click();
 
             await addButton.click();
@@ -143,7 +148,7 @@ export const scenes: Scene[] = [
                 { profile: CONSENTS, usage: { lifetimeGarmentPhotosAnalysed: 48 } },
                 { prepare: (newPage) => installCamera(newPage, photo) },
             );
-            await page.getByLabel(t('tabs.Wardrobe'), { exact: true }).click();
+            await openTab(page, t('tabs.Wardrobe'));
             await getButton(page, t('wardrobe:add.title')).click();
             await page.route(ANALYSIS_URL, (route) => route.abort());
             await choosePhotos(page, getButton(page, t('photos:chooseFromLibrary')), [
@@ -197,7 +202,7 @@ export const scenes: Scene[] = [
                 renderGarmentPhoto({ colour: '#FAFAF8', stripeColour: '#1F1F23' }),
                 renderGarmentPhoto({ colour: '#37864F' }),
             ]);
-            await page.getByLabel(t('tabs.Wardrobe'), { exact: true }).click();
+            await openTab(page, t('tabs.Wardrobe'));
             await getButton(page, t('wardrobe:add.Import.title')).click();
             await capture(page, 'import');
             await choosePhotos(page, getButton(page, t('photos:chooseFromLibrary')), [

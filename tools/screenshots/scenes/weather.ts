@@ -3,12 +3,12 @@ import type { Page } from 'playwright-core';
 
 import { buildTrip } from '../../../dev/testing/factories/tripFactories';
 import type { Scene } from '../scene';
-import { interceptCall } from './support/outfitSteps';
+import { returnToForeground } from '../../../e2e/support/controls';
+import { interceptCall } from './support/steps';
 
-/** The app reads its clock again when it returns to the foreground. */
 async function advanceClock(page: Page, hourCount: number): Promise<void> {
     await page.evaluate(`previewServices.clock.now = () => Date.now() + ${hourCount * HOUR_MS}`);
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await returnToForeground(page);
 }
 
 export const scenes: Scene[] = [

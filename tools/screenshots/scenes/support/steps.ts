@@ -1,9 +1,15 @@
 import type { Page } from 'playwright-core';
 
 import { createDemoWardrobe } from '../../../../dev/demo/demoWardrobe';
-import type { TestUserOptions } from '../../../../dev/testing/emulator/emulatorUsers';
+import { adminAuth } from '../../../../dev/testing/emulator/emulatorAdmin';
+import {
+    seedDocuments,
+    type SyncedDocuments,
+    type TestUserOptions,
+} from '../../../../dev/testing/emulator/emulatorUsers';
 import { LONDON } from '../../../../dev/testing/factories/weatherFactories';
 import type { SceneContext } from '../../scene';
+import { pressExactButton, returnToForeground } from '../../../../e2e/support/controls';
 
 type Translate = SceneContext['t'];
 
@@ -17,14 +23,6 @@ export function buildStylistUser(options: TestUserOptions = {}): TestUserOptions
     };
 }
 
-export function pressExactButton(page: Page, name: string): Promise<void> {
-    return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-export function toggleCheckbox(page: Page, name: string): Promise<void> {
-    return page.getByRole('checkbox', { name }).last().click();
-}
-
 export function waitForText(page: Page, text: string): Promise<void> {
     return page.getByText(text).last().waitFor();
 }
@@ -32,7 +30,7 @@ export function waitForText(page: Page, text: string): Promise<void> {
 export function scrollToText(
     page: Page,
     text: string,
-    block: 'center' | 'nearest' = 'center',
+    block: ScrollLogicalPosition = 'center',
 ): Promise<void> {
     return page
         .getByText(text, { exact: true })
@@ -66,4 +64,30 @@ export function interceptCall(page: Page, name: string): Promise<() => Promise<v
             times: 1,
         });
     });
+}
+
+/** Gives the page a camera that shows `photo`. */
+export function installCamera(page: Page, photo: Buffer): Promise<unknown> {
+    return page.addInitScript(`navigator.mediaDevices.getUserMedia = async () => {
+        const image = new Image();
+        image.src = 'data:image/jpeg;base64,${photo.toString('base64')}';
+        await image.decode();
+        const canvas = Object.assign(document.createElement('canvas'), {
+            width: image.width,
+            height: image.height,
+        });
+        setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 200);
+        return canvas.captureStream();
+    }`);
+}
+
+/** Writes `documents` to the account of `email` as another phone would, and makes `page` pull them. */
+export async function syncFromOtherPhone(
+    page: Page,
+    email: string,
+    documents: SyncedDocuments,
+): Promise<void> {
+    const { uid } = await adminAuth.getUserByEmail(email);
+    await seedDocuments(uid, documents);
+    await returnToForeground(page);
 }
