@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 
-import { renderApp } from '../../dev/testing/renderApp';
+import { renderApp } from '../../dev/testing/screens/renderApp';
 
 describe('app state', () => {
     it('writes the state when the app leaves the foreground', async () => {

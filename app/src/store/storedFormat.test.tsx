@@ -6,7 +6,7 @@ import { screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../dev/fakes/fakeDevice';
 import accountV1 from '../../../dev/fixtures/accountV1.json';
 import phoneStoreV1 from '../../../dev/fixtures/phoneStoreV1.json';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { renderApp } from '../../../dev/testing/screens/renderApp';
 import { createTestServices } from '../../../dev/testing/testServices';
 import { createTestStore } from '../../../dev/testing/testStore';
 

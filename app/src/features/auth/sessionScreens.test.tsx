@@ -3,19 +3,15 @@ import { AppError, type ErrorReason } from '@lapel/domain/core/errors';
 import { IDENTITY_TRANSFORM } from '@lapel/domain/photos/garmentPhoto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import {
-    fillField,
-    findHome,
-    pressButton,
-    throwError,
-} from '../../../../dev/testing/accountScreens';
+import { findHome, throwError } from '../../../../dev/testing/screens/accountScreens';
 import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
-import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { TEST_NOW, TEST_USER } from '../../../../dev/testing/testServices';
 import { selectDeviceOnlyPhotoCount } from '../photos/photosSelectors';
 import { imageStored } from '../photos/photosSlice';
 import { selectDocuments, selectProfile } from '../sync/syncSelectors';
 import { syncNow, updateProfile } from '../sync/syncThunks';
+import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
 
 const PASSWORD = 'correct horse';
 
@@ -80,7 +76,7 @@ describe('a revoked token', () => {
         const { store, services } = await renderRevoked();
 
         await fillField('Password', PASSWORD);
-        await pressButton('Sign in');
+        await pressLastControl('Sign in');
 
         await findHome();
         await waitFor(() => expect(store.getState().outbox).toEqual({ pending: [], rejected: [] }));
@@ -92,7 +88,7 @@ describe('a revoked token', () => {
     it('counts what would be lost before another account can sign in', async () => {
         await renderRevoked();
 
-        await pressButton('Use another account');
+        await pressLastControl('Use another account');
 
         expect(
             screen.getByText(/^1 change hasn’t been synced\. 1 photo is only on this phone\./),
@@ -104,7 +100,7 @@ describe('a revoked token', () => {
         jest.spyOn(services.auth, 'signIn').mockResolvedValue({ ...TEST_USER, uid: 'other' });
 
         await fillField('Password', PASSWORD);
-        await pressButton('Sign in');
+        await pressLastControl('Sign in');
 
         expect(screen.getByText('This account has been deleted.')).toBeOnTheScreen();
         expect(store.getState().session).toMatchObject({ owner: TEST_USER, status: 'signedOut' });
@@ -121,7 +117,7 @@ describe('sign-out', () => {
         await act(async () => store.dispatch(updateProfile({ dressiness: 5 })));
         push.mockRestore();
 
-        await pressButton(/Sign out/);
+        await pressLastControl(/Sign out/);
 
         expect(await screen.findByText(/It comes back when you sign in/)).toBeOnTheScreen();
     });
@@ -134,8 +130,8 @@ describe('sign-out', () => {
         });
         await openScreen('Preferences');
 
-        await pressButton(/Sign out/);
-        await pressButton('Sign out anyway');
+        await pressLastControl(/Sign out/);
+        await pressLastControl('Sign out anyway');
 
         await screen.findByRole('button', { name: 'Get started' });
         expect(selectDocuments(store.getState(), 'garments')).toEqual([]);
@@ -150,8 +146,8 @@ describe('account deletion', () => {
         const { callableClient } = app.services;
         callableClient.setHandler(deleteAccountContract, () => throwError('internal'));
         await app.openScreen('DeleteAccount');
-        await pressButton('Delete my account');
-        await pressButton('Delete for good');
+        await pressLastControl('Delete my account');
+        await pressLastControl('Delete for good');
         await screen.findByText('Something went wrong. Try again.');
         return app;
     }
@@ -160,8 +156,8 @@ describe('account deletion', () => {
         const { services } = await renderFailedDeletion();
         services.callableClient.setHandler(deleteAccountContract, () => ({}));
 
-        await pressButton('Delete my account');
-        await pressButton('Delete for good');
+        await pressLastControl('Delete my account');
+        await pressLastControl('Delete for good');
 
         expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
     });
@@ -173,7 +169,7 @@ describe('account deletion', () => {
         await screen.findByText('The deletion didn’t finish');
         app.services.callableClient.setHandler(deleteAccountContract, () => ({}));
 
-        await pressButton('Try again');
+        await pressLastControl('Try again');
 
         expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
     });

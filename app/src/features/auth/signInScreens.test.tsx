@@ -3,14 +3,10 @@ import { AppError } from '@lapel/domain/core/errors';
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import {
-    fillField,
-    findHome,
-    pressButton,
-    throwError,
-} from '../../../../dev/testing/accountScreens';
-import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { findHome, throwError } from '../../../../dev/testing/screens/accountScreens';
+import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices, TEST_NOW, TEST_USER } from '../../../../dev/testing/testServices';
+import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
 
 const PASSWORD = 'correct horse';
 const CODE = '004217';
@@ -20,10 +16,10 @@ function renderSignedOut(): Promise<RenderedApp> {
 }
 
 async function submitSignIn(email: string): Promise<void> {
-    await pressButton('I already have an account');
+    await pressLastControl('I already have an account');
     await fillField('E-mail', email);
     await fillField('Password', PASSWORD);
-    await pressButton('Sign in');
+    await pressLastControl('Sign in');
 }
 
 describe('welcome', () => {
@@ -40,7 +36,7 @@ describe('sign-up', () => {
     it('links to the operator’s terms of use', async () => {
         const { services } = await renderSignedOut();
         const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
-        await pressButton('Get started');
+        await pressLastControl('Get started');
 
         await userEvent.press(screen.getByRole('link', { name: 'Terms of use' }));
 
@@ -51,7 +47,7 @@ describe('sign-up', () => {
         const legalUrls = { terms: null, privacyPolicy: 'https://example.com/privacy' };
         await renderApp({ services: { ...createTestServices(null), legalUrls } });
 
-        await pressButton('Get started');
+        await pressLastControl('Get started');
 
         expect(screen.getByRole('link')).toHaveTextContent('Privacy policy');
         expect(screen.queryByText(/terms/i)).toBeNull();
@@ -59,11 +55,11 @@ describe('sign-up', () => {
 
     it('names each invalid field of a sign-up', async () => {
         await renderSignedOut();
-        await pressButton('Get started');
+        await pressLastControl('Get started');
         await fillField('E-mail', 'ana@example');
         await fillField('Password', 'short');
 
-        await pressButton('Create account');
+        await pressLastControl('Create account');
 
         expect(screen.getByRole('alert', { name: /Enter an address/ })).toBeOnTheScreen();
         expect(screen.getByRole('alert', { name: /at least 8/ })).toBeOnTheScreen();
@@ -106,15 +102,15 @@ describe('code sign-in', () => {
             }
             return { customToken: email, isPasswordReplaced };
         });
-        await pressButton('I already have an account');
+        await pressLastControl('I already have an account');
         await fillField('E-mail', TEST_USER.email);
-        await pressButton(entryLabel);
+        await pressLastControl(entryLabel);
         return app;
     }
 
     async function renderCodeEntry(entryLabel = 'E-mail me a code instead', isReplaced = false) {
         const app = await renderCodeRequest(entryLabel, isReplaced);
-        await pressButton('Send code');
+        await pressLastControl('Send code');
         return app;
     }
 
@@ -138,7 +134,7 @@ describe('code sign-in', () => {
         const { services } = await renderCodeRequest('E-mail me a code instead');
         services.callableClient.setHandler(issueCodeContract, () => throwError('mailUnavailable'));
 
-        await pressButton('Send code');
+        await pressLastControl('Send code');
 
         expect(screen.getByText('We couldn’t send the e-mail. Try again.')).toBeOnTheScreen();
         expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(TEST_USER.email);
@@ -161,7 +157,7 @@ describe('code sign-in', () => {
         await fillField('Code', CODE);
         services.callableClient.setHandler(verifyCodeContract, () => throwError('codeExpired'));
 
-        await pressButton('Continue');
+        await pressLastControl('Continue');
 
         expect(await findHome()).toBeOnTheScreen();
     });
@@ -172,7 +168,7 @@ describe('code sign-in', () => {
         await fillField('Code', CODE);
 
         await fillField('New password', PASSWORD);
-        await pressButton('Save password');
+        await pressLastControl('Save password');
 
         await findHome();
         expect(setPassword).toHaveBeenCalledWith(PASSWORD);

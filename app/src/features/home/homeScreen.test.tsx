@@ -14,13 +14,13 @@ import {
     requestOutfits,
     submitRequest,
     waitForResult,
-    pressLastButton,
-} from '../../../../dev/testing/outfitRequests';
-import type { RenderedApp } from '../../../../dev/testing/renderApp';
-import { renderStylistApp } from '../../../../dev/testing/renderStylistApp';
+} from '../../../../dev/testing/screens/outfitRequests';
+import type { RenderedApp } from '../../../../dev/testing/screens/renderApp';
+import { renderStylistApp } from '../../../../dev/testing/screens/renderStylistApp';
 import { TEST_NOW } from '../../../../dev/testing/testServices';
 import type { Suggestion } from '../outfits/suggestion';
 import { commitChanges } from '../sync/syncThunks';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 function getDailyOutfit({ store }: RenderedApp) {
     return (store.getState().outfits.daily!.result as Suggestion).outfits[0]!;
@@ -54,7 +54,7 @@ describe('Home', () => {
     it('shows Today’s outfit without a request, even at the limit', async () => {
         const app = await renderStylistApp({ usedRequestCount: 3 });
 
-        await pressLastButton('Why this?');
+        await pressLastControl('Why this?');
 
         expect(await screen.findByText(getDailyOutfit(app).reasons[0]!.text)).toBeOnTheScreen();
         expect(listRequests(app)).toEqual([]);
@@ -111,11 +111,11 @@ describe('Home', () => {
 
     it('offers no second daily outfit after the first is dismissed', async () => {
         await renderStylistApp();
-        await pressLastButton('Why this?');
+        await pressLastControl('Why this?');
 
-        await pressLastButton('Not for me');
-        await pressLastButton('Just not for me');
-        await pressLastButton('Back');
+        await pressLastControl('Not for me');
+        await pressLastControl('Just not for me');
+        await pressLastControl('Back');
 
         expect(await screen.findByText(/A new outfit arrives tomorrow/)).toBeOnTheScreen();
     });
@@ -123,10 +123,10 @@ describe('Home', () => {
     it('shows the latest suggestion, and then what is being worn', async () => {
         await renderStylistApp();
         await requestOutfits('work');
-        await pressLastButton('Back');
+        await pressLastControl('Back');
         expect(screen.getByText('Latest suggestion')).toBeOnTheScreen();
 
-        await pressLastButton('Wear');
+        await pressLastControl('Wear');
 
         expect(screen.getByText('Wearing today')).toBeOnTheScreen();
     });
@@ -134,7 +134,7 @@ describe('Home', () => {
     it('shows Today’s outfit once a piece of the latest suggestion is deleted', async () => {
         const app = await renderStylistApp();
         await requestOutfits('work');
-        await pressLastButton('Back');
+        await pressLastControl('Back');
 
         const change = deleteDocument('garments', listItemIds(app)[0]![0]!, TEST_NOW);
         await act(async () => app.store.dispatch(commitChanges([change])));
@@ -145,7 +145,7 @@ describe('Home', () => {
     it('points to the keyboard’s dictation key', async () => {
         await renderStylistApp();
 
-        await pressLastButton('Dictate a request');
+        await pressLastControl('Dictate a request');
 
         expect(screen.getByText(/microphone key on your keyboard/)).toBeOnTheScreen();
     });
@@ -163,7 +163,7 @@ describe('Home', () => {
         await renderStylistApp();
         await requestOutfits('client meeting');
 
-        await pressLastButton('Back');
+        await pressLastControl('Back');
 
         expect(screen.getByText('Client meeting')).toBeOnTheScreen();
     });
@@ -238,9 +238,9 @@ describe('Home, the day after a request', () => {
 
     it('regenerates yesterday’s "tomorrow" for today', async () => {
         const app = await renderNextDay('work tomorrow');
-        await pressLastButton('Why this?');
+        await pressLastControl('Why this?');
 
-        await pressLastButton('New ideas');
+        await pressLastControl('New ideas');
         await waitForResult();
 
         expect(listRequests(app)[1]?.input).toMatchObject({ request: { dayOffset: 0 } });

@@ -1,19 +1,19 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../../dev/testing/accountScreens';
 import { buildNotification } from '../../../../dev/testing/factories/notificationFactories';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import { buildTrip } from '../../../../dev/testing/factories/tripFactories';
 import { selectNotifications, selectUnreadIds } from './notificationsSelectors';
 import { addNotification, MAX_NOTIFICATION_COUNT } from './notificationsThunks';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 describe('notifications', () => {
     it('marks a notification read and opens its screen', async () => {
         const { store, navigation } = await renderApp({ notifications: [buildNotification()] });
 
-        await pressButton('Notifications, 1 unread');
-        await pressButton(/Your wash is done/);
+        await pressLastControl('Notifications, 1 unread');
+        await pressLastControl(/Your wash is done/);
 
         expect(navigation.getCurrentRoute()?.name).toBe('Laundry');
         expect(selectUnreadIds(store.getState())).toEqual([]);
@@ -22,8 +22,8 @@ describe('notifications', () => {
     it('marks all as read', async () => {
         await renderApp({ notifications: [buildNotification(), buildNotification()] });
 
-        await pressButton('Notifications, 2 unread');
-        await pressButton('Mark all as read');
+        await pressLastControl('Notifications, 2 unread');
+        await pressLastControl('Mark all as read');
 
         expect(screen.queryByText('New')).toBeNull();
     });

@@ -2,16 +2,17 @@ import { createDocument } from '@lapel/domain/sync/change';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import * as Localization from 'expo-localization';
 
-import { findHome, pressButton } from '../../../../dev/testing/accountScreens';
+import { findHome } from '../../../../dev/testing/screens/accountScreens';
 import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderApp } from '../../../../dev/testing/screens/renderApp';
 import { TEST_USER } from '../../../../dev/testing/testServices';
 import { selectProfile } from '../sync/syncSelectors';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 describe('onboarding', () => {
     async function continueSteps(stepCount: number): Promise<void> {
         for (let index = 0; index < stepCount; index += 1) {
-            await pressButton('Continue');
+            await pressLastControl('Continue');
         }
     }
 
@@ -24,7 +25,7 @@ describe('onboarding', () => {
         await continueSteps(1);
         await userEvent.press(screen.getByRole('radio', { name: 'Formal' }));
         await continueSteps(2);
-        await pressButton('Skip');
+        await pressLastControl('Skip');
 
         await findHome();
         expect(selectProfile(store.getState())).toMatchObject({

@@ -10,12 +10,12 @@ import {
     markDirty,
     requestOutfits,
     waitForResult,
-    pressLastButton,
-} from '../../../../dev/testing/outfitRequests';
-import type { RenderedApp } from '../../../../dev/testing/renderApp';
-import { renderStylistApp } from '../../../../dev/testing/renderStylistApp';
+} from '../../../../dev/testing/screens/outfitRequests';
+import type { RenderedApp } from '../../../../dev/testing/screens/renderApp';
+import { renderStylistApp } from '../../../../dev/testing/screens/renderStylistApp';
 import { TEST_NOW } from '../../../../dev/testing/testServices';
 import { selectDocument, selectDocuments } from '../sync/syncSelectors';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 function getShownGarment(app: RenderedApp, category: string) {
     return listItemIds(app)[0]!
@@ -33,11 +33,11 @@ describe('result actions', () => {
         });
         await requestOutfits('work in a skirt');
         await userEvent.press(screen.getAllByRole('button', { name: 'Black skirt' })[0]!);
-        await pressLastButton('Keep this piece');
+        await pressLastControl('Keep this piece');
         const shownOutfits = listItemIds(app);
 
         for (let count = 0; count < 3; count++) {
-            await pressLastButton('Restyle the rest');
+            await pressLastControl('Restyle the rest');
             await waitForResult();
             shownOutfits.push(...listItemIds(app));
         }
@@ -62,11 +62,11 @@ describe('result actions', () => {
         const [originalIds] = listItemIds(app);
         const shoes = getShownGarment(app, 'shoes');
 
-        await pressLastButton('Swap');
+        await pressLastControl('Swap');
         await userEvent.press(screen.getByRole('radio', { name: shoes.name }));
-        await pressLastButton(shoes.id === 'heels' ? /Brown loafers/ : /Black heels/);
+        await pressLastControl(shoes.id === 'heels' ? /Brown loafers/ : /Black heels/);
         expect(listItemIds(app)[0]).not.toContain(shoes.id);
-        await pressLastButton('Undo');
+        await pressLastControl('Undo');
 
         expect(listItemIds(app)[0]).toEqual(originalIds);
         expect(listRequests(app)).toHaveLength(1);
@@ -78,7 +78,7 @@ describe('result actions', () => {
         const top = getShownGarment(app, 'top');
         await markDirty(app, top.id);
 
-        await pressLastButton('Wear');
+        await pressLastControl('Wear');
 
         expect(screen.getByText(`In place of ${top.name}`)).toBeOnTheScreen();
         expect(selectDocuments(app.store.getState(), 'wears')).toEqual([]);
@@ -105,7 +105,7 @@ describe('result actions', () => {
         await requestOutfits('work');
 
         await userEvent.press(screen.getByRole('tab', { name: /Outfit 2 of/ }));
-        await pressLastButton('Save');
+        await pressLastControl('Save');
 
         expect(selectDocuments(app.store.getState(), 'outfits')).toMatchObject([
             { status: 'saved', promptText: 'work', itemIds: listItemIds(app)[1] },
@@ -117,9 +117,9 @@ describe('result actions', () => {
         await requestOutfits('work');
         const [dismissedIds] = listItemIds(app);
 
-        await pressLastButton('Not for me');
-        await pressLastButton('Too formal');
-        await pressLastButton('New ideas');
+        await pressLastControl('Not for me');
+        await pressLastControl('Too formal');
+        await pressLastControl('New ideas');
         await waitForResult();
 
         expect(listRequests(app)[1]?.input).toMatchObject({
@@ -172,7 +172,7 @@ describe('a stored outfit', () => {
         const app = await renderStylistApp({ outfits: [outfit] });
         await app.openScreen('Outfit', { outfitId: outfit.id });
 
-        await pressLastButton('Wear again');
+        await pressLastControl('Wear again');
 
         expect(screen.getByText('You’re wearing this today')).toBeOnTheScreen();
     });
@@ -183,8 +183,8 @@ describe('a stored outfit', () => {
         await app.openScreen('Outfit', { outfitId: outfit.id });
         expect(screen.getByText('Item removed')).toBeOnTheScreen();
 
-        await pressLastButton('Wear again');
-        await pressLastButton(/Black heels/);
+        await pressLastControl('Wear again');
+        await pressLastControl(/Black heels/);
 
         expect(listItemIds(app)).toEqual([['whiteShirt', 'trousers', 'heels']]);
         expect(selectDocument(app.store.getState(), 'outfits', outfit.id)).toMatchObject(outfit);
@@ -196,7 +196,7 @@ describe('a stored outfit', () => {
         const readStylingNote = jest.spyOn(app.services.accountReader, 'readStylingNote');
 
         await app.openScreen('Outfit', { outfitId: outfit.id });
-        await pressLastButton('Back');
+        await pressLastControl('Back');
         await app.openScreen('Outfit', { outfitId: outfit.id });
 
         expect(screen.getByText('Tuck in the shirt.')).toBeOnTheScreen();

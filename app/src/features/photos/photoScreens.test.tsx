@@ -4,30 +4,29 @@ import { Linking } from 'react-native';
 import { createFakePhoto, MINIMAL_JPEG } from '../../../../dev/fakes/fakePhotoServices';
 import { createDeferred } from '../../../../dev/testing/createDeferred';
 import { buildGarment, buildProfile } from '../../../../dev/testing/factories/coreFactories';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import { installVision } from '../../../../dev/testing/factories/wardrobeFactories';
 import {
-    enterText,
     getGarments,
     getPhotos,
     openWardrobe,
-    pressTopControl,
-} from '../../../../dev/testing/wardrobeScreens';
+} from '../../../../dev/testing/screens/wardrobeScreens';
 import { pickTargetChanged } from './photosSlice';
+import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
 
 const CONSENTING = [buildProfile({ aiConsent: true, photoConsent: true })];
 
 describe('capture', () => {
     it('suggests the care label after the first photo, and opens the editor with both', async () => {
         await openWardrobe();
-        await pressTopControl('Add to wardrobe');
-        await pressTopControl('Take photos');
+        await pressLastControl('Add to wardrobe');
+        await pressLastControl('Take photos');
 
-        await pressTopControl(/^Take photo$/);
+        await pressLastControl(/^Take photo$/);
         expect(screen.getByText(/close-up of the care label/)).toBeOnTheScreen();
-        await pressTopControl(/^Take photo$/);
-        await pressTopControl('Done');
+        await pressLastControl(/^Take photo$/);
+        await pressLastControl('Done');
 
         expect(await screen.findByRole('radio', { name: 'Photo 2' })).toBeOnTheScreen();
     });
@@ -37,10 +36,10 @@ describe('capture', () => {
         const app = await renderApp({ garments: [garment] });
         await app.openScreen('GarmentEditor', { garmentId: garment.id });
 
-        await pressTopControl('Take photos');
-        await pressTopControl(/^Take photo$/);
-        await pressTopControl('Done');
-        await pressTopControl('Save');
+        await pressLastControl('Take photos');
+        await pressLastControl(/^Take photo$/);
+        await pressLastControl('Done');
+        await pressLastControl('Save');
 
         expect(getPhotos(app)).toMatchObject([{ garmentId: garment.id }]);
     });
@@ -52,8 +51,8 @@ describe('capture', () => {
         services.photoPicker.setPhotos([createFakePhoto(services.fileStorage)]);
         await openScreen('Camera', { targetScreen: 'GarmentEditor', maxCount: 5 });
 
-        await pressTopControl('Open Settings');
-        await pressTopControl('Choose from library');
+        await pressLastControl('Open Settings');
+        await pressLastControl('Choose from library');
 
         expect(openSettings).toHaveBeenCalled();
         expect(await screen.findByRole('radio', { name: 'Photo 1, cover' })).toBeOnTheScreen();
@@ -84,9 +83,9 @@ describe('bulk import', () => {
             createFakePhoto(fileStorage, MINIMAL_JPEG.slice(0, -2)),
         ]);
         await app.openScreen('Import');
-        await pressTopControl('Choose from library');
+        await pressLastControl('Choose from library');
 
-        await pressTopControl('Import 2 photos');
+        await pressLastControl('Import 2 photos');
 
         expect(await screen.findByText(/^1 photo was left out/)).toBeOnTheScreen();
         expect(screen.getByText('Review one by one')).toBeOnTheScreen();
@@ -101,17 +100,17 @@ describe('bulk import', () => {
         installVision(services);
         const app = await renderApp({ services, profiles: CONSENTING });
         await app.openScreen('Import');
-        await pressTopControl('Choose from library');
+        await pressLastControl('Choose from library');
         expect(screen.getByText(/^Uses 2 of the 2 photo analyses/)).toBeOnTheScreen();
 
-        await pressTopControl('Import 4 photos');
+        await pressLastControl('Import 4 photos');
         await screen.findByText(/^Tap a piece to change it/);
-        await pressTopControl('Keep 2 ready pieces');
-        await pressTopControl('Review one by one');
-        await enterText('Name', 'jeans');
-        await pressTopControl('Keep and continue');
-        await enterText('Name', 'red dress');
-        await pressTopControl(/^Keep$/);
+        await pressLastControl('Keep 2 ready pieces');
+        await pressLastControl('Review one by one');
+        await fillField('Name', 'jeans');
+        await pressLastControl('Keep and continue');
+        await fillField('Name', 'red dress');
+        await pressLastControl(/^Keep$/);
 
         expect(screen.getByText('Nothing left to review')).toBeOnTheScreen();
         expect(getGarments(app).map(({ type }) => type)).toEqual([
@@ -131,8 +130,8 @@ describe('reviewing a draft', () => {
         const app = await renderApp({ profiles: CONSENTING });
         installVision(app.services, options);
         await app.openScreen('Import', { sources: [createFakePhoto(app.services.fileStorage)] });
-        await pressTopControl(startLabel);
-        await pressTopControl('Review one by one');
+        await pressLastControl(startLabel);
+        await pressLastControl('Review one by one');
         return app;
     }
 
@@ -149,11 +148,11 @@ describe('reviewing a draft', () => {
     it('keeps what the user typed when the analysis arrives', async () => {
         const { promise, resolve } = createDeferred();
         const app = await openImportedDraft('Import 1 photo', { beforeResponse: () => promise });
-        await enterText('Name', 'red dress');
+        await fillField('Name', 'red dress');
         await act(async () => resolve());
         await waitFor(() => expect(getPhotos(app)).toMatchObject([{ bgRemoved: true }]));
 
-        await pressTopControl(/^Keep$/);
+        await pressLastControl(/^Keep$/);
 
         expect(getGarments(app)).toMatchObject([{ name: 'red dress', type: 'dress' }]);
     });
@@ -161,7 +160,7 @@ describe('reviewing a draft', () => {
     it('analyses on request a draft that was imported without analysis', async () => {
         await openImportedDraft('Import without analysis');
 
-        await pressTopControl('Analyse');
+        await pressLastControl('Analyse');
 
         expect(await screen.findByDisplayValue('Burgundy sweater')).toBeOnTheScreen();
     });
@@ -176,7 +175,7 @@ describe('reviewing a draft', () => {
         });
         await screen.findByRole('checkbox', { name: 'Boots', checked: false });
 
-        await pressTopControl(/^Keep$/);
+        await pressLastControl(/^Keep$/);
 
         expect(getGarments(app)).toMatchObject([
             { name: 'Burgundy shoes', estimatedFields: ['type', 'material'] },
@@ -187,7 +186,7 @@ describe('reviewing a draft', () => {
         await openImportedDraft('Import 1 photo', { isDoubtful: true });
         await screen.findByText(/The outline was unclear/);
 
-        await pressTopControl('Remove background');
+        await pressLastControl('Remove background');
 
         expect(screen.queryByText(/The outline was unclear/)).toBeNull();
     });

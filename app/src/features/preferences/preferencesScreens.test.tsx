@@ -2,24 +2,24 @@ import { AppError } from '@lapel/domain/core/errors';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { pressButton } from '../../../../dev/testing/accountScreens';
 import {
     buildGarment,
     buildOutfit,
     buildProfile,
 } from '../../../../dev/testing/factories/coreFactories';
-import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import { buildUploadedGarment } from '../../../../dev/testing/factories/wardrobeFactories';
 import { downloadImage } from '../photos/transferThunks';
 import { selectProfile } from '../sync/syncSelectors';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 describe('preferences', () => {
     it('switches the language at once', async () => {
         const { openScreen } = await renderApp();
         await openScreen('Preferences');
 
-        await pressButton(/Language/);
+        await pressLastControl(/Language/);
         await userEvent.press(screen.getByRole('checkbox', { name: 'Italiano' }));
 
         expect(screen.getByRole('heading', { name: 'Preferenze' })).toBeOnTheScreen();
@@ -46,7 +46,7 @@ describe('consent explanation', () => {
         const { store, navigation, openScreen } = await renderApp();
         await openScreen('Consent', { consents: ['aiConsent'] });
 
-        await pressButton('Allow');
+        await pressLastControl('Allow');
 
         expect(navigation.getCurrentRoute()?.name).toBe('Home');
         expect(selectProfile(store.getState())).toMatchObject({
@@ -81,7 +81,7 @@ describe('export', () => {
         const app = await renderApp({ garments: [garment] });
         await app.openScreen('Preferences');
 
-        await pressButton(/Export my data/);
+        await pressLastControl(/Export my data/);
 
         expect((await readSharedArchive(app)).data).toMatchObject({
             account: { email: 'owner@example.com', plan: 'free' },
@@ -95,7 +95,7 @@ describe('export', () => {
         app.services.accountReader.setStylingNote(outfit.id, 'Roll the sleeves.');
         await app.openScreen('Preferences');
 
-        await pressButton(/Export my data/);
+        await pressLastControl(/Export my data/);
 
         const { data } = await readSharedArchive(app);
         expect(data.stylingNotes).toEqual({ [outfit.id]: 'Roll the sleeves.' });
@@ -104,7 +104,7 @@ describe('export', () => {
     it('downloads a photo that is only on the server', async () => {
         const { photo, photoBytes, ...app } = await renderWithServerPhoto();
 
-        await pressButton(/Export my data/);
+        await pressLastControl(/Export my data/);
 
         const { photos } = await readSharedArchive(app);
         expect(photos).toEqual({ [`photos/${photo.id}.jpeg`]: photoBytes });
@@ -115,7 +115,7 @@ describe('export', () => {
         await act(() => app.store.dispatch(downloadImage(photo.id, photo.id)));
         await act(async () => app.services.connectivity.setIsOnline(false));
 
-        await pressButton(/Export my data/);
+        await pressLastControl(/Export my data/);
 
         const { photos } = await readSharedArchive(app);
         expect(photos).toEqual({ [`photos/${photo.id}.jpeg`]: photoBytes });
@@ -124,11 +124,11 @@ describe('export', () => {
     it('says how many photos are missing before it shares, and lists them', async () => {
         const { photo, ...app } = await renderWithServerPhoto();
         app.services.mediaStore.setIsFailing(true);
-        await pressButton(/Export my data/);
+        await pressLastControl(/Export my data/);
         await screen.findByText(/^1 photo is missing/);
         expect(app.services.fileSharer.sharedFiles.size).toBe(0);
 
-        await pressButton('Save or share');
+        await pressLastControl('Save or share');
 
         expect((await readSharedArchive(app)).data.missingImageKeys).toEqual([photo.id]);
     });
@@ -141,10 +141,10 @@ describe('export', () => {
             },
             share: jest.fn(),
         });
-        await pressButton(/Export my data/);
+        await pressLastControl(/Export my data/);
         await screen.findByText(/Free up some storage/);
 
-        await pressButton('Try again');
+        await pressLastControl('Try again');
 
         expect((await readSharedArchive(app)).data.missingImageKeys).toEqual([]);
     });
@@ -155,9 +155,9 @@ describe('export', () => {
         jest.spyOn(services.mediaStore, 'get').mockReturnValue(
             new Promise((resolve) => (finishDownload = resolve)),
         );
-        await pressButton(/Export my data/);
+        await pressLastControl(/Export my data/);
 
-        await pressButton('Close');
+        await pressLastControl('Close');
         await act(async () => finishDownload('data:image/jpeg;base64,AAAA'));
 
         expect(services.fileSharer.sharedFiles.size).toBe(0);

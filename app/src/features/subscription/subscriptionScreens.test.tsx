@@ -6,14 +6,14 @@ import type { Usage } from '@lapel/domain/plans/usage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { decodeFakeReceipt } from '../../../../dev/fakes/fakeReceipt';
-import { pressButton } from '../../../../dev/testing/accountScreens';
 import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
-import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { unavailableBilling } from '../../platform/unavailableBilling';
 import { selectNotifications } from '../notifications/notificationsSelectors';
 import { selectPlan } from './subscriptionSelectors';
 import { countOfflineRequest } from './subscriptionThunks';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 /** The server grants whatever the fake store's receipt says. */
 function renderWithAccount(
@@ -55,7 +55,7 @@ describe('paywall', () => {
 
         await userEvent.press(screen.getByRole('tab', { name: 'Yearly' }));
         await userEvent.press(screen.getByRole('radio', { name: /Stylist/ }));
-        await pressButton('Choose Stylist');
+        await pressLastControl('Choose Stylist');
 
         expect(store.getState().subscription).toMatchObject({
             plan: 'stylist',
@@ -67,7 +67,7 @@ describe('paywall', () => {
         const { store, services } = await renderPaywall();
         services.billing.setOutcome('cancel');
 
-        await pressButton('Choose Premium');
+        await pressLastControl('Choose Premium');
 
         expect(screen.getByRole('button', { name: 'Choose Premium' })).toBeEnabled();
         expect(screen.queryByRole('alert')).toBeNull();
@@ -78,7 +78,7 @@ describe('paywall', () => {
         const { services } = await renderPaywall();
         services.billing.setOutcome('refuse');
 
-        await pressButton('Choose Premium');
+        await pressLastControl('Choose Premium');
 
         expect(screen.getByText('The store refused the payment.')).toBeOnTheScreen();
     });
@@ -86,12 +86,12 @@ describe('paywall', () => {
     it('grants nothing until the server has the receipt, which Restore sends again', async () => {
         const { store, services } = await renderPaywall();
         await act(async () => services.connectivity.setIsOnline(false));
-        await pressButton('Choose Premium');
+        await pressLastControl('Choose Premium');
         expect(screen.getByText(/If you were charged/)).toBeOnTheScreen();
         expect(selectPlan(store.getState())).toBe('free');
 
         await act(async () => services.connectivity.setIsOnline(true));
-        await pressButton('Restore purchases');
+        await pressLastControl('Restore purchases');
 
         expect(selectPlan(store.getState())).toBe('premium');
     });

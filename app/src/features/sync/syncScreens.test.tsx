@@ -4,7 +4,7 @@ import { updateDocument } from '@lapel/domain/sync/change';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildGarment, buildProfile } from '../../../../dev/testing/factories/coreFactories';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import { selectDocument } from './syncSelectors';
 import { commitChanges, syncNow } from './syncThunks';

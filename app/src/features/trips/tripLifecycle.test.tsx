@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildPlannedTrip, buildTrip } from '../../../../dev/testing/factories/tripFactories';
-import { pressControl } from '../../../../dev/testing/pressControl';
 import {
     JEANS,
     OUTFIT_PIECES,
@@ -9,10 +8,11 @@ import {
     renderTripScreen,
     SNEAKERS,
     T_SHIRT,
-} from '../../../../dev/testing/renderTrips';
+} from '../../../../dev/testing/screens/tripScreens';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { selectDocument, selectDocuments, selectProfile } from '../sync/syncSelectors';
 import { selectWeatherLocation } from '../weather/weatherSelectors';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 
 const HOME = { name: 'London', lat: 51.51, lon: -0.13 };
 

@@ -3,17 +3,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import { buildWash } from '../../../../dev/testing/factories/laundryFactories';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { buildPackingItem, buildTrip } from '../../../../dev/testing/factories/tripFactories';
 import { buildUploadedGarment } from '../../../../dev/testing/factories/wardrobeFactories';
-import {
-    enterText,
-    getGarments,
-    openWardrobe,
-    pressTopControl,
-} from '../../../../dev/testing/wardrobeScreens';
+import { getGarments, openWardrobe } from '../../../../dev/testing/screens/wardrobeScreens';
 import { commitChanges, syncNow } from '../sync/syncThunks';
+import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -27,10 +23,10 @@ describe('the grid', () => {
             ],
         });
 
-        await enterText('Search', 'ÉCRU');
-        await pressTopControl('Filter and sort');
-        await pressTopControl('Dirty', 'checkbox');
-        await pressTopControl('Show 1 piece');
+        await fillField('Search', 'ÉCRU');
+        await pressLastControl('Filter and sort');
+        await pressLastControl('Dirty', 'checkbox');
+        await pressLastControl('Show 1 piece');
 
         expect(screen.getByRole('button', { name: 'Écru knit, Dirty' })).toBeOnTheScreen();
         expect(screen.queryByText(/Ecru vest|Oxford/)).toBeNull();
@@ -40,12 +36,12 @@ describe('the grid', () => {
         const app = await openWardrobe({
             garments: [buildGarment({ type: 'jeans' }), buildGarment({ type: 'shirt' })],
         });
-        await pressTopControl('Select pieces');
-        await pressTopControl('Select all');
+        await pressLastControl('Select pieces');
+        await pressLastControl('Select all');
 
-        await pressTopControl('Bottoms 1', 'checkbox');
-        await pressTopControl('Mark as…');
-        await pressTopControl('Dirty');
+        await pressLastControl('Bottoms 1', 'checkbox');
+        await pressLastControl('Mark as…');
+        await pressLastControl('Dirty');
 
         expect(getGarments(app).map(({ laundryState }) => laundryState)).toEqual([
             'dirty',
@@ -59,9 +55,9 @@ describe('the grid', () => {
             fireEvent(screen.getByRole('button', { name: 'Oxford' }), 'longPress'),
         );
 
-        await pressTopControl('Delete');
+        await pressLastControl('Delete');
         expect(getGarments(app)).toEqual([]);
-        await pressTopControl('Undo');
+        await pressLastControl('Undo');
 
         expect(screen.getByRole('button', { name: 'Oxford' })).toBeOnTheScreen();
     });
@@ -109,16 +105,16 @@ describe('the grid', () => {
 
     it('shows a batch as one tile that opens to each piece', async () => {
         await openWardrobe();
-        await pressTopControl('Add your first garment');
-        await pressTopControl(/^Add basics batch/);
-        await pressTopControl('Navy', 'checkbox');
-        await pressTopControl('Increase: Number of pieces');
-        await pressTopControl('Add 6 pieces');
+        await pressLastControl('Add your first garment');
+        await pressLastControl(/^Add basics batch/);
+        await pressLastControl('Navy', 'checkbox');
+        await pressLastControl('Increase: Number of pieces');
+        await pressLastControl('Add 6 pieces');
 
-        await pressTopControl('Navy socks, 6 of 6 clean');
-        await pressTopControl('No. 2: Clean. Change');
-        await pressTopControl('Dirty');
-        await pressTopControl('Back');
+        await pressLastControl('Navy socks, 6 of 6 clean');
+        await pressLastControl('No. 2: Clean. Change');
+        await pressLastControl('Dirty');
+        await pressLastControl('Back');
 
         expect(screen.getByRole('button', { name: 'Navy socks, 5 of 6 clean' })).toBeOnTheScreen();
     });
@@ -142,7 +138,7 @@ describe('deleting a garment', () => {
         });
         await app.openScreen('Garment', { garmentId: pieces[0]!.id });
 
-        await pressTopControl('Delete piece');
+        await pressLastControl('Delete piece');
         return { app, trip };
     }
 
@@ -151,7 +147,7 @@ describe('deleting a garment', () => {
 
         await app.openScreen('Tabs', { screen: 'Laundry', params: { tab: 'washing' } });
         expect(screen.queryByText('Oxford')).toBeNull();
-        await pressTopControl(/^Done/);
+        await pressLastControl(/^Done/);
 
         expect(getGarments(app)).toMatchObject([{ name: 'Breton', laundryState: 'clean' }]);
     });

@@ -5,16 +5,15 @@ import { act, screen, waitFor, waitForElementToBeRemoved } from '@testing-librar
 import { createFakePhoto, MINIMAL_JPEG } from '../../../../dev/fakes/fakePhotoServices';
 import { createDeferred } from '../../../../dev/testing/createDeferred';
 import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
-import { renderApp, type RenderedApp } from '../../../../dev/testing/renderApp';
+import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import { installVision } from '../../../../dev/testing/factories/wardrobeFactories';
 import {
-    enterText,
     getGarments,
     getPhotos,
     openWardrobe,
-    pressTopControl,
-} from '../../../../dev/testing/wardrobeScreens';
+} from '../../../../dev/testing/screens/wardrobeScreens';
+import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
 
 const CONSENTING = [buildProfile({ aiConsent: true, photoConsent: true })];
 
@@ -30,10 +29,10 @@ describe('the editor', () => {
         const app = await renderApp();
         await app.openScreen('GarmentEditor');
 
-        await enterText('Name', 'navy wool blazer');
-        await pressTopControl('Warmth, price and more');
-        await enterText('Price', '49,90');
-        await pressTopControl('Save');
+        await fillField('Name', 'navy wool blazer');
+        await pressLastControl('Warmth, price and more');
+        await fillField('Price', '49,90');
+        await pressLastControl('Save');
 
         expect(getGarments(app)).toMatchObject([
             { type: 'blazer', colours: ['navy'], material: 'wool', price: 49.9 },
@@ -44,11 +43,11 @@ describe('the editor', () => {
         const name = '<b>{{count}}</b> $t(x)';
         const app = await openWardrobe();
         await app.openScreen('GarmentEditor');
-        await enterText('Name', name);
+        await fillField('Name', name);
 
-        await pressTopControl('Save');
-        await pressTopControl('Cardigan', 'radio');
-        await pressTopControl('Save');
+        await pressLastControl('Save');
+        await pressLastControl('Cardigan', 'radio');
+        await pressLastControl('Save');
 
         expect(screen.getByText(`Added: ${name}`)).toBeOnTheScreen();
         expect(screen.getByRole('button', { name })).toBeOnTheScreen();
@@ -57,11 +56,11 @@ describe('the editor', () => {
     it('keeps the form and names the problem when the price is invalid', async () => {
         const app = await renderApp();
         await app.openScreen('GarmentEditor');
-        await enterText('Name', 'jeans');
-        await pressTopControl('Warmth, price and more');
-        await enterText('Price', '4,9,0');
+        await fillField('Name', 'jeans');
+        await pressLastControl('Warmth, price and more');
+        await fillField('Price', '4,9,0');
 
-        await pressTopControl('Save');
+        await pressLastControl('Save');
 
         expect(screen.getByText('Enter a price such as 49.90.')).toBeOnTheScreen();
         expect(getGarments(app)).toEqual([]);
@@ -70,10 +69,10 @@ describe('the editor', () => {
     it('offers the care symbols as checkboxes, since several apply', async () => {
         const app = await renderApp();
         await app.openScreen('GarmentEditor');
-        await pressTopControl('Care, Add');
+        await pressLastControl('Care, Add');
 
-        await pressTopControl('Hand wash', 'checkbox');
-        await pressTopControl('Dry flat', 'checkbox');
+        await pressLastControl('Hand wash', 'checkbox');
+        await pressLastControl('Dry flat', 'checkbox');
 
         expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
     });
@@ -82,8 +81,8 @@ describe('the editor', () => {
         const app = await renderApp();
         await openEditorWithPhotos(app);
 
-        await pressTopControl('Back');
-        await pressTopControl('Discard');
+        await pressLastControl('Back');
+        await pressLastControl('Discard');
 
         expect(Object.values(app.store.getState().photos.images)).toMatchObject([
             { expiresAt: expect.any(Number) },
@@ -93,17 +92,17 @@ describe('the editor', () => {
     it('saves the chosen cover and its transform', async () => {
         const app = await renderApp();
         await openEditorWithPhotos(app, 2);
-        await enterText('Name', 'jeans');
+        await fillField('Name', 'jeans');
 
-        await pressTopControl('Photo 2', 'radio');
-        await pressTopControl('Set cover');
-        await pressTopControl('Adjust');
-        await pressTopControl('Move up');
-        await pressTopControl('Reset');
-        await pressTopControl('Quarter turn');
-        await pressTopControl('Zoom in');
-        await pressTopControl('Done');
-        await pressTopControl('Save');
+        await pressLastControl('Photo 2', 'radio');
+        await pressLastControl('Set cover');
+        await pressLastControl('Adjust');
+        await pressLastControl('Move up');
+        await pressLastControl('Reset');
+        await pressLastControl('Quarter turn');
+        await pressLastControl('Zoom in');
+        await pressLastControl('Done');
+        await pressLastControl('Save');
 
         expect(getPhotos(app)[1]).toMatchObject({
             id: getGarments(app)[0]!.coverPhotoId,
@@ -120,11 +119,11 @@ describe('the editor', () => {
             height: 225,
         }));
         await openEditorWithPhotos(app);
-        await enterText('Name', 'sandals');
+        await fillField('Name', 'sandals');
 
-        await pressTopControl('Adjust');
-        await pressTopControl('Done');
-        await pressTopControl('Save');
+        await pressLastControl('Adjust');
+        await pressLastControl('Done');
+        await pressLastControl('Save');
 
         expect(getPhotos(app)).toMatchObject([{ transform: IDENTITY_TRANSFORM }]);
     });
@@ -144,8 +143,8 @@ describe('the editor', () => {
         const app = await openWardrobe({ profiles: [buildProfile({ photoConsent: true })] });
         app.services.mediaStore.setIsFailing(true);
         await openEditorWithPhotos(app);
-        await enterText('Name', 'Jeans');
-        await pressTopControl('Save');
+        await fillField('Name', 'Jeans');
+        await pressLastControl('Save');
         expect(screen.getByRole('button', { name: 'Jeans, Waiting to upload' })).toBeOnTheScreen();
 
         app.services.mediaStore.setIsFailing(false);
@@ -165,7 +164,7 @@ describe('analysis', () => {
     it('keeps what the user typed while it ran, and marks its estimates', async () => {
         const { promise, resolve } = createDeferred();
         await openAnalysedEditor({ beforeResponse: () => promise });
-        await enterText('Name', 'Dad’s cardigan');
+        await fillField('Name', 'Dad’s cardigan');
 
         await act(async () => resolve());
 
@@ -177,8 +176,8 @@ describe('analysis', () => {
     it('adds only the cut-out to a garment that was saved before it answered', async () => {
         const { promise, resolve } = createDeferred();
         const { app } = await openAnalysedEditor({ beforeResponse: () => promise });
-        await enterText('Name', 'jeans');
-        await pressTopControl('Save');
+        await fillField('Name', 'jeans');
+        await pressLastControl('Save');
 
         await act(async () => resolve());
 
@@ -191,7 +190,7 @@ describe('analysis', () => {
             analysis: { typeCandidates: ['sweater', 'cardigan', 'hoodie'] },
         });
 
-        await pressTopControl('Hoodie', 'checkbox');
+        await pressLastControl('Hoodie', 'checkbox');
 
         expect(screen.getByLabelText('Name')).toHaveDisplayValue('Burgundy hoodie');
     });
@@ -206,7 +205,7 @@ describe('analysis', () => {
         });
         expect(await screen.findByDisplayValue('Burgundy shoes')).toBeOnTheScreen();
 
-        await pressTopControl('Boots', 'checkbox');
+        await pressLastControl('Boots', 'checkbox');
 
         expect(screen.getByLabelText('Name')).toHaveDisplayValue('Burgundy boots');
     });
@@ -224,7 +223,7 @@ describe('analysis', () => {
         const { app } = await openAnalysedEditor({ isDoubtful: true });
         expect(await screen.findByText(/The outline was unclear/)).toBeOnTheScreen();
 
-        await pressTopControl('Save');
+        await pressLastControl('Save');
 
         expect(getPhotos(app)).toMatchObject([
             { bgRemoved: false, bgRemovedKey: expect.any(String) },
@@ -235,7 +234,7 @@ describe('analysis', () => {
         const beforeResponse = jest.fn().mockRejectedValueOnce(new AppError('timeout', 'slow'));
         const { vision } = await openAnalysedEditor({ beforeResponse });
 
-        await pressTopControl('Try again');
+        await pressLastControl('Try again');
 
         expect(await screen.findByText('Filled in from your photos.')).toBeOnTheScreen();
         expect(vision.getCountedPhotoCount()).toBe(1);
@@ -249,11 +248,11 @@ describe('analysis', () => {
         await openEditorWithPhotos(app, 3);
         expect(await screen.findByText(/your plan has 1 left/)).toBeOnTheScreen();
 
-        await pressTopControl('Analyse');
+        await pressLastControl('Analyse');
         expect(app.navigation.getCurrentRoute()?.name).toBe('Paywall');
         await act(async () => app.navigation.goBack());
-        await enterText('Name', 'jeans');
-        await pressTopControl('Save');
+        await fillField('Name', 'jeans');
+        await pressLastControl('Save');
 
         expect(getPhotos(app)).toHaveLength(3);
         expect(vision.getCountedPhotoCount()).toBe(0);

@@ -6,8 +6,7 @@ import { Linking } from 'react-native';
 
 import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
 import { buildForecast } from '../../../../dev/testing/factories/weatherFactories';
-import { pressControl } from '../../../../dev/testing/pressControl';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderApp } from '../../../../dev/testing/screens/renderApp';
 import {
     createTestServices,
     TEST_NOW,
@@ -17,8 +16,9 @@ import {
     AUCKLAND_TRIP,
     createWeatherServices,
     HOME_LOCATION,
-} from '../../../../dev/testing/weatherServices';
+} from '../../../../dev/testing/screens/weatherServices';
 import { forecastReceived } from './weatherSlice';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 
 function renderHome(
     services: TestServices,

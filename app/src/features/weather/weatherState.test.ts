@@ -9,7 +9,7 @@ import {
     AUCKLAND_TRIP,
     createWeatherServices,
     HOME_LOCATION,
-} from '../../../../dev/testing/weatherServices';
+} from '../../../../dev/testing/screens/weatherServices';
 import { selectWeatherLocation } from './weatherSelectors';
 import { checkPosition, loadForecast } from './weatherThunks';
 

@@ -18,15 +18,15 @@ import {
     requestOutfits,
     submitRequest,
     waitForResult,
-    pressLastButton,
-} from '../../../../../dev/testing/outfitRequests';
-import { renderStylistApp } from '../../../../../dev/testing/renderStylistApp';
+} from '../../../../../dev/testing/screens/outfitRequests';
+import { renderStylistApp } from '../../../../../dev/testing/screens/renderStylistApp';
 import { TEST_NOW } from '../../../../../dev/testing/testServices';
 import { TEST_TIME_ZONE } from '../../../../../dev/testing/testTimeZone';
 import { usageReceived } from '../../../store/sendCall';
 import { refreshAccount } from '../../subscription/subscriptionThunks';
 import { selectDocuments } from '../../sync/syncSelectors';
 import { MAX_SUGGESTION_COUNT, suggestionReceived } from '../outfitsSlice';
+import { pressLastControl } from '../../../../../dev/testing/screens/controls';
 
 describe('a request', () => {
     it('shows what was understood, the reasons and the requests left', async () => {
@@ -78,9 +78,9 @@ describe('a request', () => {
         await requestOutfits('lorem ipsum');
         expect(screen.getByText(/didn’t recognise anything/)).toBeOnTheScreen();
 
-        await pressLastButton('Adjust');
+        await pressLastControl('Adjust');
         await userEvent.press(screen.getByRole('checkbox', { name: 'Wedding' }));
-        await pressLastButton('Update outfits');
+        await pressLastControl('Update outfits');
         await waitForResult();
 
         expect(listRequests(app)[1]?.input).toMatchObject({ request: { occasion: 'wedding' } });
@@ -102,7 +102,7 @@ describe('a request', () => {
         });
         await app.openScreen('OutfitResult', { lockedGarmentId: 'skirt' });
 
-        await pressLastButton(name);
+        await pressLastControl(name);
         await markDirty(app, 'skirt');
 
         expect(
@@ -161,7 +161,7 @@ describe('the allowance', () => {
         const app = await renderStylistApp({ usedRequestCount: 2 });
         await requestOutfits('work');
 
-        await pressLastButton('New ideas');
+        await pressLastControl('New ideas');
         expect(app.navigation.getCurrentRoute()?.name).toBe('Paywall');
         await act(async () => app.navigation.goBack());
 
@@ -178,7 +178,7 @@ describe('the allowance', () => {
         const usage = { ...getCurrentUsage(null, TEST_NOW, TEST_TIME_ZONE), outfitRequests: 3 };
         await act(async () => app.store.dispatch(usageReceived(usage)));
 
-        await pressLastButton('Try again');
+        await pressLastControl('Try again');
         await waitForResult();
 
         const [firstId, secondId] = call.mock.calls.map(([, { requestId }]) => requestId);
@@ -193,7 +193,7 @@ describe('the allowance', () => {
 
         await requestOutfits('work');
         expect(screen.getByText(/Styled offline/)).toBeOnTheScreen();
-        await pressLastButton('New ideas');
+        await pressLastControl('New ideas');
         expect(app.navigation.getCurrentRoute()?.name).toBe('Paywall');
         await act(async () => app.services.connectivity.setIsOnline(true));
 
@@ -224,7 +224,7 @@ describe('pinned and packed pieces', () => {
         });
         await act(async () => app.services.connectivity.setIsOnline(false));
 
-        await pressLastButton('Work');
+        await pressLastControl('Work');
 
         expect(await screen.findByText(/(?=.*Black skirt)(?=.*Cream blouse)/)).toBeOnTheScreen();
         expect(screen.getByText('3 left today')).toBeOnTheScreen();
@@ -234,10 +234,10 @@ describe('pinned and packed pieces', () => {
         const app = await renderStylistApp({
             quickPrompts: [buildQuickPrompt({ pinnedItemIds: ['whiteShirt', 'blouse'] })],
         });
-        await pressLastButton('Work');
+        await pressLastControl('Work');
         expect(await screen.findByText(/a bottom and shoes/)).toBeOnTheScreen();
 
-        await pressLastButton('Complete from my wardrobe');
+        await pressLastControl('Complete from my wardrobe');
         await waitForResult();
 
         expect(listItemIds(app).flat()).not.toContain('blueShirt');
@@ -254,7 +254,7 @@ describe('pinned and packed pieces', () => {
         await requestOutfits('dinner');
         expect(listItemIds(app).flat().sort()).toEqual(packedIds);
 
-        await pressLastButton('Remove: Packed pieces');
+        await pressLastControl('Remove: Packed pieces');
         await waitForResult();
 
         expect(listItemIds(app).flat()).toContain('trousers');

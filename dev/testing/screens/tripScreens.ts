@@ -4,11 +4,11 @@ import type { Profile } from '@lapel/domain/profile/profile';
 import type { PackingItem, Trip } from '@lapel/domain/trips/trip';
 import type { WeatherHour } from '@lapel/domain/weather/forecast';
 
-import { buildGarment, buildProfile } from './factories/coreFactories';
-import { buildPackingItem, buildPlannedTrip } from './factories/tripFactories';
-import { buildForecast } from './factories/weatherFactories';
+import { buildGarment, buildProfile } from '../factories/coreFactories';
+import { buildPackingItem, buildPlannedTrip } from '../factories/tripFactories';
+import { buildForecast } from '../factories/weatherFactories';
 import { renderApp, type RenderedApp } from './renderApp';
-import { createTestServices, TEST_NOW, type TestServices } from './testServices';
+import { createTestServices, TEST_NOW, type TestServices } from '../testServices';
 
 export const T_SHIRT = buildGarment({ name: 'White tee', type: 'tShirt' });
 export const JEANS = buildGarment({ name: 'Blue jeans', type: 'jeans', colours: ['denim'] });

@@ -5,9 +5,9 @@ import {
 } from '@lapel/domain/contracts/weather';
 import type { WeatherHour } from '@lapel/domain/weather/forecast';
 
-import { buildTrip } from './factories/tripFactories';
-import { buildForecast, LONDON, MUNICH } from './factories/weatherFactories';
-import { createTestServices, type TestServices } from './testServices';
+import { buildTrip } from '../factories/tripFactories';
+import { buildForecast, LONDON, MUNICH } from '../factories/weatherFactories';
+import { createTestServices, type TestServices } from '../testServices';
 
 export const HOME_LOCATION = { name: LONDON.name, lat: LONDON.lat, lon: LONDON.lon };
 

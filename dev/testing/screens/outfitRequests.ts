@@ -1,24 +1,15 @@
 import type { Suggestion } from '@lapel/app/src/features/outfits/suggestion';
 import { commitChanges } from '@lapel/app/src/features/sync/syncThunks';
 import { updateDocument } from '@lapel/domain/sync/change';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { RenderedApp } from './renderApp';
-import type { TestServices } from './testServices';
-
-/** Of several matches, presses the last, which is a sheet's where one is open. */
-export async function pressLastButton(name: string | RegExp): Promise<void> {
-    const buttons = await screen.findAllByRole('button', { name });
-    const lastButton = buttons.at(-1);
-    if (lastButton === undefined) {
-        throw new Error(`Expected a button named ${name}`);
-    }
-    await userEvent.press(lastButton);
-}
+import type { TestServices } from '../testServices';
+import { pressLastControl } from './controls';
 
 export async function submitRequest(text: string): Promise<void> {
     fireEvent.changeText(screen.getByLabelText('What are you dressing for?'), text);
-    await pressLastButton('Suggest outfits');
+    await pressLastControl('Suggest outfits');
 }
 
 export async function waitForResult(): Promise<void> {

@@ -10,12 +10,12 @@ import { rateOutfit } from '@lapel/domain/stylist/rateOutfit';
 import { suggestOutfits } from '@lapel/domain/stylist/suggestOutfits';
 import type { Forecast } from '@lapel/domain/weather/forecast';
 
-import { buildProfile } from './factories/coreFactories';
-import { buildSmallWardrobe } from './factories/outfitFactories';
+import { buildProfile } from '../factories/coreFactories';
+import { buildSmallWardrobe } from '../factories/outfitFactories';
 import { renderApp, type RenderedApp } from './renderApp';
-import { createTestServices, TEST_NOW } from './testServices';
-import type { TestStoreOptions } from './testStore';
-import { TEST_TIME_ZONE } from './testTimeZone';
+import { createTestServices, TEST_NOW } from '../testServices';
+import type { TestStoreOptions } from '../testStore';
+import { TEST_TIME_ZONE } from '../testTimeZone';
 
 export interface StylistAppOptions extends TestStoreOptions {
     profile?: Partial<Profile>;

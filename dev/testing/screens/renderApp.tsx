@@ -8,8 +8,8 @@ import {
 } from '@react-navigation/native';
 import { act, renderAsync } from '@testing-library/react-native';
 
-import type { TestServices } from './testServices';
-import { createTestStore, type TestStoreOptions } from './testStore';
+import type { TestServices } from '../testServices';
+import { createTestStore, type TestStoreOptions } from '../testStore';
 
 type Navigation = NavigationContainerRefWithCurrent<RootParams>;
 
