@@ -1,5 +1,6 @@
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
+import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
@@ -43,7 +44,9 @@ export default typescript.config(
     js.configs.recommended,
     typescript.configs.strict,
     {
+        plugins: { 'import-sort': importSort },
         rules: {
+            'import-sort/imports': 'error',
             curly: 'error',
             eqeqeq: 'error',
             '@typescript-eslint/consistent-type-imports': [

@@ -7,6 +7,7 @@ import {
     collection,
     deleteDoc,
     doc,
+    type Firestore,
     getDoc,
     getDocs,
     query,
@@ -14,7 +15,6 @@ import {
     setDoc,
     Timestamp,
     where,
-    type Firestore,
 } from 'firebase/firestore/lite';
 import { z } from 'zod';
 

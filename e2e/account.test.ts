@@ -16,8 +16,8 @@ import {
 import { buildGarment } from '../dev/testing/factories/coreFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openPage, openSignedInPage } from './support/browser';
-import { createAccount, signIn, waitForHome } from './support/signUp';
 import { pressButton, waitForHeading } from './support/controls';
+import { createAccount, signIn, waitForHome } from './support/signUp';
 
 const LIMIT_HEADING = 'You’ve used today’s outfit requests';
 

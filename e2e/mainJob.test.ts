@@ -3,9 +3,9 @@ import type { Page } from 'playwright-core';
 import { readDocuments } from '../dev/testing/emulator/emulatorUsers';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openPage } from './support/browser';
+import { openTab, pressButton, waitForHeading } from './support/controls';
 import { readResults, requestOutfits } from './support/outfits';
 import { signIn, signUp } from './support/signUp';
-import { openTab, pressButton, waitForHeading } from './support/controls';
 
 const JACKET_NAME = 'Black leather jacket';
 const GARMENT_NAMES = [

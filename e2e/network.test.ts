@@ -5,13 +5,13 @@ import { EMULATOR_PORTS } from '../dev/emulatorSettings';
 import { createTestUser, readDocuments } from '../dev/testing/emulator/emulatorUsers';
 import { buildSmallWardrobe } from '../dev/testing/factories/outfitFactories';
 import { renderGarmentPhoto } from '../dev/testing/factories/photoFactories';
-import { TEST_TIME_ZONE } from '../dev/testing/testTimeZone';
 import { buildPlannedTrip } from '../dev/testing/factories/tripFactories';
+import { TEST_TIME_ZONE } from '../dev/testing/testTimeZone';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
+import { openTab, pressButton, returnToForeground, waitForHeading } from './support/controls';
 import { choosePhotos } from './support/photos';
 import { waitForHome } from './support/signUp';
-import { openTab, pressButton, returnToForeground, waitForHeading } from './support/controls';
 
 const HOME_LOCATION = { lat: 51.5, lon: -0.1, name: 'London' };
 const JPEG_BASE64_PREFIX = '/9j/';

@@ -1,6 +1,6 @@
+import { LIGHT_COLOURS } from '@lapel/app/src/styles/colours';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { getRatingBand } from '@lapel/domain/outfits/rating';
-import { LIGHT_COLOURS } from '@lapel/app/src/styles/colours';
 import type { Page, Response } from 'playwright-core';
 
 import { createRandomWardrobe } from '../dev/demo/randomWardrobe';
@@ -8,8 +8,8 @@ import { createTestUser } from '../dev/testing/emulator/emulatorUsers';
 import { buildGarment } from '../dev/testing/factories/coreFactories';
 import { buildSmallWardrobe } from '../dev/testing/factories/outfitFactories';
 import { openSignedInPage } from './support/browser';
-import { readResults, requestOutfits } from './support/outfits';
 import { pressButton } from './support/controls';
+import { readResults, requestOutfits } from './support/outfits';
 
 const BAND_COLOURS = {
     red: LIGHT_COLOURS.ratingRed,

@@ -6,8 +6,8 @@ import { buildSocks } from '../dev/testing/factories/laundryFactories';
 import { renderPilePhoto } from '../dev/testing/factories/pileFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
-import { choosePhotos } from './support/photos';
 import { pressButton } from './support/controls';
+import { choosePhotos } from './support/photos';
 
 it('marks the confirmed pieces of a pile dirty, leaves the wash alone and keeps no photo', async () => {
     const polo = buildGarment({ name: 'Green polo', type: 'polo', colours: ['green'] });

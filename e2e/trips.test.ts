@@ -6,8 +6,8 @@ import { createTestUser, readDocuments } from '../dev/testing/emulator/emulatorU
 import { TEST_TIME_ZONE } from '../dev/testing/testTimeZone';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
-import { chooseTripDate } from './support/trips';
 import { openTab, pressButton, waitForHeading } from './support/controls';
+import { chooseTripDate } from './support/trips';
 
 /** Lisbon shares the tests' time zone, so "today" is the same on the phone and at the destination. */
 async function planLisbonTrip(page: Page, startOffset: number, endOffset: number): Promise<void> {

@@ -13,8 +13,8 @@ import {
 import { renderGarmentPhoto } from '../dev/testing/factories/photoFactories';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { openSignedInPage } from './support/browser';
-import { choosePhotos, renderThreeAngles, waitForAnalysis } from './support/photos';
 import { getButton, openTab } from './support/controls';
+import { choosePhotos, renderThreeAngles, waitForAnalysis } from './support/photos';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
 

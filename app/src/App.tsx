@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import { AppContent } from './AppContent';
 import { AppShell } from './AppShell';
@@ -9,7 +9,7 @@ import { FailureView } from './components/core/FailureView';
 import { i18n } from './i18n/i18n';
 import { selectLanguage, SYSTEM_LANGUAGE } from './i18n/useLanguage';
 import type { Services } from './services/Services';
-import { createStore, type AppStore } from './store/createStore';
+import { type AppStore, createStore } from './store/createStore';
 import { FONT_FILES } from './styles/typography';
 
 /** Loads the fonts and the stored state behind the splash screen, then shows the app. */

@@ -1,6 +1,6 @@
 import { ignoreAppError } from '@lapel/domain/core/errors';
 import { NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
-import { useEffect, type ReactElement, type Ref } from 'react';
+import { type ReactElement, type Ref, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 

@@ -25,7 +25,7 @@ import {
     MAX_PHOTOS_PER_GARMENT,
     MAX_REQUEST_LENGTH,
 } from '@lapel/domain/core/limits';
-import { PLAN_LIMITS, type Account } from '@lapel/domain/plans/plans';
+import { type Account, PLAN_LIMITS } from '@lapel/domain/plans/plans';
 import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
 import { createStylistContext } from '@lapel/domain/stylist/context';
 

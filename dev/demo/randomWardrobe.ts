@@ -3,9 +3,9 @@ import type { Category, Fit, Material, Pattern } from '@lapel/domain/garments/at
 import type { Colour } from '@lapel/domain/garments/colours';
 import { createGarment, type Garment } from '@lapel/domain/garments/garment';
 import {
+    type GarmentType,
     getTypeDefaults,
     getTypicalMaterial,
-    type GarmentType,
 } from '@lapel/domain/garments/garmentTypes';
 
 import { getTypicalCare } from './typicalCare';

@@ -1,5 +1,5 @@
 import type { CareSymbol, Material } from '@lapel/domain/garments/attributes';
-import { getTypeDefaults, type GarmentType } from '@lapel/domain/garments/garmentTypes';
+import { type GarmentType, getTypeDefaults } from '@lapel/domain/garments/garmentTypes';
 
 const CARE_BY_MATERIAL: Partial<Record<Material, CareSymbol[]>> = {
     cotton: ['wash40', 'tumbleDry', 'ironHot'],

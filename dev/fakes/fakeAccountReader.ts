@@ -1,5 +1,5 @@
 import type { AccountReader } from '@lapel/app/src/services/AccountReader';
-import { accountSchema, type Account } from '@lapel/domain/plans/plans';
+import { type Account, accountSchema } from '@lapel/domain/plans/plans';
 import { getCurrentUsage, type Usage } from '@lapel/domain/plans/usage';
 
 /** The app sees a change at its next read: on start, on reconnect or on `refreshAccount`. */

@@ -1,7 +1,7 @@
 import type { Billing, Entitlement } from '@lapel/app/src/services/Billing';
 import type { Clock } from '@lapel/app/src/services/Clock';
 import { createId } from '@lapel/app/src/store/createId';
-import { PRODUCT_IDS, PRODUCTS, type ProductId } from '@lapel/domain/contracts/subscription';
+import { PRODUCT_IDS, type ProductId, PRODUCTS } from '@lapel/domain/contracts/subscription';
 import { DAY_MS } from '@lapel/domain/core/dates';
 import { AppError } from '@lapel/domain/core/errors';
 

@@ -4,7 +4,7 @@ import type { PhotoPicker } from '@lapel/app/src/services/PhotoPicker';
 import type { PhotoServices } from '@lapel/app/src/services/PhotoServices';
 import type { TileImageProps } from '@lapel/app/src/services/TileImage';
 import { parseImageFileName } from '@lapel/domain/photos/imageFile';
-import { createElement, useEffect, useImperativeHandle, type ReactElement } from 'react';
+import { createElement, type ReactElement, useEffect, useImperativeHandle } from 'react';
 
 import { createFakeFileStorage, type FakeFileStorage } from './fakeFileStorage';
 import { createFakeMediaStore, type FakeMediaStore } from './fakeMediaStore';

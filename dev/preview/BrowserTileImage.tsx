@@ -1,6 +1,6 @@
 import type { TileImageProps } from '@lapel/app/src/services/TileImage';
 import { parseImageFileName } from '@lapel/domain/photos/imageFile';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import { browserFileStorage } from './browserFileStorage';

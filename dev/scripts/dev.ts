@@ -16,10 +16,10 @@ import {
 import { DATA_DIRECTORY, REPOSITORY_DIRECTORY } from '../paths';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 import { buildDevelopmentBackend, watchDevelopmentBackend } from './backendBuild';
-import { startChild, type Child } from './childProcess';
+import { type Child, startChild } from './childProcess';
 import { copyRules, RULES_PATH, startEmulators, SUPPORT_PORTS } from './emulators';
 import { assertEmulatorPrerequisites, assertPortsFree, SetupError } from './prerequisites';
-import { runScript, type AddCleanup } from './runScript';
+import { type AddCleanup, runScript } from './runScript';
 import { seedAccounts } from './seedAccounts';
 import { startSmtpListener } from './smtpListener';
 

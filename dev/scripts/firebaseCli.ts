@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 
 import { PROJECT_ID } from '../emulatorSettings';
-import { startChild, type Child } from './childProcess';
+import { type Child, startChild } from './childProcess';
 import { SetupError } from './prerequisites';
 import type { AddCleanup } from './runScript';
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { REPOSITORY_DIRECTORY } from '../paths';
 import { startChild } from './childProcess';
-import { runScript, type AddCleanup } from './runScript';
+import { type AddCleanup, runScript } from './runScript';
 import { startTestServers } from './testServers';
 
 function listTestPaths(jestArgs: string[]): string[] {

@@ -1,5 +1,5 @@
 import { syncNow } from '@lapel/app/src/features/sync/syncThunks';
-import { createStore, type AppStore } from '@lapel/app/src/store/createStore';
+import { type AppStore, createStore } from '@lapel/app/src/store/createStore';
 import { createDocument } from '@lapel/domain/sync/change';
 import {
     COLLECTION_NAMES,

@@ -1,4 +1,4 @@
-import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
+import { type Browser, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
 
 import { API_KEY, PREVIEW_URL } from '../../dev/emulatorSettings';
 import { getChromiumPath } from '../../dev/scripts/prerequisites';

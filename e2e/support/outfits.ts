@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+
 import { pressButton } from './controls';
 
 export interface ShownOutfit {

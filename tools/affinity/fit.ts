@@ -11,7 +11,7 @@ import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
 import { createBlankContext } from '@lapel/domain/stylist/context';
 import { haveSharedKeyword } from '@lapel/domain/stylist/factors/nameAffinity';
 import { listPairs, type Piece } from '@lapel/domain/stylist/pieces/piece';
-import { createScorer, sumPenalties, type Scorer } from '@lapel/domain/stylist/scoring/scorer';
+import { createScorer, type Scorer, sumPenalties } from '@lapel/domain/stylist/scoring/scorer';
 import { getSlot } from '@lapel/domain/stylist/slots';
 
 import { roundTo } from '../benchmark/support/timing';

@@ -7,8 +7,8 @@ import { roundTo } from '../benchmark/support/timing';
 import {
     createRandomOutfits,
     listPieces,
-    readPolyvoreOutfits,
     type PolyvoreItem,
+    readPolyvoreOutfits,
 } from './support/polyvore';
 
 const SEED = 1;

@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import { readPhotoRows } from './support/photoData';
-import { scorePhotoResults, type PhotoResult } from './support/photoScores';
+import { type PhotoResult, scorePhotoResults } from './support/photoScores';
 import type { PhotoJob } from './support/photoWorker';
 
 const MAX_WORKER_COUNT = 4;

@@ -3,18 +3,18 @@ import type {
     PileRegion,
 } from '@lapel/backend/src/features/scans/matching/pileRegions';
 import {
-    getProbabilities,
-    subtractValues,
-    scoreRegions,
     type DescribedGarment,
+    getProbabilities,
     type MatchModel,
+    scoreRegions,
+    subtractValues,
 } from '@lapel/backend/src/features/scans/matching/regionScoring';
 import { SIGNATURE_LENGTH } from '@lapel/backend/src/features/scans/signature';
 import { pickRandom, type RandomGenerator } from '@lapel/domain/core/random';
 
 import { getPercentile, roundTo } from '../benchmark/support/timing';
-import type { Pile } from '../evaluate/support/pileData';
 import { perturbGarment } from '../evaluate/support/descriptorNoise';
+import type { Pile } from '../evaluate/support/pileData';
 import { PILE_HEIGHT, PILE_WIDTH } from '../evaluate/support/pileRenderer';
 
 export interface TrainingPile {

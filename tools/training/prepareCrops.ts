@@ -1,11 +1,11 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 
-import { decodePhoto } from '@lapel/backend/src/features/vision/decodePhoto';
 import { cropGarment } from '@lapel/backend/src/features/vision/attributes/garmentCrop';
-import { cleanMask } from '@lapel/backend/src/features/vision/segmentation/maskCleanup';
+import { decodePhoto } from '@lapel/backend/src/features/vision/decodePhoto';
 import type { ModelFile } from '@lapel/backend/src/features/vision/inference/modelFiles';
 import { resizeRaster } from '@lapel/backend/src/features/vision/raster';
+import { cleanMask } from '@lapel/backend/src/features/vision/segmentation/maskCleanup';
 import { computeSaliency } from '@lapel/backend/src/features/vision/segmentation/segmentation';
 
 import { sourceModelRuntime } from '../../dev/testing/modelRuntime';

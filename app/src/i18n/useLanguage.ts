@@ -1,4 +1,4 @@
-import { languageSchema, type Language } from '@lapel/domain/core/language';
+import { type Language, languageSchema } from '@lapel/domain/core/language';
 import { getLabels } from '@lapel/domain/labels/labels';
 import { getLocales } from 'expo-localization';
 

@@ -1,7 +1,7 @@
 import {
     BottomTabBar,
-    createBottomTabNavigator,
     type BottomTabBarProps,
+    createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +9,12 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/core/Icon';
-import { HomeScreen } from '../features/home/HomeScreen';
-import { WardrobeScreen } from '../features/wardrobe/WardrobeScreen';
 import { OutfitsScreen } from '../features/history/OutfitsScreen';
+import { HomeScreen } from '../features/home/HomeScreen';
 import { LaundryScreen } from '../features/laundry/LaundryScreen';
-import { TripsScreen } from '../features/trips/TripsScreen';
 import { SyncBanner } from '../features/sync/components/SyncBanner';
+import { TripsScreen } from '../features/trips/TripsScreen';
+import { WardrobeScreen } from '../features/wardrobe/WardrobeScreen';
 import { useColours } from '../styles/theme';
 import { FONT_FAMILIES } from '../styles/typography';
 import { BackgroundTasks } from './BackgroundTasks';

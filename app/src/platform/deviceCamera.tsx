@@ -1,6 +1,6 @@
 import { AppError } from '@lapel/domain/core/errors';
 import { Camera as ExpoCamera, CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Camera, ViewfinderProps } from '../services/Camera';

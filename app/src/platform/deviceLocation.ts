@@ -4,10 +4,10 @@ import {
     getCurrentPositionAsync,
     getForegroundPermissionsAsync,
     getLastKnownPositionAsync,
-    PermissionStatus,
-    requestForegroundPermissionsAsync,
     type LocationObject,
     type PermissionResponse,
+    PermissionStatus,
+    requestForegroundPermissionsAsync,
 } from 'expo-location';
 
 import type { LocationPermission, LocationService } from '../services/LocationService';

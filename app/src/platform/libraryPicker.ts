@@ -1,8 +1,8 @@
 import { AppError } from '@lapel/domain/core/errors';
 import {
     getPendingResultAsync,
-    launchImageLibraryAsync,
     type ImagePickerResult,
+    launchImageLibraryAsync,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 

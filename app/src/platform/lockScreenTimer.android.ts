@@ -3,8 +3,8 @@ import notifee, {
     AndroidImportance,
     AndroidVisibility,
     AuthorizationStatus,
-    EventType,
     type Event,
+    EventType,
 } from 'react-native-notify-kit';
 
 import { i18n } from '../i18n/i18n';

@@ -1,5 +1,5 @@
 import { AppError } from '@lapel/domain/core/errors';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import type { ImageEncoder } from '../services/ImageEncoder';
 

@@ -1,5 +1,5 @@
 import type { Consent, Contract } from '@lapel/domain/contracts/contract';
-import { AppError, getErrorReason, type ErrorReason } from '@lapel/domain/core/errors';
+import { AppError, type ErrorReason, getErrorReason } from '@lapel/domain/core/errors';
 
 import { selectProfile } from '../features/sync/syncSelectors';
 import { requestSync, syncConsent } from '../features/sync/syncThunks';

@@ -1,15 +1,15 @@
 import { AppError } from '@lapel/domain/core/errors';
 import { configureStore, type Store } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, type Persistor } from 'redux-persist';
+import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 import type { PersistPartial } from 'redux-persist/es/persistReducer';
 
 import { authUserChanged } from '../features/auth/sessionSlice';
-import { createRetryScheduler } from './retryScheduler';
 import { syncOwner } from '../features/sync/syncThunks';
 import type { Services } from '../services/Services';
 import { deviceChanged } from './deviceSlice';
 import { updateSnapshot } from './documentSnapshot';
 import { loadPersistConfig, STORE_FORMAT_VERSION } from './persistence';
+import { createRetryScheduler } from './retryScheduler';
 import { rootReducer, type RootState } from './rootReducer';
 import { sessionGuard } from './sessionGuard';
 import type { AppDispatch, ThunkContext } from './types';

@@ -8,10 +8,10 @@ import { COLLECTION_NAMES } from '@lapel/domain/sync/collections';
 import { createSelector } from '@reduxjs/toolkit';
 
 import {
+    type DocumentsState,
     EMPTY_COLLECTIONS,
     mergeEntries,
     snapshotStored,
-    type DocumentsState,
 } from '../features/sync/documentsSlice';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import type { DocumentEntry } from '../services/SyncServer';

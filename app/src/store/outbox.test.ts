@@ -1,8 +1,8 @@
 import { DAY_MS } from '@lapel/domain/core/dates';
 import { createDocument, updateDocument } from '@lapel/domain/sync/change';
 
-import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import { disconnectSyncServer } from '../../../dev/testing/disconnectSyncServer';
+import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import { TEST_NOW, TEST_USER } from '../../../dev/testing/testServices';
 import { createTestStore } from '../../../dev/testing/testStore';
 import { userDataCleared } from '../features/auth/sessionSlice';

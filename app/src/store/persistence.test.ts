@@ -2,8 +2,8 @@ import { OCCASIONS } from '@lapel/domain/garments/attributes';
 import { updateDocument } from '@lapel/domain/sync/change';
 
 import { createMemoryStorage } from '../../../dev/fakes/fakeDevice';
-import { buildGarments } from '../../../dev/testing/factories/laundryFactories';
 import { disconnectSyncServer } from '../../../dev/testing/disconnectSyncServer';
+import { buildGarments } from '../../../dev/testing/factories/laundryFactories';
 import { createTestServices } from '../../../dev/testing/testServices';
 import { createTestStore } from '../../../dev/testing/testStore';
 import { userDataCleared } from '../features/auth/sessionSlice';

@@ -12,7 +12,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../services/KeyValueStorage';
-import { restoreDocuments, toStoredDocuments, type StoredDocuments } from './documentSnapshot';
+import { restoreDocuments, type StoredDocuments, toStoredDocuments } from './documentSnapshot';
 import type { RootState } from './rootReducer';
 
 export const STORE_FORMAT_VERSION = 1;

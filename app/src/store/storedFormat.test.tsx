@@ -1,6 +1,6 @@
-import { validateChange } from '@lapel/domain/sync/operation';
-import { COLLECTION_NAMES, COLLECTION_SCHEMAS } from '@lapel/domain/sync/collections';
 import { AppError } from '@lapel/domain/core/errors';
+import { COLLECTION_NAMES, COLLECTION_SCHEMAS } from '@lapel/domain/sync/collections';
+import { validateChange } from '@lapel/domain/sync/operation';
 import { screen } from '@testing-library/react-native';
 
 import { createMemoryStorage } from '../../../dev/fakes/fakeDevice';

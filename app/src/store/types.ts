@@ -1,7 +1,7 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
-import type { RetryScheduler } from './retryScheduler';
 import type { Services } from '../services/Services';
+import type { RetryScheduler } from './retryScheduler';
 import type { RootState } from './rootReducer';
 
 export interface ThunkContext {

@@ -1,13 +1,13 @@
 import type { Consent } from '@lapel/domain/contracts/contract';
 import { DAY_MS } from '@lapel/domain/core/dates';
 import { AppError } from '@lapel/domain/core/errors';
-import { accountSchema, type Account } from '@lapel/domain/plans/plans';
+import { type Account, accountSchema } from '@lapel/domain/plans/plans';
 import { PROFILE_ID } from '@lapel/domain/profile/profile';
 import {
-    FieldValue,
-    Timestamp,
     type DocumentSnapshot,
+    FieldValue,
     type Firestore,
+    Timestamp,
 } from 'firebase-admin/firestore';
 
 import { getAccountReference, getUserReference } from '../infrastructure/firestorePaths';

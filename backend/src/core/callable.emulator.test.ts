@@ -11,8 +11,8 @@ import {
     type TestUserOptions,
 } from '../../../dev/testing/emulator/emulatorUsers';
 import { getAccountReference } from '../infrastructure/firestorePaths';
-import { createCallable, type CallableDefinition, type CallContext } from './callable';
-import { reserveQuota, RESERVATION_LIFETIME_MS } from './quota';
+import { type CallableDefinition, type CallContext, createCallable } from './callable';
+import { RESERVATION_LIFETIME_MS, reserveQuota } from './quota';
 
 jest.mock('firebase-functions/logger');
 

@@ -7,10 +7,10 @@ import { AppError } from '@lapel/domain/core/errors';
 import { getActivePlan, type Plan } from '@lapel/domain/plans/plans';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import {
-    onCall,
     type CallableFunction,
     type CallableOptions,
     type CallableRequest,
+    onCall,
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';

@@ -1,5 +1,5 @@
 import { AppError, type ErrorReason } from '@lapel/domain/core/errors';
-import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
+import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
 const ERROR_CODES: Partial<Record<ErrorReason, FunctionsErrorCode>> = {

@@ -3,16 +3,16 @@ import { DAY_MS } from '@lapel/domain/core/dates';
 import type { Plan } from '@lapel/domain/plans/plans';
 import {
     assertCostAllowed,
+    type Counter,
     getCurrentUsage,
     getRemainingCount,
-    usageSchema,
-    type Counter,
     type Usage,
+    usageSchema,
 } from '@lapel/domain/plans/usage';
 import {
-    Timestamp,
     type DocumentReference,
     type Firestore,
+    Timestamp,
     type Transaction,
 } from 'firebase-admin/firestore';
 

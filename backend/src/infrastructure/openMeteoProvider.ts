@@ -1,5 +1,5 @@
 import { AppError } from '@lapel/domain/core/errors';
-import { timeZoneSchema, type Coordinates } from '@lapel/domain/core/primitives';
+import { type Coordinates, timeZoneSchema } from '@lapel/domain/core/primitives';
 import type { WeatherHour, WeatherSymbol } from '@lapel/domain/weather/forecast';
 import { z } from 'zod';
 

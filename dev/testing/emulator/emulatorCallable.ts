@@ -2,7 +2,7 @@ import type { Callable } from '@lapel/backend/src/core/callable';
 import type { CallResponse } from '@lapel/domain/contracts/contract';
 import type { CallableRequest } from 'firebase-functions/https';
 
-import { createCallRequest, type CallOptions } from './emulatorClient';
+import { type CallOptions, createCallRequest } from './emulatorClient';
 
 /**
  * Runs `callable` in the test's process, as `uid` or signed out, so that the test chooses its

@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { deflateRequest } from '@lapel/app/src/services/firebase/deflateRequest';
 import type { CallRequest, CallResponse, Contract } from '@lapel/domain/contracts/contract';
 import { AppError, errorDetailsSchema } from '@lapel/domain/core/errors';
-import { initializeApp, type FirebaseApp } from 'firebase/app';
-import { getAuth, signInWithEmailAndPassword, type Auth } from 'firebase/auth';
-import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
-import { FunctionsError, getFunctions, httpsCallable, type Functions } from 'firebase/functions';
+import { type FirebaseApp, initializeApp } from 'firebase/app';
+import { type Auth, getAuth, signInWithEmailAndPassword } from 'firebase/auth';
+import { type Firestore, getFirestore, setLogLevel } from 'firebase/firestore/lite';
+import { type Functions, FunctionsError, getFunctions, httpsCallable } from 'firebase/functions';
 
 import { connectEmulators, EMULATOR_OPTIONS } from '../../connectEmulators';
-import { type TestUser } from './emulatorUsers';
 import { TEST_TIME_ZONE } from '../testTimeZone';
+import { type TestUser } from './emulatorUsers';
 
 // The SDK warns about every denied request, and tests expect many.
 setLogLevel('error');

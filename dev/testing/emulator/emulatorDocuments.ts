@@ -1,5 +1,5 @@
-import { IDENTITY_TRANSFORM } from '@lapel/domain/photos/garmentPhoto';
 import { toFeedbackPiece } from '@lapel/domain/outfits/feedback';
+import { IDENTITY_TRANSFORM } from '@lapel/domain/photos/garmentPhoto';
 import type { CollectionName, DocumentOf } from '@lapel/domain/sync/collections';
 
 import { buildGarment, buildOutfit, buildProfile } from '../factories/coreFactories';

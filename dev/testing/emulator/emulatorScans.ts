@@ -2,9 +2,9 @@ import { removeBackgroundContract } from '@lapel/domain/contracts/vision';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { createPhoto } from '@lapel/domain/wardrobe/photoEdits';
 
+import { renderCutoutPhoto } from '../factories/pileFactories';
 import { callContract, createSignedInClient } from './emulatorClient';
 import { seedDocuments, seedMedia, type TestUser } from './emulatorUsers';
-import { renderCutoutPhoto } from '../factories/pileFactories';
 
 /** Gives `garment` a photo and has the backend cut it out, which describes it. Returns its id. */
 export async function seedDescribedPhoto(user: TestUser, garment: Garment): Promise<string> {

@@ -6,7 +6,7 @@ import {
 } from '@lapel/backend/src/infrastructure/firestorePaths';
 import type { Media } from '@lapel/domain/photos/garmentPhoto';
 import type { Account, Plan } from '@lapel/domain/plans/plans';
-import { getCurrentUsage, usageSchema, type Usage } from '@lapel/domain/plans/usage';
+import { getCurrentUsage, type Usage, usageSchema } from '@lapel/domain/plans/usage';
 import type { Profile } from '@lapel/domain/profile/profile';
 import {
     COLLECTION_NAMES,
@@ -16,9 +16,9 @@ import {
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { TEST_PASSWORD } from '../../testLogins';
-import { adminAuth, adminFirestore } from './emulatorAdmin';
 import { buildProfile } from '../factories/coreFactories';
 import { TEST_TIME_ZONE } from '../testTimeZone';
+import { adminAuth, adminFirestore } from './emulatorAdmin';
 
 export type SyncedDocuments = { [Name in CollectionName]?: DocumentOf<Name>[] };
 

@@ -8,19 +8,19 @@ import { LAUNDRY_STATES } from '@lapel/domain/garments/attributes';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { createLaundryChanges } from '@lapel/domain/laundry/stateMachine';
 import {
+    type AnyDocument,
     applyChange,
+    type Change,
     createDocument,
     deleteDocument,
     updateDocument,
-    type AnyDocument,
-    type Change,
 } from '@lapel/domain/sync/change';
 import type { Operation } from '@lapel/domain/sync/operation';
 
-import { createTestUser, readDocuments } from './emulatorUsers';
 import { buildGarment } from '../factories/coreFactories';
-import { createFaultyPhone, type FaultyPhone } from './faultyPhone';
 import { waitUntil } from '../waitUntil';
+import { createTestUser, readDocuments } from './emulatorUsers';
+import { createFaultyPhone, type FaultyPhone } from './faultyPhone';
 
 const LOSS_RATE = 0.12;
 const RESTART_RATE = 0.05;

@@ -1,14 +1,14 @@
 import { createFirebaseServices } from '@lapel/app/src/services/firebase/createFirebaseServices';
 import type { SyncServer } from '@lapel/app/src/services/SyncServer';
-import { createStore, type AppStore } from '@lapel/app/src/store/createStore';
+import { type AppStore, createStore } from '@lapel/app/src/store/createStore';
 import { AppError } from '@lapel/domain/core/errors';
 import type { RandomGenerator } from '@lapel/domain/core/random';
 import type { Operation } from '@lapel/domain/sync/operation';
 
 import { createMemoryStorage } from '../../fakes/fakeDevice';
+import { createTestServices } from '../testServices';
 import { createSignedInClient } from './emulatorClient';
 import type { TestUser } from './emulatorUsers';
-import { createTestServices } from '../testServices';
 
 export interface FaultOptions {
     random: RandomGenerator;

@@ -1,6 +1,6 @@
 import {
-    renderGarmentSvg,
     type GarmentAppearance,
+    renderGarmentSvg,
 } from '@lapel/domain/illustrations/renderGarmentSvg';
 import sharp from 'sharp';
 

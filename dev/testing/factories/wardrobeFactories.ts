@@ -1,13 +1,13 @@
-import { analyseGarmentContract, removeBackgroundContract } from '@lapel/domain/contracts/vision';
 import type { Cutout, GarmentAnalysis } from '@lapel/domain/contracts/vision';
+import { analyseGarmentContract, removeBackgroundContract } from '@lapel/domain/contracts/vision';
 import { AppError } from '@lapel/domain/core/errors';
 import type { Garment } from '@lapel/domain/garments/garment';
-import { getCutoutKey, type GarmentPhoto } from '@lapel/domain/photos/garmentPhoto';
+import { type GarmentPhoto, getCutoutKey } from '@lapel/domain/photos/garmentPhoto';
 import { createPhoto } from '@lapel/domain/wardrobe/photoEdits';
 
 import { MINIMAL_JPEG } from '../../fakes/fakePhotoServices';
-import { buildGarment, createTestId } from './coreFactories';
 import type { TestServices } from '../testServices';
+import { buildGarment, createTestId } from './coreFactories';
 
 const PHOTO_BASE64 = Buffer.from(MINIMAL_JPEG).toString('base64');
 

@@ -4,9 +4,9 @@ import { syncNow } from '@lapel/app/src/features/sync/syncThunks';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { act, screen } from '@testing-library/react-native';
 
-import { renderApp, type RenderedApp } from './renderApp';
 import type { TestStoreOptions } from '../testStore';
 import { pressControl } from './controls';
+import { renderApp, type RenderedApp } from './renderApp';
 
 export async function renderLaundry(
     options: TestStoreOptions,

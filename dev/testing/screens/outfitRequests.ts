@@ -3,9 +3,9 @@ import { commitChanges } from '@lapel/app/src/features/sync/syncThunks';
 import { updateDocument } from '@lapel/domain/sync/change';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { RenderedApp } from './renderApp';
 import type { TestServices } from '../testServices';
 import { pressLastControl } from './controls';
+import type { RenderedApp } from './renderApp';
 
 export async function submitRequest(text: string): Promise<void> {
     fireEvent.changeText(screen.getByLabelText('What are you dressing for?'), text);

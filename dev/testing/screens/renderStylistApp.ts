@@ -12,10 +12,10 @@ import type { Forecast } from '@lapel/domain/weather/forecast';
 
 import { buildProfile } from '../factories/coreFactories';
 import { buildSmallWardrobe } from '../factories/outfitFactories';
-import { renderApp, type RenderedApp } from './renderApp';
 import { createTestServices, TEST_NOW } from '../testServices';
 import type { TestStoreOptions } from '../testStore';
 import { TEST_TIME_ZONE } from '../testTimeZone';
+import { renderApp, type RenderedApp } from './renderApp';
 
 export interface StylistAppOptions extends TestStoreOptions {
     profile?: Partial<Profile>;

@@ -7,8 +7,8 @@ import type { WeatherHour } from '@lapel/domain/weather/forecast';
 import { buildGarment, buildProfile } from '../factories/coreFactories';
 import { buildPackingItem, buildPlannedTrip } from '../factories/tripFactories';
 import { buildForecast } from '../factories/weatherFactories';
-import { renderApp, type RenderedApp } from './renderApp';
 import { createTestServices, TEST_NOW, type TestServices } from '../testServices';
+import { renderApp, type RenderedApp } from './renderApp';
 
 export const T_SHIRT = buildGarment({ name: 'White tee', type: 'tShirt' });
 export const JEANS = buildGarment({ name: 'Blue jeans', type: 'jeans', colours: ['denim'] });

@@ -2,8 +2,8 @@ import { selectDocuments } from '@lapel/app/src/features/sync/syncSelectors';
 import type { Garment } from '@lapel/domain/garments/garment';
 import type { GarmentPhoto } from '@lapel/domain/photos/garmentPhoto';
 
-import { renderApp, type RenderedApp } from './renderApp';
 import type { TestStoreOptions } from '../testStore';
+import { renderApp, type RenderedApp } from './renderApp';
 
 export async function openWardrobe(options: TestStoreOptions = {}): Promise<RenderedApp> {
     const app = await renderApp(options);

@@ -7,8 +7,8 @@ import {
     noOutfitSchema,
     outfitAnalysisSchema,
     styledOutfitSchema,
-    suggestionSchema,
     type SuggestionResult,
+    suggestionSchema,
     type WearWeather,
 } from '../stylist/results';
 import { defineContract } from './contract';

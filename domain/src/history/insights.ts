@@ -1,5 +1,5 @@
 import type { IsoDate } from '../core/primitives';
-import { getColourFamily, type ColourFamily } from '../garments/colours';
+import { type ColourFamily, getColourFamily } from '../garments/colours';
 import type { Garment } from '../garments/garment';
 import type { Wear } from '../outfits/outfit';
 

@@ -4,7 +4,7 @@ import type { Material } from '../garments/attributes';
 import type { GarmentType } from '../garments/garmentTypes';
 import { DRAWINGS } from './drawings';
 import type { Layer, LayerStyle } from './layer';
-import { joinHalves, mirrorPath, translatePath, type Bounds } from './paths';
+import { type Bounds, joinHalves, mirrorPath, translatePath } from './paths';
 
 export interface Shape {
     style: LayerStyle;

@@ -5,8 +5,8 @@
 import { hashText } from '../core/random';
 import type { Material, Pattern } from '../garments/attributes';
 import { renderFill, renderStroke } from './markup';
-import { repeatPath, type Bounds } from './paths';
-import { SHADOW_HEX, LIGHT_HEX, type Tones } from './tones';
+import { type Bounds, repeatPath } from './paths';
+import { LIGHT_HEX, SHADOW_HEX, type Tones } from './tones';
 
 export type StripeDirection = 'horizontal' | 'vertical' | 'diagonal';
 

@@ -1,12 +1,12 @@
 import convert from 'color-convert';
 import sharp from 'sharp';
 
-import { PATTERNS, type Material } from '../garments/attributes';
-import { getColourHex, type Colour } from '../garments/colours';
+import { type Material, PATTERNS } from '../garments/attributes';
+import { type Colour, getColourHex } from '../garments/colours';
 import { GARMENT_TYPES } from '../garments/garmentTypes';
 import { DRAWINGS } from './drawings';
 import { getFrame, getShapes } from './geometry';
-import { renderGarmentSvg, type GarmentAppearance } from './renderGarmentSvg';
+import { type GarmentAppearance, renderGarmentSvg } from './renderGarmentSvg';
 
 const MAX_RGB_DISTANCE = 50;
 const MAX_ELEMENT_COUNT = 100;

@@ -3,7 +3,7 @@ import type { GarmentType } from '../garments/garmentTypes';
 import { getFrame, getShapes } from './geometry';
 import { renderElement } from './markup';
 import type { StripeDirection } from './patterns';
-import { renderShape, type Finish } from './renderShape';
+import { type Finish, renderShape } from './renderShape';
 import { createTones, type Tones } from './tones';
 
 export type GarmentAppearance = Pick<Garment, 'type' | 'colours' | 'pattern' | 'material'>;

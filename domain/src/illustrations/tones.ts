@@ -1,6 +1,6 @@
 import convert from 'color-convert';
 
-import { getColourHex, getColourLab, type Colour } from '../garments/colours';
+import { type Colour, getColourHex, getColourLab } from '../garments/colours';
 
 export const SHADOW_HEX = '#171222';
 export const LIGHT_HEX = '#FFFFFF';

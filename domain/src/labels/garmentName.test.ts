@@ -1,5 +1,5 @@
 import type { Language } from '../core/language';
-import { suggestGarmentName, type NamedAttributes } from './garmentName';
+import { type NamedAttributes, suggestGarmentName } from './garmentName';
 
 function suggestName(
     language: Language,

@@ -1,7 +1,7 @@
 import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import { buildSocks } from '../../../dev/testing/factories/laundryFactories';
 import type { Garment } from '../garments/garment';
-import { chooseBasics, type BasicsInput } from './basics';
+import { type BasicsInput, chooseBasics } from './basics';
 
 describe('choosing basics', () => {
     const jeans = buildGarment({ type: 'jeans', colours: ['navy'] });

@@ -1,5 +1,5 @@
 import { getColourLab, getLabDistance } from '../garments/colours';
-import { isAvailable, type Garment } from '../garments/garment';
+import { type Garment, isAvailable } from '../garments/garment';
 import type { GarmentType } from '../garments/garmentTypes';
 
 const SOCK_SHOE_TYPES: readonly GarmentType[] = [

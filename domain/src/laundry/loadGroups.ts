@@ -1,5 +1,5 @@
 import { CARE_SYMBOL_GROUPS, type CareSymbol, type Material } from '../garments/attributes';
-import { getColourFamily, getColourLab, type Colour } from '../garments/colours';
+import { type Colour, getColourFamily, getColourLab } from '../garments/colours';
 import type { Garment } from '../garments/garment';
 
 /** In the order in which the Laundry screen lists them. */

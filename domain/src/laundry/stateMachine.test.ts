@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import { buildSocks } from '../../../dev/testing/factories/laundryFactories';
 import { LAUNDRY_STATES } from '../garments/attributes';
-import { garmentSchema, type Garment } from '../garments/garment';
+import { type Garment, garmentSchema } from '../garments/garment';
 import { applyChange, type Change } from '../sync/change';
 import {
     createLaundryChanges,

@@ -1,7 +1,7 @@
 import { getLocalDate, getLocalTimestamp } from '../core/dates';
 import type { LaundryState } from '../garments/attributes';
 import type { Garment } from '../garments/garment';
-import { updateDocument, type Change } from '../sync/change';
+import { type Change, updateDocument } from '../sync/change';
 
 export type LaundryEvent =
     /** Applies to a clean piece, and to one that is still being worn. */

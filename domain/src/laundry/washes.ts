@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '../core/dates';
 import { clampValue } from '../core/numbers';
 import type { Garment } from '../garments/garment';
-import { listLiveGarments, type GarmentsById } from '../garments/garmentsById';
-import { createDocument, deleteDocument, updateDocument, type Change } from '../sync/change';
+import { type GarmentsById, listLiveGarments } from '../garments/garmentsById';
+import { type Change, createDocument, deleteDocument, updateDocument } from '../sync/change';
 import type { LaundryLoad } from './laundryLoad';
 import { createLaundryChanges } from './stateMachine';
 

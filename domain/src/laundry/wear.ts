@@ -1,10 +1,10 @@
 import { addDaysToDate, countDaysBetween, getLocalDate, getLocalTimestamp } from '../core/dates';
 import { MAX_OUTFIT_ITEM_COUNT } from '../core/limits';
 import type { IsoDate } from '../core/primitives';
-import { isAvailable, type Garment } from '../garments/garment';
-import { listLiveGarments, type GarmentsById } from '../garments/garmentsById';
+import { type Garment, isAvailable } from '../garments/garment';
+import { type GarmentsById, listLiveGarments } from '../garments/garmentsById';
 import type { Outfit, Wear } from '../outfits/outfit';
-import { createDocument, updateDocument, type Change } from '../sync/change';
+import { type Change, createDocument, updateDocument } from '../sync/change';
 import { createLaundryChanges } from './stateMachine';
 
 /** A wear that is logged later than this may have been followed by a wash, so it moves nothing. */

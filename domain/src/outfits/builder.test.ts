@@ -2,12 +2,12 @@ import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import type { GarmentType } from '../garments/garmentTypes';
 import type { OutfitAnalysis } from '../stylist/results';
 import {
+    type BuilderSlot,
     compareAnalyses,
     createPlacements,
     findEmptyRequiredSlot,
-    togglePlacement,
-    type BuilderSlot,
     type Placement,
+    togglePlacement,
 } from './builder';
 import { FACTORS } from './outfit';
 

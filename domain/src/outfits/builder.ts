@@ -1,7 +1,7 @@
 import type { Garment } from '../garments/garment';
-import { canFillSlot, getSlot, getSlotInOutfit } from '../stylist/slots';
 import type { OutfitAnalysis } from '../stylist/results';
-import { FACTORS, type Factor } from './outfit';
+import { canFillSlot, getSlot, getSlotInOutfit } from '../stylist/slots';
+import { type Factor, FACTORS } from './outfit';
 import { roundRating } from './rating';
 
 /** There is no dress slot: a dress is picked as the top and also fills the bottom. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { addDaysToDate, getLocalDate, getLocalTimestamp } from '../core/dates';
 import { AppError } from '../core/errors';
 import { dateSchema, timeZoneSchema } from '../core/primitives';
-import { PLAN_LIMITS, type Plan } from './plans';
+import { type Plan, PLAN_LIMITS } from './plans';
 
 const countSchema = z.number().int().nonnegative();
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { languageSchema, type Language } from '../core/language';
+import { type Language, languageSchema } from '../core/language';
 import { MAX_NAME_LENGTH } from '../core/limits';
 import { coordinatesSchema, documentSchema, idSchema, timestampSchema } from '../core/primitives';
 import { levelSchema } from '../garments/attributes';

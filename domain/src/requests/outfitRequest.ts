@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_OUTFIT_ITEM_COUNT } from '../core/limits';
 import { idSchema } from '../core/primitives';
-import { occasionSchema, type Occasion } from '../garments/attributes';
+import { type Occasion, occasionSchema } from '../garments/attributes';
 import { COLOUR_FAMILIES, colourFamilySchema } from '../garments/colours';
 import { GARMENT_TYPES, garmentTypeSchema } from '../garments/garmentTypes';
 

@@ -1,8 +1,8 @@
-import { LANGUAGES, type Language } from '../core/language';
+import { type Language, LANGUAGES } from '../core/language';
 import { COLOURS } from '../garments/colours';
 import { GARMENT_TYPES } from '../garments/garmentTypes';
 import { suggestGarmentName } from '../labels/garmentName';
-import { parseGarmentName, type NameAttributes } from './parseGarmentName';
+import { type NameAttributes, parseGarmentName } from './parseGarmentName';
 
 it.each<[Language, string, Partial<NameAttributes>]>([
     ['en', 'Navy wool blazer', { type: 'blazer', colours: ['navy'], material: 'wool' }],

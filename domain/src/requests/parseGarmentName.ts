@@ -2,7 +2,7 @@ import type { Language } from '../core/language';
 import type { Fit, Material, Pattern } from '../garments/attributes';
 import type { Colour } from '../garments/colours';
 import { MAX_COLOUR_COUNT } from '../garments/garment';
-import { getTypeDefaults, type GarmentType } from '../garments/garmentTypes';
+import { type GarmentType, getTypeDefaults } from '../garments/garmentTypes';
 import { matchTerms } from './matching/matchTerms';
 import { hasMarker, type Term } from './matching/term';
 import { splitWords } from './matching/words';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { buildGarment } from '../../../dev/testing/factories/coreFactories';
-import { LANGUAGES, type Language } from '../core/language';
+import { type Language, LANGUAGES } from '../core/language';
 import type { Garment } from '../garments/garment';
-import { EMPTY_REQUEST, outfitRequestSchema, type OutfitRequest } from './outfitRequest';
-import { parseOutfitRequest } from './parseOutfitRequest';
 import { splitWords } from './matching/words';
+import { EMPTY_REQUEST, type OutfitRequest, outfitRequestSchema } from './outfitRequest';
+import { parseOutfitRequest } from './parseOutfitRequest';
 import { REQUEST_VOCABULARIES } from './vocabulary/vocabularies';
 
 const MONDAY = '2027-01-11';

@@ -1,7 +1,7 @@
 import type { Language } from '../core/language';
 import { MAX_REQUEST_LENGTH } from '../core/limits';
 import type { IsoDate } from '../core/primitives';
-import { isInWardrobe, type Garment } from '../garments/garment';
+import { type Garment, isInWardrobe } from '../garments/garment';
 import { findMentions } from './interpretation/mentions';
 import { findOccasion } from './interpretation/occasion';
 import { createNameIndex, isNameWord, markNamedGarments } from './interpretation/ownPieces';

@@ -1,6 +1,6 @@
 import type { ScanMatch } from '../contracts/scans';
-import { isInWardrobe, type Garment } from '../garments/garment';
-import { groupBatches, type GarmentGroup } from '../wardrobe/batches';
+import { type Garment, isInWardrobe } from '../garments/garment';
+import { type GarmentGroup, groupBatches } from '../wardrobe/batches';
 
 /** From this confidence a match by photo is ticked for the user. */
 export const MIN_PRESELECTED_CONFIDENCE = 0.35;

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { DAY_MS, getLocalDate } from '../core/dates';
 import { FEEDBACK_CONTEXT_COUNT } from '../core/limits';
 import { timestampSchema, timeZoneSchema } from '../core/primitives';
-import { feedbackSchema, type Feedback } from '../outfits/feedback';
+import { type Feedback, feedbackSchema } from '../outfits/feedback';
 import { itemIdsSchema, type Outfit, type Wear } from '../outfits/outfit';
-import { createProfile, profileSchema, type Profile } from '../profile/profile';
-import { forecastSchema, type Forecast } from '../weather/forecast';
+import { createProfile, type Profile, profileSchema } from '../profile/profile';
+import { type Forecast, forecastSchema } from '../weather/forecast';
 
 /** How long a worn top and bottom are kept from being paired again. */
 const ROTATION_PERIOD_MS = 14 * DAY_MS;

@@ -5,7 +5,7 @@ import { createBatchFilter, type Piece } from './pieces/piece';
 import type { StyledOutfit } from './results';
 import { createHistory } from './search/history';
 import { canFillSlot, getSlotInOutfit } from './slots';
-import { prepareOutfit, type PreparedOutfit } from './styleOutfit';
+import { type PreparedOutfit, prepareOutfit } from './styleOutfit';
 
 export interface Alternative {
     garmentId: string;

@@ -1,4 +1,4 @@
-import { FACTORS, type Factor } from '../outfits/outfit';
+import { type Factor, FACTORS } from '../outfits/outfit';
 import { roundRating } from '../outfits/rating';
 import { createExplainer } from './explanation/explainer';
 import { describeFlaws } from './explanation/flaws';
@@ -10,8 +10,8 @@ import type { Piece } from './pieces/piece';
 import { rankReplacements } from './rankAlternatives';
 import type { OutfitAnalysis } from './results';
 import { getExposure, getExposureLimit } from './scoring/exposure';
-import { convertToRating, sumPenalties, type Finding } from './scoring/scorer';
-import { prepareOutfit, type PreparedOutfit } from './styleOutfit';
+import { convertToRating, type Finding, sumPenalties } from './scoring/scorer';
+import { type PreparedOutfit, prepareOutfit } from './styleOutfit';
 
 interface OutfitEdit {
     removedPiece: Piece | null;

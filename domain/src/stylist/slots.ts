@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { GARMENT_TYPES, getTypeDefaults, type GarmentType } from '../garments/garmentTypes';
+import { GARMENT_TYPES, type GarmentType, getTypeDefaults } from '../garments/garmentTypes';
 
 const SLOTS = ['top', 'mid', 'bottom', 'dress', 'outer', 'shoes', 'accessory'] as const;
 export const slotSchema = z.enum(SLOTS);

@@ -4,7 +4,7 @@ import type { OutfitInput } from './inputs';
 import type { Piece } from './pieces/piece';
 import type { StyledOutfit } from './results';
 import { createScorer, type Scorer } from './scoring/scorer';
-import { filterCandidates, findPieces, type Candidates } from './search/candidates';
+import { type Candidates, filterCandidates, findPieces } from './search/candidates';
 
 export interface PreparedOutfit {
     candidates: Candidates;

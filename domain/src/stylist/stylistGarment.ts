@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { garmentSchema, isInWardrobe, type Garment } from '../garments/garment';
+import { type Garment, garmentSchema, isInWardrobe } from '../garments/garment';
 import { getSlot } from './slots';
 
 /** The fields that the engine reads. A whole `Garment` is assignable to it. */

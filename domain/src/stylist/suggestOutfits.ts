@@ -7,10 +7,10 @@ import type { Piece } from './pieces/piece';
 import type { SuggestionResult } from './results';
 import { createScorer, type Scorer } from './scoring/scorer';
 import {
+    type Candidates,
     filterCandidates,
     findPieces,
     selectLockablePieces,
-    type Candidates,
 } from './search/candidates';
 import { createHistory, listCoreKeys } from './search/history';
 import { getHiddenTopCost, getInclusionCost, isRequested } from './search/inclusions';

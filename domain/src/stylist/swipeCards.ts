@@ -2,8 +2,8 @@ import { createRandomGenerator, pickRandom, type RandomGenerator } from '../core
 import type { Fit, Material, Pattern } from '../garments/attributes';
 import type { Colour } from '../garments/colours';
 import { createGarment } from '../garments/garment';
-import { getTypeDefaults, type GarmentType } from '../garments/garmentTypes';
-import { toFeedbackPiece, type FeedbackPiece } from '../outfits/feedback';
+import { type GarmentType, getTypeDefaults } from '../garments/garmentTypes';
+import { type FeedbackPiece, toFeedbackPiece } from '../outfits/feedback';
 import { EMPTY_REQUEST } from '../requests/outfitRequest';
 import { createBlankContext } from './context';
 import { preparePieces } from './pieces/piece';

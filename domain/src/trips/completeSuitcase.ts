@@ -3,8 +3,8 @@ import { findBasicShortfalls } from './planning/basicNeeds';
 import { buildCapsule } from './planning/capsule';
 import {
     createItinerary,
-    listPiecesById,
     type Itinerary,
+    listPiecesById,
     type PackingPiece,
 } from './planning/itinerary';
 import { createSchedule, type Schedule } from './planning/schedule';

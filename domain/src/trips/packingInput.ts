@@ -3,15 +3,15 @@ import { z } from 'zod';
 import { getLocalDate } from '../core/dates';
 import { MAX_GARMENT_COUNT, MAX_PROMPT_LENGTH, MAX_TRIP_DAY_COUNT } from '../core/limits';
 import { dateSchema, idSchema, type IsoDate } from '../core/primitives';
-import { garmentSchema, isInWardrobe, type Garment } from '../garments/garment';
+import { type Garment, garmentSchema, isInWardrobe } from '../garments/garment';
 import { itemIdsSchema, type Outfit } from '../outfits/outfit';
 import { outfitRequestSchema } from '../requests/outfitRequest';
-import { stylistContextSchema, type StylistContext } from '../stylist/context';
+import { type StylistContext, stylistContextSchema } from '../stylist/context';
 import { stylistGarmentSchema, toStylistGarment } from '../stylist/stylistGarment';
-import { climateClassSchema, type ClimateClass } from './climate';
+import { type ClimateClass, climateClassSchema } from './climate';
 import { isRemovedByUser } from './packingList';
 import { MAX_ACTIVITIES_PER_DAY, parseDayPlan } from './planning/dayPlan';
-import { tripSchema, type PackingItem, type Trip } from './trip';
+import { type PackingItem, type Trip, tripSchema } from './trip';
 import { listRemainingDates } from './tripDates';
 
 const packingGarmentSchema = stylistGarmentSchema.extend({
@@ -100,13 +100,11 @@ export function createPackingInput(sources: PackingSources): PackingInput {
     const listGarmentIds = (isIncluded: (item: PackingItem) => boolean): string[] =>
         items.filter(isIncluded).flatMap(({ garmentId }) => garmentId ?? []);
     return {
-        garments: sources.garments
-            .filter(isInWardrobe)
-            .map((garment) => ({
-                ...toStylistGarment(garment),
-                wearsPerWash: garment.wearsPerWash,
-                wearCountSinceWash: garment.wearCountSinceWash,
-            })),
+        garments: sources.garments.filter(isInWardrobe).map((garment) => ({
+            ...toStylistGarment(garment),
+            wearsPerWash: garment.wearsPerWash,
+            wearCountSinceWash: garment.wearCountSinceWash,
+        })),
         // What was worn at home lately does not matter at the destination.
         context: { ...context, timeZone: trip.timeZone, recentOutfits: [] },
         trip: { lat: trip.lat, lon: trip.lon, startDate: trip.startDate, endDate: trip.endDate },

@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '../garments/attributes';
 import type { Garment } from '../garments/garment';
 import type { GarmentsById } from '../garments/garmentsById';
-import { createDocument, updateDocument, type Change } from '../sync/change';
+import { type Change, createDocument, updateDocument } from '../sync/change';
 import type { PackingItem } from './trip';
 
 /** One checkbox: a garment, the listed pieces of one batch, or a line of free text. */

@@ -8,8 +8,8 @@ import {
     createTripInput,
     findWarning,
     listRemedyIds,
-    WARDROBE,
     type TripOptions,
+    WARDROBE,
 } from '../../../dev/testing/packing';
 import type { Warning } from './results';
 import { reviewSuitcase } from './reviewSuitcase';

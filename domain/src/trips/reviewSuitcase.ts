@@ -1,12 +1,12 @@
 import type { PackingInput } from './packingInput';
 import { findBasicShortfalls } from './planning/basicNeeds';
-import { createItinerary, listPiecesById, type Itinerary } from './planning/itinerary';
+import { createItinerary, type Itinerary, listPiecesById } from './planning/itinerary';
 import { createSchedule } from './planning/schedule';
 import {
     findShortfalls,
     hasShortfall,
-    SHORTFALL_KINDS,
     type Shortfall,
+    SHORTFALL_KINDS,
     type ShortfallKind,
 } from './planning/shortfalls';
 import type { Review, Warning } from './results';

@@ -4,8 +4,8 @@ import { listDates } from '../core/dates';
 import { dateSchema } from '../core/primitives';
 import { profileSchema } from '../profile/profile';
 import { formatTemperature } from '../weather/temperature';
-import { getTypicalWeather, SNOW_TEMP_C, type ClimateClass } from './climate';
-import { writeTripMessage, type TripMessageId } from './messages';
+import { type ClimateClass, getTypicalWeather, SNOW_TEMP_C } from './climate';
+import { type TripMessageId, writeTripMessage } from './messages';
 import { tripSchema } from './trip';
 import { getDateRangeError } from './tripForm';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { listDates } from '../core/dates';
 import { MAX_PROMPT_LENGTH, MAX_TRIP_DAY_COUNT } from '../core/limits';
 import { dateSchema, type IsoDate } from '../core/primitives';
-import { tripSchema, type Trip } from './trip';
+import { type Trip, tripSchema } from './trip';
 import { countTripDays, type DateRange } from './tripDates';
 
 export type DateRangeError = 'endBeforeStart' | 'tooLong';

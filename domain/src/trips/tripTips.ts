@@ -2,13 +2,13 @@ import { createExplainer } from '../stylist/explanation/explainer';
 import { createWriter } from '../stylist/explanation/writer';
 import type { Position } from '../stylist/pieces/piece';
 import type { StyledOutfit } from '../stylist/results';
-import { writeTripMessage, type TripMessageId } from './messages';
+import { type TripMessageId, writeTripMessage } from './messages';
 import type { PackingInput } from './packingInput';
 import {
-    createItinerary,
-    listPiecesById,
     type Activity,
+    createItinerary,
     type Itinerary,
+    listPiecesById,
     type PackingPiece,
 } from './planning/itinerary';
 import { createSchedule, listOverwornPieces, type Schedule } from './planning/schedule';

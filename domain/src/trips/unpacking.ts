@@ -1,7 +1,7 @@
 import { countDaysBetween, getLocalDate } from '../core/dates';
-import { isInLaundry, type Garment } from '../garments/garment';
+import { type Garment, isInLaundry } from '../garments/garment';
 import { createWashOrPutBackChanges, isDueForWash } from '../laundry/stateMachine';
-import { updateDocument, type Change } from '../sync/change';
+import { type Change, updateDocument } from '../sync/change';
 import { listSectionGarments, listTickedGarments, type PackingSection } from './packingList';
 import type { Trip } from './trip';
 import { countTripDays } from './tripDates';

@@ -1,12 +1,12 @@
-import type { Language } from '../core/language';
 import { AppError } from '../core/errors';
+import type { Language } from '../core/language';
 import { createGarment, type Garment } from '../garments/garment';
-import { createDocument, deleteDocument, updateDocument, type Change } from '../sync/change';
+import { type Change, createDocument, deleteDocument, updateDocument } from '../sync/change';
 import {
-    getCoverPhotoId,
-    resolveFields,
     type EditedFields,
     type GarmentFormValues,
+    getCoverPhotoId,
+    resolveFields,
 } from './garmentForm';
 
 export interface GarmentEdit {

@@ -6,9 +6,9 @@ import { createDraft, getDraftFields } from './drafts';
 import {
     createFormValues,
     EMPTY_FORM_VALUES,
+    type GarmentFormValues,
     getAnalysisValues,
     resolveFields,
-    type GarmentFormValues,
 } from './garmentForm';
 
 const analysisValues = getAnalysisValues(buildAnalysis());

@@ -5,15 +5,15 @@ import type { Language } from '../core/language';
 import { MAX_PHOTOS_PER_GARMENT } from '../core/limits';
 import {
     ANALYSED_FIELDS,
-    garmentSchema,
     type AnalysedField,
     type Garment,
+    garmentSchema,
 } from '../garments/garment';
 import {
+    type GarmentType,
     garmentTypeSchema,
     getTypeDefaults,
     getTypicalMaterial,
-    type GarmentType,
     type TypeDefaults,
 } from '../garments/garmentTypes';
 import type { GeneralNoun } from '../labels/labelLocale';

@@ -1,6 +1,6 @@
 import type { Cutout } from '../contracts/vision';
 import { clampValue } from '../core/numbers';
-import { IDENTITY_TRANSFORM, type GarmentPhoto, type PhotoTransform } from '../photos/garmentPhoto';
+import { type GarmentPhoto, IDENTITY_TRANSFORM, type PhotoTransform } from '../photos/garmentPhoto';
 import type { ImageFormat } from '../photos/imageFile';
 
 const MIN_PHOTO_SCALE = 0.4;

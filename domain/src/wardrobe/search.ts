@@ -1,7 +1,7 @@
 import type { Language } from '../core/language';
 import { foldText } from '../core/text';
 import type { Category, LaundryState } from '../garments/attributes';
-import { getColourFamily, type ColourFamily } from '../garments/colours';
+import { type ColourFamily, getColourFamily } from '../garments/colours';
 import type { Garment } from '../garments/garment';
 import { getLabels } from '../labels/labels';
 

@@ -1,7 +1,7 @@
 import type { GarmentAttributes } from '@lapel/backend/src/features/vision/attributes/garmentAttributes';
 
 import type { PhotoRow } from './photoData';
-import { scorePhotoResults, type PhotoResult } from './photoScores';
+import { type PhotoResult, scorePhotoResults } from './photoScores';
 
 const JEANS: GarmentAttributes = {
     type: 'jeans',

@@ -1,5 +1,5 @@
-import { LABELS, listLabelTypes } from '@lapel/backend/src/features/vision/attributes/typeLabels';
 import type { GarmentAttributes } from '@lapel/backend/src/features/vision/attributes/garmentAttributes';
+import { LABELS, listLabelTypes } from '@lapel/backend/src/features/vision/attributes/typeLabels';
 import { getColourFamily } from '@lapel/domain/garments/colours';
 import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
 

@@ -15,7 +15,7 @@ import { createRandomGenerator, type RandomGenerator } from '@lapel/domain/core/
 
 import { sourceModelRuntime } from '../../../dev/testing/modelRuntime';
 import type { PhotoRow } from './photoData';
-import { renderPile, type RenderedPile } from './pileRenderer';
+import { type RenderedPile, renderPile } from './pileRenderer';
 
 const WARDROBE_SIZE = 100;
 const MIN_PIECE_COUNT = 5;

@@ -4,7 +4,7 @@ import { pickRandom, type RandomGenerator } from '@lapel/domain/core/random';
 import { createGarment } from '@lapel/domain/garments/garment';
 import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
 import { parseGarmentName } from '@lapel/domain/requests/parseGarmentName';
-import { preparePieces, type Piece } from '@lapel/domain/stylist/pieces/piece';
+import { type Piece, preparePieces } from '@lapel/domain/stylist/pieces/piece';
 import { z } from 'zod';
 
 const slotSchema = z.enum(['upper', 'bottom', 'shoe', 'bag', 'accessory']);

@@ -10,8 +10,8 @@ import { readLatestCode } from '../../../dev/testing/emulator/emulatorMail';
 import { seedAccount } from '../../../dev/testing/emulator/emulatorUsers';
 import { buildGarment } from '../../../dev/testing/factories/coreFactories';
 import { buildNotification } from '../../../dev/testing/factories/notificationFactories';
-import type { Scene } from '../scene';
 import { pressButton, waitForHeading } from '../../../e2e/support/controls';
+import type { Scene } from '../scene';
 
 /** Unique, and as long as a real address. */
 function createEmail(): string {

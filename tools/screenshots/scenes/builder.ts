@@ -1,6 +1,6 @@
 import { buildGarment } from '../../../dev/testing/factories/coreFactories';
-import type { Scene } from '../scene';
 import { pressExactButton, toggleCheckbox } from '../../../e2e/support/controls';
+import type { Scene } from '../scene';
 import {
     buildStylistUser,
     interceptCall,

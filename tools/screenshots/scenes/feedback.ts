@@ -1,5 +1,5 @@
-import type { Scene } from '../scene';
 import { pressExactButton } from '../../../e2e/support/controls';
+import type { Scene } from '../scene';
 import { buildStylistUser } from './support/steps';
 
 export const scenes: Scene[] = [

@@ -1,8 +1,8 @@
 import { createDemoHistory } from '../../../dev/demo/demoHistory';
 import { buildGarment, buildOutfit } from '../../../dev/testing/factories/coreFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
-import type { Scene } from '../scene';
 import { openTab, pressButton } from '../../../e2e/support/controls';
+import type { Scene } from '../scene';
 import { scrollToText } from './support/steps';
 
 const REMOVED_ID = 'demo-red-ballet-flats';

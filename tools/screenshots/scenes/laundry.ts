@@ -8,8 +8,8 @@ import { buildWash } from '../../../dev/testing/factories/laundryFactories';
 import { buildPackingItem, buildTrip } from '../../../dev/testing/factories/tripFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import { waitUntil } from '../../../dev/testing/waitUntil';
-import type { Scene } from '../scene';
 import { openTab } from '../../../e2e/support/controls';
+import type { Scene } from '../scene';
 
 const WASHING_NAMES = ['Black T-shirt', 'Black leggings', 'Forest green polo'];
 const DIRTY_NAMES = ['Sage linen shirt', 'Burgundy cable knit', 'Navy wool blazer'];

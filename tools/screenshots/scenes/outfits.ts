@@ -4,8 +4,8 @@ import { MAX_REQUEST_LENGTH } from '@lapel/domain/core/limits';
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
 import { buildOutfit } from '../../../dev/testing/factories/coreFactories';
 import { buildSmallWardrobe } from '../../../dev/testing/factories/outfitFactories';
-import type { Scene } from '../scene';
 import { openTab, pressExactButton } from '../../../e2e/support/controls';
+import type { Scene } from '../scene';
 import {
     buildStylistUser,
     interceptCall,

@@ -2,13 +2,13 @@ import {
     buildQuickPrompt,
     buildSmallWardrobe,
 } from '../../../dev/testing/factories/outfitFactories';
-import type { Scene } from '../scene';
 import {
     pressButton,
     pressExactButton,
     toggleCheckbox,
     waitForHeading,
 } from '../../../e2e/support/controls';
+import type { Scene } from '../scene';
 import { buildStylistUser, scrollToText, waitUntilToastHidden } from './support/steps';
 
 export const scenes: Scene[] = [

@@ -5,9 +5,9 @@ import type { Page, Route } from 'playwright-core';
 import { createDemoWardrobe } from '../../../dev/demo/demoWardrobe';
 import { renderPilePhoto } from '../../../dev/testing/factories/pileFactories';
 import { buildMatch } from '../../../dev/testing/factories/scanFactories';
+import { openTab, pressButton, waitForHeading } from '../../../e2e/support/controls';
 import { choosePhotos } from '../../../e2e/support/photos';
 import type { Scene, SceneContext } from '../scene';
-import { openTab, pressButton, waitForHeading } from '../../../e2e/support/controls';
 import { installCamera } from './support/steps';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };

@@ -1,5 +1,5 @@
-import type { Scene } from '../scene';
 import { openTab, pressButton } from '../../../e2e/support/controls';
+import type { Scene } from '../scene';
 
 const FIRESTORE_URL_PATTERN = /\/v1\/projects\/.*\/documents/;
 

@@ -8,9 +8,9 @@ import { createDeferred } from '../../../dev/testing/createDeferred';
 import { createTestEmail, type SyncedDocuments } from '../../../dev/testing/emulator/emulatorUsers';
 import { buildPackingItem, buildPlannedTrip } from '../../../dev/testing/factories/tripFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
+import { openTab, pressExactButton } from '../../../e2e/support/controls';
 import { chooseTripDate } from '../../../e2e/support/trips';
 import type { Scene } from '../scene';
-import { openTab, pressExactButton } from '../../../e2e/support/controls';
 import { syncFromOtherPhone } from './support/steps';
 
 const SUITCASE_IDS = [

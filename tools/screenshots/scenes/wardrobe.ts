@@ -5,9 +5,9 @@ import { createDemoHistory } from '../../../dev/demo/demoHistory';
 import { createTestEmail } from '../../../dev/testing/emulator/emulatorUsers';
 import { renderGarmentPhoto } from '../../../dev/testing/factories/photoFactories';
 import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
+import { getButton, openTab, waitForHeading } from '../../../e2e/support/controls';
 import { choosePhotos, waitForAnalysis } from '../../../e2e/support/photos';
 import type { Scene } from '../scene';
-import { getButton, openTab, waitForHeading } from '../../../e2e/support/controls';
 import { installCamera, syncFromOtherPhone, waitUntilToastHidden } from './support/steps';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };

@@ -2,8 +2,8 @@ import { addDaysToDate, getLocalDate, HOUR_MS } from '@lapel/domain/core/dates';
 import type { Page } from 'playwright-core';
 
 import { buildTrip } from '../../../dev/testing/factories/tripFactories';
-import type { Scene } from '../scene';
 import { returnToForeground } from '../../../e2e/support/controls';
+import type { Scene } from '../scene';
 import { interceptCall } from './support/steps';
 
 async function advanceClock(page: Page, hourCount: number): Promise<void> {

@@ -1,4 +1,4 @@
-import { getColourHex, type Colour } from '@lapel/domain/garments/colours';
+import { type Colour, getColourHex } from '@lapel/domain/garments/colours';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

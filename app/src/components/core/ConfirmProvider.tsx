@@ -1,10 +1,10 @@
 import {
     createContext,
+    type ReactElement,
+    type ReactNode,
     useCallback,
     useContext,
     useState,
-    type ReactElement,
-    type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { clampValue } from '@lapel/domain/core/numbers';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { ColourToken } from '../../styles/colours';
 import { RADIUS } from '../../styles/metrics';

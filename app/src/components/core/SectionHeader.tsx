@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING } from '../../styles/metrics';
-import { Button } from './Button';
 import type { Action } from './action';
+import { Button } from './Button';
 import { Text } from './Text';
 
 interface SectionHeaderProps {

@@ -1,13 +1,13 @@
 import BottomSheet, {
     BottomSheetBackdrop,
-    BottomSheetFooter,
-    BottomSheetScrollView,
     type BottomSheetBackdropProps,
     type BottomSheetBackgroundProps,
+    BottomSheetFooter,
     type BottomSheetFooterProps,
+    BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

@@ -1,5 +1,5 @@
-import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
 import type { Colour } from '@lapel/domain/garments/colours';
+import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../styles/metrics';
 import { useColours } from '../../styles/theme';

@@ -1,11 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import {
     createContext,
+    type ReactElement,
+    type ReactNode,
     useContext,
     useEffect,
     useState,
-    type ReactElement,
-    type ReactNode,
 } from 'react';
 
 /** What a toast must stay above, in points. */

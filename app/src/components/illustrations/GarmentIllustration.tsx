@@ -1,8 +1,8 @@
 import {
-    renderGarmentSvg,
     type GarmentAppearance,
+    renderGarmentSvg,
 } from '@lapel/domain/illustrations/renderGarmentSvg';
-import { memo, useId, type ReactElement } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 

@@ -1,6 +1,6 @@
 import { deleteAccountContract } from '@lapel/domain/contracts/account';
 import { issueCodeContract } from '@lapel/domain/contracts/auth';
-import { AppError, getErrorReason, type ErrorReason } from '@lapel/domain/core/errors';
+import { AppError, type ErrorReason, getErrorReason } from '@lapel/domain/core/errors';
 
 import { selectLanguage } from '../../i18n/useLanguage';
 import type { AuthService, AuthUser } from '../../services/AuthService';

@@ -3,15 +3,15 @@ import { AppError, type ErrorReason } from '@lapel/domain/core/errors';
 import { IDENTITY_TRANSFORM } from '@lapel/domain/photos/garmentPhoto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { findHome, throwError } from '../../../../dev/testing/screens/accountScreens';
 import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
+import { findHome, throwError } from '../../../../dev/testing/screens/accountScreens';
+import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { TEST_NOW, TEST_USER } from '../../../../dev/testing/testServices';
 import { selectDeviceOnlyPhotoCount } from '../photos/photosSelectors';
 import { imageStored } from '../photos/photosSlice';
 import { selectDocuments, selectProfile } from '../sync/syncSelectors';
 import { syncNow, updateProfile } from '../sync/syncThunks';
-import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
 
 const PASSWORD = 'correct horse';
 

@@ -4,9 +4,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { findHome, throwError } from '../../../../dev/testing/screens/accountScreens';
+import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices, TEST_NOW, TEST_USER } from '../../../../dev/testing/testServices';
-import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
 
 const PASSWORD = 'correct horse';
 const CODE = '004217';

@@ -4,11 +4,11 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildOutfit } from '../../../../dev/testing/factories/coreFactories';
 import { buildSmallWardrobe } from '../../../../dev/testing/factories/outfitFactories';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import type { RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { renderStylistApp } from '../../../../dev/testing/screens/renderStylistApp';
 import { TEST_NOW } from '../../../../dev/testing/testServices';
 import { selectDocuments } from '../sync/syncSelectors';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 function listFeedback({ store }: RenderedApp) {
     return selectDocuments(store.getState(), 'feedback');

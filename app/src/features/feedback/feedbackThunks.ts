@@ -1,12 +1,12 @@
 import {
-    toFeedbackPiece,
     type Feedback,
     type FeedbackKind,
     type FeedbackPiece,
     type FeedbackTag,
+    toFeedbackPiece,
 } from '@lapel/domain/outfits/feedback';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
-import { createDocument, updateDocument, type Change } from '@lapel/domain/sync/change';
+import { type Change, createDocument, updateDocument } from '@lapel/domain/sync/change';
 
 import { createId } from '../../store/createId';
 import type { AppThunk } from '../../store/types';

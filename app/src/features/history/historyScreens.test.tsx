@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGarment, buildOutfit } from '../../../../dev/testing/factories/coreFactories';
 import { buildWear } from '../../../../dev/testing/factories/laundryFactories';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import type { TestStoreOptions } from '../../../../dev/testing/testStore';
 import { selectDocument, selectDocuments } from '../sync/syncSelectors';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 const jeans = buildGarment({ name: 'Jeans', type: 'jeans', colours: ['denim'], price: 90 });
 const cleanShirt = buildGarment({ name: 'Clean shirt' });

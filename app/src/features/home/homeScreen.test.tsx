@@ -7,6 +7,7 @@ import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import { buildSmallWardrobe } from '../../../../dev/testing/factories/outfitFactories';
 import { buildPackingItem, buildTrip } from '../../../../dev/testing/factories/tripFactories';
 import { buildForecast } from '../../../../dev/testing/factories/weatherFactories';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 import {
     listItemIds,
     listRequests,
@@ -20,7 +21,6 @@ import { renderStylistApp } from '../../../../dev/testing/screens/renderStylistA
 import { TEST_NOW } from '../../../../dev/testing/testServices';
 import type { Suggestion } from '../outfits/suggestion';
 import { commitChanges } from '../sync/syncThunks';
-import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 function getDailyOutfit({ store }: RenderedApp) {
     return (store.getState().outfits.daily!.result as Suggestion).outfits[0]!;

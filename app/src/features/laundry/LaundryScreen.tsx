@@ -1,7 +1,7 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
@@ -21,16 +21,16 @@ import { LaundryFooter } from './components/LaundryFooter';
 import { LaundryGroupRow, LaundrySectionRow } from './components/LaundryRows';
 import { WashCard } from './components/WashCard';
 import {
+    type LaundryTab,
     selectGarmentsByTab,
     selectLowStock,
     selectTripNeeds,
     selectWashes,
-    type LaundryTab,
 } from './laundrySelectors';
 import { useLaundryTexts } from './laundryTexts';
 import { requestTimerPermission } from './laundryThunks';
 import { useLaundryActions } from './useLaundryActions';
-import { useLaundryRows, type LaundryRow } from './useLaundryRows';
+import { type LaundryRow, useLaundryRows } from './useLaundryRows';
 
 const TABS: readonly LaundryTab[] = ['dirty', 'washing', 'worn'];
 

@@ -4,6 +4,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import { buildGarments, buildSocks } from '../../../../dev/testing/factories/laundryFactories';
 import { buildPackingItem, buildTrip } from '../../../../dev/testing/factories/tripFactories';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import {
     getLaundryStates,
     renderLaundry,
@@ -12,7 +13,6 @@ import {
 } from '../../../../dev/testing/screens/laundryScreens';
 import { TEST_NOW } from '../../../../dev/testing/testServices';
 import { selectDocuments } from '../sync/syncSelectors';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 const DIRTY = { laundryState: 'dirty' } as const;
 

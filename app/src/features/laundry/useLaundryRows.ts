@@ -2,12 +2,12 @@ import type { Garment } from '@lapel/domain/garments/garment';
 import { groupLoads } from '@lapel/domain/laundry/loadGroups';
 import { isDueForWash } from '@lapel/domain/laundry/stateMachine';
 import type { Wash } from '@lapel/domain/laundry/washes';
-import { groupBatches, type GarmentGroup } from '@lapel/domain/wardrobe/batches';
+import { type GarmentGroup, groupBatches } from '@lapel/domain/wardrobe/batches';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../store/hooks';
-import { selectGarmentsByTab, selectWashes, type LaundryTab } from './laundrySelectors';
+import { type LaundryTab, selectGarmentsByTab, selectWashes } from './laundrySelectors';
 import { useLaundryTexts } from './laundryTexts';
 
 export interface LaundrySection {

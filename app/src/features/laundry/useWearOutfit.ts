@@ -7,7 +7,7 @@ import { useToday } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n/formatters';
 import { useAppDispatch } from '../../store/hooks';
 import { useDocument, useUndoToast } from '../sync/syncHooks';
-import { wearOutfit, type WearOptions, type WearResult } from './wearThunks';
+import { type WearOptions, wearOutfit, type WearResult } from './wearThunks';
 
 /** Returns a function that wears an outfit and offers Undo. The caller handles `unavailable`. */
 export function useWearOutfit(): (outfit: Outfit, options?: WearOptions) => WearResult {

@@ -5,19 +5,19 @@ import { deleteDocument } from '@lapel/domain/sync/change';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildGarments, buildWash } from '../../../../dev/testing/factories/laundryFactories';
-import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import {
     getLaundryStates,
     renderLaundry,
     restartApp,
     startWashOfLights,
 } from '../../../../dev/testing/screens/laundryScreens';
+import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { createTestStore } from '../../../../dev/testing/testStore';
 import { selectDocuments } from '../sync/syncSelectors';
 import { commitChanges, syncNow } from '../sync/syncThunks';
 import { selectWashes } from './laundrySelectors';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 describe('the timer', () => {
     const endsAt = TEST_NOW + 45 * MINUTE_MS;

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildGarment, buildOutfit } from '../../../../dev/testing/factories/coreFactories';
 import { buildSocks, buildWear } from '../../../../dev/testing/factories/laundryFactories';
-import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import { getLaundryStates } from '../../../../dev/testing/screens/laundryScreens';
+import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { TEST_NOW } from '../../../../dev/testing/testServices';
 import { createTestStore } from '../../../../dev/testing/testStore';
 import { selectDocuments } from '../sync/syncSelectors';
 import { wearOutfit } from './wearThunks';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 describe('Wear', () => {
     const pieces = [

@@ -1,6 +1,6 @@
 import { getLocalDate } from '@lapel/domain/core/dates';
 import type { IsoDate } from '@lapel/domain/core/primitives';
-import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
+import { type Garment, isAvailable } from '@lapel/domain/garments/garment';
 import { listLiveGarments } from '@lapel/domain/garments/garmentsById';
 import { chooseBasics } from '@lapel/domain/laundry/basics';
 import { createWearChanges, getWearId, listUnavailablePieces } from '@lapel/domain/laundry/wear';

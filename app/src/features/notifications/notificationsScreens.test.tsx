@@ -1,12 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildNotification } from '../../../../dev/testing/factories/notificationFactories';
+import { buildTrip } from '../../../../dev/testing/factories/tripFactories';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 import { renderApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices } from '../../../../dev/testing/testServices';
-import { buildTrip } from '../../../../dev/testing/factories/tripFactories';
 import { selectNotifications, selectUnreadIds } from './notificationsSelectors';
 import { addNotification, MAX_NOTIFICATION_COUNT } from './notificationsThunks';
-import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 describe('notifications', () => {
     it('marks a notification read and opens its screen', async () => {

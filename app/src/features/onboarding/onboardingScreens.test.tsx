@@ -2,12 +2,12 @@ import { createDocument } from '@lapel/domain/sync/change';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import * as Localization from 'expo-localization';
 
-import { findHome } from '../../../../dev/testing/screens/accountScreens';
 import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
+import { findHome } from '../../../../dev/testing/screens/accountScreens';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 import { renderApp } from '../../../../dev/testing/screens/renderApp';
 import { TEST_USER } from '../../../../dev/testing/testServices';
 import { selectProfile } from '../sync/syncSelectors';
-import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 describe('onboarding', () => {
     async function continueSteps(stepCount: number): Promise<void> {

@@ -1,4 +1,4 @@
-import { createProfile, PROFILE_ID, type Profile } from '@lapel/domain/profile/profile';
+import { createProfile, type Profile, PROFILE_ID } from '@lapel/domain/profile/profile';
 import { createDocument, updateDocument } from '@lapel/domain/sync/change';
 import { getLocales } from 'expo-localization';
 

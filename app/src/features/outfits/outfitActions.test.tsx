@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { buildGarment, buildOutfit } from '../../../../dev/testing/factories/coreFactories';
 import { buildSmallWardrobe } from '../../../../dev/testing/factories/outfitFactories';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 import {
     listItemIds,
     listRequests,
@@ -15,7 +16,6 @@ import type { RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { renderStylistApp } from '../../../../dev/testing/screens/renderStylistApp';
 import { TEST_NOW } from '../../../../dev/testing/testServices';
 import { selectDocument, selectDocuments } from '../sync/syncSelectors';
-import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 function getShownGarment(app: RenderedApp, category: string) {
     return listItemIds(app)[0]!

@@ -5,7 +5,7 @@ import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { EMPTY_REQUEST, type OutfitRequest } from '@lapel/domain/requests/outfitRequest';
 import { rateOutfit } from '@lapel/domain/stylist/rateOutfit';
 import type { OutfitAnalysis, StyledOutfit } from '@lapel/domain/stylist/results';
-import { createDocument, updateDocument, type Change } from '@lapel/domain/sync/change';
+import { type Change, createDocument, updateDocument } from '@lapel/domain/sync/change';
 
 import { callFunctionOrRunLocally } from '../../store/callFunction';
 import { createId } from '../../store/createId';

@@ -1,7 +1,7 @@
 import type { SuggestedOutfit } from '@lapel/domain/contracts/outfits';
 import { getLocalDate } from '@lapel/domain/core/dates';
-
 import type { Garment } from '@lapel/domain/garments/garment';
+
 import type { RootState } from '../../store/rootReducer';
 import { selectDocument, selectDocuments } from '../sync/syncSelectors';
 import { selectGarmentsById } from '../wardrobe/wardrobeSelectors';

@@ -1,7 +1,7 @@
 import {
     suggestOutfitsContract,
-    toSuggestOutfitsOutput,
     type SuggestOutfitsOutput,
+    toSuggestOutfitsOutput,
 } from '@lapel/domain/contracts/outfits';
 import { getLocalDate } from '@lapel/domain/core/dates';
 import { getErrorReason } from '@lapel/domain/core/errors';

@@ -1,8 +1,8 @@
 import {
     analyseGarmentContract,
-    removeBackgroundContract,
     type Cutout,
     type GarmentAnalysis,
+    removeBackgroundContract,
 } from '@lapel/domain/contracts/vision';
 import type { Counter } from '@lapel/domain/plans/usage';
 import { updateDocument } from '@lapel/domain/sync/change';

@@ -4,7 +4,7 @@ import { updateDocument } from '@lapel/domain/sync/change';
 import type { AppThunk } from '../../store/types';
 import { commitChanges, syncNow } from '../sync/syncThunks';
 import { removeImages } from './photoFileThunks';
-import { selectPhotoDeletions, type PhotoDeletion } from './photosSelectors';
+import { type PhotoDeletion, selectPhotoDeletions } from './photosSelectors';
 
 function deletePhotoData({ photoId, photo }: PhotoDeletion): AppThunk<Promise<void>> {
     return async (dispatch, getState, { services }) => {

@@ -2,8 +2,8 @@ import { AppError } from '@lapel/domain/core/errors';
 import { updateDocument } from '@lapel/domain/sync/change';
 
 import { createFakePhoto } from '../../../../dev/fakes/fakePhotoServices';
-import { createPhone, restartPhone, type Phone } from '../../../../dev/testing/photoPhone';
 import { installVision } from '../../../../dev/testing/factories/wardrobeFactories';
+import { createPhone, type Phone, restartPhone } from '../../../../dev/testing/photoPhone';
 import { waitUntil } from '../../../../dev/testing/waitUntil';
 import { selectDocuments } from '../sync/syncSelectors';
 import { commitChanges, syncNow } from '../sync/syncThunks';

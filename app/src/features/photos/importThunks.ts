@@ -1,4 +1,4 @@
-import { getErrorReason, type ErrorReason } from '@lapel/domain/core/errors';
+import { type ErrorReason, getErrorReason } from '@lapel/domain/core/errors';
 import { createDocument, updateDocument } from '@lapel/domain/sync/change';
 import { createDraft, getDraftFields } from '@lapel/domain/wardrobe/drafts';
 import { createPhoto } from '@lapel/domain/wardrobe/photoEdits';
@@ -12,9 +12,9 @@ import { selectDocument, selectDocumentsById, selectProfile } from '../sync/sync
 import { commitChanges } from '../sync/syncThunks';
 import { assertWardrobeCapacity } from '../wardrobe/wardrobeThunks';
 import { analysePhotos, removeBackground, saveCutouts } from './analysisThunks';
-import { storePhoto } from './photoFileThunks';
 import { selectImportProgress, selectNextImportItem } from './importSelectors';
-import { importCleared, importItemChanged, importStarted, type ImportItem } from './photosSlice';
+import { storePhoto } from './photoFileThunks';
+import { importCleared, type ImportItem, importItemChanged, importStarted } from './photosSlice';
 
 /** After this many failures, other than a lost connection, a photo is left to fill in by hand. */
 const MAX_FAILED_CALL_COUNT = 3;

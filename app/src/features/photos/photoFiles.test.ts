@@ -2,17 +2,17 @@ import { AppError } from '@lapel/domain/core/errors';
 
 import { createFakePhoto, MINIMAL_JPEG } from '../../../../dev/fakes/fakePhotoServices';
 import {
-    addPhotographedGarment,
-    createPhone,
-    restartPhone,
-    type Phone,
-} from '../../../../dev/testing/photoPhone';
-import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
-import { createTestStore } from '../../../../dev/testing/testStore';
-import {
     buildUploadedGarment,
     installVision,
 } from '../../../../dev/testing/factories/wardrobeFactories';
+import {
+    addPhotographedGarment,
+    createPhone,
+    type Phone,
+    restartPhone,
+} from '../../../../dev/testing/photoPhone';
+import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
+import { createTestStore } from '../../../../dev/testing/testStore';
 import { selectDocuments } from '../sync/syncSelectors';
 import { commitChanges } from '../sync/syncThunks';
 import { deleteGarments } from '../wardrobe/wardrobeThunks';

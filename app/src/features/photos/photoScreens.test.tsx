@@ -4,16 +4,16 @@ import { Linking } from 'react-native';
 import { createFakePhoto, MINIMAL_JPEG } from '../../../../dev/fakes/fakePhotoServices';
 import { createDeferred } from '../../../../dev/testing/createDeferred';
 import { buildGarment, buildProfile } from '../../../../dev/testing/factories/coreFactories';
-import { renderApp } from '../../../../dev/testing/screens/renderApp';
-import { createTestServices } from '../../../../dev/testing/testServices';
 import { installVision } from '../../../../dev/testing/factories/wardrobeFactories';
+import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
+import { renderApp } from '../../../../dev/testing/screens/renderApp';
 import {
     getGarments,
     getPhotos,
     openWardrobe,
 } from '../../../../dev/testing/screens/wardrobeScreens';
+import { createTestServices } from '../../../../dev/testing/testServices';
 import { pickTargetChanged } from './photosSlice';
-import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
 
 const CONSENTING = [buildProfile({ aiConsent: true, photoConsent: true })];
 

@@ -1,4 +1,4 @@
-import { getCutoutKey, type GarmentPhoto } from '@lapel/domain/photos/garmentPhoto';
+import { type GarmentPhoto, getCutoutKey } from '@lapel/domain/photos/garmentPhoto';
 import { getDisplayedKey } from '@lapel/domain/wardrobe/photoEdits';
 import { createSelector } from '@reduxjs/toolkit';
 

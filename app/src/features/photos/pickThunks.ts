@@ -1,6 +1,6 @@
 import type { ImageSource } from '../../services/ImageEncoder';
 import type { AppThunk } from '../../store/types';
-import { pickTargetChanged, type PhotoTarget } from './photosSlice';
+import { type PhotoTarget, pickTargetChanged } from './photosSlice';
 
 interface PendingPick {
     target: PhotoTarget;

@@ -1,12 +1,12 @@
 import { AppError } from '@lapel/domain/core/errors';
 
+import { installVision } from '../../../../dev/testing/factories/wardrobeFactories';
 import {
     addPhotographedGarment,
     CONSENTS,
     createPhone,
     restartPhone,
 } from '../../../../dev/testing/photoPhone';
-import { installVision } from '../../../../dev/testing/factories/wardrobeFactories';
 import { selectDocument } from '../sync/syncSelectors';
 import { updateProfile } from '../sync/syncThunks';
 import { analysePhotos } from './analysisThunks';

@@ -7,12 +7,12 @@ import {
     buildOutfit,
     buildProfile,
 } from '../../../../dev/testing/factories/coreFactories';
+import { buildUploadedGarment } from '../../../../dev/testing/factories/wardrobeFactories';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices } from '../../../../dev/testing/testServices';
-import { buildUploadedGarment } from '../../../../dev/testing/factories/wardrobeFactories';
 import { downloadImage } from '../photos/transferThunks';
 import { selectProfile } from '../sync/syncSelectors';
-import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 describe('preferences', () => {
     it('switches the language at once', async () => {

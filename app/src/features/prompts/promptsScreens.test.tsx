@@ -4,9 +4,9 @@ import {
     buildQuickPrompt,
     buildSmallWardrobe,
 } from '../../../../dev/testing/factories/outfitFactories';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import { renderStylistApp } from '../../../../dev/testing/screens/renderStylistApp';
 import { selectDocuments } from '../sync/syncSelectors';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 describe('quick prompts', () => {
     it('replaces the starters with a saved prompt and its pinned pieces', async () => {

@@ -7,11 +7,11 @@ import { createFakePhoto } from '../../../../dev/fakes/fakePhotoServices';
 import { buildGarment, buildProfile } from '../../../../dev/testing/factories/coreFactories';
 import { buildSocks } from '../../../../dev/testing/factories/laundryFactories';
 import { buildMatch } from '../../../../dev/testing/factories/scanFactories';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import type { TestStoreOptions } from '../../../../dev/testing/testStore';
 import { selectDocuments } from '../sync/syncSelectors';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
 const shirt = buildGarment({ name: 'Red shirt' });

@@ -1,4 +1,4 @@
-import { PRODUCTS, type BillingPeriod } from '@lapel/domain/contracts/subscription';
+import { type BillingPeriod, PRODUCTS } from '@lapel/domain/contracts/subscription';
 import type { Plan } from '@lapel/domain/plans/plans';
 
 import type { Offer } from '../../services/Billing';

@@ -1,8 +1,8 @@
 import { ignoreAppError } from '@lapel/domain/core/errors';
 import {
+    type Counter,
     getRemainingCount,
     getResetTimestamp,
-    type Counter,
     type Usage,
 } from '@lapel/domain/plans/usage';
 import { useEffect } from 'react';

@@ -1,19 +1,19 @@
 import { PRODUCTS, verifyPurchaseContract } from '@lapel/domain/contracts/subscription';
 import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
 import { DAY_MS } from '@lapel/domain/core/dates';
-import { accountSchema, type Account } from '@lapel/domain/plans/plans';
+import { type Account, accountSchema } from '@lapel/domain/plans/plans';
 import type { Usage } from '@lapel/domain/plans/usage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { decodeFakeReceipt } from '../../../../dev/fakes/fakeReceipt';
 import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
+import { pressLastControl } from '../../../../dev/testing/screens/controls';
 import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { unavailableBilling } from '../../platform/unavailableBilling';
 import { selectNotifications } from '../notifications/notificationsSelectors';
 import { selectPlan } from './subscriptionSelectors';
 import { countOfflineRequest } from './subscriptionThunks';
-import { pressLastControl } from '../../../../dev/testing/screens/controls';
 
 /** The server grants whatever the fake store's receipt says. */
 function renderWithAccount(

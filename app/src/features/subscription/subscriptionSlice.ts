@@ -1,4 +1,4 @@
-import { getActivePlan, type Account, type Plan } from '@lapel/domain/plans/plans';
+import { type Account, getActivePlan, type Plan } from '@lapel/domain/plans/plans';
 import type { Usage, UsageDay } from '@lapel/domain/plans/usage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 

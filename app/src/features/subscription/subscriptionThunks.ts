@@ -1,7 +1,7 @@
 import { verifyPurchaseContract } from '@lapel/domain/contracts/subscription';
 import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
-import { getActivePlan, type Account, type Plan } from '@lapel/domain/plans/plans';
-import { assertCostAllowed, getRemainingCount, type Counter } from '@lapel/domain/plans/usage';
+import { type Account, getActivePlan, type Plan } from '@lapel/domain/plans/plans';
+import { assertCostAllowed, type Counter, getRemainingCount } from '@lapel/domain/plans/usage';
 
 import { i18n } from '../../i18n/i18n';
 import type { Entitlement } from '../../services/Billing';

@@ -1,5 +1,5 @@
-import { getErrorReason } from '@lapel/domain/core/errors';
 import type { ProductId } from '@lapel/domain/contracts/subscription';
+import { getErrorReason } from '@lapel/domain/core/errors';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -13,8 +13,8 @@ import {
     readDocuments,
     seedAccount,
 } from '../../../../dev/testing/emulator/emulatorUsers';
-import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import { runFaultSimulation } from '../../../../dev/testing/emulator/faultSimulation';
+import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { createFirebaseServices } from '../../services/firebase/createFirebaseServices';
 import { createStore } from '../../store/createStore';

@@ -1,6 +1,6 @@
 import { checkSessionContract } from '@lapel/domain/contracts/account';
 import { getErrorReason } from '@lapel/domain/core/errors';
-import { OPERATION_RETENTION_MS, type Operation } from '@lapel/domain/sync/operation';
+import { type Operation, OPERATION_RETENTION_MS } from '@lapel/domain/sync/operation';
 
 import { sendCall } from '../../store/sendCall';
 import type { AppThunk } from '../../store/types';

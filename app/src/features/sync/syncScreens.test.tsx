@@ -1,5 +1,5 @@
-import { AppError } from '@lapel/domain/core/errors';
 import { checkSessionContract } from '@lapel/domain/contracts/account';
+import { AppError } from '@lapel/domain/core/errors';
 import { updateDocument } from '@lapel/domain/sync/change';
 import { act, screen, userEvent } from '@testing-library/react-native';
 

@@ -1,5 +1,5 @@
-import { createProfile, PROFILE_ID, type Profile } from '@lapel/domain/profile/profile';
-import { applyChange, type AnyDocument, type Change } from '@lapel/domain/sync/change';
+import { createProfile, type Profile, PROFILE_ID } from '@lapel/domain/profile/profile';
+import { type AnyDocument, applyChange, type Change } from '@lapel/domain/sync/change';
 import {
     COLLECTION_NAMES,
     type CollectionName,

@@ -1,10 +1,10 @@
 import { getErrorReason } from '@lapel/domain/core/errors';
-import { PROFILE_ID, type Profile } from '@lapel/domain/profile/profile';
-import { invertChange, updateDocument, type Change } from '@lapel/domain/sync/change';
+import { type Profile, PROFILE_ID } from '@lapel/domain/profile/profile';
+import { type Change, invertChange, updateDocument } from '@lapel/domain/sync/change';
 import {
     MAX_OPERATION_CHANGE_COUNT,
-    validateChange,
     type Operation,
+    validateChange,
 } from '@lapel/domain/sync/operation';
 
 import { createId } from '../../store/createId';

@@ -8,7 +8,7 @@ import { ignoreAppError } from '@lapel/domain/core/errors';
 import { hashText } from '@lapel/domain/core/random';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import type { StyledOutfit } from '@lapel/domain/stylist/results';
-import { createDocument, updateDocument, type Change } from '@lapel/domain/sync/change';
+import { type Change, createDocument, updateDocument } from '@lapel/domain/sync/change';
 import { completeSuitcase } from '@lapel/domain/trips/completeSuitcase';
 import { createPackingInput, type PackingInput } from '@lapel/domain/trips/packingInput';
 import type { TripTip } from '@lapel/domain/trips/results';

@@ -1,4 +1,4 @@
-import { createDocument, updateDocument, type Change } from '@lapel/domain/sync/change';
+import { type Change, createDocument, updateDocument } from '@lapel/domain/sync/change';
 import {
     createGarmentItem,
     createRemovalChange,

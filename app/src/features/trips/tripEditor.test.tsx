@@ -2,11 +2,11 @@ import { updateDocument } from '@lapel/domain/sync/change';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildPlannedTrip } from '../../../../dev/testing/factories/tripFactories';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import { renderApp } from '../../../../dev/testing/screens/renderApp';
 import { renderTripApp } from '../../../../dev/testing/screens/tripScreens';
 import { selectDocument } from '../sync/syncSelectors';
 import { commitChanges } from '../sync/syncThunks';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 describe('the trip editor', () => {
     async function pressDates(...labels: string[]): Promise<void> {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildPlannedTrip, buildTrip } from '../../../../dev/testing/factories/tripFactories';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import {
     JEANS,
     OUTFIT_PIECES,
@@ -12,7 +13,6 @@ import {
 import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { selectDocument, selectDocuments, selectProfile } from '../sync/syncSelectors';
 import { selectWeatherLocation } from '../weather/weatherSelectors';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 const HOME = { name: 'London', lat: 51.51, lon: -0.13 };
 

@@ -8,6 +8,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import { buildPlannedTrip, buildTrip } from '../../../../dev/testing/factories/tripFactories';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import type { RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import {
     JEANS,
@@ -19,7 +20,6 @@ import {
 } from '../../../../dev/testing/screens/tripScreens';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import { selectDocuments } from '../sync/syncSelectors';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 const POLO = buildGarment({ name: 'Navy polo', type: 'polo', colours: ['navy'] });
 const RAINCOAT = buildGarment({ name: 'Olive mac', type: 'raincoat', colours: ['olive'] });

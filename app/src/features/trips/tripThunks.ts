@@ -1,11 +1,11 @@
+import type { Garment } from '@lapel/domain/garments/garment';
 import { PROFILE_ID } from '@lapel/domain/profile/profile';
 import {
+    type Change,
     createDocument,
     deleteDocument,
     updateDocument,
-    type Change,
 } from '@lapel/domain/sync/change';
-import type { Garment } from '@lapel/domain/garments/garment';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { toTripFields, type TripForm } from '@lapel/domain/trips/tripForm';
 import { createUnpackingChanges } from '@lapel/domain/trips/unpacking';

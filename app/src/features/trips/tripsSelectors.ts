@@ -2,13 +2,13 @@ import { getLocalDate } from '@lapel/domain/core/dates';
 import { hashText } from '@lapel/domain/core/random';
 import { isDueForWash } from '@lapel/domain/laundry/stateMachine';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
+import { canFormOutfit } from '@lapel/domain/stylist/slots';
 import { listActivityIds } from '@lapel/domain/trips/packingInput';
 import {
     listPackingSections,
     listSectionGarments,
     listTickedGarments,
 } from '@lapel/domain/trips/packingList';
-import { canFormOutfit } from '@lapel/domain/stylist/slots';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { getTripPhase } from '@lapel/domain/trips/tripDates';
 import { isUnpackingOffered, listPiecesToUnpack } from '@lapel/domain/trips/unpacking';

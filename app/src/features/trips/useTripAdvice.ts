@@ -1,6 +1,6 @@
-import { getReminderKey, type TripTip, type Warning } from '@lapel/domain/trips/results';
 import { getLocalDate } from '@lapel/domain/core/dates';
 import { getPackingItemId, listSectionGarments } from '@lapel/domain/trips/packingList';
+import { getReminderKey, type TripTip, type Warning } from '@lapel/domain/trips/results';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { getTripPhase } from '@lapel/domain/trips/tripDates';
 import { useIsFocused } from '@react-navigation/native';

@@ -6,7 +6,7 @@ import { getMonthStart } from '@lapel/domain/history/calendar';
 import type { PackingRow } from '@lapel/domain/trips/packingList';
 import type { TripTip } from '@lapel/domain/trips/results';
 import type { Trip } from '@lapel/domain/trips/trip';
-import { countTripDays, getTripPhase, type DateRange } from '@lapel/domain/trips/tripDates';
+import { countTripDays, type DateRange, getTripPhase } from '@lapel/domain/trips/tripDates';
 import { useTranslation } from 'react-i18next';
 
 import { useNow, useTimeZone } from '../../hooks/useNow';

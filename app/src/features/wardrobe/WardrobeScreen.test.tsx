@@ -3,13 +3,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildGarment } from '../../../../dev/testing/factories/coreFactories';
 import { buildWash } from '../../../../dev/testing/factories/laundryFactories';
-import { renderApp } from '../../../../dev/testing/screens/renderApp';
-import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
 import { buildPackingItem, buildTrip } from '../../../../dev/testing/factories/tripFactories';
 import { buildUploadedGarment } from '../../../../dev/testing/factories/wardrobeFactories';
-import { getGarments, openWardrobe } from '../../../../dev/testing/screens/wardrobeScreens';
-import { commitChanges, syncNow } from '../sync/syncThunks';
 import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
+import { renderApp } from '../../../../dev/testing/screens/renderApp';
+import { getGarments, openWardrobe } from '../../../../dev/testing/screens/wardrobeScreens';
+import { createTestServices, TEST_NOW } from '../../../../dev/testing/testServices';
+import { commitChanges, syncNow } from '../sync/syncThunks';
 
 const HIDDEN = { includeHiddenElements: true };
 

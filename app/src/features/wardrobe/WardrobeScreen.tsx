@@ -3,7 +3,7 @@ import { countCleanPieces, getGroupId, groupBatches } from '@lapel/domain/wardro
 import { EMPTY_FILTER, filterGarments, indexGarments } from '@lapel/domain/wardrobe/search';
 import { sortGarments, type SortOrder } from '@lapel/domain/wardrobe/sorting';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

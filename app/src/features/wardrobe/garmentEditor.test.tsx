@@ -5,15 +5,15 @@ import { act, screen, waitFor, waitForElementToBeRemoved } from '@testing-librar
 import { createFakePhoto, MINIMAL_JPEG } from '../../../../dev/fakes/fakePhotoServices';
 import { createDeferred } from '../../../../dev/testing/createDeferred';
 import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
-import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
-import { createTestServices } from '../../../../dev/testing/testServices';
 import { installVision } from '../../../../dev/testing/factories/wardrobeFactories';
+import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
+import { renderApp, type RenderedApp } from '../../../../dev/testing/screens/renderApp';
 import {
     getGarments,
     getPhotos,
     openWardrobe,
 } from '../../../../dev/testing/screens/wardrobeScreens';
-import { fillField, pressLastControl } from '../../../../dev/testing/screens/controls';
+import { createTestServices } from '../../../../dev/testing/testServices';
 
 const CONSENTING = [buildProfile({ aiConsent: true, photoConsent: true })];
 

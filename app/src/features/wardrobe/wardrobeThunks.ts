@@ -4,12 +4,12 @@ import type { LaundryState } from '@lapel/domain/garments/attributes';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { createLaundryChanges } from '@lapel/domain/laundry/stateMachine';
 import {
+    type Change,
     createDocument,
     deleteDocument,
     updateDocument,
-    type Change,
 } from '@lapel/domain/sync/change';
-import { batchSchema, createBatchPieces, type Batch } from '@lapel/domain/wardrobe/batches';
+import { type Batch, batchSchema, createBatchPieces } from '@lapel/domain/wardrobe/batches';
 import { createEditChanges, type GarmentEdit } from '@lapel/domain/wardrobe/garmentChanges';
 
 import { selectLanguage } from '../../i18n/useLanguage';

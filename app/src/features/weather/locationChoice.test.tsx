@@ -5,14 +5,14 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
 import { LONDON, MUNICH } from '../../../../dev/testing/factories/weatherFactories';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import { renderApp } from '../../../../dev/testing/screens/renderApp';
-import type { TestServices } from '../../../../dev/testing/testServices';
 import {
     createWeatherServices,
     HOME_LOCATION,
 } from '../../../../dev/testing/screens/weatherServices';
+import type { TestServices } from '../../../../dev/testing/testServices';
 import { selectProfile } from '../sync/syncSelectors';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 describe('choosing a location', () => {
     it('uses the phone’s position once the user allows it', async () => {

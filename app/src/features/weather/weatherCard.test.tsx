@@ -6,19 +6,19 @@ import { Linking } from 'react-native';
 
 import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
 import { buildForecast } from '../../../../dev/testing/factories/weatherFactories';
+import { pressControl } from '../../../../dev/testing/screens/controls';
 import { renderApp } from '../../../../dev/testing/screens/renderApp';
-import {
-    createTestServices,
-    TEST_NOW,
-    type TestServices,
-} from '../../../../dev/testing/testServices';
 import {
     AUCKLAND_TRIP,
     createWeatherServices,
     HOME_LOCATION,
 } from '../../../../dev/testing/screens/weatherServices';
+import {
+    createTestServices,
+    TEST_NOW,
+    type TestServices,
+} from '../../../../dev/testing/testServices';
 import { forecastReceived } from './weatherSlice';
-import { pressControl } from '../../../../dev/testing/screens/controls';
 
 function renderHome(
     services: TestServices,

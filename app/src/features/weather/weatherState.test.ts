@@ -3,13 +3,13 @@ import { HOUR_MS, MINUTE_MS } from '@lapel/domain/core/dates';
 
 import { buildProfile } from '../../../../dev/testing/factories/coreFactories';
 import { LONDON, MUNICH } from '../../../../dev/testing/factories/weatherFactories';
-import { TEST_NOW, type TestServices } from '../../../../dev/testing/testServices';
-import { createTestStore } from '../../../../dev/testing/testStore';
 import {
     AUCKLAND_TRIP,
     createWeatherServices,
     HOME_LOCATION,
 } from '../../../../dev/testing/screens/weatherServices';
+import { TEST_NOW, type TestServices } from '../../../../dev/testing/testServices';
+import { createTestStore } from '../../../../dev/testing/testStore';
 import { selectWeatherLocation } from './weatherSelectors';
 import { checkPosition, loadForecast } from './weatherThunks';
 

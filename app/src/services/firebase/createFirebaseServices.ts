@@ -1,7 +1,7 @@
-import { initializeApp, type FirebaseOptions } from 'firebase/app';
-import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore/lite';
-import { getFunctions, type Functions } from 'firebase/functions';
+import { type FirebaseOptions, initializeApp } from 'firebase/app';
+import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
+import { type Firestore, getFirestore } from 'firebase/firestore/lite';
+import { type Functions, getFunctions } from 'firebase/functions';
 
 import type { FirebaseServices } from '../Services';
 import { createFirebaseAuthService } from './firebaseAuthService';

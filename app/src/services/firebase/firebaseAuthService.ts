@@ -1,12 +1,12 @@
 import { AppError } from '@lapel/domain/core/errors';
 import {
+    type Auth,
     createUserWithEmailAndPassword,
     onAuthStateChanged,
     signInWithCustomToken,
     signInWithEmailAndPassword,
     signOut,
     updatePassword,
-    type Auth,
     type User,
     type UserCredential,
 } from 'firebase/auth';

@@ -1,5 +1,5 @@
 import type { CallRequest, CallResponse } from '@lapel/domain/contracts/contract';
-import { httpsCallable, type Functions } from 'firebase/functions';
+import { type Functions, httpsCallable } from 'firebase/functions';
 
 import type { CallableClient } from '../CallableClient';
 import { deflateRequest } from './deflateRequest';

@@ -2,8 +2,8 @@ import { stylingNoteSchema } from '@lapel/domain/contracts/outfits';
 import { AppError } from '@lapel/domain/core/errors';
 import { accountSchema } from '@lapel/domain/plans/plans';
 import { usageSchema } from '@lapel/domain/plans/usage';
-import { getIdTokenResult, type Auth } from 'firebase/auth';
-import { collection, doc, getDoc, getDocs, type Firestore } from 'firebase/firestore/lite';
+import { type Auth, getIdTokenResult } from 'firebase/auth';
+import { collection, doc, type Firestore, getDoc, getDocs } from 'firebase/firestore/lite';
 
 import type { AccountReader } from '../AccountReader';
 import { runRequest } from './runRequest';

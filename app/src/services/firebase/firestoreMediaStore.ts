@@ -1,7 +1,7 @@
 import { AppError } from '@lapel/domain/core/errors';
-import { mediaSchema, type Media } from '@lapel/domain/photos/garmentPhoto';
+import { type Media, mediaSchema } from '@lapel/domain/photos/garmentPhoto';
 import { parseImageFileName } from '@lapel/domain/photos/imageFile';
-import { doc, getDoc, setDoc, writeBatch, type DocumentReference } from 'firebase/firestore/lite';
+import { doc, type DocumentReference, getDoc, setDoc, writeBatch } from 'firebase/firestore/lite';
 
 import type { FileStorage } from '../FileStorage';
 import type { MediaStore } from '../MediaStore';

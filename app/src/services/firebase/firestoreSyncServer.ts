@@ -1,10 +1,13 @@
 import { applyChange } from '@lapel/domain/sync/change';
 import { COLLECTION_NAMES, type CollectionName } from '@lapel/domain/sync/collections';
-import { OPERATION_RETENTION_MS, type Operation } from '@lapel/domain/sync/operation';
+import { type Operation, OPERATION_RETENTION_MS } from '@lapel/domain/sync/operation';
 import { FirebaseError } from 'firebase/app';
 import {
     collection,
     doc,
+    type DocumentReference,
+    type DocumentSnapshot,
+    type Firestore,
     getDoc,
     getDocs,
     limit,
@@ -13,11 +16,8 @@ import {
     runTransaction,
     startAfter,
     Timestamp,
-    where,
-    type DocumentReference,
-    type DocumentSnapshot,
-    type Firestore,
     type Transaction,
+    where,
 } from 'firebase/firestore/lite';
 
 import type { DocumentEntry, PushResult, StoredDocument, SyncServer } from '../SyncServer';

@@ -1,7 +1,7 @@
 import { checkSessionContract, deleteAccountContract } from '@lapel/domain/contracts/account';
 
-import { createCallable, type Callables } from '../../core/callable';
-import { deleteAccount, type AccountDependencies } from './accountService';
+import { type Callables, createCallable } from '../../core/callable';
+import { type AccountDependencies, deleteAccount } from './accountService';
 
 export function createAccountFunctions(dependencies: AccountDependencies): Callables {
     return {

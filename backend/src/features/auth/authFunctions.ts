@@ -4,8 +4,8 @@ import {
     verifyCodeContract,
 } from '@lapel/domain/contracts/auth';
 
-import { createPublicCallable, type Callables } from '../../core/callable';
-import { issueCode, verifyCode, type AuthDependencies } from './authService';
+import { type Callables, createPublicCallable } from '../../core/callable';
+import { type AuthDependencies, issueCode, verifyCode } from './authService';
 
 export function createAuthFunctions(dependencies: AuthDependencies): Callables {
     return {

@@ -10,9 +10,9 @@ import { parseAccount } from '../../core/admission';
 import { getSetting } from '../../core/settings';
 import { ignoreAuthError } from '../../infrastructure/authErrors';
 import { getAccountReference } from '../../infrastructure/firestorePaths';
-import { deleteAccount, type AccountDependencies } from '../account/accountService';
+import { type AccountDependencies, deleteAccount } from '../account/accountService';
 import { createCodeMail } from './codeMail';
-import { consumeCode, saveCode, type HashedCode } from './codeRepository';
+import { consumeCode, type HashedCode, saveCode } from './codeRepository';
 import type { Mailer } from './mailer';
 
 export interface AuthDependencies extends AccountDependencies {

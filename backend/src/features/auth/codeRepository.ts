@@ -8,10 +8,10 @@ import {
 import { DAY_MS } from '@lapel/domain/core/dates';
 import { AppError, type ErrorReason } from '@lapel/domain/core/errors';
 import {
-    Timestamp,
     type DocumentReference,
     type DocumentSnapshot,
     type Firestore,
+    Timestamp,
 } from 'firebase-admin/firestore';
 
 /** Limits for one address in any 24 hours. A new code does not renew them. */

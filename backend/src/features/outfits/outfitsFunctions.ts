@@ -1,15 +1,15 @@
 import {
     rateOutfitContract,
-    suggestOutfitsContract,
-    toSuggestOutfitsOutput,
     type StylingNote,
+    suggestOutfitsContract,
     type SuggestOutfitsOutput,
+    toSuggestOutfitsOutput,
 } from '@lapel/domain/contracts/outfits';
 import type { SuggestionInput } from '@lapel/domain/stylist/inputs';
 import { rateOutfit } from '@lapel/domain/stylist/rateOutfit';
 import { suggestOutfits } from '@lapel/domain/stylist/suggestOutfits';
 
-import { createCallable, type Callables, type CallContext } from '../../core/callable';
+import { type Callables, type CallContext, createCallable } from '../../core/callable';
 import type { CoreDependencies } from '../../core/dependencies';
 import { getAccountReference } from '../../infrastructure/firestorePaths';
 import { writeStylingNote } from './stylingNote';

@@ -3,7 +3,7 @@ import { fillTemplate } from '@lapel/domain/stylist/explanation/template';
 import { createWriter } from '@lapel/domain/stylist/explanation/writer';
 import type { SuggestionInput } from '@lapel/domain/stylist/inputs';
 import { createLayout, getVisibleTop, type Layout } from '@lapel/domain/stylist/pieces/layout';
-import { preparePieces, type Piece } from '@lapel/domain/stylist/pieces/piece';
+import { type Piece, preparePieces } from '@lapel/domain/stylist/pieces/piece';
 import type { WearWeather } from '@lapel/domain/stylist/results';
 
 import { STYLING_TIPS, type StylingTipId } from './stylingTips';

@@ -5,7 +5,7 @@ import type { CallContext } from '../../core/callable';
 import { getAccountReference } from '../../infrastructure/firestorePaths';
 import type { Mask, RgbImage } from '../vision/raster';
 import { computePhotoDescriptor, DESCRIPTOR_VERSION } from './photoDescriptor';
-import { SIGNATURE_LENGTH, type Signature } from './signature';
+import { type Signature, SIGNATURE_LENGTH } from './signature';
 
 /** Values are stored as little-endian 16-bit integers, in thousandths. */
 const VALUE_SCALE = 1000;

@@ -1,8 +1,8 @@
 import {
     cropRaster,
     getMaskBounds,
-    resizeRaster,
     type Mask,
+    resizeRaster,
     type RgbImage,
 } from '../vision/raster';
 import { computeFeatureMap, erodeCells } from './featureMap';

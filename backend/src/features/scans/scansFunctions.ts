@@ -1,6 +1,6 @@
 import { scanLaundryContract } from '@lapel/domain/contracts/scans';
 
-import { createCallable, type Callables } from '../../core/callable';
+import { type Callables, createCallable } from '../../core/callable';
 import type { CoreDependencies } from '../../core/dependencies';
 
 /** A scan without a match is free, and each one reads the whole wardrobe. */

@@ -1,4 +1,4 @@
-import { CELL_SIZE, getPlaneIndex, type FeatureMap } from './featureMap';
+import { CELL_SIZE, type FeatureMap, getPlaneIndex } from './featureMap';
 
 /**
  * Colour and texture statistics of a piece of fabric. They ignore position and rotation, so they

@@ -1,6 +1,6 @@
 import { verifyPurchaseContract } from '@lapel/domain/contracts/subscription';
 
-import { createCallable, type Callables } from '../../core/callable';
+import { type Callables, createCallable } from '../../core/callable';
 import type { CoreDependencies } from '../../core/dependencies';
 import { savePurchase } from './purchaseRepository';
 import type { ReceiptVerifier } from './receiptVerifier';

@@ -1,7 +1,7 @@
 import type { SeasonNote } from '@lapel/domain/contracts/trips';
 import type { Coordinates } from '@lapel/domain/core/primitives';
-import { climateClassSchema, type ClimateClass } from '@lapel/domain/trips/climate';
-import { writeSeasonNote, type SeasonNoteInput } from '@lapel/domain/trips/seasonNote';
+import { type ClimateClass, climateClassSchema } from '@lapel/domain/trips/climate';
+import { type SeasonNoteInput, writeSeasonNote } from '@lapel/domain/trips/seasonNote';
 
 export async function findClimateClass({ lat, lon }: Coordinates): Promise<ClimateClass> {
     // The world's climate grid is large, so only the instances that serve this function load it.

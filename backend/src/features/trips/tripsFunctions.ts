@@ -8,7 +8,7 @@ import { completeSuitcase } from '@lapel/domain/trips/completeSuitcase';
 import { reviewSuitcase } from '@lapel/domain/trips/reviewSuitcase';
 import { getTripTips } from '@lapel/domain/trips/tripTips';
 
-import { createCallable, type Callables } from '../../core/callable';
+import { type Callables, createCallable } from '../../core/callable';
 import type { CoreDependencies } from '../../core/dependencies';
 import { getSeasonNote } from './seasonService';
 

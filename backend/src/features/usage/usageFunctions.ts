@@ -1,6 +1,6 @@
 import { recordOfflineRequestContract } from '@lapel/domain/contracts/usage';
 
-import { createCallable, type Callables } from '../../core/callable';
+import { type Callables, createCallable } from '../../core/callable';
 import type { CoreDependencies } from '../../core/dependencies';
 
 export function createUsageFunctions(dependencies: CoreDependencies): Callables {

@@ -2,7 +2,7 @@ import { AppError } from '@lapel/domain/core/errors';
 import { MAX_PHOTO_PIXEL_COUNT } from '@lapel/domain/core/limits';
 import sharp from 'sharp';
 
-import { getMaskCoverage, splitAlpha, type Mask, type RgbImage } from './raster';
+import { getMaskCoverage, type Mask, type RgbImage, splitAlpha } from './raster';
 
 export interface Photo {
     /** Upright sRGB, at most `MAX_PHOTO_SIDE` pixels on its longer side. */

@@ -1,5 +1,5 @@
 import { AppError } from '@lapel/domain/core/errors';
-import { mediaSchema, type Media } from '@lapel/domain/photos/garmentPhoto';
+import { type Media, mediaSchema } from '@lapel/domain/photos/garmentPhoto';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { getUserReference } from '../../infrastructure/firestorePaths';

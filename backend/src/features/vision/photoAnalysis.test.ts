@@ -1,11 +1,11 @@
 import { getColourFamily } from '@lapel/domain/garments/colours';
 import sharp from 'sharp';
 
-import { sourceModelRuntime } from '../../../../dev/testing/modelRuntime';
 import {
     renderGarmentPhoto,
     renderLabelPhoto,
 } from '../../../../dev/testing/factories/photoFactories';
+import { sourceModelRuntime } from '../../../../dev/testing/modelRuntime';
 import { decodePhoto } from './decodePhoto';
 import { withAbortSignal } from './inference/modelRuntime';
 import { analysePhotos } from './photoAnalysis';

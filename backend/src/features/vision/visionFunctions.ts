@@ -1,6 +1,6 @@
 import { analyseGarmentContract, removeBackgroundContract } from '@lapel/domain/contracts/vision';
 
-import { createCallable, type Callables } from '../../core/callable';
+import { type Callables, createCallable } from '../../core/callable';
 import type { VisionDependencies } from './visionService';
 
 /**

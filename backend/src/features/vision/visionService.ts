@@ -6,12 +6,12 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { CallContext } from '../../core/callable';
 import type { CoreDependencies } from '../../core/dependencies';
 import { storePhotoDescriptor } from '../scans/descriptorRepository';
-import { renderCutout } from './segmentation/cutout';
 import { decodePhoto, type Photo } from './decodePhoto';
+import { type ModelRuntime, withAbortSignal } from './inference/modelRuntime';
 import { readMedia, writeWebpMedia } from './mediaRepository';
-import { withAbortSignal, type ModelRuntime } from './inference/modelRuntime';
 import { analysePhotos } from './photoAnalysis';
-import { segmentGarment, type Segmentation } from './segmentation/segmentation';
+import { renderCutout } from './segmentation/cutout';
+import { type Segmentation, segmentGarment } from './segmentation/segmentation';
 
 export interface VisionDependencies extends CoreDependencies {
     modelRuntime: ModelRuntime;

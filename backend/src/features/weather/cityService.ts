@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH } from '@lapel/domain/core/limits';
 import type { Coordinates } from '@lapel/domain/core/primitives';
 import type { City } from '@lapel/domain/weather/forecast';
 
-import { loadCityIndex, toSearchKey, type CityIndex, type CityRecord } from './cityIndex';
+import { type CityIndex, type CityRecord, loadCityIndex, toSearchKey } from './cityIndex';
 import { NAME_COLUMNS } from './cityNames';
 
 /** A match counts as this many times the population, so "Bern" is not outranked by "Bernau". */

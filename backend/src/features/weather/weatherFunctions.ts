@@ -4,7 +4,7 @@ import {
     searchCitiesContract,
 } from '@lapel/domain/contracts/weather';
 
-import { createCallable, type Callables } from '../../core/callable';
+import { type Callables, createCallable } from '../../core/callable';
 import type { CoreDependencies } from '../../core/dependencies';
 import { findNearestCity, searchCities } from './cityService';
 import { getForecast } from './forecastService';

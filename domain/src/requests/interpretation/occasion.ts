@@ -1,6 +1,6 @@
 import type { Occasion } from '../../garments/attributes';
 import { findAdjacentIndex, hasMarker, isFunctionWord, type Term } from '../matching/term';
-import { listCandidates, type Candidate } from './candidates';
+import { type Candidate, listCandidates } from './candidates';
 import { isCancelled, isDirectlyNegated } from './negation';
 
 /** Of several occasions the first decides the outfit: a "beach wedding" is a wedding. */

@@ -1,7 +1,7 @@
 import type { Language } from '../../core/language';
 import type { Occasion } from '../../garments/attributes';
 import { getColourFamily } from '../../garments/colours';
-import { isAvailable, type Garment } from '../../garments/garment';
+import { type Garment, isAvailable } from '../../garments/garment';
 import { getLexicon } from '../matching/lexicon';
 import { getWordMeaning } from '../matching/phraseIndex';
 import { findAdjacentIndex, hasMarker, type Term } from '../matching/term';

@@ -1,7 +1,7 @@
 import type { Language } from '../../core/language';
 import { MAX_OUTFIT_ITEM_COUNT } from '../../core/limits';
 import type { Occasion } from '../../garments/attributes';
-import { getColourFamily, type ColourFamily } from '../../garments/colours';
+import { type ColourFamily, getColourFamily } from '../../garments/colours';
 import type { Garment } from '../../garments/garment';
 import type { GarmentType } from '../../garments/garmentTypes';
 import { MAX_EXCLUDED_GARMENT_COUNT, type OutfitRequest } from '../outfitRequest';

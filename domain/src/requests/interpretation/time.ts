@@ -4,9 +4,9 @@ import { parseISO } from 'date-fns/parseISO';
 import type { IsoDate } from '../../core/primitives';
 import type { Occasion } from '../../garments/attributes';
 import { findAdjacentIndex, hasMarker, isTimeTerm, type Term } from '../matching/term';
-import { isEveningOccasion, MAX_DAY_OFFSET, type DayPart } from '../outfitRequest';
+import { type DayPart, isEveningOccasion, MAX_DAY_OFFSET } from '../outfitRequest';
 import { getCalendarOffset } from './calendarDate';
-import { listCandidates, type Candidate } from './candidates';
+import { type Candidate, listCandidates } from './candidates';
 
 const SUNDAY = 0;
 const SATURDAY = 6;

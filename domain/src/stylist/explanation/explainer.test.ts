@@ -4,7 +4,7 @@ import {
     buildRequest,
     buildStylistContext,
 } from '../../../../dev/testing/factories/stylistFactories';
-import { LANGUAGES, type Language } from '../../core/language';
+import { type Language, LANGUAGES } from '../../core/language';
 import type { Garment } from '../../garments/garment';
 import type { GarmentType } from '../../garments/garmentTypes';
 import type { StylistContext } from '../context';

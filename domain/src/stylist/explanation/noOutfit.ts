@@ -1,7 +1,7 @@
 import type { SuggestionInput } from '../inputs';
 import type { Piece } from '../pieces/piece';
 import type { NoOutfit } from '../results';
-import { filterCandidates, type Candidates } from '../search/candidates';
+import { type Candidates, filterCandidates } from '../search/candidates';
 import { canFillSlot, canFormOutfit, listMissingSlots } from '../slots';
 import { createWriter } from './writer';
 

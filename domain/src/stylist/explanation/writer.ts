@@ -11,7 +11,7 @@ import { EN_MESSAGES, type MessageId, type Messages } from './messages/en';
 import { ES_MESSAGES } from './messages/es';
 import { FR_MESSAGES } from './messages/fr';
 import { IT_MESSAGES } from './messages/it';
-import { createColourPhrase, createGarmentPhrase, quoteName, type Phrase } from './phrases';
+import { createColourPhrase, createGarmentPhrase, type Phrase, quoteName } from './phrases';
 import { fillTemplate, type TemplateParameters } from './template';
 
 export const MESSAGES: Record<Language, Messages> = {

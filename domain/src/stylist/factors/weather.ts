@@ -1,6 +1,6 @@
 import type { Material } from '../../garments/attributes';
 import type { GarmentType } from '../../garments/garmentTypes';
-import { isUnwornIndoors, type Climate, type Needs } from '../needs/needs';
+import { type Climate, isUnwornIndoors, type Needs } from '../needs/needs';
 import { getVisibleTop, type Layout } from '../pieces/layout';
 import type { Piece } from '../pieces/piece';
 import type { FactorRules, Report } from './rules';

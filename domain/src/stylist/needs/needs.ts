@@ -2,8 +2,8 @@ import { clampValue } from '../../core/numbers';
 import type { OutfitRequest } from '../../requests/outfitRequest';
 import type { StylistContext } from '../context';
 import type { Piece } from '../pieces/piece';
-import { learnTaste, type LearnedTaste } from './learnedTaste';
-import { DRESS_CODES, OPEN_DRESS_CODE, type DressCode } from './occasions';
+import { type LearnedTaste, learnTaste } from './learnedTaste';
+import { DRESS_CODES, type DressCode, OPEN_DRESS_CODE } from './occasions';
 import { getFeltTempC, getWearForecast, type WearForecast } from './wearForecast';
 
 /** The conditions to dress for: the forecast, adjusted for wind, activity and the user. */

@@ -12,7 +12,7 @@ import type { WeatherHour } from '../../weather/forecast';
 import { isWetHour } from '../../weather/outlook';
 import type { StylistContext } from '../context';
 import type { WearWeather } from '../results';
-import { DRESS_CODES, OPEN_DRESS_CODE, type DressCode } from './occasions';
+import { DRESS_CODES, type DressCode, OPEN_DRESS_CODE } from './occasions';
 
 /** The forecast hours that decide an outfit. */
 export interface WearForecast {

@@ -1,8 +1,8 @@
 import { clampValue } from '../../core/numbers';
 import { hashText } from '../../core/random';
 import type { Fit, Material, Pattern } from '../../garments/attributes';
-import { getColourFamily, type ColourFamily } from '../../garments/colours';
-import { getTypeDefaults, getTypicalMaterial, type GarmentType } from '../../garments/garmentTypes';
+import { type ColourFamily, getColourFamily } from '../../garments/colours';
+import { type GarmentType, getTypeDefaults, getTypicalMaterial } from '../../garments/garmentTypes';
 import type { FeedbackPiece } from '../../outfits/feedback';
 import type { StylistGarment } from '../stylistGarment';
 import { getShade, type Shade } from './shades';

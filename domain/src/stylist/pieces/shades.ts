@@ -1,9 +1,9 @@
 import {
+    type Colour,
+    type ColourFamily,
     COLOURS,
     getColourFamily,
     getColourLab,
-    type Colour,
-    type ColourFamily,
     type Lab,
 } from '../../garments/colours';
 

@@ -1,5 +1,5 @@
 import type { Piece } from '../pieces/piece';
-import { sumPenalties, type Finding, type Scorer } from './scorer';
+import { type Finding, type Scorer, sumPenalties } from './scorer';
 
 export type UnmetNeed = 'noShoes' | 'tooCold' | 'noRainLayer' | 'tooCasual' | 'tooFormal';
 

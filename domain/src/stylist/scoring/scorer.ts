@@ -11,7 +11,7 @@ import { getAffinityPenalty, getTraitAffinity } from '../factors/traitAffinity';
 import { WEATHER_RULES } from '../factors/weather';
 import { createNeeds, type Needs } from '../needs/needs';
 import { createLayout, getHiddenTop, type Layout } from '../pieces/layout';
-import { listPairs, POSITIONS, sortByPosition, type Piece } from '../pieces/piece';
+import { listPairs, type Piece, POSITIONS, sortByPosition } from '../pieces/piece';
 
 const RULES = [
     WEATHER_RULES,

@@ -4,7 +4,7 @@ import type { OutfitRequest } from '../../requests/outfitRequest';
 import { isWhiteDress } from '../factors/plan';
 import type { StylistInput } from '../inputs';
 import { canWearTogether, createLayout } from '../pieces/layout';
-import { preparePieces, type Piece } from '../pieces/piece';
+import { type Piece, preparePieces } from '../pieces/piece';
 import { canFillSlot, listMissingSlots } from '../slots';
 import { isOfTypes } from './inclusions';
 

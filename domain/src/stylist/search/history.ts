@@ -2,7 +2,7 @@ import type { Occasion } from '../../garments/attributes';
 import type { StylistInput } from '../inputs';
 import { createLayout, type Layout } from '../pieces/layout';
 import type { Piece } from '../pieces/piece';
-import { findPieces, type Candidates } from './candidates';
+import { type Candidates, findPieces } from './candidates';
 
 /** Outfits that the search should move away from. */
 export interface History {

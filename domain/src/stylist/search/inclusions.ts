@@ -1,4 +1,4 @@
-import { getColourFamily, type ColourFamily } from '../../garments/colours';
+import { type ColourFamily, getColourFamily } from '../../garments/colours';
 import type { GarmentType } from '../../garments/garmentTypes';
 import type { OutfitRequest } from '../../requests/outfitRequest';
 import { getHiddenTop, type Layout } from '../pieces/layout';

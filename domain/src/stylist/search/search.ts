@@ -1,6 +1,6 @@
 import { clampValue } from '../../core/numbers';
-import { createLayout, isWearable, setPiece, type Layout } from '../pieces/layout';
-import { POSITIONS, type Piece, type Position } from '../pieces/piece';
+import { createLayout, isWearable, type Layout, setPiece } from '../pieces/layout';
+import { type Piece, type Position, POSITIONS } from '../pieces/piece';
 import type { PenaltyModel } from '../scoring/scorer';
 import { createShortlists } from './shortlist';
 

@@ -2,7 +2,7 @@ import { createLayout, type Layout } from '../pieces/layout';
 import type { Piece } from '../pieces/piece';
 import { getExposure, getExposureLimit, MAX_COMFORTABLE_EXPOSURE } from '../scoring/exposure';
 import { createPracticalModel, type PenaltyModel } from '../scoring/scorer';
-import { prunePieces, searchOutfit, type SearchOptions, type SearchResult } from './search';
+import { prunePieces, type SearchOptions, searchOutfit, type SearchResult } from './search';
 
 /** Costs that rank below protection from the weather, such as those for variety. */
 type Preferences<Item extends Piece> = Pick<SearchOptions<Item>, 'getPieceCost' | 'getOutfitCost'>;

@@ -3,7 +3,7 @@ import type { IsoDate } from '../../core/primitives';
 import { isInWardrobe } from '../../garments/garment';
 import type { StylistContext } from '../../stylist/context';
 import { getWearForecast } from '../../stylist/needs/wearForecast';
-import { preparePieces, type Piece } from '../../stylist/pieces/piece';
+import { type Piece, preparePieces } from '../../stylist/pieces/piece';
 import { createScorer, type Scorer } from '../../stylist/scoring/scorer';
 import { getGroupId } from '../../wardrobe/batches';
 import {

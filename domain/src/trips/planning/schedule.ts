@@ -4,7 +4,7 @@ import type { Position } from '../../stylist/pieces/piece';
 import { isExcluded } from '../../stylist/search/candidates';
 import { getInclusionCost, isRequested } from '../../stylist/search/inclusions';
 import { createWeatherFirstSearch } from '../../stylist/search/weatherFirstSearch';
-import { listPiecesById, type Activity, type Itinerary, type PackingPiece } from './itinerary';
+import { type Activity, type Itinerary, listPiecesById, type PackingPiece } from './itinerary';
 
 /** The outfit of each activity that has one. */
 export type Schedule = Map<Activity, PackingPiece[]>;

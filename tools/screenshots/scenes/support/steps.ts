@@ -8,8 +8,8 @@ import {
     type TestUserOptions,
 } from '../../../../dev/testing/emulator/emulatorUsers';
 import { LONDON } from '../../../../dev/testing/factories/weatherFactories';
-import type { SceneContext } from '../../scene';
 import { pressExactButton, returnToForeground } from '../../../../e2e/support/controls';
+import type { SceneContext } from '../../scene';
 
 type Translate = SceneContext['t'];
 

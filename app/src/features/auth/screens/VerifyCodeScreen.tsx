@@ -1,12 +1,12 @@
 import {
     CODE_LENGTH,
     CODE_LIFETIME_MS,
-    verifyCodeContract,
     type CodeSignIn,
+    verifyCodeContract,
 } from '@lapel/domain/contracts/auth';
 import { MINUTE_MS } from '@lapel/domain/core/dates';
 import { AppError } from '@lapel/domain/core/errors';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';

@@ -1,5 +1,5 @@
 import type { FeedbackPiece } from '@lapel/domain/outfits/feedback';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

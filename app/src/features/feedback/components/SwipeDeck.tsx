@@ -1,6 +1,6 @@
 import { createSwipeCards } from '@lapel/domain/stylist/swipeCards';
 import type { Change } from '@lapel/domain/sync/change';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,7 +1,7 @@
 import { addDaysToDate, getLocalDate } from '@lapel/domain/core/dates';
 import type { Insights, RankedGarment } from '@lapel/domain/history/insights';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

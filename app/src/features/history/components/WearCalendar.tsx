@@ -1,6 +1,6 @@
 import { capitaliseText } from '@lapel/domain/core/text';
 import { getMonthStart } from '@lapel/domain/history/calendar';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';

@@ -1,8 +1,8 @@
 import { MAX_OUTFIT_ITEM_COUNT } from '@lapel/domain/core/limits';
 import { capitaliseText } from '@lapel/domain/core/text';
-import { isInLaundry, type Garment } from '@lapel/domain/garments/garment';
+import { type Garment, isInLaundry } from '@lapel/domain/garments/garment';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -25,12 +25,12 @@ import { NoOutfitView } from '../../outfits/components/NoOutfitView';
 import { OutfitCollage } from '../../outfits/components/OutfitCollage';
 import { OutfitSkeleton } from '../../outfits/components/OutfitSkeleton';
 import { RatingBadge } from '../../outfits/components/RatingBar';
-import { toOutfitDocument, type Suggestion } from '../../outfits/suggestion';
+import { type Suggestion, toOutfitDocument } from '../../outfits/suggestion';
 import { useOutfitGarments } from '../../outfits/useOutfitGarments';
 import { useOutfitWear } from '../../outfits/useOutfitWear';
 import { TodaysTripOutfit } from '../../trips/components/TodaysTripOutfit';
 import { selectTravelModeTrip } from '../../weather/weatherSelectors';
-import { isDailyOutfit, selectFeaturedOutfit, type FeaturedOutfit } from '../homeSelectors';
+import { type FeaturedOutfit, isDailyOutfit, selectFeaturedOutfit } from '../homeSelectors';
 import { useCollageAspectRatio } from '../useCollageAspectRatio';
 import { useDailyOutfitRefresh } from '../useDailyOutfitRefresh';
 

@@ -1,7 +1,7 @@
 import { MAX_REQUEST_LENGTH } from '@lapel/domain/core/limits';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, useWindowDimensions, type TextInput } from 'react-native';
+import { AccessibilityInfo, Keyboard, type TextInput, useWindowDimensions } from 'react-native';
 
 import { IconButton } from '../../../components/core/IconButton';
 import { TextField } from '../../../components/core/TextField';

@@ -2,7 +2,7 @@ import { MAX_LOAD_GARMENT_COUNT } from '@lapel/domain/core/limits';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { listLoadWarnings } from '@lapel/domain/laundry/loadGroups';
 import { isDueForWash } from '@lapel/domain/laundry/stateMachine';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { Notice } from '../../../components/core/Notice';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
-import { selectGarmentsByTab, type LaundryTab } from '../laundrySelectors';
+import { type LaundryTab, selectGarmentsByTab } from '../laundrySelectors';
 import { useLaundryTexts } from '../laundryTexts';
 import { useLaundryActions } from '../useLaundryActions';
 import { LoadWarningNotice } from './LoadWarningNotice';

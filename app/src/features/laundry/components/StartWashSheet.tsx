@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@lapel/domain/core/dates';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { MAX_WASH_DURATION_MIN } from '@lapel/domain/laundry/laundryLoad';
 import { listLoadWarnings } from '@lapel/domain/laundry/loadGroups';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

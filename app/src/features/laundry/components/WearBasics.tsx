@@ -1,9 +1,9 @@
 import { MAX_OUTFIT_ITEM_COUNT } from '@lapel/domain/core/limits';
-import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
+import { type Garment, isAvailable } from '@lapel/domain/garments/garment';
 import { listLiveGarments } from '@lapel/domain/garments/garmentsById';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
-import { groupBatches, type GarmentGroup } from '@lapel/domain/wardrobe/batches';
-import { useState, type ReactElement } from 'react';
+import { type GarmentGroup, groupBatches } from '@lapel/domain/wardrobe/batches';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';

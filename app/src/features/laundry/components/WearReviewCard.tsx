@@ -2,8 +2,8 @@ import { addDaysToDate } from '@lapel/domain/core/dates';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { isDueForWash } from '@lapel/domain/laundry/stateMachine';
 import type { WearReview } from '@lapel/domain/laundry/wear';
-import { updateDocument, type Change } from '@lapel/domain/sync/change';
-import { useState, type ReactElement } from 'react';
+import { type Change, updateDocument } from '@lapel/domain/sync/change';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,17 +1,17 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import {
     BUILDER_SLOTS,
+    type BuilderSlot,
     canFillBuilderSlot,
     findEmptyRequiredSlot,
     findGarmentInSlot,
     listIdsInSlot,
-    togglePlacement,
-    type BuilderSlot,
     type Placement,
+    togglePlacement,
 } from '@lapel/domain/outfits/builder';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, ChipRow } from '../../../components/core/Chip';

@@ -2,13 +2,13 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildGarment } from '../../../../../dev/testing/factories/coreFactories';
 import { buildSmallWardrobe } from '../../../../../dev/testing/factories/outfitFactories';
+import { pressControl } from '../../../../../dev/testing/screens/controls';
 import type { RenderedApp } from '../../../../../dev/testing/screens/renderApp';
 import {
     renderStylistApp,
     type StylistAppOptions,
 } from '../../../../../dev/testing/screens/renderStylistApp';
 import { selectDocuments } from '../../sync/syncSelectors';
-import { pressControl } from '../../../../../dev/testing/screens/controls';
 
 async function toggleCheckboxes(...names: (string | RegExp)[]): Promise<void> {
     for (const name of names) {

@@ -1,10 +1,10 @@
 import type { Occasion } from '@lapel/domain/garments/attributes';
+import { type Garment, isAvailable } from '@lapel/domain/garments/garment';
 import { GARMENT_TYPES } from '@lapel/domain/garments/garmentTypes';
-import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
 import {
+    type BuilderSlot,
     createPlacements,
     listIdsInSlot,
-    type BuilderSlot,
     type Placement,
 } from '@lapel/domain/outfits/builder';
 import type { Outfit } from '@lapel/domain/outfits/outfit';

@@ -1,7 +1,7 @@
 import type { Garment } from '@lapel/domain/garments/garment';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '../../../components/core/Icon';
 import { Touchable } from '../../../components/core/Touchable';
@@ -9,11 +9,11 @@ import { useLabels } from '../../../i18n/useLanguage';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
 import {
+    type DrawableGarment,
     GarmentImage,
     useImageShapes,
-    type DrawableGarment,
 } from '../../wardrobe/components/GarmentImage';
-import { layOutCollage, type CollageFrame } from './collageLayout';
+import { type CollageFrame, layOutCollage } from './collageLayout';
 
 /** A garment, its tombstone, or a swipe card's piece, which has no id or name. */
 type CollagePiece = DrawableGarment & Partial<Pick<Garment, 'name' | 'deletedAt'>>;

@@ -1,4 +1,4 @@
-import { getRatingBand, roundRating, type RatingBand } from '@lapel/domain/outfits/rating';
+import { getRatingBand, type RatingBand, roundRating } from '@lapel/domain/outfits/rating';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

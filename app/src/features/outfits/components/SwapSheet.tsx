@@ -6,7 +6,7 @@ import { getSlot } from '@lapel/domain/stylist/slots';
 import type { StylistGarment } from '@lapel/domain/stylist/stylistGarment';
 import type { Forecast } from '@lapel/domain/weather/forecast';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

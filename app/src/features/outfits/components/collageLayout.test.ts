@@ -2,7 +2,7 @@ import { GARMENT_TYPES, type GarmentType } from '@lapel/domain/garments/garmentT
 import { getIllustrationAspectRatio } from '@lapel/domain/illustrations/renderGarmentSvg';
 import { array, assert, constantFrom, double, property } from 'fast-check';
 
-import { layOutCollage, type CollageFrame } from './collageLayout';
+import { type CollageFrame, layOutCollage } from './collageLayout';
 
 function layOutTypes(types: GarmentType[], aspectRatio = 1.12, isCutout = true): CollageFrame[] {
     return layOutCollage(

@@ -1,4 +1,4 @@
-import { getTypeDefaults, type GarmentType } from '@lapel/domain/garments/garmentTypes';
+import { type GarmentType, getTypeDefaults } from '@lapel/domain/garments/garmentTypes';
 import { getSlotInOutfit, type Slot } from '@lapel/domain/stylist/slots';
 
 export interface CollageItem {

@@ -1,13 +1,13 @@
 import type { SuggestedOutfit } from '@lapel/domain/contracts/outfits';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touchable } from '../../../components/core/Touchable';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
-import { useOutfitGarments } from '../useOutfitGarments';
 import { OutfitCollage } from '../components/OutfitCollage';
+import { useOutfitGarments } from '../useOutfitGarments';
 
 interface PageProps {
     lockedIds: readonly string[];

@@ -2,7 +2,7 @@ import { countDaysBetween, getLocalDate } from '@lapel/domain/core/dates';
 import type { WearWeather } from '@lapel/domain/stylist/results';
 import { formatTemperature } from '@lapel/domain/weather/temperature';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +18,8 @@ import { useRemainingCount } from '../../subscription/subscriptionHooks';
 import { useProfile } from '../../sync/syncHooks';
 import { selectStylistTimeZone } from '../stylistSelectors';
 import type { OutfitQuery } from '../suggestion';
-import { useConditions, useDayLabel } from './useRequestLabels';
 import { RequestSheet } from './RequestSheet';
+import { useConditions, useDayLabel } from './useRequestLabels';
 
 interface RequestChipsProps {
     query: OutfitQuery;

@@ -1,7 +1,7 @@
 import type { IsoDate } from '@lapel/domain/core/primitives';
 import { OCCASIONS } from '@lapel/domain/garments/attributes';
 import { DAY_PARTS, type OutfitRequest } from '@lapel/domain/requests/outfitRequest';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

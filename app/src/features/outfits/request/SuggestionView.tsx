@@ -1,10 +1,10 @@
 import type { SuggestedOutfit } from '@lapel/domain/contracts/outfits';
 import { MAX_PROMPT_LENGTH } from '@lapel/domain/core/limits';
-import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
+import { type Garment, isAvailable } from '@lapel/domain/garments/garment';
 import type { FeedbackTag } from '@lapel/domain/outfits/feedback';
 import type { StyledOutfit } from '@lapel/domain/stylist/results';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';
@@ -18,17 +18,17 @@ import { createId } from '../../../store/createId';
 import { useAppDispatch } from '../../../store/hooks';
 import { DismissSheet } from '../../feedback/components/DismissSheet';
 import { useDocument, useDocuments, useUndoToast } from '../../sync/syncHooks';
-import { suggestedOutfitReplaced } from '../outfitsSlice';
-import { dismissOutfit } from '../outfitThunks';
-import { toOutfitDocument, type Suggestion } from '../suggestion';
-import { useOutfitGarments } from '../useOutfitGarments';
-import { useOutfitWear } from '../useOutfitWear';
 import { ActionRow } from '../components/ActionRow';
 import { OutfitDetails } from '../components/OutfitDetails';
-import { OutfitPager } from './OutfitPager';
 import { SaveButton } from '../components/SaveButton';
 import { SwapSheet } from '../components/SwapSheet';
 import { WearButton } from '../components/WearButton';
+import { suggestedOutfitReplaced } from '../outfitsSlice';
+import { dismissOutfit } from '../outfitThunks';
+import { type Suggestion, toOutfitDocument } from '../suggestion';
+import { useOutfitGarments } from '../useOutfitGarments';
+import { useOutfitWear } from '../useOutfitWear';
+import { OutfitPager } from './OutfitPager';
 
 interface SuggestionViewProps {
     suggestion: Suggestion;

@@ -10,6 +10,7 @@ import {
 } from '../../../../../dev/testing/factories/outfitFactories';
 import { buildPackingItem, buildTrip } from '../../../../../dev/testing/factories/tripFactories';
 import { buildForecast } from '../../../../../dev/testing/factories/weatherFactories';
+import { pressLastControl } from '../../../../../dev/testing/screens/controls';
 import {
     getLatestSuggestion,
     listItemIds,
@@ -26,7 +27,6 @@ import { usageReceived } from '../../../store/sendCall';
 import { refreshAccount } from '../../subscription/subscriptionThunks';
 import { selectDocuments } from '../../sync/syncSelectors';
 import { MAX_SUGGESTION_COUNT, suggestionReceived } from '../outfitsSlice';
-import { pressLastControl } from '../../../../../dev/testing/screens/controls';
 
 describe('a request', () => {
     it('shows what was understood, the reasons and the requests left', async () => {

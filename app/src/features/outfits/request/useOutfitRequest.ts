@@ -13,7 +13,7 @@ import { selectProfile } from '../../sync/syncSelectors';
 import type { OutfitsParams } from '../outfitsRoutes';
 import { selectSuggestion } from '../outfitsSelectors';
 import { assertRequestAllowed, createQuery, requestOutfits } from '../requestThunks';
-import { EMPTY_QUERY, rebaseSuggestion, type OutfitQuery, type Suggestion } from '../suggestion';
+import { EMPTY_QUERY, type OutfitQuery, rebaseSuggestion, type Suggestion } from '../suggestion';
 
 interface Attempt {
     query: OutfitQuery;

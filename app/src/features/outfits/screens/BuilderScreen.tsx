@@ -20,13 +20,13 @@ import { SPACING } from '../../../styles/metrics';
 import { useWearOutfit } from '../../laundry/useWearOutfit';
 import { ConsentNotice } from '../../preferences/components/ConsentNotice';
 import { useProfile } from '../../sync/syncHooks';
-import { ActionRow } from '../components/ActionRow';
 import { AnalysisDetails, AnalysisSummary } from '../builder/AnalysisDetails';
+import { SlotPicker } from '../builder/SlotPicker';
+import { useBuilder } from '../builder/useBuilder';
+import { ActionRow } from '../components/ActionRow';
 import { OutfitCollage } from '../components/OutfitCollage';
 import { OutfitOutline } from '../components/OutfitOutline';
 import { SaveButton } from '../components/SaveButton';
-import { SlotPicker } from '../builder/SlotPicker';
-import { useBuilder } from '../builder/useBuilder';
 import { selectHasStylistGarments } from '../stylistSelectors';
 import { useWardrobeActions } from '../useWardrobeActions';
 

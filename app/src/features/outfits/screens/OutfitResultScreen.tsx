@@ -18,12 +18,12 @@ import { useAppSelector } from '../../../store/hooks';
 import { useDocument } from '../../sync/syncHooks';
 import { NoOutfitView } from '../components/NoOutfitView';
 import { OutfitSkeleton } from '../components/OutfitSkeleton';
+import { selectVisibleOutfits } from '../outfitsSelectors';
 import { RequestChips } from '../request/RequestChips';
 import { RequestFailureView } from '../request/RequestFailureView';
 import { SuggestionView } from '../request/SuggestionView';
-import { selectVisibleOutfits } from '../outfitsSelectors';
-import type { OutfitQuery } from '../suggestion';
 import { useOutfitRequest } from '../request/useOutfitRequest';
+import type { OutfitQuery } from '../suggestion';
 
 function isNothingUnderstood({ text, request }: OutfitQuery): boolean {
     return (

@@ -4,7 +4,7 @@ import { capitaliseText } from '@lapel/domain/core/text';
 import type { Outfit } from '@lapel/domain/outfits/outfit';
 import { EMPTY_REQUEST } from '@lapel/domain/requests/outfitRequest';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';

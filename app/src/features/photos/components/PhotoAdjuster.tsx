@@ -1,6 +1,6 @@
 import {
-    IDENTITY_TRANSFORM,
     type GarmentPhoto,
+    IDENTITY_TRANSFORM,
     type PhotoTransform,
 } from '@lapel/domain/photos/garmentPhoto';
 import {
@@ -9,7 +9,7 @@ import {
     isIdentityTransform,
     TILE_ASPECT_RATIO,
 } from '@lapel/domain/wardrobe/photoEdits';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';

@@ -4,7 +4,7 @@ import {
     isIdentityTransform,
     TILE_ASPECT_RATIO,
 } from '@lapel/domain/wardrobe/photoEdits';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 

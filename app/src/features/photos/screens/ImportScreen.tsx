@@ -24,8 +24,8 @@ import { ConsentNotice } from '../../preferences/components/ConsentNotice';
 import { useRemainingCount } from '../../subscription/subscriptionHooks';
 import { useProfile } from '../../sync/syncHooks';
 import { ANALYSIS_COUNTER } from '../analysisThunks';
-import { startImport } from '../importThunks';
 import { selectQueuedAnalysisIds } from '../importSelectors';
+import { startImport } from '../importThunks';
 import { pickPhotos } from '../pickThunks';
 
 const PREVIEW_COUNT = 8;

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@lapel/domain/core/language';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

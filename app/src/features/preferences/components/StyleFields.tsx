@@ -1,5 +1,5 @@
 import { COLOUR_FAMILIES } from '@lapel/domain/garments/colours';
-import { STYLE_TAGS, type Profile } from '@lapel/domain/profile/profile';
+import { type Profile, STYLE_TAGS } from '@lapel/domain/profile/profile';
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAppDispatch } from '../../../store/hooks';
-import { exportUserData, type ExportResult } from './exportThunks';
+import { type ExportResult, exportUserData } from './exportThunks';
 
 type ExportState =
     | { status: 'writing'; percent: number }

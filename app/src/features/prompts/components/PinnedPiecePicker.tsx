@@ -2,7 +2,7 @@ import type { Garment } from '@lapel/domain/garments/garment';
 import { MAX_PINNED_ITEM_COUNT } from '@lapel/domain/outfits/quickPrompt';
 import { getSlot } from '@lapel/domain/stylist/slots';
 import { usePreventRemove } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';

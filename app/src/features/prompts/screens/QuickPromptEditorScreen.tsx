@@ -3,7 +3,7 @@ import { MAX_PROMPT_LENGTH } from '@lapel/domain/core/limits';
 import { listLiveGarments } from '@lapel/domain/garments/garmentsById';
 import { quickPromptSchema } from '@lapel/domain/outfits/quickPrompt';
 import { createDocument, deleteDocument, updateDocument } from '@lapel/domain/sync/change';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -1,7 +1,7 @@
 import { isScannable, listMarkablePieces } from '@lapel/domain/scans/checklist';
 import { getGroupId, groupBatches } from '@lapel/domain/wardrobe/batches';
 import { usePreventRemove } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';

@@ -1,11 +1,11 @@
 import type { ScanMatch } from '@lapel/domain/contracts/scans';
 import {
+    type ChecklistSection,
     createChecklist,
     listSelectedPieces,
-    type ChecklistSection,
 } from '@lapel/domain/scans/checklist';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 

@@ -1,7 +1,7 @@
 import type { ScanMatch } from '@lapel/domain/contracts/scans';
-import { getErrorReason, isRefusal, type ErrorReason } from '@lapel/domain/core/errors';
+import { type ErrorReason, getErrorReason, isRefusal } from '@lapel/domain/core/errors';
 import { usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '../../../components/core/Header';

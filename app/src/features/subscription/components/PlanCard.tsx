@@ -1,5 +1,5 @@
 import type { BillingPeriod } from '@lapel/domain/contracts/subscription';
-import { PLAN_LIMITS, type Plan } from '@lapel/domain/plans/plans';
+import { type Plan, PLAN_LIMITS } from '@lapel/domain/plans/plans';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

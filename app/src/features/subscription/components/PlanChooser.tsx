@@ -1,6 +1,6 @@
 import type { BillingPeriod } from '@lapel/domain/contracts/subscription';
-import { PLANS, type Plan } from '@lapel/domain/plans/plans';
-import { useState, type ReactElement } from 'react';
+import { type Plan, PLANS } from '@lapel/domain/plans/plans';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

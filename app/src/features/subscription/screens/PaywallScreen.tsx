@@ -1,5 +1,5 @@
 import type { Counter } from '@lapel/domain/plans/usage';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

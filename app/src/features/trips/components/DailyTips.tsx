@@ -3,7 +3,7 @@ import type { IsoDate } from '@lapel/domain/core/primitives';
 import { capitaliseText } from '@lapel/domain/core/text';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { isBeyondForecast } from '@lapel/domain/trips/tripDates';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

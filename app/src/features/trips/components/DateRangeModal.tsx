@@ -2,7 +2,7 @@ import { MAX_TRIP_DAY_COUNT } from '@lapel/domain/core/limits';
 import type { IsoDate } from '@lapel/domain/core/primitives';
 import type { DateRange } from '@lapel/domain/trips/tripDates';
 import { getDateRangeError } from '@lapel/domain/trips/tripForm';
-import { useReducer, type ReactElement } from 'react';
+import { type ReactElement, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
 

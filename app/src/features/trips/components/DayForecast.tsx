@@ -6,7 +6,7 @@ import { isBeyondForecast } from '@lapel/domain/trips/tripDates';
 import type { Forecast } from '@lapel/domain/weather/forecast';
 import { summariseDay } from '@lapel/domain/weather/outlook';
 import { formatTemperature } from '@lapel/domain/weather/temperature';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -5,7 +5,7 @@ import {
 } from '@lapel/domain/trips/packingList';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon, type IconName } from '../../../components/core/Icon';
 import { Text } from '../../../components/core/Text';
 import { FieldMessage } from '../../../components/core/TextField';
-import { Icon, type IconName } from '../../../components/core/Icon';
 import { Touchable } from '../../../components/core/Touchable';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';

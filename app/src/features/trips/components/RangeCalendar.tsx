@@ -3,7 +3,7 @@ import { capitaliseText } from '@lapel/domain/core/text';
 import { getMonthStart, listMonthStarts } from '@lapel/domain/history/calendar';
 import type { DateRange } from '@lapel/domain/trips/tripDates';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { playSelectionHaptic } from '../../../components/core/haptics';

@@ -1,6 +1,6 @@
 import type { IsoDate } from '@lapel/domain/core/primitives';
 import type { Trip } from '@lapel/domain/trips/trip';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

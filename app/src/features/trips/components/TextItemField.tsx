@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@lapel/domain/core/limits';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components/core/IconButton';

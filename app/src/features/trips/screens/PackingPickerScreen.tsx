@@ -2,7 +2,7 @@ import type { Garment } from '@lapel/domain/garments/garment';
 import { getPackingItemId, listSectionGarments } from '@lapel/domain/trips/packingList';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';

@@ -2,7 +2,7 @@ import { isInLaundry } from '@lapel/domain/garments/garment';
 import { listSectionGarments, type PackingRow } from '@lapel/domain/trips/packingList';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

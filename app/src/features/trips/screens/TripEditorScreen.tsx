@@ -6,13 +6,13 @@ import type { Trip } from '@lapel/domain/trips/trip';
 import {
     listDroppedPlanDates,
     toTripFormValues,
-    tripFormSchema,
     type TripForm,
+    tripFormSchema,
     type TripFormValues,
 } from '@lapel/domain/trips/tripForm';
 import type { City } from '@lapel/domain/weather/forecast';
-import { useState, type ReactElement } from 'react';
-import { Controller, useController, useForm, type Control } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
+import { type Control, Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 

@@ -1,9 +1,9 @@
+import { canFormOutfit } from '@lapel/domain/stylist/slots';
 import { listSectionGarments } from '@lapel/domain/trips/packingList';
 import type { Trip } from '@lapel/domain/trips/trip';
 import { getTripPhase } from '@lapel/domain/trips/tripDates';
-import { canFormOutfit } from '@lapel/domain/stylist/slots';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';

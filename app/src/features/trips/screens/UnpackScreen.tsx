@@ -1,8 +1,8 @@
 import type { Trip } from '@lapel/domain/trips/trip';
 import { listPiecesToUnpack, needsWashAfterTrip } from '@lapel/domain/trips/unpacking';
-import { groupBatches, type GarmentGroup } from '@lapel/domain/wardrobe/batches';
+import { type GarmentGroup, groupBatches } from '@lapel/domain/wardrobe/batches';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

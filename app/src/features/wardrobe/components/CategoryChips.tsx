@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '@lapel/domain/garments/attributes';
 import type { Garment } from '@lapel/domain/garments/garment';
 import { countByCategory } from '@lapel/domain/wardrobe/search';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../../components/core/Chip';

@@ -1,7 +1,7 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import {
-    getIllustrationAspectRatio,
     type GarmentAppearance,
+    getIllustrationAspectRatio,
 } from '@lapel/domain/illustrations/renderGarmentSvg';
 import {
     getTileTransform,

@@ -1,7 +1,7 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import { EMPTY_FILTER, filterGarments } from '@lapel/domain/wardrobe/search';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

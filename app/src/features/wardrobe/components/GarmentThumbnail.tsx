@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
-import { GarmentImage, type DrawableGarment } from './GarmentImage';
+import { type DrawableGarment, GarmentImage } from './GarmentImage';
 
 interface GarmentThumbnailProps {
     garment: DrawableGarment;

@@ -1,6 +1,6 @@
 import { clampValue } from '@lapel/domain/core/numbers';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
+import { type DimensionValue, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { playSelectionHaptic } from '../../../components/core/haptics';
 import { Text } from '../../../components/core/Text';

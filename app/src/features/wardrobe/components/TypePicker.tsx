@@ -1,7 +1,7 @@
 import { CATEGORIES, type Category } from '@lapel/domain/garments/attributes';
 import type { Colour } from '@lapel/domain/garments/colours';
 import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 // Unlike React Native's own, this one also scrolls inside a bottom sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';

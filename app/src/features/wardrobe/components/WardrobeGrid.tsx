@@ -1,8 +1,8 @@
 import type { Garment } from '@lapel/domain/garments/garment';
-import { countCleanPieces, getGroupId, type GarmentGroup } from '@lapel/domain/wardrobe/batches';
+import { countCleanPieces, type GarmentGroup, getGroupId } from '@lapel/domain/wardrobe/batches';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../../store/hooks';

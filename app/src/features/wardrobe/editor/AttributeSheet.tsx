@@ -1,17 +1,17 @@
 import {
     CARE_SYMBOLS,
+    type Category,
     FITS,
     MATERIALS,
     OCCASIONS,
     PATTERNS,
-    type Category,
 } from '@lapel/domain/garments/attributes';
 import { COLOURS } from '@lapel/domain/garments/colours';
-import { MAX_COLOUR_COUNT, type AnalysedField } from '@lapel/domain/garments/garment';
+import { type AnalysedField, MAX_COLOUR_COUNT } from '@lapel/domain/garments/garment';
 import { listTypesInCategory } from '@lapel/domain/garments/garmentTypes';
 import { toggleCareSymbol } from '@lapel/domain/wardrobe/care';
 import type { Attributes, ResolvedFields } from '@lapel/domain/wardrobe/garmentForm';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/core/Button';

@@ -1,5 +1,5 @@
 import { MAX_WEARS_PER_WASH } from '@lapel/domain/garments/garment';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -2,7 +2,7 @@ import { MAX_PHOTOS_PER_GARMENT } from '@lapel/domain/core/limits';
 import type { GarmentPhoto } from '@lapel/domain/photos/garmentPhoto';
 import { getCoverPhotoId } from '@lapel/domain/wardrobe/garmentForm';
 import { getCutoutFields } from '@lapel/domain/wardrobe/photoEdits';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -1,9 +1,9 @@
 import { analyseGarmentContract } from '@lapel/domain/contracts/vision';
 import { isRefusal } from '@lapel/domain/core/errors';
 import {
+    type GarmentFormValues,
     getAnalysisValues,
     getCoverPhotoId,
-    type GarmentFormValues,
 } from '@lapel/domain/wardrobe/garmentForm';
 import { getCutoutFields, moveCoverFirst } from '@lapel/domain/wardrobe/photoEdits';
 import { useRef, useState } from 'react';

@@ -2,16 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { Garment } from '@lapel/domain/garments/garment';
 import type { GarmentPhoto } from '@lapel/domain/photos/garmentPhoto';
 import {
+    type Attributes,
     createFormValues,
     createGarmentFormSchema,
     EMPTY_FORM_VALUES,
-    resolveFields,
-    type Attributes,
     type GarmentFormValues,
     type ResolvedFields,
+    resolveFields,
 } from '@lapel/domain/wardrobe/garmentForm';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
+import { type Control, useForm, useWatch } from 'react-hook-form';
 
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';

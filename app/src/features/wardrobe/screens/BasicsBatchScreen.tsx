@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_BATCH_COUNT } from '@lapel/domain/core/limits';
 import { COLOUR_FAMILIES } from '@lapel/domain/garments/colours';
 import { listTypesInCategory } from '@lapel/domain/garments/garmentTypes';
-import { batchSchema, getBatchName, type Batch } from '@lapel/domain/wardrobe/batches';
+import { type Batch, batchSchema, getBatchName } from '@lapel/domain/wardrobe/batches';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

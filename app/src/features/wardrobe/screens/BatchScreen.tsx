@@ -1,6 +1,6 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import { countCleanPieces } from '@lapel/domain/wardrobe/batches';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -1,7 +1,7 @@
 import type { Garment } from '@lapel/domain/garments/garment';
 import { TILE_ASPECT_RATIO } from '@lapel/domain/wardrobe/photoEdits';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,10 +19,10 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../styles/metrics';
 import { ImportFailures, ImportProgressView } from '../../photos/components/ImportProgressView';
 import {
+    type DraftStatus,
     selectDrafts,
     selectDraftStatuses,
     selectImportProgress,
-    type DraftStatus,
 } from '../../photos/importSelectors';
 import { importCleared } from '../../photos/photosSlice';
 import { useUndoToast } from '../../sync/syncHooks';

@@ -1,7 +1,7 @@
 import { getLocalDate } from '@lapel/domain/core/dates';
-import { isAvailable, type Garment } from '@lapel/domain/garments/garment';
+import { type Garment, isAvailable } from '@lapel/domain/garments/garment';
 import { moveCoverFirst } from '@lapel/domain/wardrobe/photoEdits';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '@lapel/domain/core/limits';
 import type { City } from '@lapel/domain/weather/forecast';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 

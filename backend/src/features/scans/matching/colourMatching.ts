@@ -1,7 +1,7 @@
-import { getColourLab, type Colour, type Lab } from '@lapel/domain/garments/colours';
+import { type Colour, getColourLab, type Lab } from '@lapel/domain/garments/colours';
 
 import { getColourDistance } from '../../vision/attributes/colourClusters';
-import { selectDisjointRegions, type PileRegion } from './pileRegions';
+import { type PileRegion, selectDisjointRegions } from './pileRegions';
 
 export interface ColouredGarment {
     id: string;

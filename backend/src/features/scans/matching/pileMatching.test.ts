@@ -4,9 +4,9 @@ import { isPreselected } from '@lapel/domain/scans/checklist';
 
 import { buildGarment } from '../../../../../dev/testing/factories/coreFactories';
 import {
+    type PilePhotoOptions,
     renderCutoutPhoto,
     renderPilePhoto,
-    type PilePhotoOptions,
 } from '../../../../../dev/testing/factories/pileFactories';
 import { decodePhoto } from '../../vision/decodePhoto';
 import { computePhotoDescriptor } from '../photoDescriptor';

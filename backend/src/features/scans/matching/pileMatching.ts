@@ -2,11 +2,11 @@ import { MAX_SCAN_MATCH_COUNT, type ScanMatch } from '@lapel/domain/contracts/sc
 import { MIN_PRESELECTED_CONFIDENCE } from '@lapel/domain/scans/checklist';
 
 import type { RgbImage } from '../../vision/raster';
-import { matchByColour, type ColouredGarment } from './colourMatching';
+import { type ColouredGarment, matchByColour } from './colourMatching';
 import { computeConfidences } from './confidence';
 import matchModel from './matchModel.json';
-import { findPileRegions, selectDisjointRegions, type PileRegion } from './pileRegions';
-import { scoreRegions, type DescribedGarment, type ScoredRegion } from './regionScoring';
+import { findPileRegions, type PileRegion, selectDisjointRegions } from './pileRegions';
+import { type DescribedGarment, type ScoredRegion, scoreRegions } from './regionScoring';
 
 /** A garment, or a batch of identical ones. It has no signatures if no photo of it was described. */
 export interface ScanTarget extends DescribedGarment, ColouredGarment {

@@ -2,9 +2,9 @@ import type { Lab } from '@lapel/domain/garments/colours';
 import convert from 'color-convert';
 
 import type { RgbImage } from '../../vision/raster';
-import { computeFeatureMap, erodeCells, listNeighbourCells, type FeatureMap } from '../featureMap';
-import { buildRegionTree, type TreeRegion } from './regionTree';
+import { computeFeatureMap, erodeCells, type FeatureMap, listNeighbourCells } from '../featureMap';
 import { computeSignature, samplePixels, type Signature } from '../signature';
+import { buildRegionTree, type TreeRegion } from './regionTree';
 
 /** A part of the photo that may be the visible part of one piece. */
 export interface PileRegion {

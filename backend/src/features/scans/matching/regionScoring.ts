@@ -1,6 +1,6 @@
-import { estimateLight, NEUTRAL_LIGHT, type ColourShift } from './lightEstimation';
+import { LIGHT_DIMENSION_COUNT, type Signature, SIGNATURE_LENGTH } from '../signature';
+import { type ColourShift, estimateLight, NEUTRAL_LIGHT } from './lightEstimation';
 import type { PileRegion } from './pileRegions';
-import { LIGHT_DIMENSION_COUNT, SIGNATURE_LENGTH, type Signature } from '../signature';
 
 /** Fitted by tools/scans/fit.ts. The stored descriptors do not depend on it. */
 export interface MatchModel {

@@ -1,4 +1,4 @@
-import { CELL_SIZE, getPlaneIndex, listNeighbourCells, type FeatureMap } from '../featureMap';
+import { CELL_SIZE, type FeatureMap, getPlaneIndex, listNeighbourCells } from '../featureMap';
 
 /** A connected set of cells. The regions of one tree are nested or disjoint. */
 export interface TreeRegion {

@@ -1,13 +1,13 @@
-import { patternSchema, type Pattern } from '@lapel/domain/garments/attributes';
-import { colourFamilySchema, type ColourFamily } from '@lapel/domain/garments/colours';
-import { garmentTypeSchema, type GarmentType } from '@lapel/domain/garments/garmentTypes';
+import { type Pattern, patternSchema } from '@lapel/domain/garments/attributes';
+import { type ColourFamily, colourFamilySchema } from '@lapel/domain/garments/colours';
+import { type GarmentType, garmentTypeSchema } from '@lapel/domain/garments/garmentTypes';
 import { z } from 'zod';
 
 import manifest from '../../../../models/manifest.json';
 import { MODEL_FILES } from '../inference/modelFiles';
 import type { ModelRuntime } from '../inference/modelRuntime';
-import { toPlanarFloats, type RgbaImage } from '../raster';
-import { labelSchema, type Label } from './typeLabels';
+import { type RgbaImage, toPlanarFloats } from '../raster';
+import { type Label, labelSchema } from './typeLabels';
 
 /** Classes with their probabilities, the likeliest first. */
 type Ranking<Class> = [Scored<Class>, ...Scored<Class>[]];

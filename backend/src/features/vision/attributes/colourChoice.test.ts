@@ -1,4 +1,4 @@
-import { getColourLab, type Colour } from '@lapel/domain/garments/colours';
+import { type Colour, getColourLab } from '@lapel/domain/garments/colours';
 
 import { chooseColours } from './colourChoice';
 

@@ -1,15 +1,15 @@
 import type { Pattern } from '@lapel/domain/garments/attributes';
 import {
+    type Colour,
+    type ColourFamily,
     COLOURS,
     getColourFamily,
     getColourLab,
-    type Colour,
-    type ColourFamily,
     type Lab,
 } from '@lapel/domain/garments/colours';
 import { MAX_COLOUR_COUNT } from '@lapel/domain/garments/garment';
 
-import { findMinimum, getColourDistance, type ColourCluster } from './colourClusters';
+import { type ColourCluster, findMinimum, getColourDistance } from './colourClusters';
 
 /** A finer shade, such as cream, must be this much closer than its family's own colour. */
 const SHADE_PENALTY = 4;

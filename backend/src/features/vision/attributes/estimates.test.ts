@@ -2,8 +2,8 @@ import { garmentSchema } from '@lapel/domain/garments/garment';
 import { GARMENT_TYPES, getTypicalMaterial } from '@lapel/domain/garments/garmentTypes';
 
 import { keepFirstOfEachGroup } from '../careLabels/careLabel';
-import { chooseMaterial, estimateCare, estimateFit, estimateOccasions } from './estimates';
 import type { Mask } from '../raster';
+import { chooseMaterial, estimateCare, estimateFit, estimateOccasions } from './estimates';
 
 function buildSilhouette(width: number): Mask {
     return { width, height: 100, channels: 1, data: new Uint8Array(width * 100).fill(255) };

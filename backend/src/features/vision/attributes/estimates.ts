@@ -7,9 +7,9 @@ import type {
 } from '@lapel/domain/garments/attributes';
 import type { ColourFamily } from '@lapel/domain/garments/colours';
 import {
+    type GarmentType,
     getTypeDefaults,
     getTypicalMaterial,
-    type GarmentType,
 } from '@lapel/domain/garments/garmentTypes';
 
 import { getMaskBounds, getMaskCoverage, type Mask } from '../raster';

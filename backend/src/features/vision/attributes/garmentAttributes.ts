@@ -2,7 +2,7 @@ import type { GarmentAnalysis } from '@lapel/domain/contracts/vision';
 import { ANALYSED_FIELDS, type AnalysedField } from '@lapel/domain/garments/garment';
 import { getTypeDefaults } from '@lapel/domain/garments/garmentTypes';
 
-import { keepFirstOfEachGroup, type CareLabel } from '../careLabels/careLabel';
+import { type CareLabel, keepFirstOfEachGroup } from '../careLabels/careLabel';
 import { combineAngles } from './classifier';
 import { chooseColours } from './colourChoice';
 import { findColourClusters } from './colourClusters';

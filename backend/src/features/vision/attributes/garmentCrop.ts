@@ -2,8 +2,8 @@ import {
     cropRaster,
     getMaskBounds,
     joinAlpha,
-    resizeRaster,
     type Mask,
+    resizeRaster,
     type RgbaImage,
     type RgbImage,
 } from '../raster';

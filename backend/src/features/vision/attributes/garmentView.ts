@@ -1,13 +1,13 @@
-import { classifyCrop, type Classification } from './classifier';
 import type { Photo } from '../decodePhoto';
-import { cropGarment } from './garmentCrop';
 import type { ModelRuntime } from '../inference/modelRuntime';
 import type { RgbaImage } from '../raster';
 import {
-    segmentGarment,
     type Segmentation,
     type SegmentationOptions,
+    segmentGarment,
 } from '../segmentation/segmentation';
+import { type Classification, classifyCrop } from './classifier';
+import { cropGarment } from './garmentCrop';
 
 /** Everything that the models compute for one photo of a garment. */
 export interface GarmentView extends Segmentation {

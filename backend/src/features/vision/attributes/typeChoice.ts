@@ -1,7 +1,7 @@
 import type { GarmentType } from '@lapel/domain/garments/garmentTypes';
 
 import type { Rankings, Scored } from './classifier';
-import { LABEL_TYPES, listLabelTypes, type Label } from './typeLabels';
+import { type Label, LABEL_TYPES, listLabelTypes } from './typeLabels';
 
 interface TypeChoice {
     type: GarmentType;

@@ -1,6 +1,6 @@
 import type { Photo } from '../decodePhoto';
 import type { ModelRuntime } from '../inference/modelRuntime';
-import { parseCareLabel, type CareLabel } from './careLabel';
+import { type CareLabel, parseCareLabel } from './careLabel';
 import { detectText } from './textDetection';
 import { recogniseText } from './textRecognition';
 

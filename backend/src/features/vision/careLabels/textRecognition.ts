@@ -3,7 +3,7 @@ import { clampValue } from '@lapel/domain/core/numbers';
 import { MODEL_FILES } from '../inference/modelFiles';
 import type { ModelRuntime } from '../inference/modelRuntime';
 import type { RgbImage } from '../raster';
-import { toTextModelInput, type TextBox } from './textDetection';
+import { type TextBox, toTextModelInput } from './textDetection';
 
 interface Reading {
     text: string;

@@ -1,17 +1,17 @@
 import { MAX_MEDIA_BASE64_LENGTH } from '@lapel/domain/core/limits';
 import sharp from 'sharp';
 
-import { sourceModelRuntime } from '../../../../../dev/testing/modelRuntime';
 import {
+    type GarmentPhotoOptions,
     PHOTO_HEIGHT,
     PHOTO_WIDTH,
     renderGarmentPhoto,
-    type GarmentPhotoOptions,
 } from '../../../../../dev/testing/factories/photoFactories';
+import { sourceModelRuntime } from '../../../../../dev/testing/modelRuntime';
 import { findComponents } from '../connectedComponents';
-import { renderCutout } from './cutout';
 import { decodePhoto } from '../decodePhoto';
 import { getMaskBounds, type Mask } from '../raster';
+import { renderCutout } from './cutout';
 import { segmentGarment } from './segmentation';
 
 async function cutOutFile(bytes: Buffer) {

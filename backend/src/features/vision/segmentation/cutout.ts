@@ -1,8 +1,8 @@
-import { clampValue } from '@lapel/domain/core/numbers';
 import { MAX_MEDIA_BASE64_LENGTH } from '@lapel/domain/core/limits';
+import { clampValue } from '@lapel/domain/core/numbers';
 
 import type { Photo } from '../decodePhoto';
-import { cropRaster, getMaskBounds, joinAlpha, openRaster, type Mask } from '../raster';
+import { cropRaster, getMaskBounds, joinAlpha, type Mask, openRaster } from '../raster';
 
 const MAX_BYTE_COUNT = (MAX_MEDIA_BASE64_LENGTH / 4) * 3;
 const ENCODINGS = [

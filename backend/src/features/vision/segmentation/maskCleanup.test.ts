@@ -1,5 +1,5 @@
-import { cleanMask, isMaskDoubtful } from './maskCleanup';
 import type { Mask } from '../raster';
+import { cleanMask, isMaskDoubtful } from './maskCleanup';
 
 const SIZE = 100;
 

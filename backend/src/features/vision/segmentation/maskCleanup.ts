@@ -1,4 +1,4 @@
-import { findComponents, type Component } from '../connectedComponents';
+import { type Component, findComponents } from '../connectedComponents';
 import { FOREGROUND_THRESHOLD, getMaskCoverage, type Mask } from '../raster';
 
 /** A second object, such as the other shoe, is kept from this share of the largest one. */

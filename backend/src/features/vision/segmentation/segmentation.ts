@@ -1,8 +1,8 @@
 import type { Photo } from '../decodePhoto';
-import { cleanMask, getUncertainty, isMaskDoubtful } from './maskCleanup';
 import { MODEL_FILES, type ModelFile } from '../inference/modelFiles';
 import type { ModelRuntime } from '../inference/modelRuntime';
-import { getMaskCoverage, resizeRaster, toPlanarFloats, type Mask, type RgbImage } from '../raster';
+import { getMaskCoverage, type Mask, resizeRaster, type RgbImage, toPlanarFloats } from '../raster';
+import { cleanMask, getUncertainty, isMaskDoubtful } from './maskCleanup';
 
 export interface Segmentation {
     /** Has the size of the photo. */
