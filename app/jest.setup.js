@@ -1,3 +1,8 @@
+const { Dimensions, Platform } = require('react-native');
+
+// `Animated` then ends each animation at once, instead of rendering between a test's steps.
+jest.spyOn(Platform, 'isDisableAnimations', 'get').mockReturnValue(true);
+
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -39,7 +44,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 // The preset's default font scale is 2, which selects the large-text layouts.
-const { Dimensions } = require('react-native');
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 require('react-native-reanimated').setUpTests();

@@ -1,8 +1,12 @@
 import { AppError, type ErrorReason } from '@lapel/domain/core/errors';
 import { screen } from '@testing-library/react-native';
 
-export function findHome(): ReturnType<typeof screen.findByRole> {
-    return screen.findByRole('button', { name: 'Preferences' });
+import { waitForTabUpdate } from './renderApp';
+
+export async function findHome(): ReturnType<typeof screen.findByRole> {
+    const button = await screen.findByRole('button', { name: 'Preferences' });
+    await waitForTabUpdate();
+    return button;
 }
 
 export function throwError(reason: ErrorReason): never {
