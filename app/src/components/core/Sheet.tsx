@@ -7,7 +7,14 @@ import BottomSheet, {
     BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react';
+import {
+    createContext,
+    type ReactElement,
+    type ReactNode,
+    useContext,
+    useEffect,
+    useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -58,15 +65,7 @@ function Handle(): ReactElement {
 const FooterContext = createContext<ReactNode>(null);
 
 function Footer(props: BottomSheetFooterProps): ReactElement {
-    const backgroundColor = useColours().surfaceRaised;
-    const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
-    return (
-        <BottomSheetFooter {...props}>
-            <View style={[styles.footer, { backgroundColor, paddingBottom }]}>
-                {useContext(FooterContext)}
-            </View>
-        </BottomSheetFooter>
-    );
+    return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
 }
 
 /**
@@ -77,8 +76,17 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
     const { t } = useTranslation();
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
-    const hasFooter = Boolean(footer);
-    const paddingBottom = hasFooter ? SPACING.xs : insets.bottom + SPACING.lg;
+    const backgroundColor = useColours().surfaceRaised;
+    const [footerHeight, setFooterHeight] = useState(0);
+    const paddingBottom = insets.bottom + SPACING.lg;
+    const footerView = (
+        <View
+            style={[styles.footer, { backgroundColor, paddingBottom }]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+            {footer}
+        </View>
+    );
     useEffect(() => Keyboard.dismiss(), []);
     // A tap on a notification opens another screen, which the modal would cover.
     useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
@@ -90,7 +98,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
                 style={styles.fill}
                 onAccessibilityEscape={onClose}
             >
-                <FooterContext value={footer}>
+                <FooterContext value={footerView}>
                     <BottomSheet
                         {...NOT_ACCESSIBLE}
                         enablePanDownToClose
@@ -99,11 +107,10 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
                         backdropComponent={Backdrop}
                         backgroundComponent={Background}
                         handleComponent={Handle}
-                        footerComponent={hasFooter ? Footer : undefined}
+                        footerComponent={footer ? Footer : undefined}
                     >
                         <BottomSheetScrollView
-                            enableFooterMarginAdjustment={hasFooter}
-                            contentContainerStyle={{ ...styles.content, paddingBottom }}
+                            contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
                         >
                             <View style={styles.header}>
                                 <Text role="heading" variant="heading" style={styles.fill}>
@@ -112,6 +119,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
                                 <IconButton icon="close" label={t('close')} onPress={onClose} />
                             </View>
                             {children}
+                            {footer ? <View style={{ height: footerHeight }} /> : null}
                         </BottomSheetScrollView>
                     </BottomSheet>
                 </FooterContext>
