@@ -38,7 +38,7 @@ export function Chip({
         <View
             style={[
                 styles.pill,
-                { borderColor: colours.divider },
+                { borderColor: colours.chipOutline },
                 isTonal && {
                     backgroundColor: colours.primaryContainer,
                     borderColor: colours.primaryContainer,
