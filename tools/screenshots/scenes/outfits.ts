@@ -9,6 +9,7 @@ import type { Scene } from '../scene';
 import {
     buildStylistUser,
     interceptCall,
+    scrollDown,
     scrollToText,
     submitRequest,
     waitForRating,
@@ -60,7 +61,7 @@ export const scenes: Scene[] = [
                 .first()
                 .click();
             await capture(page, 'corrections');
-            await scrollToText(page, t('outfits:request.cost'), 'nearest');
+            await scrollDown(page);
             await capture(page, 'corrections-bottom');
             await pressExactButton(page, t('close'));
             await pressExactButton(page, t('outfits:actions.dismiss'));

@@ -8,7 +8,12 @@ import { TEST_TIME_ZONE } from '../../../dev/testing/testTimeZone';
 import { getButton, openTab, waitForHeading } from '../../../e2e/support/controls';
 import { choosePhotos, waitForAnalysis } from '../../../e2e/support/photos';
 import type { Scene } from '../scene';
-import { installCamera, syncFromOtherPhone, waitUntilToastHidden } from './support/steps';
+import {
+    installCamera,
+    scrollDown,
+    syncFromOtherPhone,
+    waitUntilToastHidden,
+} from './support/steps';
 
 const CONSENTS = { aiConsent: true, photoConsent: true };
 const IMPORT_TIMEOUT_MS = 120_000;
@@ -16,11 +21,6 @@ const ANALYSIS_URL = '**/analyseGarment';
 
 function getRow(page: Page, title: string): Locator {
     return getButton(page, new RegExp(`^${title}`));
-}
-
-async function scrollDown(page: Page): Promise<void> {
-    await page.mouse.move(160, 400);
-    await page.mouse.wheel(0, 6000);
 }
 
 export const scenes: Scene[] = [

@@ -38,6 +38,11 @@ export function scrollToText(
         .evaluate((element, options) => element.scrollIntoView(options), { block });
 }
 
+export async function scrollDown(page: Page): Promise<void> {
+    await page.mouse.move(160, 400);
+    await page.mouse.wheel(0, 6000);
+}
+
 export async function submitRequest(page: Page, t: Translate, text: string): Promise<void> {
     await page.getByRole('textbox', { name: t('home:prompt.label') }).fill(text);
     await pressExactButton(page, t('home:prompt.submit'));
