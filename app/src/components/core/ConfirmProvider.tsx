@@ -15,7 +15,7 @@ import { Button } from './Button';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-interface Question {
+export interface Question {
     title: string;
     message?: string;
     confirmLabel: string;

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -9,11 +8,11 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated';
 
-import { useConfirm } from '../../../components/core/ConfirmProvider';
 import { StackHeader } from '../../../components/core/Header';
 import { Screen } from '../../../components/core/Screen';
 import { Skeleton } from '../../../components/core/Skeleton';
 import { Text } from '../../../components/core/Text';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import type { ImageSource } from '../../../services/ImageEncoder';
 import { RADIUS, SPACING } from '../../../styles/metrics';
 import { useColours } from '../../../styles/theme';
@@ -22,29 +21,17 @@ const PHOTO_HEIGHT = 280;
 const SWEEP_DURATION_MS = 1600;
 const SKELETON_WIDTHS = ['55%', '40%', '48%'] as const;
 
-/** The server finishes and counts a scan that the user has left, so leaving asks first. */
-function useLeaveConfirmation(): void {
-    const { t } = useTranslation('scans');
-    const navigation = useNavigation();
-    const confirm = useConfirm();
-    usePreventRemove(true, async ({ data }) => {
-        const isConfirmed = await confirm({
-            title: t('leaveTitle'),
-            message: t('leaveMessage'),
-            confirmLabel: t('leave'),
-            cancelLabel: t('keepWaiting'),
-            isDestructive: true,
-        });
-        if (isConfirmed) {
-            navigation.dispatch(data.action);
-        }
-    });
-}
-
 export function ScanProgress({ source }: { source: ImageSource }): ReactElement {
     const { t } = useTranslation('scans');
     const colours = useColours();
-    useLeaveConfirmation();
+    // The server finishes and counts a scan that the user has left, so leaving asks first.
+    useLeaveGuard(true, {
+        title: t('leaveTitle'),
+        message: t('leaveMessage'),
+        confirmLabel: t('leave'),
+        cancelLabel: t('keepWaiting'),
+        isDestructive: true,
+    });
     const offset = useSharedValue(0);
     useEffect(() => {
         offset.set(withRepeat(withTiming(PHOTO_HEIGHT, { duration: SWEEP_DURATION_MS }), -1, true));
