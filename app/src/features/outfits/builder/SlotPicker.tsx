@@ -16,13 +16,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, ChipRow } from '../../../components/core/Chip';
 import { Notice } from '../../../components/core/Notice';
-import { GarmentRail } from './GarmentRail';
+import { GarmentCarousel } from './GarmentCarousel';
 
 interface SlotPickerProps {
     cleanGarments: readonly Garment[];
     placements: readonly Placement[];
     activeSlot: BuilderSlot;
-    /** The pieces that the rail lists first. A change scrolls it to its start. */
+    /** The pieces that the list shows first. A change scrolls it to its start. */
     leadingIds: readonly string[];
     onChangeSlot(slot: BuilderSlot): void;
     onChange(placements: Placement[]): void;
@@ -65,7 +65,7 @@ function SlotChips({
     );
 }
 
-/** The builder's slots, and under them the rail of clean pieces for the active one. */
+/** The builder's slots, and under them the list of clean pieces for the active one. */
 export function SlotPicker({
     cleanGarments,
     placements,
@@ -103,7 +103,7 @@ export function SlotPicker({
             {slotGarments.length === 0 ? (
                 <Notice message={t('builder.emptySlot')} />
             ) : (
-                <GarmentRail
+                <GarmentCarousel
                     key={[activeSlot, ...leadingIds].join()}
                     garments={slotGarments}
                     selectedIds={listIdsInSlot(placements, activeSlot)}

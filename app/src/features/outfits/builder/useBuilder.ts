@@ -53,12 +53,12 @@ interface Analyses {
 export type BestSwap = NonNullable<OutfitAnalysis['bestSwap']>;
 
 /** The slot being edited, with the pieces that it held when it was opened. */
-interface Rail {
+interface SlotSelection {
     slot: BuilderSlot;
     leadingIds: string[];
 }
 
-function createRail(placements: readonly Placement[], slot: BuilderSlot): Rail {
+function createSlotSelection(placements: readonly Placement[], slot: BuilderSlot): SlotSelection {
     return { slot, leadingIds: listIdsInSlot(placements, slot) };
 }
 
@@ -74,7 +74,7 @@ interface Builder {
     cleanGarments: Garment[];
     placements: Placement[];
     occasion: Occasion | null;
-    rail: Rail;
+    slotSelection: SlotSelection;
     /** The stored document once the outfit is saved. */
     outfit: Outfit;
     /** Null until the current pieces have been analysed. */
@@ -101,7 +101,9 @@ export function useBuilder(initialItemIds: readonly string[]): Builder {
         occasion: null,
         isEdited: false,
     }));
-    const [rail, setRail] = useState(() => createRail(draft.placements, 'top'));
+    const [slotSelection, setSlotSelection] = useState(() =>
+        createSlotSelection(draft.placements, 'top'),
+    );
     const [analyses, setAnalyses] = useState<Analyses | null>(null);
 
     // A sync can make a chosen piece dirty, which takes it out of its slot.
@@ -134,7 +136,9 @@ export function useBuilder(initialItemIds: readonly string[]): Builder {
             ...cleanGarments.filter(({ id }) => id === addId),
         ]);
         const addedPlacement = swappedPlacements.find(({ garment }) => garment.id === addId);
-        setRail(createRail(swappedPlacements, addedPlacement?.slot ?? rail.slot));
+        setSlotSelection(
+            createSlotSelection(swappedPlacements, addedPlacement?.slot ?? slotSelection.slot),
+        );
         void run(editDraft({ placements: swappedPlacements }));
     }
 
@@ -157,7 +161,7 @@ export function useBuilder(initialItemIds: readonly string[]): Builder {
         cleanGarments,
         placements,
         occasion,
-        rail,
+        slotSelection,
         outfit,
         analysis,
         previousAnalysis: analyses?.previous ?? null,
@@ -165,7 +169,7 @@ export function useBuilder(initialItemIds: readonly string[]): Builder {
         hasAnalysed: analyses !== null,
         isAnalysing: isPending,
         edit: editDraft,
-        openSlot: (slot) => setRail(createRail(placements, slot)),
+        openSlot: (slot) => setSlotSelection(createSlotSelection(placements, slot)),
         analyse: () => void run(currentDraft),
         applySwap,
     };

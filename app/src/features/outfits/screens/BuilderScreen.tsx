@@ -38,8 +38,15 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
     const { aiConsent } = useProfile();
     const wearOutfit = useWearOutfit();
     const builder = useBuilder(route.params?.itemIds ?? []);
-    const { cleanGarments, placements, occasion, rail, outfit, analysis, previousAnalysis } =
-        builder;
+    const {
+        cleanGarments,
+        placements,
+        occasion,
+        slotSelection,
+        outfit,
+        analysis,
+        previousAnalysis,
+    } = builder;
     const { laundryAction, addAction } = useWardrobeActions();
     const hasGarments = useAppSelector(selectHasStylistGarments);
     const garments = placements.map(({ garment }) => garment);
@@ -135,8 +142,8 @@ export function BuilderScreen({ route, navigation }: ScreenProps<'Builder'>): Re
             <SlotPicker
                 cleanGarments={cleanGarments}
                 placements={placements}
-                activeSlot={rail.slot}
-                leadingIds={rail.leadingIds}
+                activeSlot={slotSelection.slot}
+                leadingIds={slotSelection.leadingIds}
                 onChangeSlot={builder.openSlot}
                 onChange={(nextPlacements) => builder.edit({ placements: nextPlacements })}
             />

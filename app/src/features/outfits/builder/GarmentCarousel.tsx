@@ -12,7 +12,7 @@ const LARGE_TEXT_TILE_SIZE = 136;
 /** The largest scale of the caption variant. */
 const MAX_FONT_SCALE = 2;
 
-interface GarmentRailProps {
+interface GarmentCarouselProps {
     garments: readonly Garment[];
     selectedIds: readonly string[];
     onToggle(garment: Garment): void;
@@ -22,11 +22,15 @@ function TileSeparator(): ReactElement {
     return <View style={styles.separator} />;
 }
 
-export function GarmentRail({ garments, selectedIds, onToggle }: GarmentRailProps): ReactElement {
+export function GarmentCarousel({
+    garments,
+    selectedIds,
+    onToggle,
+}: GarmentCarouselProps): ReactElement {
     const tileSize = useIsLargeText() ? LARGE_TEXT_TILE_SIZE : TILE_SIZE;
     const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
     return (
-        <View style={[styles.rail, { height: getPieceTileHeight(tileSize, fontScale) }]}>
+        <View style={[styles.carousel, { height: getPieceTileHeight(tileSize, fontScale) }]}>
             <FlashList
                 horizontal
                 data={garments}
@@ -52,7 +56,7 @@ export function GarmentRail({ garments, selectedIds, onToggle }: GarmentRailProp
 }
 
 const styles = StyleSheet.create({
-    rail: { marginHorizontal: -SPACING.lg },
+    carousel: { marginHorizontal: -SPACING.lg },
     separator: { width: SPACING.xs },
     content: { paddingHorizontal: SPACING.md },
 });
